@@ -1,0 +1,98 @@
+import {Type, type Static} from '@sinclair/typebox';
+import {STAGES} from '../stages';
+import {Nullable, OneOf, Timestamp} from './schema';
+
+const Text = Nullable(Type.String());
+const Figure = Nullable(Type.Number());
+
+export const Bid = Type.Object({
+  noticeId: Type.String({description: 'The newest version'}),
+  jobId: Type.String({description: 'Stays the same across amendments'}),
+  title: Type.String(),
+  agency: Type.String(),
+  solicitationNumber: Type.String(),
+  naicsCode: Type.String(),
+  stage: OneOf(STAGES),
+  setAside: Text,
+  valueUsd: Figure,
+  valueLowUsd: Figure,
+  valueHighUsd: Figure,
+  postedAt: Timestamp,
+  firstPostedAt: Timestamp,
+  deadlineAt: Timestamp,
+  deadlineAsWritten: Nullable(
+    Type.String({
+      description:
+        'YYYY-MM-DD or YYYY-MM-DDTHH:mm, when the notice gives no hour or no zone. Show this, not deadlineAt.',
+    }),
+  ),
+  popZip: Text,
+  popCity: Text,
+  popState: Text,
+  popCountry: Nullable(Type.String({description: 'The name of a country other than the US'})),
+  popLat: Figure,
+  popLon: Figure,
+  placedBy: Nullable(OneOf(['zip', 'city', 'address', 'text'])),
+  solicitationUrl: Type.String(),
+  fetchedAt: Timestamp,
+});
+export type Bid = Static<typeof Bid>;
+
+export const TradeFit = Type.Object({
+  fit: OneOf(['likely', 'unclear', 'other_work']),
+  why: Nullable(
+    Type.String({description: 'A short reason, where the code alone does not explain it'}),
+  ),
+});
+export type TradeFit = Static<typeof TradeFit>;
+
+export const ListedBid = Type.Object({
+  ...Bid.properties,
+  ...TradeFit.properties,
+  distanceMiles: Figure,
+});
+export type ListedBid = Static<typeof ListedBid>;
+
+export const BidList = Type.Object({
+  bids: Type.Array(ListedBid),
+  related: Type.Array(ListedBid),
+  updatedAt: Nullable(Timestamp),
+  stale: Type.Boolean(),
+  sample: Type.Boolean(),
+});
+export type BidList = Static<typeof BidList>;
+
+export const Contact = Type.Object({name: Text, title: Text, email: Text, phone: Text});
+export type Contact = Static<typeof Contact>;
+
+/** A later version of a job, and how it differs from the one before. */
+export const Amendment = Type.Object({
+  noticeId: Type.String(),
+  postedAt: Timestamp,
+  changes: Type.Array(
+    Type.Object({
+      what: OneOf(['deadline', 'stage', 'setAside', 'documents', 'description', 'cancelled']),
+      from: Text,
+      to: Text,
+    }),
+    {
+      description:
+        'A deadline is an instant ending in Z or as written; a stage or set-aside, its code; documents, a count.',
+    },
+  ),
+});
+export type Amendment = Static<typeof Amendment>;
+
+/** A job as the feeds describe it, before its attachments are read. */
+export const Job = Type.Object({
+  ...Bid.properties,
+  status: OneOf(['active', 'cancelled', 'awarded', 'archived']),
+  description: Type.String(),
+  popAddress: Text,
+  contacts: Type.Array(Contact),
+  amendments: Type.Array(Amendment, {description: 'Newest first'}),
+  attachmentUrls: Type.Array(Type.String()),
+  attachmentsKnown: Type.Boolean({description: 'false when SAM.gov has not been asked for them'}),
+  sample: Type.Boolean(),
+});
+export type Job = Static<typeof Job>;

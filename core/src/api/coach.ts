@@ -1,0 +1,92 @@
+import {Type, type Static} from '@sinclair/typebox';
+import {MAX_QUESTION_LENGTH} from '../coach';
+import {FactSource} from './facts';
+import {Day, NoticeId, Nullable, OneOf, Timestamp, Uuid} from './schema';
+
+export const CoachSource = Type.Union([
+  Type.Object({kind: Type.Literal('document'), ...FactSource.properties, quote: Type.String()}),
+  Type.Object({kind: Type.Literal('guide'), entryId: Type.String(), name: Type.String()}),
+]);
+export type CoachSource = Static<typeof CoachSource>;
+
+const Engine = OneOf(['model', 'built_in']);
+const QuestionsLeft = Nullable(Type.Integer({description: 'null when unlimited'}));
+
+export const CoachQuestion = Type.Object({
+  text: Type.String({minLength: 1, maxLength: MAX_QUESTION_LENGTH}),
+  threadId: Type.Optional(Uuid),
+  noticeId: Type.Optional(NoticeId),
+  messageId: Type.Optional(
+    Type.String({
+      minLength: 1,
+      maxLength: 64,
+      description: 'Made by the sender, so that a retry counts once',
+    }),
+  ),
+});
+export type CoachQuestion = Static<typeof CoachQuestion>;
+
+export const CoachAnswer = Type.Object({
+  id: Uuid,
+  text: Type.String(),
+  threadId: Uuid,
+  sources: Type.Array(CoachSource),
+  engine: Engine,
+  questionsLeft: QuestionsLeft,
+});
+export type CoachAnswer = Static<typeof CoachAnswer>;
+
+export const CoachStatus = Type.Object({
+  engine: Engine,
+  provider: Nullable(Type.String({description: 'Who runs the model, for the consent screen'})),
+  consent: Type.Boolean(),
+  questionsLeft: QuestionsLeft,
+});
+export type CoachStatus = Static<typeof CoachStatus>;
+
+export const CoachMessage = Type.Object({
+  id: Uuid,
+  role: OneOf(['user', 'assistant']),
+  text: Type.String(),
+  sources: Type.Array(CoachSource),
+  engine: Nullable(Engine),
+  reported: Type.Boolean(),
+  createdAt: Timestamp,
+});
+export type CoachMessage = Static<typeof CoachMessage>;
+
+export const CoachThread = Type.Object({
+  id: Uuid,
+  title: Type.String(),
+  noticeId: Nullable(Type.String()),
+  jobId: Nullable(Type.String()),
+  bidTitle: Nullable(Type.String()),
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
+});
+export type CoachThread = Static<typeof CoachThread>;
+
+export const CoachConversation = Type.Object({
+  ...CoachThread.properties,
+  messages: Type.Array(CoachMessage),
+});
+export type CoachConversation = Static<typeof CoachConversation>;
+
+export const GuideEntry = Type.Object({
+  id: Type.String(),
+  title: Type.String(),
+  text: Type.String(),
+  citation: Type.String(),
+  checkedOn: Day,
+});
+export type GuideEntry = Static<typeof GuideEntry>;
+
+export const ReportedAnswer = Type.Object({
+  id: Uuid,
+  question: Type.String(),
+  answer: Type.String(),
+  engine: Engine,
+  bidTitle: Nullable(Type.String()),
+  reportedAt: Timestamp,
+});
+export type ReportedAnswer = Static<typeof ReportedAnswer>;

@@ -1,0 +1,49 @@
+import {Type, type Static} from '@sinclair/typebox';
+import {MAX_USD} from '../money';
+import {MAX_CREW_SIZE, MAX_RADIUS_MILES} from '../profile';
+import {TRADES} from '../trades';
+import {Nullable, OneOf, Timestamp, Uuid} from './schema';
+
+export const ZipText = Type.String({maxLength: 32});
+
+export const ZipPlace = Type.Object({
+  zip: Type.String(),
+  lat: Type.Number(),
+  lon: Type.Number(),
+  city: Type.String(),
+  state: Type.String(),
+});
+export type ZipPlace = Static<typeof ZipPlace>;
+
+export const Profile = Type.Object({
+  id: Uuid,
+  authUserId: Type.String({description: 'The linked email, else the profile id'}),
+  email: Nullable(Type.String()),
+  trade: Nullable(OneOf(TRADES)),
+  zip: Nullable(Type.String()),
+  lat: Nullable(Type.Number()),
+  lon: Nullable(Type.Number()),
+  city: Nullable(Type.String()),
+  state: Nullable(Type.String()),
+  crewSize: Nullable(Type.Integer()),
+  bondingCapacityUsd: Nullable(Type.Integer()),
+  radiusMiles: Nullable(Type.Integer({description: 'null means any distance'})),
+  premium: Type.Boolean(),
+  role: OneOf(['contractor', 'adviser']),
+  createdAt: Timestamp,
+});
+export type Profile = Static<typeof Profile>;
+
+export const ProfileChange = Type.Partial(
+  Type.Object({
+    trade: OneOf(TRADES),
+    zip: ZipText,
+    crewSize: Nullable(Type.Integer({minimum: 0, maximum: MAX_CREW_SIZE})),
+    bondingCapacityUsd: Nullable(Type.Integer({minimum: 0, maximum: MAX_USD})),
+    radiusMiles: Nullable(Type.Integer({minimum: 1, maximum: MAX_RADIUS_MILES})),
+  }),
+);
+export type ProfileChange = Static<typeof ProfileChange>;
+
+export const Session = Type.Object({token: Type.String(), profile: Profile});
+export type Session = Static<typeof Session>;

@@ -1,0 +1,19 @@
+import {Type, type Static} from '@sinclair/typebox';
+import {MAX_NOTES_LENGTH, STEP_COUNT, STEP_STATUSES} from '../registration';
+import {OneOf, Timestamp} from './schema';
+
+export const StepNo = Type.Integer({minimum: 1, maximum: STEP_COUNT});
+
+export const StepChange = Type.Object({
+  status: OneOf(STEP_STATUSES),
+  notes: Type.Optional(Type.String({maxLength: MAX_NOTES_LENGTH})),
+});
+export type StepChange = Static<typeof StepChange>;
+
+export const RegistrationStep = Type.Object({
+  stepNo: StepNo,
+  status: OneOf(STEP_STATUSES),
+  notes: Type.String(),
+  updatedAt: Timestamp,
+});
+export type RegistrationStep = Static<typeof RegistrationStep>;

@@ -1,0 +1,6 @@
+export const MAX_QUESTION_LENGTH = 1000;
+
+/** The last line of every answer. */
+export const VERIFY_REMINDER = 'Verify this against the solicitation before you bid.';
+
+export const COACH_UNAVAILABLE = 'Coach unavailable, try again';

@@ -1,0 +1,50 @@
+import {readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {basename, join} from 'node:path';
+import {gzipSync} from 'node:zlib';
+import {ROOT, run} from './run.js';
+import {filesUnder, makeIfStale} from './stale.js';
+
+const SHARED_INPUTS = ['package-lock.json', 'scripts/lib/build.js', 'core/src'];
+
+/** One flat folder: the command, and each `*.worker.ts` under its own name. */
+async function bundleServer() {
+  const esbuild = await import('esbuild');
+  const {dependencies} = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  const entries = filesUnder('server/src').filter(file => /(\/cli|\.worker)\.ts$/.test(file));
+  rmSync(join(ROOT, 'server/dist'), {recursive: true, force: true});
+  await esbuild.build({
+    absWorkingDir: ROOT,
+    entryPoints: entries.map(file => ({in: file, out: basename(file, '.ts')})),
+    outdir: 'server/dist',
+    external: Object.keys(dependencies),
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+}
+
+/** Runs Vite in a folder, and leaves a gzipped twin beside each text file for the server to send. */
+function bundlePages(folder, output) {
+  run('vite', ['build', '--logLevel', 'error'], {cwd: folder, env: {NODE_ENV: 'production'}});
+  for (const file of filesUnder(output).filter(name => /\.(m?js|css|ttf)$/.test(name))) {
+    writeFileSync(join(ROOT, `${file}.gz`), gzipSync(readFileSync(join(ROOT, file))));
+  }
+}
+
+export async function build() {
+  await makeIfStale('server/dist', [...SHARED_INPUTS, 'server/src'], bundleServer);
+  if (filesUnder('server/viewer').length > 0) {
+    await makeIfStale('server/dist/viewer', [...SHARED_INPUTS, 'server/viewer'], () =>
+      bundlePages('server/viewer', 'server/dist/viewer'),
+    );
+  }
+  if (filesUnder('app/web').length > 0) {
+    await makeIfStale(
+      'app/dist',
+      [...SHARED_INPUTS, 'app/App.tsx', 'app/src', 'app/web', 'app/vite.config.mts'],
+      () => bundlePages('app', 'app/dist'),
+    );
+  }
+}

@@ -1,0 +1,26 @@
+import {spawnSync} from 'node:child_process';
+import {delimiter, join} from 'node:path';
+import {fileURLToPath} from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Lets node and its worker threads load TypeScript. */
+export const WITH_TYPESCRIPT = [
+  '--import',
+  new URL('../../server/test/support/register.js', import.meta.url).href,
+];
+
+/** Runs a command in the project's root, and ends this process if it fails. */
+export function run(command, args, {env, cwd = '.'} = {}) {
+  const PATH = join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH;
+  const {status} = spawnSync(command, args, {
+    cwd: join(ROOT, cwd),
+    env: {...process.env, PATH, ...env},
+    stdio: 'inherit',
+    shell: process.platform === 'win32',
+  });
+  if (status !== 0) {
+    console.error(`Failed: ${command} ${args.slice(0, 4).join(' ')}`);
+    process.exit(status ?? 1);
+  }
+}

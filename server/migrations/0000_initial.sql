@@ -1,0 +1,61 @@
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"trade" text,
+	"zip" text,
+	"lat" double precision,
+	"lon" double precision,
+	"city" text,
+	"state" text,
+	"time_zone" text DEFAULT 'America/New_York' NOT NULL,
+	"crew_size" integer,
+	"bonding_capacity_usd" integer,
+	"radius_miles" integer DEFAULT 100,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "registration_steps" (
+	"profile_id" uuid NOT NULL,
+	"step_no" integer NOT NULL,
+	"status" text NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "registration_steps_profile_id_step_no_pk" PRIMARY KEY("profile_id","step_no")
+);
+--> statement-breakpoint
+CREATE TABLE "scorecards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"job_id" text NOT NULL,
+	"notice_id" text NOT NULL,
+	"geography" boolean NOT NULL,
+	"crew" boolean NOT NULL,
+	"bonding" boolean NOT NULL,
+	"timeline" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registration_steps" ADD CONSTRAINT "registration_steps_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "scorecards_profile_id_job_id_index" ON "scorecards" USING btree ("profile_id","job_id");--> statement-breakpoint
+CREATE INDEX "scorecards_job_id_index" ON "scorecards" USING btree ("job_id");

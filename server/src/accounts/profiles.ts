@@ -1,0 +1,27 @@
+import type {Profile} from '@bidfinder/core/api/profile';
+import {accessOf} from '../billing/access';
+import type {Services} from '../services';
+import type {Settings} from '../settings';
+import type {profiles} from './tables';
+
+type ProfileRow = typeof profiles.$inferSelect;
+
+export type Account = ProfileRow & Pick<Profile, 'role'>;
+
+/** The role follows the setting, so that removing an address takes it away at once. */
+export function toAccount(row: ProfileRow, {adviserEmails}: Settings): Account {
+  return {
+    ...row,
+    role: row.email !== null && adviserEmails.includes(row.email) ? 'adviser' : 'contractor',
+  };
+}
+
+export async function toProfile({db, clock}: Services, account: Account): Promise<Profile> {
+  const {premium} = await accessOf(db, account.id, clock.now());
+  return {
+    ...account,
+    authUserId: account.email ?? account.id,
+    premium,
+    createdAt: account.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,54 @@
+import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
+import {HOUR_MS} from '@bidfinder/core/time';
+import {eq} from 'drizzle-orm';
+import {PUBLIC, type Api} from '../http/api';
+import {limitByAddress} from '../limits/per-address';
+import {requireZip} from '../places/require-zip';
+import {timeZoneAt} from '../places/time-zone';
+import type {Services} from '../services';
+import {toAccount, toProfile} from './profiles';
+import {openSession} from './sessions';
+import {profiles} from './tables';
+
+const NEW_PROFILES = {
+  name: 'profiles',
+  limit: 60,
+  windowMs: HOUR_MS,
+  message: 'Too many new profiles from this network. Try again in an hour.',
+};
+
+export async function accountRoutes(api: Api, services: Services): Promise<void> {
+  const {db, clock, settings} = services;
+
+  api.post(
+    '/sessions',
+    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', response: {200: Session}}},
+    async request => {
+      await limitByAddress(services, request, NEW_PROFILES);
+      const now = clock.now();
+      const {row, token} = await db.transaction(async tx => {
+        const [created] = await tx.insert(profiles).values({createdAt: now}).returning();
+        return {row: created!, token: await openSession(tx, created!.id, now)};
+      });
+      return {token, profile: await toProfile(services, toAccount(row, settings))};
+    },
+  );
+
+  api.get('/me', {schema: {summary: 'The profile', response: {200: Profile}}}, request =>
+    toProfile(services, request.account),
+  );
+
+  api.patch(
+    '/me',
+    {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
+    async ({account, body}) => {
+      const place = body.zip === undefined ? null : requireZip(body.zip, 422);
+      const [row] = await db
+        .update(profiles)
+        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneAt(place)})})
+        .where(eq(profiles.id, account.id))
+        .returning();
+      return toProfile(services, row ? toAccount(row, settings) : account);
+    },
+  );
+}

@@ -1,0 +1,82 @@
+import type {TypeBoxTypeProvider} from '@fastify/type-provider-typebox';
+import Fastify, {LogController, type FastifyBaseLogger} from 'fastify';
+import {accountRoutes} from './accounts/routes';
+import {bidRoutes} from './bids/routes';
+import {billingRoutes} from './billing/routes';
+import {coachRoutes} from './coach/routes';
+import {documentRoutes} from './documents/routes';
+import {requireAccess} from './http/access';
+import type {Api} from './http/api';
+import {notFound, replyWithError} from './http/errors';
+import {publishOpenApi} from './http/openapi';
+import {HTTPS_ONLY_HEADERS, SECURITY_HEADERS} from './http/security-headers';
+import {serveFolder} from './http/static-files';
+import {compileValidator} from './http/validation';
+import {sweepCounters} from './limits/counters';
+import {shippedFile} from './paths';
+import {placeRoutes} from './places/routes';
+import {registrationRoutes} from './registration/routes';
+import {schedulingRoutes} from './scheduling/routes';
+import {scorecardRoutes} from './scorecards/routes';
+import type {Services} from './services';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const AREAS: ((api: Api, services: Services) => Promise<void>)[] = [
+  accountRoutes,
+  placeRoutes,
+  bidRoutes,
+  documentRoutes,
+  scorecardRoutes,
+  coachRoutes,
+  billingRoutes,
+  registrationRoutes,
+  schedulingRoutes,
+];
+
+export async function buildApp(services: Services): Promise<Api> {
+  const {settings, clock} = services;
+  const api = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    // Fastify's own request lines hold the URL, and so a ZIP or coordinates.
+    logController: new LogController({disableRequestLogging: true}),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<TypeBoxTypeProvider>();
+  const headers = {...SECURITY_HEADERS, ...(settings.production && HTTPS_ONLY_HEADERS)};
+
+  api.setValidatorCompiler(compileValidator);
+  api.setErrorHandler(replyWithError);
+  api.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers).header('date', clock.now().toUTCString());
+    // Clients often name a type for a body that they do not send.
+    if (!Number(request.headers['content-length']) && !request.headers['transfer-encoding']) {
+      delete request.headers['content-type'];
+    }
+    done();
+  });
+  api.addHook('onResponse', (request, reply, done) => {
+    const line = {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    };
+    request.log.debug(line, 'Answered');
+    done();
+  });
+  requireAccess(api, services);
+  await publishOpenApi(api);
+  for (const area of AREAS) {
+    await api.register(scope => area(scope.withTypeProvider<TypeBoxTypeProvider>(), services));
+  }
+  sweepCounters(api, services);
+  await serveFolder(api, '/', shippedFile('../app/dist'));
+  return api;
+}

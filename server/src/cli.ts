@@ -1,0 +1,53 @@
+#!/usr/bin/env node
+import {parseArgs} from 'node:util';
+import {serve} from './server';
+import {readSettings, StartupError, type Flags} from './settings';
+
+const USAGE = `Usage: bidfinder [--live | --notices FILE... | --production] [--now ISO]
+
+  (no flag)       Labelled sample bids, with no outside connection
+  --live          Today's bids from SAM.gov's daily extract
+  --notices FILE  Bids from a saved extract (CSV) or API reply (JSON); may be repeated
+  --now ISO       Start the clock at this instant
+  --production    Live bids on PostgreSQL, with no samples or test store
+
+Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL and those in docs/operating.md.`;
+
+const SHUTDOWN_LIMIT_MS = 60_000;
+
+function readFlags(): Flags & {help?: boolean} {
+  try {
+    return parseArgs({
+      options: {
+        live: {type: 'boolean'},
+        production: {type: 'boolean'},
+        notices: {type: 'string', multiple: true},
+        now: {type: 'string'},
+        help: {type: 'boolean', short: 'h'},
+      },
+    }).values;
+  } catch (error) {
+    throw new StartupError(`${(error as Error).message}\n\n${USAGE}`);
+  }
+}
+
+async function main(): Promise<void> {
+  const flags = readFlags();
+  if (flags.help) {
+    console.log(USAGE);
+    return;
+  }
+  const server = await serve(readSettings(flags, process.env));
+  let closing: Promise<void> | undefined;
+  // npm passes on a signal that the terminal has already sent, so it can arrive twice.
+  const stop = () => {
+    setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
+    closing ??= server.close().then(() => process.exit(0));
+  };
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+}
+
+await main().catch((error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,61 @@
+import {drizzle} from 'drizzle-orm/node-postgres';
+import {migrate} from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type {Log} from '../log';
+import {shippedFile} from '../paths';
+import {StartupError} from '../settings';
+import {DRIZZLE_OPTIONS, type Database, type Db} from './database';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export async function openPostgres(url: string, log: Log): Promise<Database> {
+  const options = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  const pool = new pg.Pool(options);
+  // With no listener, a connection that the database drops would end the process.
+  pool.on('connect', client => client.on('error', () => {}));
+  pool.on('error', err => log.warn({err}, 'A database connection was lost'));
+
+  /** Advisory locks belong to a connection, so closing it, or dying, lets go of them. */
+  async function onOwnConnection<T>(
+    work: (client: pg.Client, lost: AbortSignal) => Promise<T>,
+  ): Promise<T> {
+    const client = new pg.Client(options);
+    const lost = new AbortController();
+    client.on('error', error => lost.abort(error));
+    await client.connect();
+    try {
+      return await work(client, lost.signal);
+    } finally {
+      await client.end();
+    }
+  }
+
+  await pool.query('select 1').catch((error: Error & {code?: string}) => {
+    throw new StartupError(
+      `Cannot reach the database of DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  await onOwnConnection(async client => {
+    await client.query("select pg_advisory_lock(hashtext('migrate'))");
+    await migrate(drizzle({client}), {migrationsFolder: shippedFile('migrations')});
+  });
+
+  return {
+    db: drizzle({client: pool, ...DRIZZLE_OPTIONS}) as unknown as Db,
+    exclusively: (name, work) =>
+      onOwnConnection(async (client, lost) => {
+        const {rows} = await client.query('select pg_try_advisory_lock(hashtext($1)) as held', [
+          name,
+        ]);
+        if (rows[0].held) {
+          await work(lost);
+        }
+        return rows[0].held as boolean;
+      }),
+    close: () => pool.end(),
+  };
+}

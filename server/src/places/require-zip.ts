@@ -1,0 +1,20 @@
+import type {ZipPlace} from '@bidfinder/core/api/profile';
+import {readZip, ZIP_HINT} from '@bidfinder/core/zip';
+import {HttpError} from '../http/errors';
+import {zipTable} from './zip-table';
+
+export function requireZip(text: string, statusIfUnknown: number): ZipPlace {
+  const zip = readZip(text);
+  if (!zip) {
+    throw new HttpError(400, 'invalid', ZIP_HINT);
+  }
+  const place = zipTable().get(zip);
+  if (!place) {
+    throw new HttpError(
+      statusIfUnknown,
+      'unknown_zip',
+      "We couldn't find that ZIP. Check the digits, or try one nearby.",
+    );
+  }
+  return place;
+}

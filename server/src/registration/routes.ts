@@ -1,0 +1,32 @@
+import {RegistrationStep, StepChange, StepNo} from '@bidfinder/core/api/registration';
+import {Type} from '@sinclair/typebox';
+import type {Api} from '../http/api';
+import type {Services} from '../services';
+import {findSteps, saveStep} from './steps';
+
+export async function registrationRoutes(api: Api, {db, clock}: Services): Promise<void> {
+  api.get(
+    '/registration',
+    {
+      schema: {
+        summary: 'The steps that have a status or notes',
+        response: {200: Type.Object({steps: Type.Array(RegistrationStep)})},
+      },
+    },
+    async ({account}) => ({steps: await findSteps(db, account.id)}),
+  );
+
+  api.put(
+    '/registration/:stepNo',
+    {
+      schema: {
+        summary: "Set a step's status and notes",
+        params: Type.Object({stepNo: StepNo}),
+        body: StepChange,
+        response: {200: RegistrationStep},
+      },
+    },
+    ({account, params, body}) =>
+      saveStep(db, {profileId: account.id, stepNo: params.stepNo}, body, clock.now()),
+  );
+}

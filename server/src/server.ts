@@ -1,0 +1,58 @@
+import type {AddressInfo} from 'node:net';
+import {createMailer} from './accounts/mailer';
+import {buildApp} from './app';
+import {createStores} from './billing/stores';
+import {createClock} from './clock';
+import {createModel} from './coach/model';
+import type {Database} from './database/database';
+import type {Api} from './http/api';
+import {createLog, type Log} from './log';
+import {createFeed} from './notices/feed';
+import type {Services} from './services';
+import {StartupError, type Settings} from './settings';
+
+export type RunningServer = {url: string; api: Api; services: Services; close(): Promise<void>};
+
+// Imported on demand, so that each kind of server loads only its own driver.
+async function openDatabase({databaseUrl, dataDir}: Settings, log: Log): Promise<Database> {
+  return databaseUrl
+    ? (await import('./database/postgres')).openPostgres(databaseUrl, log)
+    : (await import('./database/embedded')).openEmbedded(dataDir);
+}
+
+/** Opens the database, builds the app and listens. */
+export async function serve(
+  settings: Settings,
+  given: Partial<Services> = {},
+): Promise<RunningServer> {
+  const log = given.log ?? createLog(settings);
+  const clock = given.clock ?? createClock(settings.startAt);
+  const outside = {
+    feed: createFeed(settings, clock),
+    model: createModel(settings),
+    stores: createStores(settings, clock),
+    mailer: createMailer(settings),
+  };
+  const {close: closeDatabase, ...database} = await openDatabase(settings, log);
+  const services = {settings, clock, log, ...database, ...outside, ...given};
+  try {
+    const api = await buildApp(services);
+    const {host, port} = settings;
+    await api
+      .listen({host, port, listenTextResolver: url => `Federal Bid Finder is at ${url}`})
+      .catch((error: {code?: string}) => {
+        throw new StartupError(
+          `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`,
+        );
+      });
+    return {
+      url: `http://${host}:${(api.server.address() as AddressInfo).port}`,
+      api,
+      services,
+      close: () => api.close().then(closeDatabase),
+    };
+  } catch (error) {
+    await closeDatabase();
+    throw error;
+  }
+}
