@@ -23,7 +23,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx', '*.mts', '*.cjs'],
       parser: '@typescript-eslint/parser',
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
