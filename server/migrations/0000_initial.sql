@@ -27,8 +27,47 @@ CREATE TABLE "counters" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feed_states" (
+	"sample" boolean PRIMARY KEY NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone,
+	"problem" text,
+	"download" jsonb,
+	"api_problem" text,
+	"api_paused_until" timestamp (3) with time zone,
+	"api_offset_counts_records" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
-	"id" text PRIMARY KEY NOT NULL
+	"id" text PRIMARY KEY NOT NULL,
+	"sample" boolean NOT NULL,
+	"fingerprint" text NOT NULL,
+	"status" text NOT NULL,
+	"deadline_at" timestamp (3) with time zone NOT NULL,
+	"card" text NOT NULL,
+	"matches" text NOT NULL,
+	"detail" text NOT NULL,
+	"versions" text NOT NULL,
+	"links_wanted_for" text,
+	"document_value" jsonb,
+	"awaited_until" timestamp (3) with time zone,
+	"left_feed_at" timestamp (3) with time zone,
+	"unpublished" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"job_id" text PRIMARY KEY NOT NULL,
+	"sample" boolean NOT NULL,
+	"revision" integer NOT NULL,
+	"card" text NOT NULL,
+	"matches" text NOT NULL,
+	"document_value" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "notice_ids" (
+	"id" text PRIMARY KEY NOT NULL,
+	"job_id" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "registration_steps" (
@@ -53,9 +92,12 @@ CREATE TABLE "scorecards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_steps" ADD CONSTRAINT "registration_steps_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "scorecards_profile_id_job_id_index" ON "scorecards" USING btree ("profile_id","job_id");--> statement-breakpoint
 CREATE INDEX "scorecards_job_id_index" ON "scorecards" USING btree ("job_id");

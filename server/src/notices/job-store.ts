@@ -1,28 +1,86 @@
 import type {Bid, Job} from '@bidfinder/core/api/bids';
-import type {Facts} from '@bidfinder/core/api/facts';
 import type {UsdRange} from '@bidfinder/core/money';
+import {and, eq, inArray, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {notFound} from '../http/errors';
+import type {JobDetail} from './build-job';
+import {withDocumentValue} from './card-value';
+import {nextRevision} from './feed-state';
+import {isNoticeId} from './notice';
+import type {NoticeText} from './notice-text';
+import {jobs, listings, noticeIds} from './tables';
 
 /** `facts` are those of the notice's own text, across its versions. `attachmentUrls` run oldest first. */
-export type StoredJob = Job & {facts: Facts};
+export type StoredJob = Job & NoticeText;
+
+type StoredBid = Bid & Pick<Job, 'status' | 'sample'>;
+
+const BID_COLUMNS = {
+  card: jobs.card,
+  status: jobs.status,
+  sample: jobs.sample,
+  documentValue: jobs.documentValue,
+  leftFeedAt: jobs.leftFeedAt,
+};
+
+function bidOf(row: Pick<typeof jobs.$inferSelect, keyof typeof BID_COLUMNS>): StoredBid {
+  return {
+    ...withDocumentValue(JSON.parse(row.card) as Bid, row.documentValue),
+    status: row.status === 'active' && row.leftFeedAt ? 'archived' : row.status,
+    sample: row.sample,
+  };
+}
+
+function prepareJobQuery(db: Db) {
+  return db
+    .select({...BID_COLUMNS, detail: jobs.detail})
+    .from(noticeIds)
+    .innerJoin(jobs, eq(jobs.id, noticeIds.jobId))
+    .where(eq(noticeIds.id, sql.placeholder('noticeId')))
+    .prepare('job_of_notice');
+}
+
+const jobQueries = new WeakMap<Db, ReturnType<typeof prepareJobQuery>>();
 
 /** The job that any version's id belongs to, open or closed. Throws the 404 when there is none. */
-export async function requireJob(_db: Db, _noticeId: string): Promise<StoredJob> {
-  throw notFound('bid');
+export async function requireJob(db: Db, noticeId: string): Promise<StoredJob> {
+  const query = jobQueries.get(db) ?? prepareJobQuery(db);
+  jobQueries.set(db, query);
+  const [row] = isNoticeId(noticeId) ? await query.execute({noticeId}) : [];
+  if (!row) {
+    throw notFound('bid');
+  }
+  return {...bidOf(row), ...(JSON.parse(row.detail) as JobDetail)};
 }
 
 /** The cards of these jobs, open or closed, by job id. */
-export async function findBids(
-  _db: Db,
-  _jobIds: string[],
-): Promise<Map<string, Bid & Pick<Job, 'status' | 'sample'>>> {
-  return new Map();
+export async function findBids(db: Db, jobIds: string[]): Promise<Map<string, StoredBid>> {
+  const rows =
+    jobIds.length > 0
+      ? await db.select(BID_COLUMNS).from(jobs).where(inArray(jobs.id, jobIds))
+      : [];
+  return new Map(rows.map(bidOf).map(bid => [bid.jobId, bid]));
 }
 
 /** Puts a value that was read from a job's attachments on its card, on every server. */
 export async function recordDocumentValue(
-  _db: Db,
-  _jobId: string,
-  _value: UsdRange | null,
-): Promise<void> {}
+  db: Db,
+  jobId: string,
+  value: UsdRange | null,
+): Promise<void> {
+  const documentValue = value && {lowUsd: value.lowUsd, highUsd: value.highUsd};
+  const json = documentValue && JSON.stringify(documentValue);
+  const [job] = await db
+    .select({sample: jobs.sample})
+    .from(jobs)
+    .where(
+      and(eq(jobs.id, jobId), sql`${jobs.documentValue} is distinct from ${json}::text::jsonb`),
+    );
+  if (job) {
+    await db.transaction(async tx => {
+      const revision = await nextRevision(tx, job.sample);
+      await tx.update(jobs).set({documentValue}).where(eq(jobs.id, jobId));
+      await tx.update(listings).set({documentValue, revision}).where(eq(listings.jobId, jobId));
+    });
+  }
+}

@@ -1,6 +1,74 @@
-import {pgTable, text} from 'drizzle-orm/pg-core';
+import type {Job} from '@bidfinder/core/api/bids';
+import type {UsdRange} from '@bidfinder/core/money';
+import {boolean, index, integer, jsonb, pgTable, text} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns';
 
-export const jobs = pgTable('jobs', {id: text().primaryKey()});
+/** The JSON columns are text, because worker threads write them and the database never looks inside. */
+export const jobs = pgTable('jobs', {
+  id: text().primaryKey(),
+  sample: boolean().notNull(),
+  /** Of the job's rows in the feed and of our rules. While it holds, the job is not read again. */
+  fingerprint: text().notNull(),
+  status: text().$type<Job['status']>().notNull(),
+  deadlineAt: instant().notNull(),
+  /** JSON: Bid */
+  card: text().notNull(),
+  /** JSON: TradeMatch[] */
+  matches: text().notNull(),
+  /** JSON: JobDetail */
+  detail: text().notNull(),
+  /** JSON: Notice[], oldest first */
+  versions: text().notNull(),
+  /** The NAICS code under which to ask the API for attachment links that are still unknown. */
+  linksWantedFor: text(),
+  documentValue: jsonb().$type<UsdRange>(),
+  /** A job that the API brought may be missing from the extract until then. */
+  awaitedUntil: instant(),
+  leftFeedAt: instant(),
+  /** Written by a load that has not reached the list yet. */
+  unpublished: boolean().notNull(),
+});
 
 /** A job that a contractor's row points to cannot be deleted, which is what keeps it from being pruned. */
 export const jobColumn = () => text().references(() => jobs.id);
+
+const partOfJob = () => text().references(() => jobs.id, {onDelete: 'cascade'});
+
+export const noticeIds = pgTable(
+  'notice_ids',
+  {id: text().primaryKey(), jobId: partOfJob().notNull()},
+  table => [index().on(table.jobId)],
+);
+
+/** The open list. Jobs are written in batches, and copied here in one transaction when a load is whole. */
+export const listings = pgTable('listings', {
+  jobId: partOfJob().primaryKey(),
+  sample: boolean().notNull(),
+  revision: integer().notNull(),
+  card: text().notNull(),
+  matches: text().notNull(),
+  documentValue: jsonb().$type<UsdRange>(),
+});
+
+/** One row for the samples and one for real notices. */
+export const feedStates = pgTable('feed_states', {
+  sample: boolean().primaryKey(),
+  /** Rises with each change to the list, which is how the other servers notice. */
+  revision: integer().notNull().default(0),
+  updatedAt: instant(),
+  checkedAt: instant(),
+  /** Why the last refresh failed. */
+  problem: text(),
+  /** The last good download, or null when the list came from elsewhere. */
+  download: jsonb().$type<LastDownload>(),
+  apiProblem: text(),
+  apiPausedUntil: instant(),
+  apiOffsetCountsRecords: boolean().notNull().default(false),
+});
+
+export type LastDownload = {
+  rules: string;
+  rowCount: number;
+  etag: string | null;
+  lastModified: string | null;
+};

@@ -1,0 +1,76 @@
+import type {Bid} from '@bidfinder/core/api/bids';
+import {TRADES, type Trade} from '@bidfinder/core/trades';
+import {eq, sql} from 'drizzle-orm';
+import type {Db} from '../database/database';
+import type {TradeMatch} from '../matching/match-trades';
+import {withDocumentValue} from '../notices/card-value';
+import {listings} from '../notices/tables';
+
+/** A card ready to send. Its JSON stops where the distance goes. */
+export type Entry = Pick<Bid, 'jobId' | 'popLat' | 'popLon'> &
+  Pick<TradeMatch, 'trade' | 'list'> & {deadlineMs: number; json: Buffer};
+
+/** Soonest deadline first. */
+export type TradeList = Record<TradeMatch['list'], Entry[]>;
+
+/** The published list at one revision. It is never changed, only replaced. */
+export type OpenList = {
+  revision: number;
+  byJob: Map<string, Entry[]>;
+  byTrade: Record<Trade, TradeList>;
+};
+
+function entriesOf(card: Bid, matches: TradeMatch[]): Entry[] {
+  const {jobId, popLat, popLon} = card;
+  const deadlineMs = Date.parse(card.deadlineAt);
+  return matches.map(({trade, list, fit, why}) => {
+    const json = Buffer.from(
+      `${JSON.stringify({...card, fit, why}).slice(0, -1)},"distanceMiles":`,
+    );
+    return {jobId, popLat, popLon, trade, list, deadlineMs, json};
+  });
+}
+
+function listOf(revision: number, byJob: Map<string, Entry[]>): OpenList {
+  const byTrade = Object.fromEntries(
+    TRADES.map((trade): [Trade, TradeList] => [trade, {bids: [], related: []}]),
+  ) as OpenList['byTrade'];
+  const entries = [...byJob.values()]
+    .flat()
+    .sort((a, b) => a.deadlineMs - b.deadlineMs || (a.jobId < b.jobId ? -1 : 1));
+  for (const entry of entries) {
+    byTrade[entry.trade][entry.list].push(entry);
+  }
+  return {revision, byJob, byTrade};
+}
+
+export const emptyList = (): OpenList => listOf(0, new Map());
+
+/** Reads the list in one statement, taking from the database only the cards that changed since `known`. */
+export async function readOpenList(
+  db: Db,
+  {sample, revision}: {sample: boolean; revision: number},
+  known: OpenList,
+): Promise<OpenList> {
+  // A database that was restored from a backup has gone back in time.
+  const since = revision < known.revision ? 0 : known.revision;
+  const rows = await db
+    .select({
+      jobId: listings.jobId,
+      card: sql<string | null>`case when ${listings.revision} > ${since} then ${listings.card} end`,
+      matches: listings.matches,
+      documentValue: listings.documentValue,
+    })
+    .from(listings)
+    .where(eq(listings.sample, sample));
+  const byJob = new Map<string, Entry[]>();
+  for (const {jobId, card, matches, documentValue} of rows) {
+    byJob.set(
+      jobId,
+      card
+        ? entriesOf(withDocumentValue(JSON.parse(card), documentValue), JSON.parse(matches))
+        : (known.byJob.get(jobId) ?? []),
+    );
+  }
+  return listOf(revision, byJob);
+}

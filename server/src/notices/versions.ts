@@ -1,0 +1,86 @@
+import type {Amendment} from '@bidfinder/core/api/bids';
+import {postingOrder, readDeadline, readPosted} from './dates';
+import type {Notice} from './notice';
+import {saysCancelled} from './wording';
+
+/** Of two copies of one notice, the extract's has the text and the hour, and the API's the links. */
+function mergeCopies(known: Notice | undefined, fresh: Notice): Notice {
+  const fuller = known?.feed === 'extract' && fresh.feed === 'api' ? known : fresh;
+  return {...fuller, attachmentUrls: fresh.attachmentUrls ?? known?.attachmentUrls ?? null};
+}
+
+/** A job's versions, oldest first and each once, in whatever order they came. */
+export function mergeVersions(stored: Notice[], fresh: Notice[]): Notice[] {
+  const byId = new Map<string, Notice>();
+  for (const notice of [...stored, ...fresh]) {
+    byId.set(notice.id, mergeCopies(byId.get(notice.id), notice));
+  }
+  const freshIds = new Set(fresh.map(({id}) => id));
+  return [...byId.values()]
+    .map(notice => ({notice, order: postingOrder(notice.posted)}))
+    .filter(({order}) => !Number.isNaN(order))
+    .sort(
+      ({notice: a, order: first}, {notice: b, order: second}) =>
+        first - second ||
+        Number(freshIds.has(a.id)) - Number(freshIds.has(b.id)) ||
+        Number(a.kind === 'award') - Number(b.kind === 'award') ||
+        a.deadline.localeCompare(b.deadline) ||
+        a.id.localeCompare(b.id),
+    )
+    .map(({notice}) => notice);
+}
+
+/** Every version that `mergeVersions` keeps has a date. */
+export const postedAt = (notice: Notice): Date => readPosted(notice.posted)!;
+
+/** SAM.gov writes no set-aside as blank or NONE, and sometimes wraps a code as ["SBA"]. */
+export function setAsideOf({setAside}: Notice): string | null {
+  const [code = 'NONE'] = /\w+/.exec(setAside) ?? [];
+  return /^(none|null)$/i.test(code) ? null : code;
+}
+
+function deadlineText(notice: Notice): string | null {
+  const deadline = readDeadline(notice.deadline);
+  return deadline && (deadline.deadlineAsWritten ?? deadline.deadlineAt);
+}
+
+function changesOf(notice: Notice, earlier: Notice[]): Amendment['changes'] {
+  const before = earlier.at(-1)!;
+  if (saysCancelled(notice) && !saysCancelled(before)) {
+    return [{what: 'cancelled', from: null, to: null}];
+  }
+  const changes: Amendment['changes'] = [
+    {what: 'deadline' as const, from: deadlineText(before), to: deadlineText(notice)},
+    {what: 'stage' as const, from: before.kind, to: notice.kind},
+    {what: 'setAside' as const, from: setAsideOf(before), to: setAsideOf(notice)},
+  ].filter(({from, to}) => from !== to);
+  const links = notice.attachmentUrls;
+  const oldLinks = earlier.findLast(version => version.attachmentUrls)?.attachmentUrls;
+  if (links && oldLinks && links.toSorted().join() !== oldLinks.toSorted().join()) {
+    changes.push({what: 'documents', from: String(oldLinks.length), to: String(links.length)});
+  }
+  const oldText = earlier.findLast(version => version.description)?.description ?? '';
+  if (notice.description && notice.description !== oldText) {
+    changes.push({what: 'description', from: null, to: null});
+  }
+  return changes;
+}
+
+/** Newest first. */
+export function amendmentsOf(versions: Notice[]): Amendment[] {
+  return versions
+    .slice(1)
+    .map((notice, index) => ({
+      noticeId: notice.id,
+      postedAt: postedAt(notice).toISOString(),
+      changes: changesOf(notice, versions.slice(0, index + 1)),
+    }))
+    .reverse();
+}
+
+/** The newest known links, in the order in which they first appeared. */
+export function attachmentsOf(versions: Notice[]): string[] {
+  const current = new Set(versions.findLast(notice => notice.attachmentUrls)?.attachmentUrls);
+  const everSeen = new Set(versions.flatMap(notice => notice.attachmentUrls ?? []));
+  return [...everSeen].filter(url => current.has(url));
+}
