@@ -23,7 +23,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts', '*.cjs'],
+      files: ['*.ts', '*.tsx', '*.mts', '*.js', '*.cjs'],
       parser: '@typescript-eslint/parser',
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
@@ -34,7 +34,14 @@ module.exports = {
       rules: {'react-hooks/rules-of-hooks': 'off'},
     },
     {
-      files: ['e2e/**', 'bench/**', 'scripts/**', 'server/viewer/**', 'app/**/*.web.*'],
+      files: [
+        'e2e/**',
+        'bench/**',
+        'scripts/**',
+        'server/viewer/**',
+        'app/web/**',
+        'app/**/*.web.*',
+      ],
       env: {browser: true},
     },
     {

@@ -1,0 +1,55 @@
+import {DAY_MS} from '@bidfinder/core/time';
+import {hashKey, type QueryKey} from '@tanstack/react-query';
+import {experimental_createQueryPersister as createPersister} from '@tanstack/query-persist-client-core';
+import {cacheStorage} from './cacheStorage';
+import {queryClient} from './queryClient';
+
+const PREFIX = 'query';
+
+// Each query has its own storage key, and only a successful fetch overwrites it.
+const options = {storage: cacheStorage, prefix: PREFIX, refetchOnRestore: 'always'} as const;
+const lasting = createPersister({...options, maxAge: Infinity});
+
+/** A query's `persister` option: its last reply shows at once, also offline, while a new one is fetched. */
+export const keptOnDevice = lasting.persisterFn;
+export const keptForADay = createPersister({...options, maxAge: DAY_MS}).persisterFn;
+
+/** Changes a kept reply in memory and on disk. */
+export async function changeStored<Data>(
+  key: QueryKey,
+  change: (current: Data | undefined) => Data,
+): Promise<void> {
+  const onDisk =
+    queryClient.getQueryData(key) === undefined
+      ? await lasting.retrieveQuery<Data>(hashKey(key))
+      : undefined;
+  // A fetch that began before the change would undo it.
+  await queryClient.cancelQueries({queryKey: key, exact: true});
+  queryClient.setQueryData<Data>(key, current => change(current ?? onDisk));
+  await lasting.persistQueryByKey(key, queryClient);
+}
+
+/** Drops the kept replies whose key begins with `name`, or those of them that `isUnwanted` picks. */
+export async function forgetStored(
+  name: string,
+  isUnwanted: (key: QueryKey) => boolean = () => true,
+): Promise<void> {
+  for (const stored of await cacheStorage.keys()) {
+    if (
+      stored.startsWith(`${PREFIX}-["${name}"`) &&
+      isUnwanted(JSON.parse(stored.slice(PREFIX.length + 1)))
+    ) {
+      await cacheStorage.removeItem(stored);
+    }
+  }
+  queryClient.removeQueries({
+    queryKey: [name],
+    type: 'inactive',
+    predicate: query => isUnwanted(query.queryKey),
+  });
+}
+
+export async function forgetAllReplies(): Promise<void> {
+  queryClient.clear();
+  await cacheStorage.clear();
+}

@@ -1,0 +1,1 @@
+export function useCrashReportUser(_profileId: string | undefined): void {}

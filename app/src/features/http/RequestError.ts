@@ -1,0 +1,20 @@
+/** A failed request, with a message that is fit to show. */
+export class RequestError extends Error {
+  constructor(
+    message: string,
+    /** The server's own code, or `unreachable`, `slow` or `session_changed`. */
+    readonly code: string,
+    /** null when no reply came. */
+    readonly status: number | null = null,
+  ) {
+    super(message);
+  }
+}
+
+export function statusOf(error: unknown): number | null {
+  return error instanceof RequestError ? error.status : null;
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof RequestError ? error.message : 'Something went wrong. Try again.';
+}

@@ -1,0 +1,61 @@
+import axios, {type AxiosRequestConfig} from 'axios';
+import {SERVER_URL} from '../../constants/buildSettings';
+import {store} from '../../store/deviceStore';
+import {endSession} from '../session/endSession';
+import {RequestError} from './RequestError';
+import {noteServerTime} from './serverClock';
+
+const WAIT_MS = 10_000;
+
+const client = axios.create({baseURL: SERVER_URL, validateStatus: null});
+const currentToken = (): string => store.getState().session.token;
+
+/** The one way to the server: it adds the token, gives up after 10 seconds, and ends the session on a 401. */
+export async function request<Reply>({
+  timeout = WAIT_MS,
+  ...config
+}: AxiosRequestConfig): Promise<Reply> {
+  const token = currentToken();
+  // axios's own timeout only measures silence on iOS.
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), timeout);
+  const reply = await client
+    .request({
+      ...config,
+      headers: token ? {Authorization: `Bearer ${token}`} : {},
+      signal: patience.signal,
+    })
+    .catch(() => {
+      throw patience.signal.aborted
+        ? new RequestError('The server is taking too long. Try again.', 'slow')
+        : new RequestError(
+            "Can't reach the server. Check your connection and try again.",
+            'unreachable',
+          );
+    })
+    .finally(() => clearTimeout(timer));
+
+  // A late reply for an ended session must neither refill the cache nor end the next session.
+  if (token && token !== currentToken()) {
+    throw new RequestError('This session has ended.', 'session_changed');
+  }
+  // A guest network's sign-in page or a proxy's error page is not our server speaking.
+  if (reply.status !== 204 && (typeof reply.data !== 'object' || reply.data === null)) {
+    throw new RequestError(
+      "The server isn't answering properly. Try again in a moment.",
+      'unreachable',
+    );
+  }
+  noteServerTime(reply.headers.date);
+  if (reply.status === 401) {
+    await endSession();
+  }
+  if (reply.status >= 300) {
+    throw new RequestError(
+      reply.data.message ?? 'The server refused that.',
+      reply.data.code ?? 'refused',
+      reply.status,
+    );
+  }
+  return reply.data;
+}

@@ -1,0 +1,28 @@
+import {readUsd} from '@bidfinder/core/money';
+import {MAX_CREW_SIZE} from '@bidfinder/core/profile';
+import {TRADES} from '@bidfinder/core/trades';
+import {readZip, ZIP_HINT} from '@bidfinder/core/zip';
+import {string} from 'yup';
+
+/** "5", " 12 " or "5 people" as a number; null for anything else. */
+export function readCrewSize(text: string): number | null {
+  const size = Number(/^\s*(\d[\d,]*)\s*[a-z ]*$/i.exec(text)?.[1]?.replace(/,/g, ''));
+  return size <= MAX_CREW_SIZE ? size : null;
+}
+
+const blankOr =
+  (read: (text: string) => unknown) =>
+  (text = '') =>
+    text.trim() === '' || read(text) !== null;
+
+/** Rules for the profile's fields as typed, for any form that edits them. */
+export const profileFields = {
+  trade: string().oneOf(TRADES).required('Pick your trade'),
+  zip: string().test('zip', ZIP_HINT, (text = '') => readZip(text) !== null),
+  crewSize: string().test('crew', 'Enter a number of people, such as 5', blankOr(readCrewSize)),
+  bondingCapacity: string().test(
+    'usd',
+    'Enter dollars, such as 150k or $150,000',
+    blankOr(readUsd),
+  ),
+};

@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+import {Page} from '../../../components/ui/Page';
+import {TabHeader} from '../../../components/ui/TabHeader';
+
+export function RegistrationScreen(): ReactElement {
+  return <Page header={<TabHeader title="Registration" />}>{null}</Page>;
+}

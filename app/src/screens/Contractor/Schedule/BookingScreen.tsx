@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+import {Page} from '../../../components/ui/Page';
+import {TopBar} from '../../../components/ui/TopBar';
+
+export function BookingScreen(): ReactElement {
+  return <Page header={<TopBar title="Booking" />}>{null}</Page>;
+}

@@ -1,0 +1,45 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
+import {sendOutbox} from '../../features/outbox/sendOutbox';
+import {useWhenBack} from '../../hooks/useWhenBack';
+import type {ContractorRoutes} from '../../types/routes';
+import {BidScreen} from '../Contractor/Bid/BidScreen';
+import {ScorecardScreen} from '../Contractor/Bid/ScorecardScreen';
+import {ScorecardHistoryScreen} from '../Contractor/Bid/ScorecardHistoryScreen';
+import {ChecklistScreen} from '../Contractor/Bid/ChecklistScreen';
+import {CoachThreadScreen} from '../Contractor/Coach/CoachThreadScreen';
+import {GuideEntryScreen} from '../Contractor/Coach/GuideEntryScreen';
+import {RegistrationStepScreen} from '../Contractor/Registration/RegistrationStepScreen';
+import {BookSlotScreen} from '../Contractor/Schedule/BookSlotScreen';
+import {BookingScreen} from '../Contractor/Schedule/BookingScreen';
+import {EditProfileScreen} from '../Contractor/Settings/EditProfileScreen';
+import {LinkEmailScreen} from '../Contractor/Settings/LinkEmailScreen';
+import {AboutScreen} from '../Contractor/Settings/AboutScreen';
+import {PaywallScreen} from '../Contractor/Billing/PaywallScreen';
+import {ContractorTabs} from './ContractorTabs';
+
+const Stack = createNativeStackNavigator<ContractorRoutes>();
+
+export function ContractorNavigator(): ReactElement {
+  useWhenBack(sendOutbox);
+  useStoreReconciliation();
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={ContractorTabs} />
+      <Stack.Screen name="Bid" component={BidScreen} />
+      <Stack.Screen name="Scorecard" component={ScorecardScreen} />
+      <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
+      <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
+      <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
+      <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />
+      <Stack.Screen name="BookSlot" component={BookSlotScreen} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+    </Stack.Navigator>
+  );
+}

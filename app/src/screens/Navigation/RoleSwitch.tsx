@@ -1,0 +1,50 @@
+import {NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {Waiting} from '../../components/ui/Waiting';
+import {navigationTheme} from '../../constants/libraryThemes';
+import {useCrashReportUser} from '../../features/crashReports/useCrashReportUser';
+import {ContractorContext, isSetUp} from '../../features/profile/contractor';
+import {useProfile} from '../../features/profile/profileApi';
+import {useDeviceState} from '../../store/deviceStore';
+import {AdviserNavigator} from './AdviserNavigator';
+import {ContractorNavigator} from './ContractorNavigator';
+import {SetupNavigator} from './SetupNavigator';
+
+const BROWSER_TITLE = {formatter: () => 'Federal Bid Finder'};
+
+/** Picks the first-run screens, the contractor's or the adviser's. */
+export function RoleSwitch(): ReactElement {
+  const signedIn = useDeviceState(({session}) => session.token !== '');
+  const {profile, query} = useProfile();
+  useCrashReportUser(signedIn ? profile?.id : undefined);
+
+  function screens(): ReactElement {
+    if (!signedIn) {
+      return <SetupNavigator />;
+    }
+    if (!profile) {
+      return (
+        <SafeAreaView>
+          <Waiting query={query} />
+        </SafeAreaView>
+      );
+    }
+    if (profile.role === 'adviser') {
+      return <AdviserNavigator />;
+    }
+    return isSetUp(profile) ? (
+      <ContractorContext value={profile}>
+        <ContractorNavigator />
+      </ContractorContext>
+    ) : (
+      <SetupNavigator />
+    );
+  }
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={BROWSER_TITLE}>
+      {screens()}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {configureStore, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
+import {useSelector} from 'react-redux';
+import {persistReducer, persistStore} from 'redux-persist';
+import {clockSlice} from './clockSlice';
+import {draftsSlice} from './draftsSlice';
+import {listSlice} from './listSlice';
+import {outboxSlice} from './outboxSlice';
+import {everythingForgotten, sessionSlice} from './sessionSlice';
+
+/** Raise it, and add a redux-persist migration with a test, when a stored shape changes. */
+const FORMAT_VERSION = 1;
+
+const kindOf = (value: unknown): string => Object.prototype.toString.call(value);
+
+/** Each slice has its own storage key, so that damage to one cannot take the token with it. */
+function kept<State extends object>({
+  name,
+  reducer,
+}: {
+  name: string;
+  reducer: Reducer<State>;
+}): Reducer<State> {
+  const forgetful = (state: State | undefined, action: UnknownAction): State =>
+    reducer(everythingForgotten.match(action) ? undefined : state, action);
+  const soundFields = (stored: State, _before: State, first: State): State => ({
+    ...first,
+    ...Object.fromEntries(
+      Object.entries(stored).filter(
+        ([field, value]) => kindOf(value) === kindOf(first[field as keyof State]),
+      ),
+    ),
+  });
+  // No timeout: after one, redux-persist would overwrite what a slow disk had not yet read.
+  const options = {
+    key: name,
+    storage: AsyncStorage,
+    version: FORMAT_VERSION,
+    timeout: 0,
+    stateReconciler: soundFields,
+  };
+  return persistReducer(options, forgetful) as unknown as Reducer<State>;
+}
+
+export const store = configureStore({
+  reducer: {
+    session: kept(sessionSlice),
+    clock: kept(clockSlice),
+    drafts: kept(draftsSlice),
+    outbox: kept(outboxSlice),
+    list: kept(listSlice),
+  },
+  middleware: defaults => defaults({serializableCheck: false}),
+});
+
+export const persistor = persistStore(store);
+
+export const useDeviceState = useSelector.withTypes<ReturnType<typeof store.getState>>();
+
+/** Changes the device's state and starts writing it to disk at once, so that a force-quit loses nothing. */
+export async function remember(action: UnknownAction): Promise<void> {
+  store.dispatch(action);
+  await persistor.flush();
+}

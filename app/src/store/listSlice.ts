@@ -1,0 +1,34 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+type ListState = {
+  sort: 'deadline' | 'distance';
+  hideReserved: boolean;
+  /** By trade: the newest posting on the list when the user last looked at it. */
+  lookedUpTo: Record<string, string>;
+  /** By job id: the posting time of the version that the user last opened. */
+  opened: Record<string, string>;
+};
+
+const initialState: ListState = {sort: 'deadline', hideReserved: false, lookedUpTo: {}, opened: {}};
+const MOST_OPENED_KEPT = 2000;
+
+export const listSlice = createSlice({
+  name: 'list',
+  initialState,
+  reducers: {
+    chose: (
+      state,
+      {payload}: PayloadAction<Partial<Pick<ListState, 'sort' | 'hideReserved'>>>,
+    ) => ({...state, ...payload}),
+    looked(state, {payload}: PayloadAction<{trade: string; upTo: string}>) {
+      state.lookedUpTo[payload.trade] = payload.upTo;
+    },
+    opened(state, {payload}: PayloadAction<{jobId: string; postedAt: string}>) {
+      const others = Object.entries(state.opened).filter(([jobId]) => jobId !== payload.jobId);
+      state.opened = Object.fromEntries([
+        ...others.slice(1 - MOST_OPENED_KEPT),
+        [payload.jobId, payload.postedAt],
+      ]);
+    },
+  },
+});

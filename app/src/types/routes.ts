@@ -1,0 +1,49 @@
+import type {Passage} from '@bidfinder/core/passages';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type SetupRoutes = {
+  Onboarding: undefined;
+  SignIn: undefined;
+};
+
+export type TabRoutes = {
+  Bids: undefined;
+  Registration: undefined;
+  Coach: undefined;
+  Schedule: undefined;
+  Settings: undefined;
+};
+
+export type ContractorRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `passage` opens the documents there; `question` opens the Coach with it typed in. */
+  Bid: {noticeId: string; passage?: Passage; question?: string};
+  Scorecard: {noticeId: string};
+  ScorecardHistory: {noticeId: string};
+  Checklist: {noticeId: string};
+  CoachThread: {threadId?: string; noticeId?: string; question?: string};
+  GuideEntry: {entryId: string};
+  RegistrationStep: {stepNo: number};
+  BookSlot: {slotId: string; startAt: string};
+  Booking: {bookingId: string};
+  EditProfile: undefined;
+  LinkEmail: undefined;
+  About: undefined;
+  Paywall: {reason: 'questions' | 'bookings' | 'settings'};
+};
+
+export type AdviserRoutes = {
+  Console: undefined;
+  NewSlot: undefined;
+};
+
+type AllRoutes = SetupRoutes & ContractorRoutes & AdviserRoutes;
+
+export type ScreenProps<Name extends keyof AllRoutes> = NativeStackScreenProps<AllRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AllRoutes {}
+  }
+}

@@ -1,0 +1,15 @@
+import {Linking} from 'react-native';
+import {showFailure} from './toasts';
+
+/** Links come from notices and advisers, so only web, mail and phone links are followed. */
+export async function openExternal(url: string): Promise<void> {
+  const opened =
+    /^(https?|mailto|tel):/i.test(url) &&
+    (await Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ));
+  if (!opened) {
+    showFailure('This device could not open that link.');
+  }
+}

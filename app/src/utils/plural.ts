@@ -1,0 +1,4 @@
+/** "1 job", "3 jobs" */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
