@@ -1,0 +1,66 @@
+import {TRADE_CODES, TRADES, type Trade} from '@bidfinder/core/trades';
+import {vocabulary, type CodeSense, type Meaning} from './vocabulary';
+
+/** What a NAICS code or a product code says about a notice. */
+export type CodeReading = {
+  kind: 'construction' | 'service' | 'goods' | 'ship' | 'vehicle' | 'design' | 'other' | 'blank';
+  /** The trades that have exactly this code. */
+  owners: Trade[];
+  /** Those, and the trades whose code this is but for a lost last digit. */
+  meant: Trade[];
+  /** Those, and the trades that list it as a nearby or product code. */
+  hinted: Trade[];
+  catchAll: boolean;
+};
+
+const KINDS = ['construction', 'service', 'goods', 'ship', 'vehicle', 'design'] as const;
+const LONGEST_CODE = 6;
+const MOST_REMEMBERED = 10_000;
+
+/** The vocabulary's entries for a code and its shorter forms, the most exact first. */
+function entriesFor(code: string): Meaning<CodeSense>[] {
+  return Array.from({length: Math.min(code.length, LONGEST_CODE)}, (_, n) => code.slice(0, n + 1))
+    .reverse()
+    .flatMap(prefix => vocabulary().codes.get(prefix) ?? []);
+}
+
+function reading(code: string, entries: Meaning<CodeSense>[], hint: CodeSense): CodeReading {
+  const meant = TRADES.filter(trade => TRADE_CODES[trade].includes(code.padEnd(LONGEST_CODE, '0')));
+  const listed = entries.flatMap(({sense, trade}) => (trade && sense === hint ? [trade] : []));
+  const kind = entries.map(({sense}) => KINDS.find(known => known === sense)).find(Boolean);
+  return {
+    kind: kind ?? (code ? 'other' : 'blank'),
+    owners: code.length === LONGEST_CODE ? meant : [],
+    meant,
+    hinted: [...meant, ...listed],
+    catchAll: entries.some(({sense}) => sense === 'catchAll'),
+  };
+}
+
+/** An extract repeats a few thousand codes over all its rows. */
+function remembering(read: (code: string) => CodeReading): (written: string) => CodeReading {
+  const known = new Map<string, CodeReading>();
+  return written => {
+    let found = known.get(written);
+    if (!found) {
+      found = read(written.trim().toUpperCase());
+      if (known.size < MOST_REMEMBERED && written.length <= LONGEST_CODE) {
+        known.set(written, found);
+      }
+    }
+    return found;
+  };
+}
+
+export const readNaicsCode = remembering(code => {
+  const fullCode = code.length === LONGEST_CODE - 1 ? `${code}0` : code;
+  const found = reading(code, entriesFor(fullCode), 'nearby');
+  // A code cut short, such as 811, may stand for any of the codes below it.
+  return found.kind === 'other' && code.length < 4 ? {...found, kind: 'blank'} : found;
+});
+
+/** Product codes that start with a digit are goods. */
+export const readProductCode = remembering(code => {
+  const found = reading(code, entriesFor(code), 'product');
+  return /^\d/.test(code) ? {...found, kind: 'goods'} : found;
+});
