@@ -34,8 +34,7 @@ CREATE TABLE "feed_states" (
 	"checked_at" timestamp (3) with time zone,
 	"problem" text,
 	"download" jsonb,
-	"api_problem" text,
-	"api_paused_until" timestamp (3) with time zone,
+	"api_trouble" jsonb,
 	"api_offset_counts_records" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -52,14 +51,14 @@ CREATE TABLE "jobs" (
 	"links_wanted_for" text,
 	"document_value" jsonb,
 	"awaited_until" timestamp (3) with time zone,
-	"left_feed_at" timestamp (3) with time zone,
-	"unpublished" boolean NOT NULL
+	"left_feed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
 	"job_id" text PRIMARY KEY NOT NULL,
 	"sample" boolean NOT NULL,
 	"revision" integer NOT NULL,
+	"fingerprint" text NOT NULL,
 	"card" text NOT NULL,
 	"matches" text NOT NULL,
 	"document_value" jsonb

@@ -1,5 +1,6 @@
 import {Type, type Static} from '@sinclair/typebox';
 import {STAGES} from '../stages';
+import {TRADES} from '../trades';
 import {Nullable, OneOf, Timestamp} from './schema';
 
 const Text = Nullable(Type.String());
@@ -61,6 +62,28 @@ export const BidList = Type.Object({
   sample: Type.Boolean(),
 });
 export type BidList = Static<typeof BidList>;
+
+export const BidQuery = Type.Object({
+  trade: OneOf(TRADES),
+  lat: Type.Optional(Type.Number({minimum: -90, maximum: 90})),
+  lon: Type.Optional(Type.Number({minimum: -180, maximum: 180})),
+  radius: Type.Optional(
+    Type.String({
+      pattern: '^(any|[0-9]{1,6}([.][0-9]+)?)$',
+      description: 'Miles, 100 if left out. With `any`, lat and lon are optional.',
+    }),
+  ),
+});
+export type BidQuery = Static<typeof BidQuery>;
+
+export const Health = Type.Object({
+  ready: Type.Boolean({description: 'true once the first load of notices has ended'}),
+  ...Type.Omit(BidList, ['bids', 'related']).properties,
+  ageSeconds: Nullable(Type.Integer({description: 'Since updatedAt'})),
+  checkedAt: Nullable(Type.String({description: 'When a refresh last ended, well or badly'})),
+  problem: Nullable(Type.String({description: 'Why the last refresh failed'})),
+  apiProblem: Nullable(Type.String({description: "Why SAM.gov's API is being left alone"})),
+});
 
 export const Contact = Type.Object({name: Text, title: Text, email: Text, phone: Text});
 export type Contact = Static<typeof Contact>;

@@ -1,65 +1,117 @@
-import {BidList} from '@bidfinder/core/api/bids';
-import {OneOf} from '@bidfinder/core/api/schema';
-import {TRADES} from '@bidfinder/core/trades';
-import {Type} from '@sinclair/typebox';
-import {repeatWhileServing} from '../background';
+import {BidList, BidQuery, Health} from '@bidfinder/core/api/bids';
+import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/distance';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import {PUBLIC, type Api} from '../http/api';
-import {readFeedState, saveFeedState, type FeedState} from '../notices/feed-state';
-import {FeedError} from '../notices/notice';
+import {HttpError} from '../http/errors';
 import type {Services} from '../services';
-import {listBody} from './list-body';
-import {emptyList, readOpenList} from './open-list';
+import {chooseEncoding, gzipQuickly, type Encoding} from './compression';
+import {listBody, type Freshness, type ListQuery} from './list-body';
+import {keepListCurrent} from './served-list';
+import {wholeList, type WholeList} from './whole-list';
+
+const SMALLEST_WORTH_COMPRESSING = 2048;
+
+function readArea({lat, lon, radius: text}: BidQuery): Omit<ListQuery, 'nowMs'> {
+  const from = lat === undefined || lon === undefined ? null : {lat, lon};
+  const radius = text === 'any' ? null : Number(text ?? DEFAULT_RADIUS_MILES);
+  if (!from && (radius !== null || lat !== lon)) {
+    throw new HttpError(400, 'invalid', 'Give both lat and lon, or neither with radius=any.');
+  }
+  return {from, radius};
+}
+
+function sendJson(reply: FastifyReply, body: Buffer, encoding: Encoding | null): void {
+  if (encoding) {
+    reply.header('content-encoding', encoding);
+  }
+  void reply.type('application/json; charset=utf-8').send(body);
+}
+
+async function sendWhole(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  list: WholeList,
+): Promise<void> {
+  const {etag} = list;
+  reply.headers({etag, 'cache-control': 'no-cache', vary: 'accept-encoding'});
+  // A proxy may drop or add the W/ in front.
+  if (request.headers['if-none-match']?.includes(etag.slice(2))) {
+    return reply.code(304).send();
+  }
+  const encoding = chooseEncoding(request.headers['accept-encoding'], ['br', 'gzip']);
+  sendJson(reply, await list.bodyIn(encoding), encoding);
+}
 
 export async function bidRoutes(api: Api, services: Services): Promise<void> {
-  const {db, feed, clock, log} = services;
-  let list = emptyList();
-  let state: FeedState | undefined;
-  let loaded = false;
-  let ready = false;
-  repeatWhileServing(api, 'follow the list', 500, async signal => {
-    loaded ||= await services.exclusively('refresh', () =>
-      feed.refresh(services, state, signal).catch(async (error: unknown) => {
-        if (!(error instanceof FeedError)) {
-          throw error;
-        }
-        log.warn(error.message);
-        await saveFeedState(db, feed.sample, {problem: error.message});
-      }),
-    );
-    state = await readFeedState(db, feed.sample);
-    if (state && state.revision !== list.revision) {
-      list = await readOpenList(db, state, list);
-    }
-    ready = loaded;
+  const {feed, clock} = services;
+  const served = keepListCurrent(api, services);
+  const freshness = (): Freshness => ({
+    updatedAt: served.state?.updatedAt?.toISOString() ?? null,
+    stale: feed.isStale(served.state),
+    sample: feed.sample,
   });
-  api.get('/health', {config: PUBLIC, schema: {summary: 'Readiness'}}, async () => ({ready}));
+
+  api.get(
+    '/health',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Whether the bids are loaded, and how old they are',
+        response: {200: Health},
+      },
+    },
+    async () => {
+      const {ready, state} = served;
+      const ageMs = state?.updatedAt && clock.now().getTime() - state.updatedAt.getTime();
+      return {
+        ready,
+        ...freshness(),
+        ageSeconds: typeof ageMs === 'number' ? Math.max(0, Math.round(ageMs / 1000)) : null,
+        checkedAt: state?.checkedAt?.toISOString() ?? null,
+        problem: state?.problem ?? null,
+        apiProblem: (feed.topUp && state?.apiTrouble?.problem) ?? null,
+      };
+    },
+  );
+
   api.get(
     '/bids',
     {
       config: PUBLIC,
       schema: {
-        summary: "A trade's open bids",
-        querystring: Type.Object({
-          trade: OneOf(TRADES),
-          lat: Type.Optional(Type.Number()),
-          lon: Type.Optional(Type.Number()),
-          radius: Type.String({default: '100'}),
-        }),
+        summary: "A trade's open bids, soonest deadline first",
+        querystring: BidQuery,
         response: {200: BidList},
       },
+      // A client with no place may send lat=&lon=.
+      preValidation({query}, _reply, done) {
+        for (const name of ['lat', 'lon', 'radius'] as const) {
+          if ((query[name] as unknown) === '') {
+            query[name] = undefined;
+          }
+        }
+        done();
+      },
     },
-    async ({query: {trade, lat, lon, radius}}, reply) => {
-      const from = lat === undefined || lon === undefined ? null : {lat, lon};
-      const body = listBody(
-        list.byTrade[trade],
-        {from, radius: radius === 'any' ? null : Number(radius), nowMs: clock.now().getTime()},
-        {
-          updatedAt: state?.updatedAt?.toISOString() ?? null,
-          stale: Boolean(state?.problem),
-          sample: feed.sample,
-        },
-      );
-      return reply.type('application/json').send(body as never);
+    async (request, reply) => {
+      const {from, radius} = readArea(request.query);
+      // An empty list would be taken, and cached, for "no bids".
+      if (!served.ready && served.list.revision === 0) {
+        reply.header('retry-after', 5);
+        throw new HttpError(503, 'loading', 'The bids are still loading. Try again in a moment.');
+      }
+      const list = served.list.byTrade[request.query.trade];
+      const nowMs = clock.now().getTime();
+      if (from) {
+        const body = listBody(list, {from, radius, nowMs}, freshness());
+        const accepted =
+          body.length < SMALLEST_WORTH_COMPRESSING ? undefined : request.headers['accept-encoding'];
+        const encoding = chooseEncoding(accepted, ['gzip']);
+        sendJson(reply, encoding ? await gzipQuickly(body) : body, encoding);
+      } else {
+        await sendWhole(request, reply, wholeList(list, freshness(), nowMs));
+      }
+      return reply;
     },
   );
 }

@@ -34,3 +34,13 @@ export async function nextRevision(tx: Db, sample: boolean): Promise<number> {
     .returning({revision: feedStates.revision});
   return state!.revision;
 }
+
+/** Records a refresh that left the list as it was. */
+export function markChecked(
+  db: Db,
+  sample: boolean,
+  checkedAt: Date,
+  problem: string | null,
+): Promise<void> {
+  return saveFeedState(db, sample, {checkedAt, problem});
+}

@@ -9,7 +9,7 @@ import {mergeVersions, postedAt} from './versions';
 /** How long after a notice's day the extract may still lack it. */
 const EXTRACT_LAG_MS = 3 * DAY_MS;
 
-export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'leftFeedAt' | 'unpublished'>;
+export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'leftFeedAt'>;
 
 export type BuildOrder = {
   /** Each with the JSON of the versions that are stored for it. */
@@ -17,26 +17,24 @@ export type BuildOrder = {
   now: Date;
 };
 
-export type BuiltRows = {rows: JobRow[]; notices: {id: string; jobId: string}[]};
+export type BuiltRows = {
+  rows: JobRow[];
+  notices: {id: string; jobId: string}[];
+  /** Jobs on which one of our readers threw. */
+  failures: {jobId: string; err: unknown}[];
+};
 
-/** Reads a batch of changed jobs into rows for the database. */
-export function buildRows(sources: Sources, {changed, now}: BuildOrder): BuiltRows {
-  const {sample} = sources;
-  const built: BuiltRows = {rows: [], notices: []};
-  for (const {id, fingerprint, rows, notices, storedVersions = '[]'} of changed) {
-    const fresh = rows.map(row => sources.noticeAt(row)).filter(({jobId}) => jobId === id);
-    // The samples are dated afresh each day, so they have no past.
-    const stored = sample ? [] : (JSON.parse(storedVersions) as Notice[]);
-    const versions = mergeVersions(stored, [...fresh, ...notices]);
-    const job = buildJob(versions, {sample, now});
-    if (!job) {
-      continue;
-    }
-    const last = versions.at(-1)!;
-    built.notices.push(...versions.map(version => ({id: version.id, jobId: id})));
-    built.rows.push({
+function rowOf(
+  {id, fingerprint}: ChangedJob,
+  versions: Notice[],
+  context: {sample: boolean; now: Date},
+): JobRow | null {
+  const job = buildJob(versions, context);
+  const last = versions.at(-1)!;
+  return (
+    job && {
       id,
-      sample,
+      sample: context.sample,
       fingerprint,
       status: job.status,
       deadlineAt: new Date(job.card.deadlineAt),
@@ -47,7 +45,28 @@ export function buildRows(sources: Sources, {changed, now}: BuildOrder): BuiltRo
       linksWantedFor: job.detail.attachmentsKnown ? null : job.card.naicsCode || null,
       awaitedUntil:
         last.feed === 'api' ? new Date(postedAt(last).getTime() + EXTRACT_LAG_MS) : null,
-    });
+    }
+  );
+}
+
+/** Reads a batch of changed jobs into rows for the database. One job that trips a reader does not hold up the rest. */
+export function buildRows(sources: Sources, {changed, now}: BuildOrder): BuiltRows {
+  const {sample} = sources;
+  const built: BuiltRows = {rows: [], notices: [], failures: []};
+  for (const job of changed) {
+    const fresh = job.rows.map(row => sources.noticeAt(row)).filter(({jobId}) => jobId === job.id);
+    // The samples are dated afresh at each start, so they have no past.
+    const stored = sample ? [] : (JSON.parse(job.storedVersions ?? '[]') as Notice[]);
+    try {
+      const versions = mergeVersions(stored, [...fresh, ...job.notices]);
+      const row = rowOf(job, versions, {sample, now});
+      if (row) {
+        built.rows.push(row);
+        built.notices.push(...versions.map(({id}) => ({id, jobId: job.id})));
+      }
+    } catch (err) {
+      built.failures.push({jobId: job.id, err});
+    }
   }
   return built;
 }

@@ -1,9 +1,9 @@
-import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import type {Db} from '../database/database';
 import {nextRevision, saveFeedState, type FeedStateChange} from './feed-state';
 import type {BuiltRows} from './job-rows';
-import {jobs, listings, noticeIds} from './tables';
+import {jobs, noticeIds} from './tables';
 
 /** One parameter however many ids there are. */
 export const isAmong = (column: PgColumn, ids: string[]): SQL =>
@@ -18,16 +18,26 @@ const offered = (fields: string[]): Record<string, SQL> =>
     ]),
   );
 
+const noticeValueOf = (card: string): string =>
+  `(${card}::json->>'valueLowUsd', ${card}::json->>'valueHighUsd')`;
+
+/** An amendment that states a new value goes before whatever the older attachments said. */
+const DOCUMENT_VALUE_UNLESS_RESTATED = sql.raw(`case
+  when jobs.document_value is null then null
+  when excluded.card::json->>'noticeId' = jobs.card::json->>'noticeId'
+    or excluded.card::json->>'valueUsd' is null
+    or ${noticeValueOf('excluded.card')} is not distinct from ${noticeValueOf('jobs.card')}
+  then jobs.document_value end`);
+
 /** Stores a batch. The jobs open at once, and reach the list with `publish`. */
 export async function saveJobs(db: Db, {rows, notices}: BuiltRows): Promise<void> {
-  const values = rows.map(row => ({...row, unpublished: true}));
-  if (!values[0]) {
+  if (!rows[0]) {
     return;
   }
-  const set = offered(Object.keys(values[0]));
+  const set = {...offered(Object.keys(rows[0])), documentValue: DOCUMENT_VALUE_UNLESS_RESTATED};
   const owners = JSON.stringify(Object.fromEntries(notices.map(({id, jobId}) => [id, jobId])));
   await db.transaction(async tx => {
-    await tx.insert(jobs).values(values).onConflictDoUpdate({target: jobs.id, set});
+    await tx.insert(jobs).values(rows).onConflictDoUpdate({target: jobs.id, set});
     await tx
       .insert(noticeIds)
       .select(sql`select key, value from json_each_text(${owners}::text::json) order by key`)
@@ -56,32 +66,17 @@ export async function publish(
 ): Promise<void> {
   await db.transaction(async tx => {
     const revision = await nextRevision(tx, sample);
-    await tx
-      .update(jobs)
-      .set({leftFeedAt: now, unpublished: true})
-      .where(isAmong(jobs.id, departed));
-    await tx
-      .update(jobs)
-      .set({leftFeedAt: null, unpublished: true})
-      .where(isAmong(jobs.id, returned));
-    const pending = and(eq(jobs.sample, sample), eq(jobs.unpublished, true));
-    await tx
-      .delete(listings)
-      .where(sql`${listings.jobId} in (select id from jobs where ${pending})`);
-    await tx.insert(listings).select(
-      tx
-        .select({
-          jobId: jobs.id,
-          sample: jobs.sample,
-          revision: sql<number>`${revision}::integer`.as('revision'),
-          card: jobs.card,
-          matches: jobs.matches,
-          documentValue: jobs.documentValue,
-        })
-        .from(jobs)
-        .where(and(pending, eq(jobs.status, 'active'), isNull(jobs.leftFeedAt))),
-    );
-    await tx.update(jobs).set({unpublished: false}).where(pending);
+    await tx.update(jobs).set({leftFeedAt: now}).where(isAmong(jobs.id, departed));
+    await tx.update(jobs).set({leftFeedAt: null}).where(isAmong(jobs.id, returned));
+    await tx.execute(sql`
+      delete from listings using jobs
+      where jobs.id = listings.job_id and listings.sample = ${sample}
+        and (jobs.fingerprint <> listings.fingerprint or jobs.left_feed_at is not null)`);
+    await tx.execute(sql`
+      insert into listings (job_id, sample, revision, fingerprint, card, matches, document_value)
+      select id, sample, ${revision}, fingerprint, card, matches, document_value from jobs
+      where sample = ${sample} and status = 'active' and left_feed_at is null
+        and not exists (select from listings where job_id = jobs.id)`);
     await saveFeedState(tx, sample, state);
   });
 }

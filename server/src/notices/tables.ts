@@ -25,8 +25,6 @@ export const jobs = pgTable('jobs', {
   /** A job that the API brought may be missing from the extract until then. */
   awaitedUntil: instant(),
   leftFeedAt: instant(),
-  /** Written by a load that has not reached the list yet. */
-  unpublished: boolean().notNull(),
 });
 
 /** A job that a contractor's row points to cannot be deleted, which is what keeps it from being pruned. */
@@ -45,6 +43,7 @@ export const listings = pgTable('listings', {
   jobId: partOfJob().primaryKey(),
   sample: boolean().notNull(),
   revision: integer().notNull(),
+  fingerprint: text().notNull(),
   card: text().notNull(),
   matches: text().notNull(),
   documentValue: jsonb().$type<UsdRange>(),
@@ -61,13 +60,14 @@ export const feedStates = pgTable('feed_states', {
   problem: text(),
   /** The last good download, or null when the list came from elsewhere. */
   download: jsonb().$type<LastDownload>(),
-  apiProblem: text(),
-  apiPausedUntil: instant(),
+  /** Why the API is being left alone, and until when. */
+  apiTrouble: jsonb().$type<{keyId: string; problem: string; until: string}>(),
   apiOffsetCountsRecords: boolean().notNull().default(false),
 });
 
-export type LastDownload = {
-  rules: string;
+type LastDownload = {
+  /** A digest of our rules and of the URL. */
+  readWith: string;
   rowCount: number;
   etag: string | null;
   lastModified: string | null;
