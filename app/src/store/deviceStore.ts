@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configureStore, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
-import {useSelector} from 'react-redux';
+import {useSelector, type TypedUseSelectorHook} from 'react-redux';
 import {persistReducer, persistStore} from 'redux-persist';
 import {clockSlice} from './clockSlice';
 import {draftsSlice} from './draftsSlice';
@@ -55,7 +55,7 @@ export const store = configureStore({
 
 export const persistor = persistStore(store);
 
-export const useDeviceState = useSelector.withTypes<ReturnType<typeof store.getState>>();
+export const useDeviceState: TypedUseSelectorHook<ReturnType<typeof store.getState>> = useSelector;
 
 /** Changes the device's state and starts writing it to disk at once, so that a force-quit loses nothing. */
 export async function remember(action: UnknownAction): Promise<void> {

@@ -1,7 +1,8 @@
+import type {Sort} from '@bidfinder/core/bid-list';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 type ListState = {
-  sort: 'deadline' | 'distance';
+  sort: Sort;
   hideReserved: boolean;
   /** By trade: the newest posting on the list when the user last looked at it. */
   lookedUpTo: Record<string, string>;

@@ -30,7 +30,7 @@ export function defineCollection<Value>(
         enabled,
       });
       const unsent = useDeviceState(
-        ({outbox}) => outbox.writes.filter(({collection}) => collection === name),
+        ({outbox}) => outbox.writes.filter((write: UnsentWrite) => write.collection === name),
         shallowEqual,
       );
       return {records: useMemo(() => withWrites(query.data, unsent), [query.data, unsent]), query};

@@ -56,13 +56,18 @@ export async function changeProfile(change: ProfileChange): Promise<void> {
 
 let startingSession: Promise<void> | null = null;
 
-/** A double tap, a retry and a kill halfway all carry on with one profile, since its token is kept first. */
-export async function setUpProfile(choice: {trade: Trade; zip: string}): Promise<void> {
+/** Starts an anonymous session unless there is one. A double tap starts only one. */
+export async function ensureSession(): Promise<void> {
   if (!store.getState().session.token) {
     startingSession ??= request<Session>({method: 'post', url: '/sessions'})
       .then(adoptSession)
       .finally(() => (startingSession = null));
     await startingSession;
   }
+}
+
+/** The token is kept first, so a retry or a kill halfway carries on with the same profile. */
+export async function setUpProfile(choice: {trade: Trade; zip: string}): Promise<void> {
+  await ensureSession();
   await changeProfile(choice);
 }

@@ -1,0 +1,136 @@
+import type {News} from '@bidfinder/core/bid-news';
+import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/deadline';
+import {formatRange} from '@bidfinder/core/money';
+import {describeMiles, describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
+import type {Verdict} from '@bidfinder/core/scorecard';
+import {STAGE_WORDS} from '@bidfinder/core/stages';
+import {formatDay} from '@bidfinder/core/time';
+import {useNavigation} from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {corners, palette} from '../../../constants/theme';
+import {Pill} from '../../ui/Pill';
+import {Touchable} from '../../ui/Touchable';
+import {colorOf, Txt} from '../../ui/Txt';
+import {SamplePill, ScorePill, SetAsidePill, StagePill} from './BidPills';
+import type {CardEntry} from './listRows';
+
+type Props = {
+  entry: CardEntry;
+  news: News | null;
+  result: Verdict['result'] | undefined;
+  sample: boolean;
+  now: number;
+  zone: string;
+};
+
+const ENDINGS = {cancelled: 'Cancelled', awarded: 'Awarded', archived: 'Closed'};
+
+export const BidCard = memo(function Card({
+  entry: {bid, miles, dueAt},
+  news,
+  result,
+  sample,
+  now,
+  zone,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const ending = bid.status && bid.status !== 'active' ? ENDINGS[bid.status] : null;
+  const open = !ending && dueAt > now;
+  const urgent = open && isUrgent(bid, now, zone);
+  const ink = urgent ? 'red' : 'ink';
+  const day = dueDay(bid, zone);
+  const place = describePlace(bid);
+  const unplaced = bid.popCountry ? 'Overseas' : place ? 'Site not stated' : LOCATION_NOT_STATED;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Bid', {noticeId: bid.noticeId})}
+      style={styles.card}>
+      <View style={styles.top}>
+        <View aria-hidden style={[styles.tile, {borderColor: colorOf(ink)}]}>
+          <Txt kind="subheading" ink={ink} maxFontSizeMultiplier={1.4} style={styles.day}>
+            {formatDay(day, 'DD')}
+          </Txt>
+          <Txt kind="caption" ink={ink} maxFontSizeMultiplier={1.4}>
+            {formatDay(day, 'MMM')}
+          </Txt>
+        </View>
+        <View style={styles.words}>
+          <Txt kind="strong" numberOfLines={3}>
+            {bid.title}
+          </Txt>
+          <Txt kind="caption" ink="muted">
+            {[bid.agency, place].filter(Boolean).join(' · ')}
+          </Txt>
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Txt kind="smallStrong">
+          {formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})}
+        </Txt>
+        <View style={styles.distance}>
+          <MapPin size={15} color={palette.muted} />
+          <Txt kind="small" ink="muted" style={styles.shrinks}>
+            {miles === null ? unplaced : describeMiles(miles, bid)}
+          </Txt>
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Txt kind="caption" ink={urgent ? 'red' : 'muted'} style={styles.shrinks}>
+          {`${STAGE_WORDS[bid.stage].dateLabel} ${describeDeadline(bid, zone)}`}
+        </Txt>
+        <Txt kind="captionLabel" ink={ink}>
+          {ending ?? describeDaysLeft(bid, now, zone)}
+        </Txt>
+      </View>
+      {(news || result || sample || bid.setAside || bid.stage !== 'open') && (
+        <View style={styles.pills}>
+          {news && <Pill label={news} tone="blue" />}
+          {result && <ScorePill result={result} />}
+          {bid.stage !== 'open' && <StagePill stage={bid.stage} />}
+          <SetAsidePill code={bid.setAside} />
+          {sample && <SamplePill />}
+        </View>
+      )}
+      {!!bid.why && (
+        <Txt kind="caption" ink="muted">
+          {bid.why}
+        </Txt>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    marginBottom: 12,
+    padding: 16,
+    gap: 6,
+    borderRadius: corners.card,
+    backgroundColor: palette.card,
+  },
+  top: {flexDirection: 'row', alignItems: 'flex-start', gap: 12, marginBottom: 2},
+  tile: {
+    minWidth: 50,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingTop: 6,
+    paddingBottom: 4,
+    borderWidth: 1,
+    borderRadius: corners.tile,
+  },
+  day: {marginBottom: -3},
+  words: {flex: 1, gap: 1},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  distance: {flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1},
+  shrinks: {flexShrink: 1},
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2},
+});

@@ -1,0 +1,47 @@
+import type {BidList, ListedBid} from '@bidfinder/core/api/bids';
+import {HOUR_MS} from '@bidfinder/core/time';
+import type {Trade} from '@bidfinder/core/trades';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {queryClient} from '../cache/queryClient';
+import {keptForADay} from '../cache/storedQueries';
+import {request} from '../http/request';
+import {RequestError} from '../http/RequestError';
+
+const NOT_LOADED = 'not_loaded';
+const WHILE_LOADING_MS = 5000;
+
+async function fetchList(trade: Trade): Promise<BidList> {
+  const list = await request<BidList>({url: '/bids', params: {trade, radius: 'any'}});
+  // A server with no copy yet must not read as "no bids", nor replace the copy on this device.
+  if (list.updatedAt === null) {
+    const message = list.stale
+      ? "The server couldn't get bids from SAM.gov. Try again later."
+      : "The server is still reading today's bids from SAM.gov. They will show here shortly.";
+    throw new RequestError(message, NOT_LOADED);
+  }
+  return list;
+}
+
+/** The trade's whole open list, so that radius, sort and search need no network. */
+export function useBidList(trade: Trade): UseQueryResult<BidList> {
+  return useQuery({
+    queryKey: ['bids', trade],
+    queryFn: () => fetchList(trade),
+    persister: keptForADay,
+    refetchInterval: ({state}) =>
+      state.error instanceof RequestError && state.error.code === NOT_LOADED
+        ? WHILE_LOADING_MS
+        : HOUR_MS,
+  });
+}
+
+/** A bid's card from a list in memory, to show while its detail loads. */
+export function findCachedBid(noticeId: string): (ListedBid & {sample: boolean}) | undefined {
+  for (const [, list] of queryClient.getQueriesData<BidList>({queryKey: ['bids']})) {
+    const bid = list && [...list.bids, ...list.related].find(card => card.noticeId === noticeId);
+    if (bid) {
+      return {...bid, sample: list.sample};
+    }
+  }
+  return undefined;
+}
