@@ -27,7 +27,8 @@ function noticeOf(record: unknown): Notice {
   const place = (path: string): string => text(`placeOfPerformance.${path}`);
   // Levels are joined by dots, which "U.S. AIR FORCE ACADEMY" also has.
   const levels = text('fullParentPathName').split(/(?<!\b[A-Z])\.(?! )/);
-  const office = text('fullParentPathCode').split('.').at(-1) || (levels.at(-1) ?? '');
+  // As in the extract, an office with no six-character code goes by its name.
+  const office = /\.(\w{6})$/.exec(text('fullParentPathCode'))?.[1] ?? levels.at(-1) ?? '';
   return {
     id: text('noticeId'),
     jobId: jobIdOf(office, text('solicitationNumber'), text('noticeId')),

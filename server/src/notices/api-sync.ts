@@ -7,10 +7,11 @@ import {SAM_ZONE} from './dates';
 import {readFeedState, saveFeedState} from './feed-state';
 import {loadNotices} from './load';
 import type {LoadServices} from './load-services';
-import {FeedError} from './notice';
+import {FeedError, type Notice} from './notice';
 import type {ApiSettings} from './sam-settings';
+import {isAmong} from './save-jobs';
 import {nextUtcMidnight, QuotaError, search, type ApiRound} from './search-api';
-import {jobs, listings} from './tables';
+import {jobs, listings, noticeIds} from './tables';
 
 /** Solicitations, combined ones, presolicitations and sources sought. */
 const LISTED_TYPES = 'o,k,p,r';
@@ -87,6 +88,19 @@ async function spendBudget(db: Db, round: ApiRound, keyId: string): Promise<void
   }
 }
 
+/** The feeds may spell an office differently, so a notice that is stored stays with its job. */
+async function underKnownJobs(db: Db, found: Map<string, Notice>): Promise<Notice[]> {
+  const known = await db
+    .select()
+    .from(noticeIds)
+    .where(isAmong(noticeIds.id, [...found.keys()]));
+  const jobIds = new Map(known.map(({id, jobId}) => [id, jobId]));
+  return [...found.values()].map(notice => ({
+    ...notice,
+    jobId: jobIds.get(notice.id) ?? notice.jobId,
+  }));
+}
+
 /** Adds same-day notices and attachment links. It never takes a job off the list, so a failure costs none. */
 export async function syncWithApi(
   services: LoadServices,
@@ -116,7 +130,7 @@ export async function syncWithApi(
     },
   );
   if (round.found.size > 0) {
-    const input = {files: [], notices: [...round.found.values()]};
+    const input = {files: [], notices: await underKnownJobs(db, round.found)};
     await loadNotices(services, {input, keeps: 'all'}, signal);
   }
   await saveFeedState(db, false, {apiTrouble, apiOffsetCountsRecords: round.offsetCountsRecords});

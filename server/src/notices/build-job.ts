@@ -7,7 +7,7 @@ import {isStage, type Notice} from './notice';
 import {readNoticeText, type NoticeText} from './notice-text';
 import {readableAgency, readableTitle} from './readable';
 import {amendmentsOf, attachmentsOf, postedAt, setAsideOf} from './versions';
-import {saysCancelled} from './wording';
+import {namesTheWork, saysCancelled} from './wording';
 
 export type JobDetail = Omit<Job, keyof Bid | 'status' | 'sample'> & NoticeText;
 
@@ -59,13 +59,13 @@ export function buildJob(
   if (!newest || !isStage(newest.kind) || !deadline) {
     return null;
   }
-  const latest = (field: 'title' | 'naicsCode' | 'productCode' | 'department'): Notice =>
+  const latest = (field: 'naicsCode' | 'productCode' | 'department'): Notice =>
     versions.findLast(notice => notice[field]) ?? newest;
   const since = notices.slice(notices.indexOf(newest) + 1);
   const told = [...versions, ...since.filter(saysCancelled).slice(0, 1)];
   const text = readNoticeText(told);
   const {description, facts} = text;
-  const {title} = latest('title');
+  const {title} = versions.findLast(notice => namesTheWork(notice.title)) ?? newest;
   const {naicsCode} = latest('naicsCode');
   const {productCode} = latest('productCode');
   const site = siteOf(versions);

@@ -38,7 +38,7 @@ export class CsvFile {
     const [line = '', ending = ''] = /^[^\r\n]*(\r\n|\r|\n|$)/.exec(start.toString('latin1')) ?? [];
     this.#lineEnd = ending === '\r' ? CR : LF;
     this.#firstRowAt = line.length;
-    const header = `${iconv.decode(start.subarray(0, line.length), this.#encoding).trim()}`;
+    const header = iconv.decode(start.subarray(0, line.length), this.#encoding).trim();
     const col = [',', ';', '\t'].find(mark => header.includes(mark)) ?? ',';
     this.#rowEnding = `${col}${END_OF_ROW}\n`;
     const names = header.split(col).map(name => name.replaceAll('"', '').trim());
@@ -94,7 +94,10 @@ export class CsvFile {
       throw new FeedError('it is cut off in the middle of a row');
     }
     end = cells ? end : lineEnd;
-    visit(cells, blockOffset + start, end - start);
+    // A spreadsheet writes its emptied rows as bare separators.
+    if (!cells || cells.findIndex(Boolean) < this.columns.length) {
+      visit(cells, blockOffset + start, end - start);
+    }
     return end;
   }
 

@@ -53,12 +53,16 @@ export class Extract extends CsvFile {
 
   /** Why a row is no use, or null. */
   flawOf(cells: string[]): string | null {
-    if (!isNoticeId(this.#cell(cells, 'NoticeId'))) {
+    if (!isNoticeId(this.idOf(cells))) {
       return 'no notice id';
     }
     return looksLikeDate(this.#cell(cells, 'PostedDate'))
       ? null
       : 'a PostedDate that is not YYYY-MM-DD, as when a spreadsheet rewrites dates';
+  }
+
+  idOf(cells: string[]): string {
+    return this.#cell(cells, 'NoticeId');
   }
 
   hasUnreadableDeadline(cells: string[]): boolean {

@@ -48,8 +48,8 @@ export function createFeed(settings: Settings, clock: Clock): Feed {
       return replaceList(services, {files, notices: []}, signal);
     },
     async samples(services, _state, signal) {
-      const extract = 'NoticeId,Title,Sol#,PostedDate,Type,ResponseDeadLine,NaicsCode';
-      const sampleAttachments = {};
+      const {sampleNotices} = await import('../samples/sample-notices');
+      const {extract, attachments: sampleAttachments} = sampleNotices(clock.now());
       await withIncomingFile(settings.dataDir, async path => {
         await writeFile(path, extract);
         const files = [{path, name: 'The sample extract'}];

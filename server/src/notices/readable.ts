@@ -4,7 +4,8 @@ import type {Notice} from './notice';
 const LONGEST_TITLE = 300;
 
 /** "Z2DA--", "Z--" and "56--" are product codes that SAM.gov's posting systems put in front. */
-const PRODUCT_CODE_PREFIX = /^(?:(?:[A-Z]|\d\d|[A-Z\d]{4}) ?-- ?|[YZ][12][A-Z]{2} ?[-:] ?)+/;
+const PRODUCT_CODE_PREFIX =
+  /^(?:(?:[A-Z]|(?=[A-Z]{0,3}\d)(?:[A-Z\d]{2}){1,2}) ?-- ?|[YZ][12][A-Z]{2} ?[-:] ?)+/;
 
 /** Parts of a department whose names tell a contractor less than the department's does. */
 const BACK_OFFICE = /^(OFFICES?\b|DEPARTMENTAL\b|USDA\b|IMMEDIATE OFFICE|ASSISTANT SECRETARY)/i;

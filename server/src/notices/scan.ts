@@ -40,6 +40,9 @@ export function scan(
   const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: []};
   const index = new RowIndex();
   const wanted = new Set<string>();
+  const {notices, skipped} = sources.searchReplies();
+  // The feeds may spell an office differently. The extract has the last word on which job a notice is.
+  const jobsOfApiNotices = new Map(notices.map(({id, jobId}) => [id, jobId]));
   const isForATrade = (work: WorkClues): boolean => matchTrades(work).length > 0;
 
   function scanExtract(extract: Extract, file: number): void {
@@ -61,6 +64,9 @@ export function scan(
         note('a ResponseDeadLine that is not YYYY-MM-DD, as when a spreadsheet rewrites dates');
       }
       const id = sources.idPrefix + extract.jobIdOf(cells);
+      if (jobsOfApiNotices.size > 0 && jobsOfApiNotices.has(extract.idOf(cells))) {
+        jobsOfApiNotices.set(extract.idOf(cells), id);
+      }
       index.add(crc32(id), {file, offset, length});
       if (
         stored.has(id) ||
@@ -75,15 +81,14 @@ export function scan(
   }
 
   sources.eachExtract(scanExtract);
-  const {notices, skipped} = sources.searchReplies();
   result.rowCount += notices.length + skipped;
   if (skipped > 0) {
     result.flaws["no id, no date or a link to SAM.gov's test system"] = skipped;
   }
   const noticesByJob = new Map<string, Notice[]>();
   for (const notice of notices) {
-    const id = notice.jobId;
-    noticesByJob.set(id, [...(noticesByJob.get(id) ?? []), notice]);
+    const id = jobsOfApiNotices.get(notice.id) ?? notice.jobId;
+    noticesByJob.set(id, [...(noticesByJob.get(id) ?? []), {...notice, jobId: id}]);
     if (stored.has(id) || (isStage(notice.kind) && isForATrade(notice))) {
       wanted.add(id);
     }

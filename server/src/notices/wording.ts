@@ -1,4 +1,4 @@
-/** What a notice's words say about the notice itself. Neither feed has a flag for these. */
+// What a notice's words say about the notice itself. Neither feed has a flag for these.
 
 const LONGEST_NOTE = 1500;
 const LONGEST_POINTER = 200;
@@ -8,10 +8,10 @@ const NOTE_WORDS =
 const POINTER_WORDS = /\b(see|refer to|attach(ed|ments?)|uploaded|posted|n\/a)\b/i;
 
 const CANCELLED_TITLE =
-  /(^|--|[-–—:*([|] ?)\W{0,5}cancell?(ed|ation)\b|\bcancell?ed\W{0,5}$|\b(notice of|solicitation|rf[pq]) cancell?(ed|ation)\b|\bcancell?ation (notice|of (solicitation|rf[pq]))/i;
+  /(^|--|[-–—:*([|] ?)\W{0,5}cancell?(ed|ation)\b|\bcancell?ed\W{0,5}$|\b(notice of|solicitation|rf[pq]) cancell?(ed|ation)\b|\bcancell?ation (notice|of (solicitation|rf[pq]))/gi;
 const THE_JOB =
   '(?:solicitation|requirement|procurement|acquisition|project|notice|opportunity|synopsis|rf[pq]|ifb|request for \\w+|invitation for bids?)';
-const ITS_NUMBER = '(?: (?:no\\.|number|#))?(?:,? \\(?[\\w-]*\\d[\\w-]*\\)?,?)?';
+const ITS_NUMBER = '(?: (?:no\\.|number|#))?(?:,? \\(?(?=[a-z-]{0,12}\\d)[\\w-]{1,40}\\)?,?)?';
 const CANCELLED_TEXT = new RegExp(
   [
     `\\b${THE_JOB}${ITS_NUMBER} (?:is|has been) (?:hereby |being |now |officially )?cancell?ed\\b`,
@@ -22,6 +22,10 @@ const CANCELLED_TEXT = new RegExp(
 );
 const ONLY_SUPPOSED =
   /\b(if|unless|until|when|whether|event|should|case|right|not|previous|prior|original|earlier|replaces|supersedes)\b[^.;:]*$/i;
+const AN_EVENT = '(?:site visit|meeting|conference|walk-?\\w{0,7}|industry day)';
+const EVENT_BEFORE = new RegExp(`${AN_EVENT}(?: (?:for|of) (?:this|the))? $`, 'i');
+const EVENT_AFTER = new RegExp(`^ (?:of )?(?:the )?${AN_EVENT}`, 'i');
+const NOTICE_NUMBER = /[\w-]{0,20}\d[\w-]{8,20}/;
 const REVIVED = /\b(reinstat|re-?open|rescind)/i;
 
 /** An amendment's text that points to a change or a file, and does not describe the work. */
@@ -35,28 +39,30 @@ export function isOnlyANote(text: string, earlierText: string): boolean {
 
 type Words = {title: string; description: string; solicitationNumber: string};
 
-/** Boilerplate about a right to cancel does not count, nor does the end of some other solicitation. */
+const bare = (text: string): string => text.replace(/[\W_]/g, '').toUpperCase();
+
+/** Boilerplate about a right to cancel does not count, nor does the end of a site visit or of another solicitation. */
 export function saysCancelled({title, description, solicitationNumber}: Words): boolean {
-  if (CANCELLED_TITLE.test(title)) {
-    return true;
+  function saidIn(raw: string, pattern: RegExp): boolean {
+    const text = /cancel/i.test(raw) ? raw.replace(/\s+/g, ' ') : '';
+    return [...text.matchAll(pattern)].some(({0: words, index}) => {
+      const before = text.slice(Math.max(0, index - 80), index);
+      const after = text.slice(index + words.length, index + words.length + 300);
+      const [number] = NOTICE_NUMBER.exec(words + (/^ [\w-]{1,40}/.exec(after) ?? '')) ?? [];
+      return (
+        !ONLY_SUPPOSED.test(before) &&
+        !EVENT_BEFORE.test(before) &&
+        !EVENT_AFTER.test(after) &&
+        !REVIVED.test(`${text.slice(0, 300)} ${after}`) &&
+        (!number || !solicitationNumber || bare(solicitationNumber).includes(bare(number)))
+      );
+    });
   }
-  if (!/cancel/i.test(description)) {
-    return false;
-  }
-  const bare = (text: string): string => text.replace(/\W/g, '').toUpperCase();
-  const text = description.replace(/\s+/g, ' ');
-  return [...text.matchAll(CANCELLED_TEXT)].some(({0: words, index}) => {
-    const end = index + words.length;
-    const after = text.slice(end, end + 40);
-    const [number] = /[\w-]{0,20}\d[\w-]{8,20}/.exec(words + (/^ [\w-]+/.exec(after) ?? '')) ?? [];
-    return (
-      !ONLY_SUPPOSED.test(text.slice(Math.max(0, index - 80), index)) &&
-      !/^ ?(site visit|meeting|conference|walk)/i.test(after) &&
-      !/\b(site visit|meeting|conference) (for|of) (this|the) $/i.test(
-        text.slice(Math.max(0, index - 30), index),
-      ) &&
-      !REVIVED.test(text.slice(0, 300) + text.slice(end, end + 300)) &&
-      (!number || !solicitationNumber || bare(solicitationNumber).includes(bare(number)))
-    );
-  });
+  return saidIn(title, CANCELLED_TITLE) || saidIn(description, CANCELLED_TEXT);
 }
+
+/** An amendment is sometimes titled only "Amendment 0002". */
+export const namesTheWork = (title: string): boolean =>
+  !/^((amendment|amend|mod|modification|update|no|cancell?ed)\b|[\W\d_])*$/i.test(
+    title.slice(0, 100),
+  );

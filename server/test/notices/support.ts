@@ -1,7 +1,11 @@
+import assert from 'node:assert/strict';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {HOUR_MS} from '@bidfinder/core/time';
-import {noticeRow} from '../support/extract';
+import {buildRows} from '../../src/notices/job-rows';
+import {scan} from '../../src/notices/scan';
+import {Sources} from '../../src/notices/sources';
+import {extractBytes, noticeRow, TEST_NOW} from '../support/extract';
 import {eventually, scratchFolder} from '../support/scratch';
 import {startServer} from '../support/server';
 
@@ -53,3 +57,38 @@ export async function startLive(sam, {env, ...options} = {}) {
 /** The counts of each load that a server has logged. */
 export const loadsOf = server =>
   server.logLines.map(line => JSON.parse(line)).filter(({msg}) => msg === 'Loaded notices');
+
+/** What the reader thread makes of these files, run on this thread with no database. */
+export function readFiles(...contents) {
+  const files = contents.map(content => ({
+    path: writeScratch('notices', content),
+    name: 'The file',
+  }));
+  const sources = new Sources({files, notices: []});
+  const {changed, flaws} = scan(sources, {stored: new Map(), rules: ''}, () => {});
+  const {rows, notices, failures} = buildRows(sources, {changed, now: new Date(TEST_NOW)});
+  assert.deepEqual(failures, []);
+  const jobs = rows
+    .toSorted((a, b) => a.id.localeCompare(b.id))
+    .map(({id, card, detail, status, matches}) => ({
+      ...JSON.parse(card),
+      ...JSON.parse(detail),
+      status,
+      trades: JSON.parse(matches).map(({trade}) => trade),
+      ids: notices
+        .filter(({jobId}) => jobId === id)
+        .map(notice => notice.id)
+        .sort(),
+    }));
+  return {jobs, flaws};
+}
+
+/** The one job that these rows make. */
+export function jobOf(...rows) {
+  const {jobs} = readFiles(extractBytes(rows));
+  assert.equal(jobs.length, 1);
+  return jobs[0];
+}
+
+export const searchReply = records =>
+  JSON.stringify({totalRecords: records.length, opportunitiesData: records});
