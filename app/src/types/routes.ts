@@ -22,7 +22,8 @@ export type ContractorRoutes = {
   Scorecard: {noticeId: string};
   ScorecardHistory: {noticeId: string};
   Checklist: {noticeId: string};
-  CoachThread: {threadId?: string; noticeId?: string; question?: string};
+  CoachHistory: undefined;
+  CoachThread: {threadId: string};
   GuideEntry: {entryId: string};
   RegistrationStep: {stepNo: number};
   BookSlot: {slotId: string; startAt: string};

@@ -1,15 +1,6 @@
 import {randomBytes} from 'node:crypto';
-import iconv from 'iconv-lite';
 
-export const EXTRACT_COLUMNS =
-  `NoticeId,Title,Sol#,Department/Ind.Agency,CGAC,Sub-Tier,FPDS Code,Office,AAC Code,PostedDate,Type,
-BaseType,ArchiveType,ArchiveDate,SetASideCode,SetASide,ResponseDeadLine,NaicsCode,ClassificationCode,
-PopStreetAddress,PopCity,PopState,PopZip,PopCountry,Active,AwardNumber,AwardDate,Award$,Awardee,
-PrimaryContactTitle,PrimaryContactFullname,PrimaryContactEmail,PrimaryContactPhone,PrimaryContactFax,
-SecondaryContactTitle,SecondaryContactFullname,SecondaryContactEmail,SecondaryContactPhone,
-SecondaryContactFax,OrganizationType,State,City,ZipCode,CountryCode,AdditionalInfoLink,Link,Description`.split(
-    /,\s*/,
-  );
+export {EXTRACT_COLUMNS, extractBytes} from '../../src/samples/extract-format';
 
 /** Where every test's clock starts: a Wednesday, 9 AM in Denver. */
 export const TEST_NOW = '2027-01-06T16:00:00Z';
@@ -39,13 +30,4 @@ export function noticeRow(columns: Record<string, string> = {}): Record<string, 
     Description: 'Remove the existing roof and install a new TPO membrane.',
     ...columns,
   };
-}
-
-/** The bytes of an extract, quoted and encoded as SAM.gov writes it. */
-export function extractBytes(rows) {
-  const lines = [EXTRACT_COLUMNS, ...rows.map(row => EXTRACT_COLUMNS.map(name => row[name] ?? ''))];
-  const text = lines.map(
-    cells => `${cells.map(cell => `"${cell.replaceAll('"', '""')}"`).join(',')}\n`,
-  );
-  return iconv.encode(text.join(''), 'windows-1252');
 }

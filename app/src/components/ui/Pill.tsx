@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {tones, type Tone} from '../../constants/theme';
 import {Txt} from './Txt';
 
-type Props = {label: string; tone: Tone};
+type Props = {label: string; tone: Tone; roomy?: boolean};
 
-export function Pill({label, tone}: Props): ReactElement {
+export function Pill({label, tone, roomy}: Props): ReactElement {
   return (
-    <View style={[styles.pill, {backgroundColor: tones[tone].tint}]}>
+    <View style={[styles.pill, roomy && styles.roomy, {backgroundColor: tones[tone].tint}]}>
       <Txt kind="captionLabel" ink={tone}>
         {label}
       </Txt>
@@ -17,4 +17,5 @@ export function Pill({label, tone}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pill: {borderRadius: 14, paddingHorizontal: 10, paddingVertical: 3, maxWidth: '100%'},
+  roomy: {borderRadius: 18, paddingHorizontal: 12, paddingVertical: 8},
 });

@@ -8,6 +8,7 @@ import {BidScreen} from '../Contractor/Bid/BidScreen';
 import {ScorecardScreen} from '../Contractor/Bid/ScorecardScreen';
 import {ScorecardHistoryScreen} from '../Contractor/Bid/ScorecardHistoryScreen';
 import {ChecklistScreen} from '../Contractor/Bid/ChecklistScreen';
+import {CoachHistoryScreen} from '../Contractor/Coach/CoachHistoryScreen';
 import {CoachThreadScreen} from '../Contractor/Coach/CoachThreadScreen';
 import {GuideEntryScreen} from '../Contractor/Coach/GuideEntryScreen';
 import {RegistrationStepScreen} from '../Contractor/Registration/RegistrationStepScreen';
@@ -31,6 +32,7 @@ export function ContractorNavigator(): ReactElement {
       <Stack.Screen name="Scorecard" component={ScorecardScreen} />
       <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
       <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      <Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
       <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
       <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
       <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />

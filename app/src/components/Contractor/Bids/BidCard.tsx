@@ -62,7 +62,7 @@ export const BidCard = memo(function Card({
             {bid.title}
           </Txt>
           <Txt kind="caption" ink="muted">
-            {[bid.agency, place].filter(Boolean).join(' · ')}
+            {[bid.agency, place?.replace(', ', ',\u00a0')].filter(Boolean).join(' · ')}
           </Txt>
         </View>
       </View>

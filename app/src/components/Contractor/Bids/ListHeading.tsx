@@ -34,7 +34,9 @@ export function ListHeading({arranged, savedCount, onToggleSaved, children}: Pro
       title={
         savedOnly ? countOf(savedCount, 'saved bid') : countBids(arranged, tradeInSentence(trade))
       }
-      subtitle={savedOnly ? 'kept on this device for offline use' : `${range} ${city}, ${state}`}
+      subtitle={
+        savedOnly ? 'kept on this device for offline use' : `${range} ${city},\u00a0${state}`
+      }
       aside={
         <IconButton
           icon={Bookmark}

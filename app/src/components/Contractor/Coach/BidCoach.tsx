@@ -1,6 +1,8 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Passage} from '@bidfinder/core/passages';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {useThreads} from '../../../features/coach/coachApi';
+import {Chat} from './Chat';
 
 type Props = {
   bid: BidDetail;
@@ -9,7 +11,19 @@ type Props = {
   onOpenPassage: (passage: Passage) => void;
 };
 
-/** The chat on the bid page. Fills its parent, which gives it a white ground. */
-export function BidCoach(_props: Props): ReactElement | null {
-  return null;
+/** The chat on the bid page, which carries on the job's newest thread. Fills a white parent. */
+export function BidCoach({bid, prefill, onOpenPassage}: Props): ReactElement {
+  const [started, setStarted] = useState<string>();
+  const earlier = useThreads().data?.find(({jobId}) => jobId === bid.jobId);
+  return (
+    <Chat
+      draftKey={`coach:${bid.jobId}`}
+      threadId={started ?? earlier?.id}
+      onThread={setStarted}
+      noticeId={bid.noticeId}
+      bid={bid}
+      prefill={prefill}
+      onOpenPassage={onOpenPassage}
+    />
+  );
 }

@@ -1,7 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import type {ReactElement} from 'react';
+import {Chat} from '../../../components/Contractor/Coach/Chat';
+import {ChatPanel} from '../../../components/Contractor/Coach/ChatPanel';
+import {IconButton} from '../../../components/ui/IconButton';
 import {Page} from '../../../components/ui/Page';
 import {TabHeader} from '../../../components/ui/TabHeader';
+import {useDraft} from '../../../hooks/useDraft';
 
 export function CoachScreen(): ReactElement {
-  return <Page header={<TabHeader title="Coach" />}>{null}</Page>;
+  const navigation = useNavigation();
+  // Kept like a draft, so that a half-typed follow-up comes back with its thread.
+  const [threadId, setThreadId] = useDraft('coach:tab:thread');
+  const actions = (
+    <>
+      {threadId !== '' && (
+        <IconButton
+          icon={SquarePen}
+          ink="onAccent"
+          label="New conversation"
+          onPress={() => setThreadId('')}
+        />
+      )}
+      <IconButton
+        icon={History}
+        ink="onAccent"
+        label="Past conversations"
+        onPress={() => navigation.navigate('CoachHistory')}
+      />
+    </>
+  );
+  return (
+    <Page fixed header={<TabHeader title="Coach" aside={actions} />}>
+      <ChatPanel>
+        <Chat draftKey="coach:tab" threadId={threadId || undefined} onThread={setThreadId} />
+      </ChatPanel>
+    </Page>
+  );
 }

@@ -1,0 +1,99 @@
+import type {CoachMessage} from '@bidfinder/core/api/coach';
+import type {Passage} from '@bidfinder/core/passages';
+import {useMutation} from '@tanstack/react-query';
+import {useRef, useState, type ComponentRef, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {reportAnswer} from '../../../features/coach/coachApi';
+import {messageOf} from '../../../features/http/RequestError';
+import {showSuccess} from '../../../utils/toasts';
+import {ConfirmDialog} from '../../ui/ConfirmDialog';
+import {AnswerBubble} from './AnswerBubble';
+import {QuestionBubble} from './QuestionBubble';
+import {Working} from './Working';
+
+type Props = {
+  threadId: string | undefined;
+  messages: CoachMessage[];
+  /** The question that is waiting for its answer. */
+  pending: string | null;
+  onOpenPassage: (passage: Passage) => void;
+  /** Shown above and below the messages. */
+  before: ReactNode;
+  after: ReactNode;
+};
+
+export function Transcript({
+  threadId,
+  messages,
+  pending,
+  onOpenPassage,
+  before,
+  after,
+}: Props): ReactElement {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const lastQuestionTop = useRef(0);
+  const [reporting, setReporting] = useState<string | null>(null);
+  const report = useMutation({
+    mutationFn: () => reportAnswer(threadId!, reporting!),
+    onSuccess() {
+      setReporting(null);
+      showSuccess('Reported. An adviser can now read this answer.');
+    },
+  });
+  // A long answer is read from its start, so the view rests on the question above it.
+  const showLatest = (): void =>
+    scroller.current?.scrollTo({y: lastQuestionTop.current - 8, animated: false});
+  const question = (key: string | number, text: string): ReactElement => (
+    <View
+      key={key}
+      onLayout={({nativeEvent}) => {
+        lastQuestionTop.current = Math.max(lastQuestionTop.current, nativeEvent.layout.y);
+        showLatest();
+      }}>
+      <QuestionBubble text={text} />
+    </View>
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={showLatest}
+      contentContainerStyle={styles.messages}>
+      {before}
+      {messages.map((message, index) =>
+        message.role === 'user' ? (
+          question(index, message.text)
+        ) : (
+          <AnswerBubble
+            key={index}
+            message={message}
+            onOpenPassage={onOpenPassage}
+            onReport={() => setReporting(message.id)}
+          />
+        ),
+      )}
+      {pending !== null && question(messages.length, pending)}
+      {pending !== null && <Working />}
+      {after}
+      <ConfirmDialog
+        visible={reporting !== null}
+        title="Report this answer?"
+        message="Use this for an answer that is wrong or unsafe. An adviser will be able to read it, with your question."
+        confirmLabel="Send report"
+        busy={report.isPending}
+        error={report.error && messageOf(report.error)}
+        onConfirm={report.mutate}
+        onCancel={() => {
+          setReporting(null);
+          report.reset();
+        }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: {flexGrow: 1, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 6, gap: 8},
+});
