@@ -78,8 +78,22 @@ CREATE TABLE "registration_steps" (
 	CONSTRAINT "registration_steps_profile_id_step_no_pk" PRIMARY KEY("profile_id","step_no")
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_ticks" (
+	"profile_id" uuid NOT NULL,
+	"job_id" text NOT NULL,
+	"item_id" text NOT NULL,
+	CONSTRAINT "checklist_ticks_profile_id_job_id_item_id_pk" PRIMARY KEY("profile_id","job_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_bids" (
+	"profile_id" uuid NOT NULL,
+	"job_id" text NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_bids_profile_id_job_id_pk" PRIMARY KEY("profile_id","job_id")
+);
+--> statement-breakpoint
 CREATE TABLE "scorecards" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"profile_id" uuid NOT NULL,
 	"job_id" text NOT NULL,
 	"notice_id" text NOT NULL,
@@ -87,16 +101,22 @@ CREATE TABLE "scorecards" (
 	"crew" boolean NOT NULL,
 	"bonding" boolean NOT NULL,
 	"timeline" boolean NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "scorecards_profile_id_id_pk" PRIMARY KEY("profile_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_steps" ADD CONSTRAINT "registration_steps_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_ticks" ADD CONSTRAINT "checklist_ticks_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_ticks" ADD CONSTRAINT "checklist_ticks_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_bids" ADD CONSTRAINT "saved_bids_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_bids" ADD CONSTRAINT "saved_bids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint
-CREATE INDEX "scorecards_profile_id_job_id_index" ON "scorecards" USING btree ("profile_id","job_id");--> statement-breakpoint
+CREATE INDEX "checklist_ticks_job_id_index" ON "checklist_ticks" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "saved_bids_job_id_index" ON "saved_bids" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "scorecards_job_id_index" ON "scorecards" USING btree ("job_id");

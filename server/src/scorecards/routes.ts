@@ -1,4 +1,12 @@
 import type {Api} from '../http/api';
 import type {Services} from '../services';
+import {checklistRoutes} from './checklist-routes';
+import {savedRoutes} from './saved-routes';
+import {scoringRoutes} from './scoring-routes';
 
-export async function scorecardRoutes(_api: Api, _services: Services): Promise<void> {}
+/** What a contractor keeps about a job. Every write is safe to send twice. */
+export async function scorecardRoutes(api: Api, services: Services): Promise<void> {
+  scoringRoutes(api, services);
+  savedRoutes(api, services);
+  checklistRoutes(api, services);
+}
