@@ -1,1 +1,6 @@
-export function useCrashReportUser(_profileId: string | undefined): void {}
+import {useEffect} from 'react';
+import {setCrashReportUser} from './crashReports';
+
+export function useCrashReportUser(profileId: string | undefined): void {
+  useEffect(() => setCrashReportUser(profileId), [profileId]);
+}
