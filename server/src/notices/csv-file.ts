@@ -14,7 +14,9 @@ const BYTE_ORDER_MARK = Buffer.from('\ufeff');
 const END_OF_ROW = '|';
 
 /** `cells` is null for a row that does not fit the header. */
-type RowVisitor = (cells: string[] | null, offset: number, length: number) => void;
+type RowVisitor = (cells: string[] | null, bytes: Buffer, offset: number) => void;
+/** Sees each line before it is parsed, and says whether it has dealt with it as a whole row. */
+type Shortcut = (line: Buffer, offset: number) => boolean;
 
 export function readBytes(fd: number, offset: number, length: number): Buffer {
   const bytes = Buffer.allocUnsafe(length);
@@ -25,7 +27,7 @@ export function readBytes(fd: number, offset: number, length: number): Buffer {
 export class CsvFile {
   readonly columns: string[];
   readonly #fd: number;
-  readonly #encoding: 'utf8' | 'windows-1252';
+  readonly encoding: 'utf8' | 'windows-1252';
   readonly #lineEnd: number;
   readonly #firstRowAt: number;
   readonly #rowEnding: string;
@@ -34,11 +36,11 @@ export class CsvFile {
   constructor(fd: number) {
     const start = readBytes(fd, 0, 64 * 1024);
     this.#fd = fd;
-    this.#encoding = start.subarray(0, 3).equals(BYTE_ORDER_MARK) ? 'utf8' : 'windows-1252';
+    this.encoding = start.subarray(0, 3).equals(BYTE_ORDER_MARK) ? 'utf8' : 'windows-1252';
     const [line = '', ending = ''] = /^[^\r\n]*(\r\n|\r|\n|$)/.exec(start.toString('latin1')) ?? [];
     this.#lineEnd = ending === '\r' ? CR : LF;
     this.#firstRowAt = line.length;
-    const header = iconv.decode(start.subarray(0, line.length), this.#encoding).trim();
+    const header = iconv.decode(start.subarray(0, line.length), this.encoding).trim();
     const col = [',', ';', '\t'].find(mark => header.includes(mark)) ?? ',';
     this.#rowEnding = `${col}${END_OF_ROW}\n`;
     const names = header.split(col).map(name => name.replaceAll('"', '').trim());
@@ -50,7 +52,7 @@ export class CsvFile {
   /** The cells of one row's bytes, or null when they do not fit the header. */
   parse(bytes: Buffer): string[] | null {
     const row = bytes.at(-1) === CR ? bytes.subarray(0, -1) : bytes;
-    const text = isAscii(row) ? row.toString('latin1') : iconv.decode(row, this.#encoding);
+    const text = isAscii(row) ? row.toString('latin1') : iconv.decode(row, this.encoding);
     const rows = this.#parser.stringArrs<string[]>(text + this.#rowEnding);
     const cells = rows[0];
     const count = this.columns.length;
@@ -60,7 +62,7 @@ export class CsvFile {
   }
 
   /** Throws when the file stops in the middle of a row. */
-  eachRow(visit: RowVisitor): void {
+  eachRow(visit: RowVisitor, shortcut?: Shortcut): void {
     const space = Buffer.allocUnsafe(BLOCK_BYTES);
     for (let offset = this.#firstRowAt, atEnd = false; !atEnd;) {
       const block = space.subarray(0, readSync(this.#fd, space, 0, BLOCK_BYTES, offset));
@@ -69,23 +71,30 @@ export class CsvFile {
       const limit = atEnd ? block.length : BLOCK_BYTES - LONGEST_ROW_BYTES;
       let start = 0;
       while (start < limit) {
-        start = this.#visitRow(block, start, offset, visit) + 1;
+        start = this.#visitRow(block, start, offset, visit, shortcut) + 1;
       }
       offset += start;
     }
   }
 
   /** Gives where the row ended. A broken row costs only its own line, whatever quote it left open. */
-  #visitRow(block: Buffer, start: number, blockOffset: number, visit: RowVisitor): number {
+  #visitRow(
+    block: Buffer,
+    start: number,
+    blockOffset: number,
+    visit: RowVisitor,
+    shortcut?: Shortcut,
+  ): number {
     const lineEnd = this.#endOfLine(block, start);
     if (lineEnd - start >= LONGEST_ROW_BYTES) {
       throw new FeedError('it has a line longer than 1 MB');
     }
-    if (lineEnd - start <= 1) {
+    const line = block.subarray(start, lineEnd);
+    if (line.length <= 1 || shortcut?.(line, blockOffset + start)) {
       return lineEnd;
     }
     let end = lineEnd;
-    let cells = this.parse(block.subarray(start, end));
+    let cells = this.parse(line);
     if (!cells) {
       end = this.#endOfQuotes(block, start);
       cells = end > lineEnd ? this.parse(block.subarray(start, end)) : null;
@@ -96,7 +105,7 @@ export class CsvFile {
     end = cells ? end : lineEnd;
     // A spreadsheet writes its emptied rows as bare separators.
     if (!cells || cells.findIndex(Boolean) < this.columns.length) {
-      visit(cells, blockOffset + start, end - start);
+      visit(cells, end === lineEnd ? line : block.subarray(start, end), blockOffset + start);
     }
     return end;
   }

@@ -1,10 +1,9 @@
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
 import {HOUR_MS} from '@bidfinder/core/time';
-import {FeedError} from './notice';
+import {FeedError, LARGEST_FILE_BYTES} from './notice';
 import type {SamSettings} from './sam-settings';
 
-const LARGEST_EXTRACT_BYTES = 4 * 2 ** 30;
 const LONGEST_DOWNLOAD_MS = HOUR_MS;
 const WRITE_BUFFER_BYTES = 4 * 2 ** 20;
 
@@ -43,7 +42,7 @@ export async function downloadExtract(
     let bytes = 0;
     for await (const chunk of chunks) {
       bytes += chunk.length;
-      if (bytes > LARGEST_EXTRACT_BYTES) {
+      if (bytes > LARGEST_FILE_BYTES) {
         throw failed('it is larger than 4 GB');
       }
       silence.refresh();

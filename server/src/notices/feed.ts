@@ -29,6 +29,7 @@ export type Feed = {
 
 export function createFeed(settings: Settings, clock: Clock): Feed {
   const sam = readSamSettings(settings);
+  const extractSource = {sam};
   const live = settings.source === 'live';
   const intervalMs = live ? sam.refreshMs : Infinity;
 
@@ -42,7 +43,7 @@ export function createFeed(settings: Settings, clock: Clock): Feed {
   }
 
   const refreshers: Record<Settings['source'], Feed['refresh']> = {
-    live: (services, state, signal) => refreshFromExtract(services, sam, state, signal),
+    live: (services, state, signal) => refreshFromExtract(services, extractSource, state, signal),
     files(services, _state, signal) {
       const files = settings.noticeFiles.map(path => ({path, name: basename(path)}));
       return replaceList(services, {files, notices: []}, signal);

@@ -10,12 +10,16 @@ import {progressLog} from './progress';
 import {rulesVersion} from './rules-version';
 import type {SamSettings} from './sam-settings';
 import type {Scan} from './scan';
+import type {UnwantedRows} from './unwanted-rows';
 
 /** The extract is rebuilt daily, so at this age a rebuild has been missed. */
 const OUTDATED_AFTER_MS = 2 * DAY_MS;
 /** By then a smaller extract is likelier to be right than our copy is. */
 const SHRINKING_BELIEVED_AFTER_MS = 4 * DAY_MS;
 const ROWS_NEVER_MISSED = 10;
+
+/** `unwanted` only saves time, so it may live in one server's memory. */
+export type ExtractSource = {sam: SamSettings; unwanted?: UnwantedRows};
 
 const ageOf = (state: FeedState | undefined, now: Date): number =>
   now.getTime() - (state?.updatedAt ?? now).getTime();
@@ -51,11 +55,12 @@ function madeAt(
 /** Fetches and loads the daily extract, unless it and our rules are both unchanged. */
 export async function refreshFromExtract(
   services: LoadServices,
-  sam: SamSettings,
+  source: ExtractSource,
   state: FeedState | undefined,
   signal: AbortSignal,
 ): Promise<void> {
   const {db, clock, log} = services;
+  const {sam, unwanted} = source;
   const readWith = hash('sha1', (await rulesVersion()) + sam.extractUrl);
   const progress = progressLog(log);
   await withIncomingFile(sam.dataDir, async path => {
@@ -70,12 +75,13 @@ export async function refreshFromExtract(
     }
     const accept = (scan: Scan) => {
       refuseIfSmall(scan, state, clock.now());
+      source.unwanted = scan.unwanted;
       return {
         updatedAt: madeAt(validators, scan, state, clock.now()),
         download: {...validators, readWith, rowCount: scan.rowCount},
       };
     };
     const input = {files: [{path, name: "SAM.gov's extract"}], notices: []};
-    await loadNotices(services, {input, keeps: 'awaited', accept}, signal);
+    await loadNotices(services, {input, keeps: 'awaited', unwanted, accept}, signal);
   });
 }

@@ -10,6 +10,7 @@ import {publish} from './save-jobs';
 import type {Scan} from './scan';
 import type {LoadInput} from './sources';
 import {jobs} from './tables';
+import type {UnwantedRows} from './unwanted-rows';
 
 type StoredJob = Pick<
   typeof jobs.$inferSelect,
@@ -20,6 +21,7 @@ export type Load = {
   input: LoadInput;
   /** Which stored jobs stay listed although the input lacks them. */
   keeps: 'none' | 'awaited' | 'all';
+  unwanted?: UnwantedRows;
   /** For a whole list. It sees the scan before anything is written, and throws to refuse it. */
   accept?(scan: Scan): Pick<FeedStateChange, 'updatedAt' | 'download'>;
 };
@@ -35,7 +37,7 @@ function readStoredJobs(db: Db, sample: boolean): Promise<StoredJob[]> {
 /** Reads the input, stores the jobs that changed and publishes the list. Hold the refresh lock. */
 export async function loadNotices(
   services: LoadServices,
-  {input, keeps, accept}: Load,
+  {input, keeps, unwanted, accept}: Load,
   signal: AbortSignal,
 ): Promise<void> {
   const {db, clock, log} = services;
@@ -46,7 +48,7 @@ export async function loadNotices(
     const storedJobs = await readStoredJobs(db, sample);
     const stored = new Map(storedJobs.map(({id, fingerprint}) => [id, fingerprint]));
     const progress = progressLog(log);
-    const scan = await reader.scan({stored, rules: await rulesVersion()}, rows =>
+    const scan = await reader.scan({stored, rules: await rulesVersion(), unwanted}, rows =>
       progress('Reading notices', {rows}),
     );
     const accepted = accept?.(scan);

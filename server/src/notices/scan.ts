@@ -1,11 +1,18 @@
 import {createHash} from 'node:crypto';
 import {crc32} from 'node:zlib';
-import {matchTrades, type WorkClues} from '../matching/match-trades';
+import {matchTrades} from '../matching/match-trades';
 import {readBytes} from './csv-file';
 import type {Extract} from './extract';
 import {FeedError, isStage, type Notice} from './notice';
-import {RowIndex, type RowPlace} from './row-index';
+import {keyOfJob, RowIndex, type RowPlace} from './row-index';
 import type {Sources} from './sources';
+import {
+  addUnwanted,
+  digestOf,
+  emptyUnwantedRows,
+  keyOfUnwanted,
+  type UnwantedRows,
+} from './unwanted-rows';
 
 const PROGRESS_EVERY_ROWS = 10_000;
 const MOST_BAD_ROWS = {count: 5, share: 0.1};
@@ -15,6 +22,8 @@ export type ScanOrder = {
   stored: Map<string, string>;
   /** Part of every fingerprint, so that new rules reach unchanged notices. */
   rules: string;
+  /** From this server's last scan. */
+  unwanted?: UnwantedRows;
 };
 
 /** Where to find the notices of a job that is new or has changed. */
@@ -26,7 +35,39 @@ export type Scan = {
   flaws: Record<string, number>;
   unchanged: string[];
   changed: ChangedJob[];
+  unwanted: UnwantedRows;
 };
+
+function refuseIfMostlyBad(flaws: Map<string, number>, rowCount: number): void {
+  const badCount = [...flaws.values()].reduce((sum, count) => sum + count, 0);
+  const [commonest] = [...flaws].sort((a, b) => b[1] - a[1]);
+  const tooMany = badCount > Math.max(MOST_BAD_ROWS.count, rowCount * MOST_BAD_ROWS.share);
+  if (commonest && (tooMany || badCount === rowCount)) {
+    throw new FeedError(`${commonest[1]} of its ${rowCount} rows have ${commonest[0]}`);
+  }
+}
+
+function groupByJob(notices: Notice[], jobIds: Map<string, string>): Map<string, Notice[]> {
+  const byJob = new Map<string, Notice[]>();
+  for (const notice of notices) {
+    const jobId = jobIds.get(notice.id) ?? notice.jobId;
+    byJob.set(jobId, [...(byJob.get(jobId) ?? []), {...notice, jobId}]);
+  }
+  return byJob;
+}
+
+function fingerprintOf(
+  sources: Sources,
+  rules: string,
+  rows: RowPlace[],
+  notices: Notice[],
+): string {
+  const digest = createHash('sha1').update(rules + JSON.stringify(notices));
+  for (const {file, offset, length} of rows) {
+    digest.update(readBytes(sources.descriptor(file), offset, length));
+  }
+  return digest.digest('base64url');
+}
 
 /**
  * Finds the jobs that some trade wants, or that are stored already, with every row of theirs.
@@ -34,48 +75,71 @@ export type Scan = {
  */
 export function scan(
   sources: Sources,
-  {stored, rules}: ScanOrder,
+  {stored, rules, unwanted: unwantedBefore}: ScanOrder,
   onProgress: (rowCount: number) => void,
 ): Scan {
-  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: []};
+  const unwanted = emptyUnwantedRows(sources.byteCount);
+  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: [], unwanted};
   const index = new RowIndex();
   const wanted = new Set<string>();
+  const storedKeys = new Set([...stored.keys()].map(keyOfJob));
   const {notices, skipped} = sources.searchReplies();
   // The feeds may spell an office differently. The extract has the last word on which job a notice is.
   const jobsOfApiNotices = new Map(notices.map(({id, jobId}) => [id, jobId]));
-  const isForATrade = (work: WorkClues): boolean => matchTrades(work).length > 0;
+
+  function countRow(): void {
+    if (++result.rowCount % PROGRESS_EVERY_ROWS === 0) {
+      onProgress(result.rowCount);
+    }
+  }
 
   function scanExtract(extract: Extract, file: number): void {
     const flaws = new Map<string, number>();
-    const note = (flaw: string): void => {
-      flaws.set(flaw, (flaws.get(flaw) ?? 0) + 1);
-    };
+    const note = (flaw: string) => flaws.set(flaw, (flaws.get(flaw) ?? 0) + 1);
     const rowsBefore = result.rowCount;
-    extract.eachRow((cells, offset, length) => {
-      if (++result.rowCount % PROGRESS_EVERY_ROWS === 0) {
-        onProgress(result.rowCount);
+    const seed = crc32(extract.encoding + extract.columns.join());
+
+    function skipIfUnwanted(line: Buffer, offset: number): boolean {
+      const digest = unwantedBefore && digestOf(line, seed);
+      const key = digest && keyOfUnwanted(unwantedBefore, digest);
+      if (!digest || key === undefined || storedKeys.has(key)) {
+        return false;
       }
+      countRow();
+      index.add(key, {file, offset, length: line.length});
+      addUnwanted(unwanted, digest, key);
+      return true;
+    }
+
+    function readRow(cells: string[] | null, bytes: Buffer, offset: number): void {
+      countRow();
       const flaw = cells && extract.flawOf(cells);
       if (!cells || flaw) {
-        return note(flaw ?? 'cells that do not fit the header');
-      }
-      // The row still counts, so that its job is not listed with an older deadline.
-      if (extract.hasUnreadableDeadline(cells)) {
-        note('a ResponseDeadLine that is not YYYY-MM-DD, as when a spreadsheet rewrites dates');
+        note(flaw ?? 'cells that do not fit the header');
+        return;
       }
       const id = sources.idPrefix + extract.jobIdOf(cells);
-      if (jobsOfApiNotices.size > 0 && jobsOfApiNotices.has(extract.idOf(cells))) {
+      const key = keyOfJob(id);
+      index.add(key, {file, offset, length: bytes.length});
+      if (notices.length > 0 && jobsOfApiNotices.has(extract.idOf(cells))) {
         jobsOfApiNotices.set(extract.idOf(cells), id);
       }
-      index.add(crc32(id), {file, offset, length});
-      if (
-        stored.has(id) ||
-        (isStage(extract.kindOf(cells)) && !wanted.has(id) && isForATrade(extract.workOf(cells)))
-      ) {
+      const isWanted =
+        (storedKeys.has(key) && stored.has(id)) ||
+        (isStage(extract.kindOf(cells)) && matchTrades(extract.workOf(cells)).length > 0);
+      if (isWanted) {
         // The id would otherwise keep its whole row alive.
         wanted.add(Buffer.from(id).toString());
       }
-    });
+      // Such a row is still read, so that its job is not listed with an older deadline.
+      if (extract.hasUnreadableDeadline(cells)) {
+        note('a ResponseDeadLine that is not YYYY-MM-DD, as when a spreadsheet rewrites dates');
+      } else if (!isWanted) {
+        addUnwanted(unwanted, digestOf(bytes, seed), key);
+      }
+    }
+
+    extract.eachRow(readRow, skipIfUnwanted);
     refuseIfMostlyBad(flaws, result.rowCount - rowsBefore);
     flaws.forEach((count, flaw) => (result.flaws[flaw] = (result.flaws[flaw] ?? 0) + count));
   }
@@ -85,23 +149,20 @@ export function scan(
   if (skipped > 0) {
     result.flaws["no id, no date or a link to SAM.gov's test system"] = skipped;
   }
-  const noticesByJob = new Map<string, Notice[]>();
-  for (const notice of notices) {
-    const id = jobsOfApiNotices.get(notice.id) ?? notice.jobId;
-    noticesByJob.set(id, [...(noticesByJob.get(id) ?? []), {...notice, jobId: id}]);
-    if (stored.has(id) || (isStage(notice.kind) && isForATrade(notice))) {
+  const noticesByJob = groupByJob(notices, jobsOfApiNotices);
+  for (const [id, versions] of noticesByJob) {
+    if (
+      stored.has(id) ||
+      versions.some(notice => isStage(notice.kind) && matchTrades(notice).length > 0)
+    ) {
       wanted.add(id);
     }
   }
 
-  const rowsByKey = index.rowsOf([...wanted].map(id => crc32(id)));
+  const rowsByKey = index.rowsOf([...wanted].map(keyOfJob));
   for (const id of wanted) {
-    const job = {id, rows: rowsByKey.get(crc32(id)) ?? [], notices: noticesByJob.get(id) ?? []};
-    const digest = createHash('sha1').update(rules + JSON.stringify(job.notices));
-    for (const {file, offset, length} of job.rows) {
-      digest.update(readBytes(sources.descriptor(file), offset, length));
-    }
-    const fingerprint = digest.digest('base64url');
+    const job = {id, rows: rowsByKey.get(keyOfJob(id)) ?? [], notices: noticesByJob.get(id) ?? []};
+    const fingerprint = fingerprintOf(sources, rules, job.rows, job.notices);
     if (stored.get(id) === fingerprint) {
       result.unchanged.push(id);
     } else {
@@ -109,13 +170,4 @@ export function scan(
     }
   }
   return result;
-}
-
-function refuseIfMostlyBad(flaws: Map<string, number>, rowCount: number): void {
-  const badCount = [...flaws.values()].reduce((sum, count) => sum + count, 0);
-  const [commonest] = [...flaws].sort((a, b) => b[1] - a[1]);
-  const tooMany = badCount > Math.max(MOST_BAD_ROWS.count, rowCount * MOST_BAD_ROWS.share);
-  if (commonest && (tooMany || badCount === rowCount)) {
-    throw new FeedError(`${commonest[1]} of its ${rowCount} rows have ${commonest[0]}`);
-  }
 }

@@ -2,7 +2,7 @@ import {fstatSync, openSync} from 'node:fs';
 import {readSearchPage, type SearchPage} from './api-reply';
 import {readBytes} from './csv-file';
 import {Extract} from './extract';
-import {FeedError, type Notice} from './notice';
+import {FeedError, LARGEST_FILE_BYTES, type Notice} from './notice';
 import type {RowPlace} from './row-index';
 
 /** What one load reads. `name` is how messages speak of a file. */
@@ -45,6 +45,9 @@ function about<T>(name: string, read: () => T): T {
 
 /** null for a saved reply of the search API. */
 function extractOf(fd: number): Extract | null {
+  if (fstatSync(fd).size > LARGEST_FILE_BYTES) {
+    throw new FeedError('it is larger than 4 GB');
+  }
   const start = readBytes(fd, 0, 1024)
     .toString('latin1')
     .replace(/^(\xef\xbb\xbf)?\s*/, '');
@@ -68,6 +71,7 @@ export class Sources {
   readonly sample: boolean;
   /** Keeps a sample from ever being taken for a real job. */
   readonly idPrefix: string;
+  readonly byteCount: number;
   readonly #input: LoadInput;
   readonly #files: OpenFile[] = [];
 
@@ -79,6 +83,7 @@ export class Sources {
       const fd = about(name, () => openSync(path, 'r'));
       this.#files.push({name, fd, extract: about(name, () => extractOf(fd))});
     }
+    this.byteCount = this.#files.reduce((sum, {fd}) => sum + fstatSync(fd).size, 0);
   }
 
   descriptor(file: number): number {
