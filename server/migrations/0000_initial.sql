@@ -21,6 +21,23 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" text PRIMARY KEY NOT NULL,
+	"job_id" text NOT NULL,
+	"notice_id" text NOT NULL,
+	"url" text NOT NULL,
+	"name" text,
+	"role" text,
+	"state" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"shown_as" text,
+	"page_count" integer,
+	"skipped_pages" integer DEFAULT 0 NOT NULL,
+	"facts" jsonb,
+	"pages" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -106,6 +123,7 @@ CREATE TABLE "scorecards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_steps" ADD CONSTRAINT "registration_steps_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -116,6 +134,8 @@ ALTER TABLE "saved_bids" ADD CONSTRAINT "saved_bids_job_id_jobs_id_fk" FOREIGN K
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "documents_unfinished_index" ON "documents" USING btree ("notice_id") WHERE state in ('naming', 'reading');--> statement-breakpoint
 CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "checklist_ticks_job_id_index" ON "checklist_ticks" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "saved_bids_job_id_index" ON "saved_bids" USING btree ("job_id");--> statement-breakpoint

@@ -12,15 +12,20 @@ export const DOCUMENT_STATES = [
   'locked',
   'oversized',
   'missing',
+  'elsewhere',
   'unsupported',
   'failed',
 ] as const;
+export type DocumentState = (typeof DOCUMENT_STATES)[number];
 
 export const BidDocument = Type.Object({
   id: Type.String(),
   name: Type.String(),
   state: OneOf(DOCUMENT_STATES),
   pageCount: Nullable(Type.Integer()),
+  skippedPages: Type.Optional(
+    Type.Integer({description: 'Pages of a ready document that are blank, scanned or garbled'}),
+  ),
   viewerPath: Nullable(
     Type.String({description: 'The viewer page on this server, when it can show the file'}),
   ),
@@ -34,3 +39,10 @@ export const BidDetail = Type.Object({
   documents: Type.Array(BidDocument, {description: "The notice's own text comes first"}),
 });
 export type BidDetail = Static<typeof BidDetail>;
+
+/** What the viewer page needs. A PDF has no `pages`: the viewer draws its file. */
+export const ViewedDocument = Type.Object({
+  name: Type.String(),
+  pages: Nullable(Type.Array(Type.String())),
+});
+export type ViewedDocument = Static<typeof ViewedDocument>;

@@ -1,29 +1,71 @@
-import type {BidDetail} from '@bidfinder/core/api/documents';
+import type {BidDetail, BidDocument} from '@bidfinder/core/api/documents';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
+import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import type {TextPage} from '../facts/read-facts';
-import type {StoredJob} from '../notices/job-store';
+import {valueFields} from '../notices/card-value';
+import {recordDocumentValue, type StoredJob} from '../notices/job-store';
+import {listAttachments, type Attachment} from './attachments';
+import {jobFacts} from './job-facts';
+import {inReadingOrder} from './roles';
+import {documents} from './tables';
+import {toTextPages} from './text-pages';
 
-/** The job with its documents' states, and the facts of the notice and of every document read so far. */
-export async function bidDetail(_db: Db, job: StoredJob): Promise<BidDetail> {
+const NOTICE: BidDocument = {
+  id: NOTICE_DOCUMENT_ID,
+  name: 'Notice',
+  state: 'ready',
+  pageCount: null,
+  viewerPath: null,
+  sourceUrl: null,
+};
+
+function toDocument(attachment: Attachment): BidDocument {
+  const {id, name, state, pageCount, skippedPages, shownAs, url} = attachment;
   return {
-    ...job,
-    documents: [
-      {
-        id: NOTICE_DOCUMENT_ID,
-        name: 'Notice',
-        state: 'ready',
-        pageCount: null,
-        viewerPath: null,
-        sourceUrl: null,
-      },
-    ],
+    id,
+    name,
+    state: state === 'naming' ? 'reading' : state,
+    pageCount,
+    skippedPages,
+    viewerPath: shownAs && `/viewer/?document=${id}`,
+    sourceUrl: /^https?:\/\//i.test(url) ? url : null,
   };
 }
 
+/** The job with its documents' states, and the facts of the notice and of every document read so far. */
+export async function bidDetail(db: Db, job: StoredJob): Promise<BidDetail> {
+  const attachments = await listAttachments(db, job);
+  const facts = jobFacts(job, attachments);
+  return {
+    ...job,
+    facts,
+    ...valueFields(facts.value),
+    documents: [NOTICE, ...inReadingOrder(attachments).map(toDocument)],
+  };
+}
+
+/** Brings the job's card into line with its page. */
+export async function updateCard(db: Db, job: StoredJob, detail: BidDetail): Promise<void> {
+  if (job.valueLowUsd !== detail.valueLowUsd || job.valueHighUsd !== detail.valueHighUsd) {
+    const {value} = detail.facts;
+    const fromFile = value && value.source.documentId !== NOTICE_DOCUMENT_ID;
+    await recordDocumentValue(db, job.jobId, fromFile ? value : null);
+  }
+}
+
 /** The text of the notice and of each `ready` document. It changes only when the notice or that set does. */
-export async function readablePages(_db: Db, job: StoredJob): Promise<TextPage[]> {
-  return [
-    {source: {documentId: NOTICE_DOCUMENT_ID, name: 'Notice', page: null}, text: job.description},
+export async function readablePages(db: Db, job: StoredJob): Promise<TextPage[]> {
+  const pages: TextPage[] = [
+    {source: {documentId: NOTICE.id, name: NOTICE.name, page: null}, text: job.description},
   ];
+  const ready = (await listAttachments(db, job)).filter(({state}) => state === 'ready');
+  for (const attachment of inReadingOrder(ready)) {
+    const [row] = await db
+      .select({pages: documents.pages})
+      .from(documents)
+      .where(eq(documents.id, attachment.id));
+    pages.push(...toTextPages({...attachment, pages: row?.pages ?? []}));
+  }
+  return pages;
 }

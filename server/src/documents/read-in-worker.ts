@@ -1,0 +1,26 @@
+import {once} from 'node:events';
+import {Worker} from 'node:worker_threads';
+import {READER_HEAP_MB} from './limits';
+import type {FileToRead, Reading} from './read-file';
+import {Unreadable} from './unreadable';
+
+/** Each file has a thread of its own, so that it can be stopped and its memory is given back. */
+export async function readInWorker(file: FileToRead, signal: AbortSignal): Promise<Reading> {
+  signal.throwIfAborted();
+  const bytes = new Uint8Array(file.bytes);
+  const worker = new Worker(new URL('./read-file.worker.js', import.meta.url), {
+    workerData: {...file, bytes},
+    transferList: [bytes.buffer],
+    resourceLimits: {maxOldGenerationSizeMb: READER_HEAP_MB},
+  });
+  try {
+    const [reading] = await once(worker, 'message', {signal});
+    return reading as Reading;
+  } catch (error) {
+    const outOfMemory = (error as {code?: string}).code === 'ERR_WORKER_OUT_OF_MEMORY';
+    throw outOfMemory ? new Unreadable('oversized') : error;
+  } finally {
+    // A late error, with no listener, would end the process.
+    await worker.on('error', () => {}).terminate();
+  }
+}

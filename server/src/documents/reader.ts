@@ -1,0 +1,134 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import pLimit from 'p-limit';
+import {requireJob, type StoredJob} from '../notices/job-store';
+import type {Services} from '../services';
+import {listAttachments, type Attachment} from './attachments';
+import type {FileCache} from './file-cache';
+import type {FileSource} from './file-source';
+import {attachedAt} from './job-facts';
+import {bidDetail, updateCard} from './job-reading';
+import {MAX_ATTEMPTS, type DocumentSettings} from './limits';
+import {advance, dropWithdrawn} from './progress';
+import {readInWorker} from './read-in-worker';
+import {chooseToRead, inReadingOrder, roleOf} from './roles';
+import {withinTime} from './time-limit';
+import {Unreadable} from './unreadable';
+
+export type DocumentTools = {limits: DocumentSettings; source: FileSource; cache: FileCache};
+
+export type Reader = {
+  /** Works through a job's waiting documents in the background, unless some server is already at it. */
+  start(job: {jobId: string; noticeId: string}): void;
+  close(): Promise<void>;
+};
+
+const JOBS_AT_ONCE = 4;
+const FILES_OF_A_JOB_AT_ONCE = 3;
+const FILES_IN_MEMORY = 6;
+const THREADS = 2;
+const RETRY_PAUSE_MS = 1000;
+
+export function createReader(services: Services, {limits, source, cache}: DocumentTools): Reader {
+  const {db, log} = services;
+  const stopping = new AbortController();
+  const running = new Map<string, Promise<unknown>>();
+  const asJob = pLimit(JOBS_AT_ONCE);
+  const inMemory = pLimit(FILES_IN_MEMORY);
+  const onThread = pLimit(THREADS);
+
+  /** Learns the names of new links, and by them chooses which to read unasked. */
+  async function sortOut(job: StoredJob, files: Attachment[], signal: AbortSignal): Promise<void> {
+    const urls = files.map(({url}) => url);
+    const names = await source.names(urls, signal);
+    signal.throwIfAborted();
+    const named = files.map(({id}, index) => {
+      const name = names[index] ?? null;
+      return {id, name, role: name === null ? null : roleOf(name, job.solicitationNumber)};
+    });
+    const chosen = chooseToRead(named);
+    await db.transaction(async tx => {
+      for (const file of named) {
+        const state = chosen.includes(file) ? 'reading' : 'unread';
+        await advance({...services, db: tx}, file.id, ['naming'], {...file, state});
+      }
+    });
+  }
+
+  async function read(job: StoredJob, file: Attachment, signal: AbortSignal): Promise<void> {
+    const {id} = file;
+    const {name: given, bytes} = await source.file(file.url, signal);
+    const name = given ?? file.name;
+    const toRead = {id, name, bytes, postedAt: attachedAt(job, file), maxPages: limits.maxPages};
+    const reading = await onThread(() =>
+      withinTime(limits.timeLimitMs, signal, inTime => readInWorker(toRead, inTime)),
+    );
+    if (reading.shownAs === 'pdf') {
+      await cache.keep(id, bytes);
+    }
+    const role = roleOf(name, job.solicitationNumber, reading.pages?.[0]);
+    await db.transaction(async tx => {
+      await advance({...services, db: tx}, id, ['reading'], {...reading, name, role});
+      const current = await requireJob(tx, job.noticeId);
+      await updateCard(tx, current, await bidDetail(tx, current));
+    });
+  }
+
+  /** The attempt is counted first, so that a file that kills the process is not tried for ever. */
+  async function attempt(job: StoredJob, file: Attachment, signal: AbortSignal): Promise<void> {
+    signal.throwIfAborted();
+    const {id, attempts} = file;
+    if (attempts >= MAX_ATTEMPTS) {
+      return advance(services, id, ['reading'], {state: 'failed'});
+    }
+    await advance(services, id, ['reading'], {attempts: attempts + 1});
+    await read(job, file, signal).catch(async (err: unknown) => {
+      if (err instanceof Unreadable) {
+        await advance(services, id, ['reading'], {state: err.state});
+      } else if (!signal.aborted) {
+        log.warn({err, documentId: id}, 'A document could not be read');
+      }
+    });
+  }
+
+  async function finish(noticeId: string, signal: AbortSignal): Promise<void> {
+    const inJob = pLimit(FILES_OF_A_JOB_AT_ONCE);
+    while (!signal.aborted) {
+      const job = await requireJob(db, noticeId);
+      const files = await listAttachments(db, job);
+      const unnamed = files.filter(({state}) => state === 'naming');
+      const waiting = inReadingOrder(files.filter(({state}) => state === 'reading'));
+      if (unnamed.length > 0) {
+        await sortOut(job, unnamed, signal);
+      } else if (waiting.length > 0) {
+        const tries = Math.min(...waiting.map(({attempts}) => attempts % MAX_ATTEMPTS));
+        await sleep(tries * RETRY_PAUSE_MS, undefined, {signal});
+        const attempts = waiting.map(file => inJob(() => inMemory(attempt, job, file, signal)));
+        // The lock is held until every file has stopped, also when one of them fails.
+        await Promise.allSettled(attempts).then(() => Promise.all(attempts));
+      } else {
+        return dropWithdrawn(db, job.jobId, files);
+      }
+    }
+  }
+
+  return {
+    start({jobId, noticeId}) {
+      if (running.has(jobId)) {
+        return;
+      }
+      const work = asJob(async () => {
+        stopping.signal.throwIfAborted();
+        await services.exclusively(`documents:${jobId}`, lost =>
+          finish(noticeId, AbortSignal.any([lost, stopping.signal])),
+        );
+      })
+        .catch(err => stopping.signal.aborted || log.error({err, noticeId}, 'Reading stopped'))
+        .finally(() => running.delete(jobId));
+      running.set(jobId, work);
+    },
+    async close() {
+      stopping.abort();
+      await Promise.all(running.values());
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import {ViewedDocument} from '@bidfinder/core/api/documents';
+import fastifyStatic from '@fastify/static';
+import {Type} from '@sinclair/typebox';
+import contentDisposition from 'content-disposition';
+import {eq, sql} from 'drizzle-orm';
+import pLimit from 'p-limit';
+import {PUBLIC, type Api} from '../http/api';
+import {HttpError, notFound} from '../http/errors';
+import {serveFolder} from '../http/static-files';
+import {shippedFile} from '../paths';
+import type {Services} from '../services';
+import type {DocumentTools} from './reader';
+import {documents} from './tables';
+
+export const DocumentId = Type.String({pattern: '^[0-9a-f]{32}$'});
+const DocumentParams = Type.Object({documentId: DocumentId});
+
+const REFETCHES_AT_ONCE = 4;
+
+const VIEWER_POLICY = [
+  "default-src 'none'",
+  // pdf.js decodes scanned pages with WebAssembly of its own. This does not allow eval.
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self'",
+  "connect-src 'self'",
+  "font-src 'self' data:",
+  "img-src 'self' data: blob:",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'self'",
+].join('; ');
+
+/** The viewer page and what it loads. These are public, as the files are on SAM.gov, since a frame sends no token. */
+export async function viewerRoutes(
+  api: Api,
+  {db, log}: Services,
+  {source, cache}: DocumentTools,
+): Promise<void> {
+  const stopping = new AbortController();
+  const inTurn = pLimit(REFETCHES_AT_ONCE);
+  const refetches = new Map<string, Promise<Uint8Array>>();
+
+  async function requireShown(id: string) {
+    const [row] = await db
+      .select({
+        name: sql<string>`${documents.name}`,
+        url: documents.url,
+        shownAs: documents.shownAs,
+        pages: sql`case when ${documents.shownAs} = 'text' then ${documents.pages} end`.mapWith(
+          documents.pages,
+        ),
+      })
+      .from(documents)
+      .where(eq(documents.id, id));
+    if (!row?.shownAs) {
+      throw notFound('document');
+    }
+    return row;
+  }
+
+  /** For a file that another server read, or that the cache has dropped. */
+  function refetch(id: string, url: string): Promise<Uint8Array> {
+    const bytes =
+      refetches.get(id) ??
+      inTurn(async () => {
+        const file = await source.file(url, stopping.signal).catch((err: unknown) => {
+          log.warn({err, documentId: id}, 'A document could not be fetched again');
+          throw new HttpError(
+            502,
+            'file_unavailable',
+            'SAM.gov did not send this file. Try again.',
+          );
+        });
+        await cache.keep(id, file.bytes);
+        return file.bytes;
+      }).finally(() => refetches.delete(id));
+    refetches.set(id, bytes);
+    return bytes;
+  }
+
+  api.addHook('preClose', async () => stopping.abort());
+  await api.register(fastifyStatic, {
+    root: cache.folder,
+    serve: false,
+    suppressWarning: true,
+    contentType: false,
+    cacheControl: false,
+    etag: false,
+    lastModified: false,
+  });
+
+  api.get(
+    '/documents/:documentId',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "A document's name, and its text unless it is a PDF",
+        params: DocumentParams,
+        response: {200: ViewedDocument},
+      },
+    },
+    request => requireShown(request.params.documentId),
+  );
+
+  api.get(
+    '/documents/:documentId/file',
+    {config: PUBLIC, schema: {summary: 'A PDF that has been read', params: DocumentParams}},
+    async (request, reply) => {
+      const id = request.params.documentId;
+      const {name, url, shownAs} = await requireShown(id);
+      if (shownAs !== 'pdf') {
+        throw notFound('file');
+      }
+      const bytes = (await cache.has(id)) ? null : await refetch(id, url);
+      reply.type('application/pdf').headers({
+        'content-disposition': contentDisposition(name),
+        'content-security-policy': "default-src 'none'; sandbox",
+        'cache-control': 'private, max-age=86400',
+      });
+      return (await cache.has(id)) || !bytes ? reply.sendFile(id) : reply.send(bytes);
+    },
+  );
+
+  await api.register(async scope => {
+    scope.addHook('onRequest', async (_request, reply) => {
+      reply.header('content-security-policy', VIEWER_POLICY);
+    });
+    await serveFolder(scope as Api, '/viewer/', shippedFile('dist/viewer'));
+  });
+}

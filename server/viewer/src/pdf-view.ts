@@ -1,0 +1,149 @@
+// The viewer components find the library on globalThis, so it is imported first.
+import {
+  AnnotationEditorType,
+  AnnotationMode,
+  getDocument,
+  GlobalWorkerOptions,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+import 'pdfjs-dist/legacy/web/pdf_viewer.css';
+import {
+  EventBus,
+  FindState,
+  LinkTarget,
+  PDFFindController,
+  PDFLinkService,
+  PDFViewer,
+  type PDFPageView,
+} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import {highlightLayer} from './pdf-highlight';
+import {reveal, type Stage, type View} from './view';
+
+type FindProgress = {state?: number; matchesCount: {current: number; total: number}};
+
+const LARGEST_SCALE = 4;
+// Phones refuse much larger canvases.
+const MAX_CANVAS_PIXELS = 5_000_000;
+
+GlobalWorkerOptions.workerSrc = workerUrl;
+
+const pdfjsData = (name: string): string => new URL(`pdfjs/${name}/`, location.href).href;
+
+/** No scripting manager is given and forms are only drawn, so nothing in a file runs. */
+async function openViewer(url: string, {scroller, pages}: Stage): Promise<PDFViewer> {
+  const eventBus = new EventBus();
+  const linkService = new PDFLinkService({
+    eventBus,
+    externalLinkTarget: LinkTarget.BLANK,
+    ignoreDestinationZoom: true,
+  });
+  pages.className = 'pdfViewer';
+  const viewer = new PDFViewer({
+    container: scroller,
+    viewer: pages,
+    eventBus,
+    linkService,
+    findController: new PDFFindController({eventBus, linkService}),
+    annotationMode: AnnotationMode.ENABLE,
+    annotationEditorMode: AnnotationEditorType.DISABLE,
+    removePageBorders: true,
+    maxCanvasPixels: MAX_CANVAS_PIXELS,
+  });
+  const pdf = await getDocument({
+    url,
+    isEvalSupported: false,
+    // Only the pages that are looked at or searched are downloaded.
+    disableAutoFetch: true,
+    disableStream: true,
+    rangeChunkSize: 256 * 1024,
+    cMapUrl: pdfjsData('cmaps'),
+    iccUrl: pdfjsData('iccs'),
+    standardFontDataUrl: pdfjsData('standard_fonts'),
+    wasmUrl: pdfjsData('wasm'),
+  }).promise;
+  const laidOut = new Promise(resolve => eventBus.on('pagesinit', resolve));
+  linkService.setViewer(viewer);
+  linkService.setDocument(pdf);
+  viewer.setDocument(pdf);
+  await Promise.all([viewer.firstPagePromise, laidOut]);
+  return viewer;
+}
+
+export async function showPdf(url: string, stage: Stage): Promise<View> {
+  const {scroller, pages, onPage, onMatch} = stage;
+  const viewer = await openViewer(url, stage);
+  const {eventBus} = viewer;
+  let passage: {page: number; quote: string; revealed: boolean} | null = null;
+  let fitScale = 1;
+  let fittedWidth = 0;
+
+  /** Fits the page to a new width, keeping the reader's zoom and place. A hidden pane has no width. */
+  function fitToWidth(): void {
+    if (scroller.clientWidth > 0 && scroller.clientWidth !== fittedWidth) {
+      const zoom = fittedWidth === 0 ? 1 : viewer.currentScale / fitScale;
+      fittedWidth = scroller.clientWidth;
+      viewer.currentScaleValue = 'page-width';
+      fitScale = viewer.currentScale;
+      viewer.currentScale = fitScale * zoom;
+    }
+    viewer.update();
+  }
+
+  async function markPassage(): Promise<void> {
+    const shown = passage;
+    const page: PDFPageView | undefined = shown && viewer.getPageView(shown.page - 1);
+    if (!shown?.quote || !page?.textLayer?.div.querySelector('.endOfContent')) {
+      return;
+    }
+    const layer = await highlightLayer(page, shown.quote);
+    if (shown === passage) {
+      pages.querySelector('.passage-layer')?.remove();
+      page.div.append(layer);
+      if (!shown.revealed && layer.firstElementChild) {
+        shown.revealed = true;
+        reveal(scroller, layer.firstElementChild);
+      }
+    }
+  }
+
+  function reportMatches({state, matchesCount: {current, total}}: FindProgress): void {
+    if (total > 0 || state === FindState.NOT_FOUND) {
+      onMatch(Math.max(current - 1, 0), total);
+    }
+  }
+
+  eventBus.on('pagechanging', ({pageNumber}: {pageNumber: number}) => onPage(pageNumber));
+  eventBus.on('textlayerrendered', markPassage);
+  eventBus.on('updatefindmatchescount', reportMatches);
+  eventBus.on('updatefindcontrolstate', reportMatches);
+  fitToWidth();
+  new ResizeObserver(fitToWidth).observe(scroller);
+
+  return {
+    pageCount: viewer.pagesCount,
+    goToPage: page => viewer.scrollPageIntoView({pageNumber: page}),
+    showPassage({page, quote}) {
+      pages.querySelector('.passage-layer')?.remove();
+      passage = page === null ? null : {page, quote, revealed: false};
+      if (page !== null) {
+        viewer.scrollPageIntoView({pageNumber: page});
+        void markPassage();
+      }
+    },
+    find: (query, step) =>
+      eventBus.dispatch('find', {
+        type: step ? 'again' : '',
+        query,
+        findPrevious: step === -1,
+        highlightAll: true,
+      }),
+    zoom(factor) {
+      const scale = Math.min(Math.max(viewer.currentScale * factor, fitScale / 2), LARGEST_SCALE);
+      const {left, top, width, height} = scroller.getBoundingClientRect();
+      viewer.updateScale({
+        scaleFactor: scale / viewer.currentScale,
+        origin: [left + width / 2, top + height / 2],
+      });
+    },
+  };
+}

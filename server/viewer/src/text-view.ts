@@ -1,0 +1,80 @@
+import {findQuote, findWords, splitAtSpans, type Span} from '@bidfinder/core/passages';
+import {reveal, type Stage, type View} from './view';
+
+const SMALLEST_TYPE_PX = 10;
+const LARGEST_TYPE_PX = 40;
+
+/** Word and text files, as text that wraps to the screen. */
+export function showText(texts: string[], {scroller, pages, onPage, onMatch}: Stage): View {
+  const sheets = texts.map(text =>
+    Object.assign(document.createElement('section'), {textContent: text}),
+  );
+  let marks: HTMLElement[] = [];
+  let current = 0;
+  let typePx = 15;
+
+  function mark(className: string, spansIn: (text: string, index: number) => Span[]): void {
+    sheets.forEach((sheet, index) => {
+      const text = texts[index]!;
+      const spans = spansIn(text, index);
+      if (spans.length > 0 || sheet.childElementCount > 0) {
+        sheet.replaceChildren(
+          ...splitAtSpans(text, spans).map(piece =>
+            piece.mark === null
+              ? piece.text
+              : Object.assign(document.createElement('mark'), {className, textContent: piece.text}),
+          ),
+        );
+      }
+    });
+    marks = [...pages.querySelectorAll('mark')];
+  }
+
+  function goToPage(page: number): void {
+    reveal(scroller, sheets[page - 1]!, 0);
+  }
+
+  pages.className = 'text-pages';
+  pages.append(...sheets);
+  scroller.addEventListener('scroll', () => {
+    const middle = scroller.scrollTop + scroller.clientHeight / 2;
+    onPage(sheets.filter(sheet => sheet.offsetTop <= middle).length);
+  });
+
+  return {
+    pageCount: sheets.length,
+    goToPage,
+    showPassage({page, quote}) {
+      mark('passage', (text, index) => {
+        const span = index + 1 === (page ?? 1) && findQuote(text, quote);
+        return span ? [span] : [];
+      });
+      if (marks[0]) {
+        reveal(scroller, marks[0]);
+      } else if (page) {
+        goToPage(page);
+      }
+    },
+    find(query, step) {
+      marks[current]?.classList.remove('selected');
+      if (step) {
+        current = (current + step + marks.length) % marks.length;
+      } else {
+        mark('match', text => findWords(text, query));
+        current = 0;
+      }
+      const match = marks[current];
+      if (match) {
+        match.classList.add('selected');
+        reveal(scroller, match);
+      }
+      onMatch(current, marks.length);
+    },
+    zoom(factor) {
+      const place = scroller.scrollTop / scroller.scrollHeight;
+      typePx = Math.min(Math.max(typePx * factor, SMALLEST_TYPE_PX), LARGEST_TYPE_PX);
+      pages.style.fontSize = `${typePx}px`;
+      scroller.scrollTop = place * scroller.scrollHeight;
+    },
+  };
+}

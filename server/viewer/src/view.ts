@@ -1,0 +1,52 @@
+import type {Passage, Span} from '@bidfinder/core/passages';
+
+/** What the toolbar drives, whether the document is a PDF or text. */
+export type View = {
+  pageCount: number;
+  goToPage(page: number): void;
+  showPassage(passage: Omit<Passage, 'documentId'>): void;
+  /** Starts a new search, or with a `step` moves to the match before or after. */
+  find(query: string, step?: 1 | -1): void;
+  zoom(factor: number): void;
+};
+
+export type Stage = {
+  scroller: HTMLDivElement;
+  pages: HTMLDivElement;
+  onPage(page: number): void;
+  onMatch(index: number, count: number): void;
+};
+
+/** The text under an element, and the means to turn a span of it into a range of the page. */
+export function textUnder(root: Element): {text: string; rangesOf(span: Span): Range[]} {
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  const runs: {node: Text; offset: number}[] = [];
+  let text = '';
+  while (walker.nextNode()) {
+    const node = walker.currentNode as Text;
+    runs.push({node, offset: text.length});
+    text += node.data;
+  }
+  return {
+    text,
+    rangesOf: ({start, end}) =>
+      runs
+        .filter(({node, offset}) => offset < end && offset + node.length > start)
+        .map(({node, offset}) => {
+          const range = new Range();
+          range.setStart(node, Math.max(start - offset, 0));
+          range.setEnd(node, Math.min(end - offset, node.length));
+          return range;
+        }),
+  };
+}
+
+/** Brings an element a third of the way down. `scrollIntoView` would also move the app around the frame. */
+export function reveal(scroller: Element, element: Element, share = 1 / 3): void {
+  const frame = scroller.getBoundingClientRect();
+  const {top, left} = element.getBoundingClientRect();
+  scroller.scrollBy({
+    top: top - frame.top - frame.height * share,
+    left: left - frame.left - frame.width / 10,
+  });
+}

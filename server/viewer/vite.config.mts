@@ -1,0 +1,26 @@
+import {cpSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+
+const OUTPUT = fileURLToPath(new URL('../dist/viewer', import.meta.url));
+
+/** pdf.js asks for these by name, when a file needs them. */
+const PDFJS_DATA = ['cmaps', 'iccs', 'standard_fonts', 'wasm'];
+
+function copyPdfjsData(): void {
+  for (const name of PDFJS_DATA) {
+    const folder = new URL(name, import.meta.resolve('pdfjs-dist/package.json'));
+    cpSync(folder, `${OUTPUT}/pdfjs/${name}`, {recursive: true});
+  }
+}
+
+export default defineConfig({
+  base: './',
+  plugins: [{name: 'pdfjs-data', closeBundle: copyPdfjsData}],
+  build: {
+    outDir: OUTPUT,
+    emptyOutDir: true,
+    target: ['chrome100', 'safari16.4'],
+    chunkSizeWarningLimit: 1000,
+  },
+});
