@@ -21,6 +21,27 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"profile_id" uuid NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"claimed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entitlements_profile_id_purchase_id_pk" PRIMARY KEY("profile_id","purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text NOT NULL,
+	"store_key" text NOT NULL,
+	"product_id" text NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"will_renew" boolean NOT NULL,
+	"sandbox" boolean NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"recheck_at" timestamp (3) with time zone,
+	CONSTRAINT "purchases_store_key" UNIQUE("source","store_key")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" text PRIMARY KEY NOT NULL,
 	"job_id" text NOT NULL,
@@ -123,6 +144,8 @@ CREATE TABLE "scorecards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -134,6 +157,8 @@ ALTER TABLE "saved_bids" ADD CONSTRAINT "saved_bids_job_id_jobs_id_fk" FOREIGN K
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "entitlements_purchase_id_index" ON "entitlements" USING btree ("purchase_id");--> statement-breakpoint
+CREATE INDEX "purchases_recheck_at_index" ON "purchases" USING btree ("recheck_at");--> statement-breakpoint
 CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "documents_unfinished_index" ON "documents" USING btree ("notice_id") WHERE state in ('naming', 'reading');--> statement-breakpoint
 CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint

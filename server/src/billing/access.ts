@@ -1,6 +1,50 @@
-import {accessFrom, type Access} from '@bidfinder/core/products';
+import type {Entitlement, Plan} from '@bidfinder/core/api/billing';
+import {accessFrom, STORE_SOURCES, type Access} from '@bidfinder/core/products';
+import {desc, eq, getTableColumns} from 'drizzle-orm';
 import type {Db} from '../database/database';
+import type {Services} from '../services';
+import {isInForce} from './lifetime';
+import {entitlements, purchases, type PurchaseRow} from './tables';
 
-export async function accessOf(_db: Db, _profileId: string, _now: Date): Promise<Access> {
-  return accessFrom([]);
+function purchasesOf(db: Db, profileId: string): Promise<PurchaseRow[]> {
+  return db
+    .select(getTableColumns(purchases))
+    .from(entitlements)
+    .innerJoin(purchases, eq(purchases.id, entitlements.purchaseId))
+    .where(eq(entitlements.profileId, profileId))
+    .orderBy(desc(purchases.expiresAt));
+}
+
+function accessGivenBy(rows: PurchaseRow[], now: Date): Access {
+  return accessFrom(rows.filter(row => isInForce(row, now)).map(row => row.productId));
+}
+
+/** Worked out from stored purchases and the clock on every call, so no flag can go stale. */
+export async function accessOf(db: Db, profileId: string, now: Date): Promise<Access> {
+  return accessGivenBy(await purchasesOf(db, profileId), now);
+}
+
+export function toEntitlement(row: PurchaseRow, now: Date): Entitlement {
+  const {productId, source, willRenew, sandbox} = row;
+  const inForce = isInForce(row, now);
+  const ranOut = !inForce && (row.state === 'active' || row.state === 'grace');
+  return {
+    productId,
+    source,
+    state: ranOut ? 'expired' : row.state,
+    inForce,
+    expiresAt: row.expiresAt?.toISOString() ?? null,
+    willRenew,
+    sandbox,
+  };
+}
+
+export async function planOf({db, clock, stores}: Services, profileId: string): Promise<Plan> {
+  const rows = await purchasesOf(db, profileId);
+  const now = clock.now();
+  return {
+    ...accessGivenBy(rows, now),
+    entitlements: rows.map(row => toEntitlement(row, now)),
+    stores: STORE_SOURCES.filter(source => stores[source]),
+  };
 }

@@ -1,4 +1,68 @@
+import {Claim, ClaimReply, Plan} from '@bidfinder/core/api/billing';
+import {isProductId} from '@bidfinder/core/products';
+import {HOUR_MS} from '@bidfinder/core/time';
 import type {Api} from '../http/api';
+import {limitByAddress} from '../limits/per-address';
 import type {Services} from '../services';
+import {planOf, toEntitlement} from './access';
+import {recordPurchase} from './record';
+import {ReceiptRefused, StoreUnavailable} from './store';
+import {testStoreRoutes} from './test-store-routes';
 
-export async function billingRoutes(_api: Api, _services: Services): Promise<void> {}
+// Each claim spends some of the operator's quota at the store.
+const CLAIMS = {
+  name: 'claims',
+  limit: 600,
+  windowMs: HOUR_MS,
+  message: 'Too many purchase checks from this network. Try again in an hour.',
+};
+
+export async function billingRoutes(api: Api, services: Services): Promise<void> {
+  const {clock, stores} = services;
+
+  api.addHook('onError', async (request, _reply, error) => {
+    if (error instanceof StoreUnavailable) {
+      request.log.warn({reason: error.reason}, 'A store could not be asked');
+    }
+  });
+
+  api.get(
+    '/entitlements',
+    {schema: {summary: 'The plan, and the purchases behind it', response: {200: Plan}}},
+    ({account}) => planOf(services, account.id),
+  );
+
+  api.post(
+    '/entitlements',
+    {
+      schema: {
+        summary: 'Check a receipt with its store and record it',
+        description: '200 even if it has expired or was refunded; 202 while payment is pending.',
+        body: Claim,
+        response: {200: ClaimReply, 202: ClaimReply},
+      },
+    },
+    async (request, reply) => {
+      const {source, productId, receipt} = request.body;
+      const store = stores[source];
+      if (!isProductId(productId)) {
+        throw new ReceiptRefused('This app does not sell that product.');
+      }
+      if (!store) {
+        // A real buyer's receipt will pass once the operator sets the store up. A test receipt never will.
+        throw source === 'local'
+          ? new ReceiptRefused('This server does not take test store receipts.')
+          : new StoreUnavailable(`${source} is not set up`);
+      }
+      await limitByAddress(services, request, CLAIMS);
+      const profileId = request.account.id;
+      const row = await recordPurchase(services, () => store.verify(productId, receipt), profileId);
+      return reply.code(row.state === 'pending' ? 202 : 200).send({
+        ...(await planOf(services, profileId)),
+        entitlement: toEntitlement(row, clock.now()),
+      });
+    },
+  );
+
+  await testStoreRoutes(api, services);
+}

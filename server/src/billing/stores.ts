@@ -1,8 +1,11 @@
 import type {Clock} from '../clock';
 import type {Settings} from '../settings';
+import {createLocalStore} from './local-store';
+import type {RealStore, Store} from './store';
 
-export type Stores = object;
+/** A store that is not set up is absent, and grants nothing. */
+export type Stores = {app_store?: RealStore; play_store?: RealStore; local?: Store};
 
-export function createStores(_settings: Settings, _clock: Clock): Stores {
-  return {};
+export function createStores(settings: Settings, clock: Clock): Stores {
+  return {local: settings.production ? undefined : createLocalStore(clock)};
 }
