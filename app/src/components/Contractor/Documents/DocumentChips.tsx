@@ -1,0 +1,67 @@
+import type {BidDocument} from '@bidfinder/core/api/documents';
+import {useEffect, useRef, type ComponentRef, type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {TOUCH_TARGET} from '../../../constants/theme';
+import {DOCUMENT_STATE_WORDS} from '../../../features/documents/documentStates';
+import {Chip} from '../../ui/Chip';
+
+type Props = {documents: BidDocument[]; chosenId: string; onChoose: (id: string) => void};
+
+const NAME_START = 12;
+const NAME_END = 16;
+
+/** A bid's file names often differ only at the end, so a long one loses its middle. */
+function shorten(name: string): string {
+  return name.length > NAME_START + NAME_END + 1
+    ? `${name.slice(0, NAME_START).trimEnd()}…${name.slice(-NAME_END).trimStart()}`
+    : name;
+}
+
+export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElement {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const row = useRef<ComponentRef<typeof View>>(null);
+  const chosen = useRef<ComponentRef<typeof View>>(null);
+
+  function revealChosen(): void {
+    if (row.current) {
+      chosen.current?.measureLayout(row.current, x =>
+        scroller.current?.scrollTo({x: Math.max(x - TOUCH_TARGET, 0), animated: false}),
+      );
+    }
+  }
+  useEffect(revealChosen, [chosenId]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      style={styles.scroller}
+      contentContainerStyle={styles.grown}
+      onContentSizeChange={revealChosen}>
+      <View ref={row} role="radiogroup" aria-label="Documents" style={[styles.row, styles.grown]}>
+        {documents.map(({id, name, state}) => (
+          <View
+            key={id}
+            ref={id === chosenId ? chosen : null}
+            collapsable={false}
+            style={styles.grown}>
+            <Chip
+              label={shorten(name)}
+              aria-label={
+                state === 'ready' ? name : `${name}, ${DOCUMENT_STATE_WORDS[state].label}`
+              }
+              chosen={id === chosenId}
+              onPress={() => onChoose(id)}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {flexGrow: 0, flexShrink: 0},
+  row: {flexDirection: 'row', gap: 6},
+  grown: {flexGrow: 1},
+});

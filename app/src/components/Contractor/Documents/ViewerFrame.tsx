@@ -1,0 +1,70 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {WebView} from 'react-native-webview';
+import {openExternal} from '../../../utils/openExternal';
+import {NeedsConnection} from './NeedsConnection';
+
+type Props = {title: string; url: string; fragment: string};
+
+const MAX_RESTARTS = 3;
+
+/** The server's viewer page. A new `fragment` moves within the document without loading it again. */
+export function ViewerFrame(props: Props): ReactElement {
+  const [failed, setFailed] = useState(false);
+  // A phone short of memory ends a web view's process, which leaves it blank.
+  const [restarts, setRestarts] = useState(0);
+  return failed ? (
+    <ScrollView>
+      <NeedsConnection onRetry={() => setFailed(false)} />
+    </ScrollView>
+  ) : (
+    <ViewerPage
+      key={restarts}
+      {...props}
+      onFail={() => setFailed(true)}
+      onLost={() => (restarts < MAX_RESTARTS ? setRestarts(restarts + 1) : setFailed(true))}
+    />
+  );
+}
+
+type PageProps = Props & {onFail: () => void; onLost: () => void};
+
+function ViewerPage({title, url, fragment, onFail, onLost}: PageProps): ReactElement {
+  const view = useRef<WebView<object>>(null);
+  const [source] = useState({uri: url + fragment});
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    if (loaded) {
+      view.current?.injectJavaScript(`location.hash = ${JSON.stringify(fragment)}; true;`);
+    }
+  }, [fragment, loaded]);
+
+  /** A document's links open outside the app. */
+  function mayLoad(request: {url: string}): boolean {
+    const isViewer = request.url.split('#')[0] === url;
+    if (!isViewer) {
+      void openExternal(request.url);
+    }
+    return isViewer;
+  }
+
+  return (
+    <WebView<object>
+      ref={view}
+      aria-label={title}
+      source={source}
+      // Otherwise the library itself hands unlisted schemes to other apps.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={mayLoad}
+      onOpenWindow={({nativeEvent}) => openExternal(nativeEvent.targetUrl)}
+      onLoad={() => setLoaded(true)}
+      onError={onFail}
+      onHttpError={onFail}
+      onContentProcessDidTerminate={onLost}
+      onRenderProcessGone={onLost}
+      bounces={false}
+      nestedScrollEnabled
+    />
+  );
+}
