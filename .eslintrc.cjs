@@ -28,7 +28,7 @@ module.exports = {
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
     {
-      files: ['core/**', 'server/**', 'e2e/**', 'bench/**', 'scripts/**'],
+      files: ['core/**', 'server/**', 'e2e/**', 'bench/**', 'scripts/**', 'app/test/**'],
       parser: '@typescript-eslint/parser',
       env: {node: true, es2022: true},
       rules: {'react-hooks/rules-of-hooks': 'off'},

@@ -23,6 +23,9 @@ export const SIZES = {
 
 let browser;
 
+export const launchBrowser = () =>
+  (browser ??= chromium.launch({executablePath, args: ['--disable-gpu']}));
+
 export async function closeBrowser() {
   await (await browser)?.close();
   browser = undefined;
@@ -33,9 +36,8 @@ export async function openApp(
   server,
   {size = 'phone', token, textScale = 1, ...contextOptions} = {},
 ) {
-  browser ??= chromium.launch({executablePath, args: ['--disable-gpu']});
   const context = await (
-    await browser
+    await launchBrowser()
   ).newContext({
     viewport: SIZES[size],
     timezoneId: 'America/Denver',

@@ -34,17 +34,11 @@ function bundlePages(folder, output) {
 }
 
 export async function build() {
+  const viewer = ['server/viewer', 'app/src/assets'];
+  const app = ['app/App.tsx', 'app/src', 'app/web', 'app/vite.config.mts'];
   await makeIfStale('server/dist', [...SHARED_INPUTS, 'server/src'], bundleServer);
-  if (filesUnder('server/viewer').length > 0) {
-    await makeIfStale('server/dist/viewer', [...SHARED_INPUTS, 'server/viewer'], () =>
-      bundlePages('server/viewer', 'server/dist/viewer'),
-    );
-  }
-  if (filesUnder('app/web').length > 0) {
-    await makeIfStale(
-      'app/dist',
-      [...SHARED_INPUTS, 'app/App.tsx', 'app/src', 'app/web', 'app/vite.config.mts'],
-      () => bundlePages('app', 'app/dist'),
-    );
-  }
+  await makeIfStale('server/dist/viewer', [...SHARED_INPUTS, ...viewer], () =>
+    bundlePages('server/viewer', 'server/dist/viewer'),
+  );
+  await makeIfStale('app/dist', [...SHARED_INPUTS, ...app], () => bundlePages('app', 'app/dist'));
 }

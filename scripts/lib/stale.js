@@ -10,7 +10,7 @@ export function filesUnder(path) {
   }
   return statSync(join(ROOT, path)).isDirectory()
     ? readdirSync(join(ROOT, path))
-        .filter(name => name !== 'node_modules')
+        .filter(name => name !== 'node_modules' && !name.endsWith('.tsbuildinfo'))
         .sort()
         .flatMap(name => filesUnder(`${path}/${name}`))
     : [path];

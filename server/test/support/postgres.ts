@@ -1,6 +1,7 @@
-import {execFile, execFileSync} from 'node:child_process';
+import {execFile, execFileSync, spawnSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {chownSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {promisify} from 'node:util';
 import pg from 'pg';
@@ -53,6 +54,13 @@ export async function startPostgres() {
     '--no-sync',
   );
   await control('start');
+  // It would outlive a test run that ends early.
+  process.prependListener('exit', () =>
+    spawnSync(join(dirname(initdb), 'pg_ctl'), ['-D', data, '-m', 'immediate', 'stop'], {
+      ...user,
+      cwd: tmpdir(),
+    }),
+  );
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {url, control, stop: () => control('stop', '-m', 'immediate')};
 }

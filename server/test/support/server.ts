@@ -4,7 +4,6 @@ import {
   existsSync,
   mkdirSync,
   mkdtempSync,
-  readdirSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -23,10 +22,9 @@ import {ROOT, scratchFolder} from './scratch';
 
 /** Creating an embedded database takes seconds, so tests copy one that is kept per set of migrations. */
 async function migratedTemplate() {
-  const migrations = readdirSync(shippedFile('migrations')).filter(name => name.endsWith('.sql'));
-  const sql = migrations.map(name => readFileSync(shippedFile(`migrations/${name}`), 'utf8'));
+  const journal = readFileSync(shippedFile('migrations/meta/_journal.json'));
   const cache = join(ROOT, 'node_modules/.cache/test-databases');
-  const template = join(cache, createHash('sha1').update(sql.join()).digest('hex'));
+  const template = join(cache, createHash('sha1').update(journal).digest('hex'));
   if (!existsSync(template)) {
     mkdirSync(cache, {recursive: true});
     const fresh = mkdtempSync(join(cache, 'new-'));

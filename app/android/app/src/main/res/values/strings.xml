@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BidFinder</string>
+    <string name="app_name">Bid Finder</string>
 </resources>

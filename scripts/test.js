@@ -1,0 +1,64 @@
+// Lint, types and every test. Words on the command line choose stages: npm test -- server browser
+import {availableParallelism} from 'node:os';
+import {build} from './lib/build.js';
+import {install} from './lib/install.js';
+import {run, WITH_TYPESCRIPT} from './lib/run.js';
+import {filesUnder} from './lib/stale.js';
+
+const testsUnder = folder => filesUnder(folder).filter(file => /\.test\.[jt]s$/.test(file));
+const isOperations = file => file.includes('/operations/');
+const apiTests = testsUnder('server/test').filter(file => !isOperations(file));
+
+function runTests(files, env) {
+  const options = [
+    '--test-reporter=spec',
+    '--test-timeout=600000',
+    `--test-concurrency=${Math.min(4, availableParallelism())}`,
+  ];
+  run('node', [...WITH_TYPESCRIPT, '--test', ...options, ...files], {env});
+}
+
+async function onPostgres() {
+  const {tsImport} = await import('tsx/esm/api');
+  const {needsPostgres, startPostgres} = await tsImport(
+    '../server/test/support/postgres.ts',
+    import.meta.url,
+  );
+  const {skip} = needsPostgres();
+  if (skip) {
+    console.log(`Skipped. ${skip}`);
+    return;
+  }
+  const postgres = await startPostgres();
+  runTests(apiTests, {TEST_POSTGRES_URL: postgres.url});
+  await postgres.stop();
+}
+
+const STAGES = {
+  lint() {
+    run('npm', ['run', '--silent', 'lint']);
+    run('prettier', ['--check', '--log-level', 'warn', '.']);
+  },
+  types: () => run('npm', ['run', '--silent', 'types']),
+  core: () => runTests(testsUnder('core/test')),
+  server: () => runTests(apiTests),
+  postgres: onPostgres,
+  operations: () => runTests(testsUnder('server/test').filter(isOperations)),
+  browser: () => runTests(testsUnder('e2e')),
+  screens: () => run('jest', ['--forceExit'], {cwd: 'app'}),
+  phones: () => runTests(testsUnder('app/test/native')),
+};
+
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
+if (!chosen.every(name => name in STAGES)) {
+  console.error(`Choose from: ${Object.keys(STAGES).join(', ')}`);
+  process.exit(2);
+}
+await install();
+await build();
+for (const name of chosen) {
+  const startedAt = Date.now();
+  console.log(`\n== ${name}`);
+  await STAGES[name]();
+  console.log(`== ${name} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
+}

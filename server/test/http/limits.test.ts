@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {HOUR_MS} from '@bidfinder/core/time';
+import {giveOneBack, takeOne} from '../../src/limits/counters';
+import {noticeRow} from '../support/extract';
+import {startServer} from '../support/server';
+
+let server;
+before(async () => {
+  server = await startServer({
+    rows: [noticeRow()],
+    env: {RATE_LIMITS: '', TRUSTED_PROXIES: '127.0.0.1'},
+  });
+});
+after(() => server.close());
+
+const startProfile = forwardedFor =>
+  server.call('POST', '/sessions', undefined, {'x-forwarded-for': forwardedFor});
+
+test('a race takes exactly the quota, which comes back when it resets', async () => {
+  const now = server.clock.now();
+  const quota = {key: 'race', limit: 5, now, resetsAt: new Date(Number(now) + HOUR_MS)};
+  const taken = await Promise.all(Array.from({length: 20}, () => takeOne(server.db, quota)));
+  assert.equal(taken.filter(Boolean).length, 5);
+  await giveOneBack(server.db, 'race');
+  assert.deepEqual(
+    [await takeOne(server.db, quota), await takeOne(server.db, quota)],
+    [true, false],
+  );
+  assert.ok(await takeOne(server.db, {...quota, now: quota.resetsAt}));
+});
+
+test('new profiles are limited per network, as the trusted proxy reports it', async () => {
+  let made = 0;
+  // The first address is the caller's own claim; the last is what the proxy saw.
+  while (
+    made < 1000 &&
+    (await startProfile(`192.0.2.${made % 250}, 2001:db8::${made}`)).status === 200
+  ) {
+    made += 1;
+  }
+  assert.equal(made, 60);
+  assert.equal((await startProfile('2001:db8:0:1::1')).status, 200);
+  server.clock.advance(HOUR_MS);
+  assert.equal((await startProfile('2001:db8::1')).status, 200);
+});
