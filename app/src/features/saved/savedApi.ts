@@ -5,20 +5,29 @@ import {defineCollection} from '../outbox/collection';
 
 export type SavedCard = Bid & Pick<Job, 'status' | 'sample'>;
 
+const DETAIL_FIELDS = ['description', 'facts', 'documents', 'amendments', 'attachmentUrls'];
+
 const saves = defineCollection<SavedCard>('saved', async () => {
   const {bids} = await request<{bids: SavedCard[]}>({url: '/saved'});
   return Object.fromEntries(bids.map(bid => [bid.jobId, bid]));
 });
 
-/** The saved jobs, each in its newest known version, closed ones included. */
-export function useSavedBids(): SavedCard[] {
-  const {records} = saves.useRecords();
-  return useMemo(() => Object.values(records), [records]);
+/** `loaded` is false until the server's saves have been fetched or read from the device. */
+export function useSaves(): {saved: SavedCard[]; loaded: boolean} {
+  const {records, query} = saves.useRecords();
+  return {saved: useMemo(() => Object.values(records), [records]), loaded: !!query.data};
 }
 
-export function setSaved(card: SavedCard, saved: boolean): Promise<void> {
-  return saves.write(card.jobId, saved ? card : undefined, {
+/** The saved jobs, each in its newest known version, closed ones included. */
+export function useSavedBids(): SavedCard[] {
+  return useSaves().saved;
+}
+
+/** Only the card is queued: a bid's text has a storage key of its own. */
+export function setSaved(bid: SavedCard, saved: boolean): Promise<void> {
+  const fields = Object.entries(bid).filter(([field]) => !DETAIL_FIELDS.includes(field));
+  return saves.write(bid.jobId, saved ? (Object.fromEntries(fields) as SavedCard) : undefined, {
     method: saved ? 'put' : 'delete',
-    url: `/saved/${encodeURIComponent(card.noticeId)}`,
+    url: `/saved/${encodeURIComponent(bid.noticeId)}`,
   });
 }

@@ -1,0 +1,18 @@
+import {milesToBid} from '@bidfinder/core/distance';
+import type {KnownBid, Situation} from '@bidfinder/core/known-bid';
+import {useNow} from '../../hooks/useNow';
+import {useContractor} from '../profile/contractor';
+import {useRegistration} from '../registration/registrationApi';
+
+export function useSituation(bid: KnownBid): Situation {
+  const contractor = useContractor();
+  return {
+    bid,
+    miles: milesToBid(contractor, bid),
+    radiusMiles: contractor.radiusMiles,
+    crewSize: contractor.crewSize,
+    capacityUsd: contractor.bondingCapacityUsd,
+    registration: useRegistration().progress,
+    ...useNow(),
+  };
+}

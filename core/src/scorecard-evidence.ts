@@ -1,0 +1,140 @@
+import type {FactName} from './api/facts';
+import {bondOutlook} from './bond-outlook';
+import {daysLeft, describeDaysLeft, describeDeadline, isUrgent} from './deadline';
+import {isWithinRadius} from './distance';
+import {describeFact, hasPassed} from './fact-words';
+import {endingOf, type Situation} from './known-bid';
+import {formatUsd} from './money';
+import {describeMiles, describePlace, LOCATION_NOT_STATED} from './place-words';
+import type {Factor} from './scorecard';
+import {STAGE_WORDS} from './stages';
+import {localDay} from './time';
+
+/** What stands beside a question. `**` in a line marks the words to stress. */
+export type Evidence = {
+  /** The facts whose quotes bear on it. */
+  facts: FactName[];
+  title: string;
+  lines: string[];
+  /** Something here argues against a Yes. */
+  warns: boolean;
+  /** A few words for the result's row. */
+  brief: string | null;
+};
+
+const SUGGEST_BONDING_FROM_PERCENT = 10;
+const SLOW_ACTIVATION_DAYS = 28;
+
+/** The answer to pre-select, or null for none. The user still confirms it. */
+export function suggestAnswer(
+  factor: Factor,
+  {bid, crewSize, capacityUsd}: Pick<Situation, 'bid' | 'crewSize' | 'capacityUsd'>,
+): boolean | null {
+  if (factor === 'crew') {
+    return crewSize === null ? null : crewSize >= 1;
+  }
+  if (factor !== 'bonding' || capacityUsd === null || bid.valueUsd === null) {
+    return null;
+  }
+  if (capacityUsd * 100 >= bid.valueUsd * SUGGEST_BONDING_FROM_PERCENT) {
+    return true;
+  }
+  // A low limit is no reason to pass on a job that needs no bonds.
+  return bondOutlook(bid, capacityUsd).needsSurety ? false : null;
+}
+
+/** The wait for SAM against the deadline; null once all seven steps are done. */
+export function registrationWarning({bid, registration, now, zone}: Situation): string | null {
+  if (registration.nextStepNo === null) {
+    return null;
+  }
+  const tight =
+    bid.stage === 'open' && !endingOf(bid, now) && daysLeft(bid, now, zone) <= SLOW_ACTIVATION_DAYS;
+  return `SAM must show you as Active when you send your offer. You are at **${registration.label}**, and activation often takes 2–4 weeks${tight ? ', which may be too late for this one' : ''}.`;
+}
+
+/** A mandatory site visit, ahead or past; null when the notice names none. */
+export function siteVisitWarning({bid, now, zone}: Situation): string | null {
+  const visit = bid.facts?.siteVisit;
+  if (!visit?.offered || !visit.mandatory) {
+    return null;
+  }
+  const today = localDay(now, zone);
+  if (hasPassed(visit.date, today)) {
+    return 'The **mandatory site visit has passed**. If you were not there, ask the contracting officer whether you may still bid.';
+  }
+  const when = visit.date ? ` (${describeFact('siteVisit', bid, today)?.split(' · ')[0]})` : '';
+  return `The **site visit is mandatory**${when}. Miss it and your offer can be rejected.`;
+}
+
+function geography({bid, miles, radiusMiles}: Situation): Evidence {
+  const place = describePlace(bid);
+  if (miles === null) {
+    const why = bid.popCountry
+      ? 'The work is outside the United States.'
+      : 'The notice does not say exactly where the work is. Look in the documents, or ask the contracting officer.';
+    return {
+      facts: [],
+      title: place ?? LOCATION_NOT_STATED,
+      lines: [why],
+      warns: true,
+      brief: place,
+    };
+  }
+  const brief = describeMiles(miles, bid);
+  const far = !isWithinRadius(miles, radiusMiles);
+  const lines = [
+    `The distance from your ZIP is **${brief}** in a straight line. The drive will be longer.`,
+    ...(far
+      ? [`That is beyond your ${radiusMiles}-mile range, so price in travel and lodging.`]
+      : []),
+  ];
+  return {facts: [], title: place ?? 'The work site', lines, warns: far, brief};
+}
+
+function crew({bid, crewSize}: Situation): Evidence {
+  const brief = crewSize === null ? null : `${crewSize} ${crewSize === 1 ? 'person' : 'people'}`;
+  const days = bid.facts?.performance?.days;
+  const weeklyUsd = days && days >= 14 && bid.valueHighUsd ? (bid.valueHighUsd * 7) / days : 0;
+  const lines = [
+    ...(weeklyUsd >= 1000
+      ? [
+          `Finishing in ${days} days means up to about **${formatUsd(Math.round(weeklyUsd / 1000) * 1000)} of work a week**, materials included.`,
+        ]
+      : []),
+    'Count the people you can spare from your other jobs, and any subcontractors.',
+  ];
+  const title = brief ? `Your crew: ${brief}` : 'Your crew';
+  return {facts: ['value', 'performance'], title, lines, warns: crewSize === 0, brief};
+}
+
+function bonding({bid, capacityUsd}: Situation): Evidence {
+  const {need, shortfall, guarantee} = bondOutlook(bid, capacityUsd);
+  return {
+    facts: ['value', 'bonds'],
+    title: capacityUsd === null ? 'Your bonding limit' : `Your limit: ${formatUsd(capacityUsd)}`,
+    lines: [shortfall ? `${need} ${shortfall}` : need, ...(guarantee ? [guarantee] : [])],
+    warns: shortfall !== null,
+    brief: null,
+  };
+}
+
+function timeline(situation: Situation): Evidence {
+  const {bid, now, zone} = situation;
+  const ending = endingOf(bid, now);
+  const brief = ending?.label ?? describeDaysLeft(bid, now, zone);
+  const warnings = (
+    ending ? [ending.message] : [siteVisitWarning(situation), registrationWarning(situation)]
+  ).filter(warning => warning !== null);
+  return {
+    facts: ['siteVisit', 'questionsDue', 'performance'],
+    title: brief,
+    lines: [`${STAGE_WORDS[bid.stage].dateLabel} **${describeDeadline(bid, zone)}**`, ...warnings],
+    warns: warnings.length > 0 || isUrgent(bid, now, zone),
+    brief,
+  };
+}
+
+export function evidenceFor(factor: Factor, situation: Situation): Evidence {
+  return {geography, crew, bonding, timeline}[factor](situation);
+}
