@@ -1,19 +1,34 @@
-import type {Facts, FactSource} from '@bidfinder/core/api/facts';
+import type {Facts} from '@bidfinder/core/api/facts';
+import {readBonds} from './bonds';
+import {readForms} from './forms';
+import {readLiquidatedDamages} from './liquidated-damages';
+import {isQuotable, toPage, type Quoted, type TextPage} from './mentions';
+import {readPerformance} from './performance';
+import {readQuestionsDue} from './questions-due';
+import {readSiteVisit} from './site-visit';
+import {readSubmission} from './submission';
+import {readValue} from './value';
+import {readWages} from './wages';
 
-export type TextPage = {source: FactSource; text: string};
+export type {TextPage};
+
+const ifQuotable = <T extends Quoted>(fact: T | null): T | null =>
+  fact && isQuotable(fact) ? fact : null;
 
 /** The facts of one document. `postedAt` supplies the year for dates written without one. */
-export function readFacts(_pages: TextPage[], _postedAt: Date): Facts {
+export function readFacts(textPages: TextPage[], postedAt: Date): Facts {
+  const pages = textPages.map(toPage);
+  const {bonds, bidGuarantee} = readBonds(pages);
   return {
-    value: null,
-    siteVisit: null,
-    questionsDue: null,
-    performance: null,
-    bonds: null,
-    bidGuarantee: null,
-    wages: null,
-    liquidatedDamages: null,
-    forms: null,
-    submission: null,
+    value: ifQuotable(readValue(pages)),
+    siteVisit: ifQuotable(readSiteVisit(pages, postedAt)),
+    questionsDue: ifQuotable(readQuestionsDue(pages, postedAt)),
+    performance: ifQuotable(readPerformance(pages)),
+    bonds: ifQuotable(bonds),
+    bidGuarantee: ifQuotable(bidGuarantee),
+    wages: ifQuotable(readWages(pages)),
+    liquidatedDamages: ifQuotable(readLiquidatedDamages(pages)),
+    forms: ifQuotable(readForms(pages)),
+    submission: ifQuotable(readSubmission(pages)),
   };
 }

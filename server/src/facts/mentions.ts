@@ -1,0 +1,161 @@
+import type {FactSource} from '@bidfinder/core/api/facts';
+
+export type TextPage = {source: FactSource; text: string};
+
+/** `text` is on one line. `lined` is the same but for the line breaks, so offsets suit both. */
+export type Page = {source: FactSource; text: string; lined: string};
+
+/** An anchor word, with the rest of its sentence on either side. */
+export type Mention = {
+  page: Page;
+  start: number;
+  end: number;
+  word: string;
+  before: string;
+  after: string;
+};
+
+export type Quoted = {quote: string; source: FactSource};
+
+const SHORTEST_QUOTE = 15;
+export const LONGEST_QUOTE = 400;
+const REACH_BACK = 220;
+const REACH_ON = 320;
+const LONGEST_HEADING = 45;
+
+// Some PDFs put control characters where spaces belong.
+// eslint-disable-next-line no-control-regex
+const UNTIDY_SPACE = /[\s\x00-\x1f]{2,}|[\x00-\x09\x0b-\x1f\xa0]/g;
+
+const ABBREVIATIONS =
+  'No|Nos|Bldgs?|Blg|BLDG|Mrs?|Ms|Dr|Lt|Sgt|St|Ft|Rd|Ave|Rm|Ste|Attn|[Aa]pprox|[Ee]st|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thu|Thurs|Fri|REV|Rev';
+/** The extract drops paragraph breaks, so a full stop may touch the next capital. */
+const SENTENCE_END = new RegExp(
+  [
+    String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)`,
+    String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids) )`,
+    String.raw`[!?](?= [A-Z]|$)`,
+    String.raw`•|\*\*|---`,
+  ].join('|'),
+  'g',
+);
+
+export function toPage({source, text}: TextPage): Page {
+  const lined = text.replace(UNTIDY_SPACE, space => (space.includes('\n') ? '\n' : ' '));
+  return {source, lined, text: lined.replaceAll('\n', ' ')};
+}
+
+function sentenceStart(text: string, at: number): number {
+  const from = Math.max(0, at - REACH_BACK);
+  // A few characters past the anchor show whether a full stop before it ends a sentence.
+  const near = text.slice(from, at + 4);
+  let start = from === 0 ? 0 : Math.min(at, from + near.indexOf(' ') + 1);
+  SENTENCE_END.lastIndex = 0;
+  for (let end; (end = SENTENCE_END.exec(near)) && from + end.index < at;) {
+    start = Math.min(at, from + SENTENCE_END.lastIndex);
+  }
+  return start;
+}
+
+export function sentenceEnd(text: string, at: number): number {
+  const from = Math.max(0, at - 8);
+  const near = text.slice(from, at + REACH_ON);
+  SENTENCE_END.lastIndex = at - from;
+  const end = SENTENCE_END.exec(near);
+  if (end) {
+    return from + end.index + ('.!?'.includes(end[0]) ? 1 : 0);
+  }
+  return at + REACH_ON >= text.length ? text.length : Math.max(at, from + near.lastIndexOf(' '));
+}
+
+/** What `read` makes of each place where `anchor`, a global pattern, occurs. */
+export function readMentions<T>(
+  pages: Page[],
+  anchor: RegExp,
+  read: (mention: Mention) => T | null,
+): T[] {
+  const readings: T[] = [];
+  for (const page of pages) {
+    const {text} = page;
+    anchor.lastIndex = 0;
+    for (let match; (match = anchor.exec(text));) {
+      const {index: start, 0: word} = match;
+      const end = start + word.length;
+      const before = text.slice(sentenceStart(text, start), start);
+      const after = text.slice(end, sentenceEnd(text, end));
+      const reading = read({page, start, end, word, before, after});
+      if (reading !== null) {
+        readings.push(reading);
+      }
+    }
+  }
+  return readings;
+}
+
+export const sentenceOf = ({before, word, after}: Mention): string => before + word + after;
+
+/** The text that follows a mention, whatever sentences it runs into. */
+export const onward = ({page, end}: Mention, length: number): string =>
+  page.text.slice(end, end + length);
+
+export const backward = ({page, start}: Mention, length: number): string =>
+  page.text.slice(Math.max(0, start - length), start);
+
+/** What follows the last match of `pattern`, a global one; null when there is none. */
+export function afterLast(text: string, pattern: RegExp): string | null {
+  let end = -1;
+  pattern.lastIndex = 0;
+  while (pattern.test(text)) {
+    end = pattern.lastIndex;
+  }
+  return end < 0 ? null : text.slice(end);
+}
+
+/** Headings and form boxes have no full stop, so they run into the sentence below them. */
+function skipHeadings({lined}: Page, from: number, limit: number): number {
+  let start = from;
+  const lead = lined.slice(from, limit + 1);
+  for (const {index} of lead.matchAll(/\n(?=[A-Z])/g)) {
+    const lineStart = lead.lastIndexOf('\n', index - 1) + 1;
+    if (index - lineStart <= LONGEST_HEADING) {
+      start = from + index + 1;
+    }
+  }
+  return start;
+}
+
+/** Likewise, a short line after the fact is where a form's next box begins. */
+function skipBoxes({lined}: Page, last: number, to: number): number {
+  const lineEnds = [...lined.slice(last, to).matchAll(/\n(?=[A-Z\d])/g)].map(
+    ({index}) => last + index,
+  );
+  const isShort = (end: number): boolean =>
+    end - lined.lastIndexOf('\n', end - 1) <= LONGEST_HEADING;
+  return lineEnds.find(isShort) ?? to;
+}
+
+/**
+ * The sentences round a mention, cut at words to fit a quote.
+ * The offsets from `first` to `last` hold the fact, and are kept.
+ */
+export function quoteOf(mention: Mention, last = mention.end, first = mention.start): Quoted {
+  const {page} = mention;
+  const {text} = page;
+  const keptFrom = Math.max(first, last - LONGEST_QUOTE);
+  let from = skipHeadings(page, sentenceStart(text, keptFrom), keptFrom);
+  let to = skipBoxes(page, last, Math.max(last, sentenceEnd(text, last - 1)));
+  if (to - from > LONGEST_QUOTE) {
+    const earliest = Math.max(from, last - LONGEST_QUOTE, keptFrom - 100);
+    from =
+      earliest === from ? from : Math.min(keptFrom, text.indexOf(' ', earliest) + 1 || keptFrom);
+    to = Math.min(to, Math.max(last, text.lastIndexOf(' ', from + LONGEST_QUOTE)));
+  }
+  if (text.slice(from, to).trim().length < SHORTEST_QUOTE) {
+    from = Math.max(0, from - 2 * SHORTEST_QUOTE);
+    to += 2 * SHORTEST_QUOTE;
+  }
+  return {quote: text.slice(from, to).trim(), source: page.source};
+}
+
+/** A fragment too short to check is no evidence. */
+export const isQuotable = ({quote}: Quoted): boolean => quote.length >= SHORTEST_QUOTE;

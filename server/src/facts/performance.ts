@@ -1,0 +1,78 @@
+import type {Facts} from '@bidfinder/core/api/facts';
+import {CHANGE, strongest} from './changes';
+import {afterLast, backward, quoteOf, readMentions, type Mention, type Page} from './mentions';
+
+const COUNT_OF_DAYS =
+  /\b(?<![.,/$])[1-9](?:,\d{3}|\d{0,3})\)?[ -]{0,3}(?:\([a-z -]{3,40}\) )?(?:consecutive |total )?(?:(?:calend[ae]r|cal\.?|working|business|work)[ -]?)?days?\b/gi;
+const EARLIER_COUNT = /\bdays?\b/gi;
+
+const PERIOD_NAMES = String.raw`period[ -]of[ -]performance|performance (?:period|time|duration)|time (?:of|for) (?:performance|completion)|(?:contract|construction|project|work|total|estimated) (?:duration|time\b|length|period|completion(?: time| date)?)|(?:duration|length) (?:of|for) (?:the |this )?(?:\w+ )?(?:contract|project|work|construction)|completion (?:time|period|date|of performance)|\bpop\b`;
+const PERIOD = new RegExp(PERIOD_NAMES, 'gi');
+const PERIOD_FOLLOWS = new RegExp(
+  String.raw`^\)? (?:${PERIOD_NAMES}|(?:(?:from|after) [\w ()]{3,50} )?to complete (?:all|the|this) (?:work|project|contract|construction))`,
+  'i',
+);
+const WORK = '(?:work|project|construction|contract|performance|job|services|repairs|installation)';
+const FINISH = new RegExp(
+  String.raw`\bcomplet(?:e|ion of) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
+  'gi',
+);
+const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z ()-]{0,45}$/i;
+
+const OTHER_COUNT =
+  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|option|phase|mobiliz)|\bby $|\d ?(?:-|–|to|and) ?$/i;
+const OTHER_COUNT_FOLLOWS =
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request)|per\b|a (?:week|year)|each|extension)/i;
+const OTHER_TASK =
+  /task orders?|punch ?list items|deficienc|submittal|registration|training|warranty/i;
+
+const NAMED_PERIOD = /period of performance|performance period|contract duration/gi;
+const OTHER_MEASURE =
+  /^[^.]{0,60}?(?:\d\)?[ -](?:weeks?|months?|years?)\b|\b20\d\d,? (?:to|through|thru|-|–) [^.]{0,20}?\b20\d\d)/i;
+
+type Reading = {rank: number; fact: NonNullable<Facts['performance']>};
+
+function readCount(mention: Mention): Reading | null {
+  const {before, word, after} = mention;
+  const context = before.length < 25 ? backward(mention, before.length + 30) : before;
+  const isChanged = CHANGE.test(context);
+  const old = isChanged ? /\bfrom \d[\w ()]{0,25}? to $/i.exec(context) : null;
+  const lead = old ? context.slice(0, old.index) : (afterLast(context, EARLIER_COUNT) ?? context);
+  if (OTHER_COUNT_FOLLOWS.test(after) || (isChanged && /\bfrom $/i.test(lead))) {
+    return null;
+  }
+  const afterPeriod = afterLast(lead, PERIOD);
+  const afterFinish = afterLast(lead, FINISH);
+  const isNamed =
+    PERIOD_FOLLOWS.test(after) ||
+    (afterPeriod !== null && afterPeriod.length <= 120 && !OTHER_COUNT.test(afterPeriod));
+  const isLimit =
+    afterFinish !== null &&
+    LIMIT.test(afterFinish) &&
+    !OTHER_COUNT.test(afterFinish) &&
+    !OTHER_TASK.test(lead);
+  if (!isNamed && !isLimit) {
+    return null;
+  }
+  const gap = (isNamed ? afterPeriod : afterFinish) ?? '';
+  return {
+    rank: (isChanged ? 2 : 0) + Number(isNamed),
+    fact: {
+      days: parseInt(word.replace(',', ''), 10),
+      ...quoteOf(mention, mention.end, mention.start - gap.length - (gap ? 1 : 0)),
+    },
+  };
+}
+
+function readOtherMeasure(mention: Mention): Facts['performance'] {
+  const measure = OTHER_MEASURE.exec(mention.after);
+  return measure && {days: null, ...quoteOf(mention, mention.end + measure[0].length)};
+}
+
+export function readPerformance(pages: Page[]): Facts['performance'] {
+  return (
+    strongest(readMentions(pages, COUNT_OF_DAYS, readCount))?.fact ??
+    readMentions(pages, NAMED_PERIOD, readOtherMeasure)[0] ??
+    null
+  );
+}
