@@ -42,6 +42,52 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_store_key" UNIQUE("source","store_key")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_consents" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"provider" text,
+	"granted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "coach_exchanges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"ask_key" text NOT NULL,
+	"question_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"sources" jsonb NOT NULL,
+	"engine" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reported_at" timestamp (3) with time zone,
+	CONSTRAINT "coach_exchanges_profileId_askKey_unique" UNIQUE("profile_id","ask_key")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_holds" (
+	"profile_id" uuid NOT NULL,
+	"ask_key" text NOT NULL,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coach_holds_profile_id_ask_key_pk" PRIMARY KEY("profile_id","ask_key")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"job_id" text,
+	"notice_id" text,
+	"title" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "usage_counters" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"date" date NOT NULL,
+	"coach_questions" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" text PRIMARY KEY NOT NULL,
 	"job_id" text NOT NULL,
@@ -146,6 +192,13 @@ CREATE TABLE "scorecards" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_consents" ADD CONSTRAINT "coach_consents_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_exchanges" ADD CONSTRAINT "coach_exchanges_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_exchanges" ADD CONSTRAINT "coach_exchanges_thread_id_coach_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."coach_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_holds" ADD CONSTRAINT "coach_holds_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_threads" ADD CONSTRAINT "coach_threads_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_threads" ADD CONSTRAINT "coach_threads_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -159,6 +212,10 @@ ALTER TABLE "scorecards" ADD CONSTRAINT "scorecards_job_id_jobs_id_fk" FOREIGN K
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "entitlements_purchase_id_index" ON "entitlements" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "purchases_recheck_at_index" ON "purchases" USING btree ("recheck_at");--> statement-breakpoint
+CREATE INDEX "coach_exchanges_thread_id_position_index" ON "coach_exchanges" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "coach_exchanges_reported_at_index" ON "coach_exchanges" USING btree ("reported_at");--> statement-breakpoint
+CREATE INDEX "coach_threads_profile_id_index" ON "coach_threads" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "coach_threads_job_id_index" ON "coach_threads" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "documents_unfinished_index" ON "documents" USING btree ("notice_id") WHERE state in ('naming', 'reading');--> statement-breakpoint
 CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint

@@ -1,7 +1,118 @@
-import type {Settings} from '../settings';
+import {
+  numberSetting,
+  StartupError,
+  textSetting,
+  urlSetting,
+  type Env,
+  type Settings,
+} from '../settings';
 
-export type Model = object;
+export type Prompt = {system: string; messages: {role: 'user' | 'assistant'; content: string}[]};
 
-export function createModel(_settings: Settings): Model | null {
-  return null;
+export type Completion = {text: string; ending: 'done' | 'cut_short' | 'refused'};
+
+export type Model = {
+  /** Who runs it, as the consent screen names them. */
+  provider: string;
+  callsPerDay: number;
+  promptChars: number;
+  complete(prompt: Prompt): Promise<Completion>;
+};
+
+/** Its message is our own and safe to log. The library's errors hold the whole prompt. */
+export class ModelFailure extends Error {}
+
+type ExtraFields = Record<string, import('ai').JSONValue>;
+
+const MIN_PROMPT_CHARS = 6000;
+
+const HINTS_BY_STATUS: Record<number, string> = {
+  400: 'If the prompt was too long, lower COACH_PROMPT_CHARS.',
+  401: 'Check COACH_API_KEY.',
+  403: 'Check COACH_API_KEY.',
+  404: 'Check COACH_MODEL, and that COACH_BASE_URL ends in /v1.',
+};
+
+function readExtraFields(env: Env): ExtraFields {
+  try {
+    const fields: unknown = JSON.parse(textSetting(env, 'COACH_EXTRA_FIELDS') ?? '{}');
+    if (fields?.constructor === Object) {
+      return fields as ExtraFields;
+    }
+  } catch {
+    // Refused below, like any other value that is not an object.
+  }
+  throw new StartupError('COACH_EXTRA_FIELDS must be a JSON object, such as {"temperature":0.2}.');
+}
+
+/** Some templates leave out the opening tag. Reasoning that never closes leaves no answer. */
+const withoutReasoning = (text: string): string =>
+  text.split('</think>').at(-1)!.split('<think>')[0]!.trim();
+
+function toCompletion(raw: string, finishReason: string): Completion {
+  const text = withoutReasoning(raw);
+  if (finishReason === 'content-filter') {
+    return {text: '', ending: 'refused'};
+  }
+  if (text === '') {
+    throw new ModelFailure(
+      finishReason === 'length'
+        ? 'Its output limit ran out before any answer. Raise COACH_MAX_TOKENS or turn reasoning off.'
+        : 'Its answer was empty.',
+    );
+  }
+  return {text, ending: finishReason === 'length' ? 'cut_short' : 'done'};
+}
+
+function toFailure(error: Error & {lastError?: Error}): ModelFailure {
+  const {name, statusCode}: Error & {statusCode?: number} = error.lastError ?? error;
+  return new ModelFailure(
+    statusCode
+      ? `It answered ${statusCode} (${name}). ${HINTS_BY_STATUS[statusCode] ?? ''}`.trim()
+      : `No usable reply (${name}).`,
+  );
+}
+
+/** The operator's OpenAI-compatible endpoint, or null when none is set. */
+export function createModel({env}: Settings): Model | null {
+  const baseURL = urlSetting(env, 'COACH_BASE_URL');
+  if (!baseURL) {
+    return null;
+  }
+  const modelName = textSetting(env, 'COACH_MODEL');
+  if (!modelName) {
+    throw new StartupError('COACH_BASE_URL is set, so COACH_MODEL must name the model.');
+  }
+  const promptChars = numberSetting(env, 'COACH_PROMPT_CHARS', 10_000);
+  if (promptChars < MIN_PROMPT_CHARS) {
+    throw new StartupError(`COACH_PROMPT_CHARS must be at least ${MIN_PROMPT_CHARS}.`);
+  }
+  const timeoutMs = numberSetting(env, 'COACH_TIMEOUT_MS', 45_000);
+  const request = {
+    maxOutputTokens: numberSetting(env, 'COACH_MAX_TOKENS', 600) || undefined,
+    providerOptions: {coach: readExtraFields(env)},
+    maxRetries: 1,
+  };
+  const endpoint = {name: 'coach', baseURL, apiKey: textSetting(env, 'COACH_API_KEY')};
+
+  return {
+    provider: textSetting(env, 'COACH_PROVIDER') ?? new URL(baseURL).hostname,
+    callsPerDay: numberSetting(env, 'COACH_CALLS_PER_DAY', 2000),
+    promptChars,
+    async complete(prompt) {
+      const [{generateText}, {createOpenAICompatible}] = await Promise.all([
+        import('ai'),
+        import('@ai-sdk/openai-compatible'),
+      ]);
+      const {text, finishReason} = await generateText({
+        ...request,
+        ...prompt,
+        model: createOpenAICompatible(endpoint).chatModel(modelName),
+        abortSignal: AbortSignal.timeout(timeoutMs),
+      }).catch(error => {
+        throw toFailure(error);
+      });
+      return toCompletion(text, finishReason);
+    },
+  };
 }

@@ -1,4 +1,148 @@
-import type {Api} from '../http/api';
+import {
+  CoachAnswer,
+  CoachConversation,
+  CoachQuestion,
+  CoachStatus,
+  CoachThread,
+  GuideEntry,
+  ReportedAnswer,
+} from '@bidfinder/core/api/coach';
+import {ErrorReply, NoContent, Uuid} from '@bidfinder/core/api/schema';
+import {HOUR_MS} from '@bidfinder/core/time';
+import {Type} from '@sinclair/typebox';
+import {ADVISERS, PUBLIC, type Api} from '../http/api';
+import {notFound} from '../http/errors';
+import {limitByAddress} from '../limits/per-address';
 import type {Services} from '../services';
+import {questionsLeft} from './allowance';
+import {askCoach} from './ask';
+import {hasConsent, setConsent} from './consent';
+import {findEntry} from './guide';
+import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
 
-export async function coachRoutes(_api: Api, _services: Services): Promise<void> {}
+const ById = Type.Object({id: Uuid});
+
+/** Keeps one machine from using up the model's daily cap through many new profiles. */
+const QUESTIONS_PER_ADDRESS = {
+  name: 'coach questions',
+  limit: 120,
+  windowMs: HOUR_MS,
+  message: 'Too many questions from this network. Try again in an hour.',
+};
+
+export async function coachRoutes(api: Api, services: Services): Promise<void> {
+  const {db, clock, model} = services;
+
+  api.post(
+    '/coach',
+    {
+      schema: {
+        summary: 'Ask the Coach, in general or about a bid',
+        body: CoachQuestion,
+        response: {200: CoachAnswer, 402: ErrorReply, 403: ErrorReply, 503: ErrorReply},
+      },
+    },
+    async request => {
+      await limitByAddress(services, request, QUESTIONS_PER_ADDRESS);
+      return askCoach(services, request.account, request.body);
+    },
+  );
+
+  api.get(
+    '/coach/status',
+    {schema: {summary: 'Who answers, and the questions left today', response: {200: CoachStatus}}},
+    async ({account}): Promise<CoachStatus> => ({
+      engine: model ? 'model' : 'built_in',
+      provider: model?.provider ?? null,
+      consent: await hasConsent(services, account.id),
+      questionsLeft: await questionsLeft(db, account, clock.now()),
+    }),
+  );
+
+  api.post(
+    '/coach/consent',
+    {
+      schema: {
+        summary: 'Allow or stop sending questions to the model',
+        body: Type.Object({granted: Type.Boolean()}),
+        response: {204: NoContent},
+      },
+    },
+    async ({account, body}, reply) => {
+      await setConsent(services, account.id, body.granted);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    '/coach/threads',
+    {
+      schema: {
+        summary: 'Conversations, newest first',
+        response: {200: Type.Object({threads: Type.Array(CoachThread)})},
+      },
+    },
+    async ({account}) => ({threads: await listThreads(db, account.id)}),
+  );
+
+  api.get(
+    '/coach/threads/:id',
+    {schema: {summary: 'One conversation', params: ById, response: {200: CoachConversation}}},
+    ({account, params}) => readConversation(db, account.id, params.id),
+  );
+
+  api.delete(
+    '/coach/threads/:id',
+    {schema: {summary: 'Delete a conversation', params: ById, response: {204: NoContent}}},
+    async ({account, params}, reply) => {
+      await deleteThread(db, account.id, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/coach/messages/:id/report',
+    {
+      schema: {
+        summary: 'Report an answer to the advisers',
+        params: ById,
+        response: {204: NoContent},
+      },
+    },
+    async ({account, params}, reply) => {
+      await reportAnswer(db, account.id, params.id, clock.now());
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    '/guide/:entryId',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'An entry of the guide to federal bidding',
+        params: Type.Object({entryId: Type.String()}),
+        response: {200: GuideEntry},
+      },
+    },
+    async ({params}) => {
+      const entry = findEntry(params.entryId);
+      if (!entry?.citation) {
+        throw notFound('guide entry');
+      }
+      return {...entry, citation: entry.citation};
+    },
+  );
+
+  api.get(
+    '/adviser/reports',
+    {
+      config: ADVISERS,
+      schema: {
+        summary: 'Reported answers, newest first',
+        response: {200: Type.Object({reports: Type.Array(ReportedAnswer)})},
+      },
+    },
+    async () => ({reports: await listReports(db)}),
+  );
+}

@@ -1,0 +1,25 @@
+import {eq} from 'drizzle-orm';
+import type {Services} from '../services';
+import {coachConsents} from './tables';
+
+export async function hasConsent({db, model}: Services, profileId: string): Promise<boolean> {
+  const [given] = await db
+    .select()
+    .from(coachConsents)
+    .where(eq(coachConsents.profileId, profileId));
+  return given !== undefined && given.provider === (model?.provider ?? null);
+}
+
+export async function setConsent(
+  {db, model, clock}: Services,
+  profileId: string,
+  granted: boolean,
+): Promise<void> {
+  const consent = {provider: model?.provider ?? null, grantedAt: clock.now()};
+  await (granted
+    ? db
+        .insert(coachConsents)
+        .values({profileId, ...consent})
+        .onConflictDoUpdate({target: coachConsents.profileId, set: consent})
+    : db.delete(coachConsents).where(eq(coachConsents.profileId, profileId)));
+}

@@ -1,0 +1,54 @@
+import {json} from 'node:stream/consumers';
+import {serveOnLoopback} from './loopback';
+
+export const FAKE_ANSWER = 'Read the solicitation first.';
+
+/** The body of a chat completion. */
+export const completion = (content, finishReason = 'stop', message = {}) => ({
+  id: 'chatcmpl-1',
+  object: 'chat.completion',
+  model: 'test-model',
+  choices: [
+    {index: 0, message: {role: 'assistant', content, ...message}, finish_reason: finishReason},
+  ],
+  usage: {prompt_tokens: 10, completion_tokens: 5, total_tokens: 15},
+});
+
+/**
+ * An OpenAI-compatible endpoint on loopback. Give its `env` to the server; `requests` records each call.
+ * `answerWith` takes the answer's text, a whole reply `{status, headers, body}`, or a function of
+ * `(requestBody, response)` that gives either, at once or later.
+ */
+export async function startFakeModel() {
+  const requests = [];
+  let script = FAKE_ANSWER;
+  const {url, close} = await serveOnLoopback(async (request, response) => {
+    const body = await json(request);
+    const prompt = body.messages.map(message => message.content).join('\n');
+    requests.push({path: request.url, headers: request.headers, body, prompt});
+    const reply = typeof script === 'function' ? await script(body, response) : script;
+    if (reply === undefined) {
+      return;
+    }
+    const {
+      status = 200,
+      headers,
+      body: sent,
+    } = typeof reply === 'string' ? {body: completion(reply)} : reply;
+    response.writeHead(status, {'content-type': 'application/json', ...headers});
+    response.end(typeof sent === 'string' ? sent : JSON.stringify(sent));
+  });
+  return {
+    env: {COACH_BASE_URL: `${url}/v1`, COACH_MODEL: 'test-model', COACH_PROVIDER: 'Test Models'},
+    requests,
+    answerWith: next => (script = next),
+    /** Fails every call, in a way that is not retried. */
+    fail: () =>
+      (script = {status: 400, body: {error: {message: 'No', type: 'invalid_request_error'}}}),
+    reset() {
+      script = FAKE_ANSWER;
+      requests.length = 0;
+    },
+    close,
+  };
+}
