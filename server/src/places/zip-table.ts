@@ -1,18 +1,15 @@
-import {readFileSync} from 'node:fs';
 import type {ZipPlace} from '@bidfinder/core/api/profile';
-import {shippedFile} from '../paths';
+import {once, readLines, rowsFor} from './data-files';
 
-let table: Map<string, ZipPlace> | undefined;
+const zipLines = once(() => readLines('zips.tsv'));
 
-export function zipTable(): Map<string, ZipPlace> {
-  table ??= new Map(
-    readFileSync(shippedFile('data/places/zips.tsv'), 'utf8')
-      .trimEnd()
-      .split('\n')
-      .map(line => {
-        const [zip = '', lat, lon, city = '', state = ''] = line.split('\t');
-        return [zip, {zip, lat: Number(lat), lon: Number(lon), city, state}];
-      }),
-  );
-  return table;
+/** APO, FPO and DPO addresses, which are all abroad or afloat. */
+export const isMilitaryMail = (zip: string): boolean => /^(09|340|96[2-6])/.test(zip);
+
+export function findZip(zip: string): ZipPlace | undefined {
+  const [, lat, lon, city, state] = rowsFor(zipLines(), zip)[0] ?? [];
+  return city && state ? {zip, lat: Number(lat), lon: Number(lon), city, state} : undefined;
 }
+
+/** Every row: ZIP, latitude, longitude, city, state and time zone. */
+export const zipRows = (): string[][] => zipLines().map(line => line.split('\t'));
