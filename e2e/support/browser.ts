@@ -117,3 +117,8 @@ export async function checkScreen(page, name) {
     [],
   );
 }
+
+export async function ask(page, question) {
+  await page.getByRole('textbox', {name: /^Ask (the Coach|about this bid)$/}).fill(question);
+  await tap(page, 'Send');
+}

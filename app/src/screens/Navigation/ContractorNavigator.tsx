@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useKeptBids} from '../../features/bidDetail/useKeptBids';
 import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
 import {sendOutbox} from '../../features/outbox/sendOutbox';
 import {useWhenBack} from '../../hooks/useWhenBack';
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator<ContractorRoutes>();
 export function ContractorNavigator(): ReactElement {
   useWhenBack(sendOutbox);
   useStoreReconciliation();
+  useKeptBids();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={ContractorTabs} />

@@ -1,5 +1,6 @@
 import type {News} from '@bidfinder/core/bid-news';
 import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/deadline';
+import {endingOf} from '@bidfinder/core/known-bid';
 import {formatRange} from '@bidfinder/core/money';
 import {describeMiles, describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
 import type {Verdict} from '@bidfinder/core/scorecard';
@@ -25,10 +26,8 @@ type Props = {
   zone: string;
 };
 
-const ENDINGS = {cancelled: 'Cancelled', awarded: 'Awarded', archived: 'Closed'};
-
 export const BidCard = memo(function Card({
-  entry: {bid, miles, dueAt},
+  entry: {bid, miles},
   news,
   result,
   sample,
@@ -36,9 +35,11 @@ export const BidCard = memo(function Card({
   zone,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const ending = bid.status && bid.status !== 'active' ? ENDINGS[bid.status] : null;
-  const open = !ending && dueAt > now;
-  const urgent = open && isUrgent(bid, now, zone);
+  const ending = endingOf(
+    {status: 'active', sample, facts: null, amendments: [], ...bid},
+    now,
+  )?.label;
+  const urgent = !ending && isUrgent(bid, now, zone);
   const ink = urgent ? 'red' : 'ink';
   const day = dueDay(bid, zone);
   const place = describePlace(bid);

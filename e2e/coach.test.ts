@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import {after, before, beforeEach, describe, test} from 'node:test';
+import {startFakeModel} from '../server/test/support/fake-model';
+import {startServer} from '../server/test/support/server';
+import {
+  ask,
+  button,
+  checkScreen,
+  closeBrowser,
+  cutOff,
+  needsChromium,
+  openAsContractor,
+  openTab,
+  sees,
+  seesNo,
+  shown,
+  tap,
+} from './support/browser';
+
+const REMINDER = 'Verify this against the solicitation';
+const box = page => page.getByLabel('Ask the Coach').filter({visible: true});
+
+async function openCoach(server, options) {
+  const opened = await openAsContractor(server, options);
+  await openTab(opened.page, 'Coach');
+  await sees(opened.page, '5 of 5 free questions left today');
+  return opened;
+}
+
+describe('the built-in Coach', needsChromium(), () => {
+  let server;
+  before(async () => (server = await startServer()));
+  after(() => closeBrowser().then(server.close));
+
+  test('answers a suggestion, with its source, copy and report', async () => {
+    const {page} = await openCoach(server, {permissions: ['clipboard-read', 'clipboard-write']});
+    await checkScreen(page, 'coach-new');
+    await tap(page, 'When do I need a bond?');
+    await sees(page, '$150,000');
+    await sees(page, 'Built-in Coach, not AI');
+    await sees(page, '4 of 5 free questions left today');
+    await checkScreen(page, 'coach-answer');
+
+    await tap(page, 'Report');
+    await tap(page, 'Send report');
+    await button(page, 'Reported').waitFor();
+    await tap(page, 'Copy');
+    await sees(page, 'Copied');
+    assert.match(
+      await page.evaluate(() => navigator.clipboard.readText()),
+      new RegExp(`^[^*]+${REMINDER}`),
+    );
+
+    await button(page, /^Guide:/)
+      .first()
+      .click();
+    await sees(page, /Source: .+ Checked/);
+    await checkScreen(page, 'coach-guide');
+  });
+
+  test('limits a question to 1,000 characters, and shows markup as text', async () => {
+    const {page} = await openCoach(server, {size: 'narrow'});
+    await box(page).focus();
+    await page.keyboard.insertText('bond '.repeat(300));
+    await sees(page, '1,000/1,000');
+    await checkScreen(page, 'coach-long-draft');
+    await ask(page, '<b>what is a bid bond</b>');
+    await sees(page, REMINDER);
+    await sees(page, '<b>what is a bid bond</b>');
+  });
+
+  test('past threads read offline, and can be deleted', async () => {
+    const {page, contractor} = await openCoach(server);
+    await ask(page, 'what is a set-aside');
+    await sees(page, REMINDER);
+    await tap(page, 'New conversation');
+    await seesNo(page, REMINDER);
+    await tap(page, 'Past conversations');
+    await sees(page, 'what is a set-aside');
+    await checkScreen(page, 'coach-history');
+
+    const reconnect = await cutOff(page);
+    await page.reload();
+    await openTab(page, 'Coach');
+    await tap(page, 'Past conversations');
+    await tap(page, /^what is a set-aside/);
+    await sees(page, REMINDER);
+    await tap(page, 'Back');
+    await tap(page, /^Delete what/);
+    await tap(page, 'Delete');
+    await sees(page, "Can't reach the server");
+    await reconnect();
+    await tap(page, 'Delete');
+    await sees(page, 'No conversations yet');
+    assert.deepEqual((await contractor.get('/coach/threads')).body.threads, []);
+  });
+
+  test('on a bid, a source opens the document at the passage, from the page and from a past thread', async () => {
+    const {page} = await openAsContractor(server, {size: 'wide'});
+    await tap(page, /Replace TPO roof/);
+    await page
+      .getByText(/Solicitation\.pdf/)
+      .first()
+      .waitFor();
+    await page.waitForResponse(
+      async reply =>
+        /\/bids\/\w+$/.test(reply.url()) && !(await reply.text()).includes('"reading"'),
+    );
+    await ask(page, 'is there a walk thru');
+    const source = button(page, 'Solicitation.pdf, page 4').last();
+    const seesPassage = () =>
+      page.frameLocator('iframe:visible').locator('.highlight').first().waitFor();
+    await source.click();
+    await seesPassage();
+    await checkScreen(page, 'coach-beside-documents');
+
+    await tap(page, 'Back');
+    await openTab(page, 'Coach');
+    await tap(page, 'Past conversations');
+    await tap(page, /^is there a walk thru/);
+    await sees(page, 'About this bid');
+    await checkScreen(page, 'coach-pinned');
+    await source.click();
+    await seesPassage();
+  });
+});
+
+describe('the Coach with a model', needsChromium(), () => {
+  let server, model;
+  before(async () => {
+    model = await startFakeModel();
+    server = await startServer({env: model.env});
+  });
+  beforeEach(() => model.reset());
+  after(() => closeBrowser().then(server.close).then(model.close));
+
+  test('nothing leaves before consent, and consent can be withdrawn', async () => {
+    const {page} = await openCoach(server);
+    await ask(page, 'what is a bid bond');
+    await sees(page, 'Send your questions to AI?');
+    await checkScreen(page, 'coach-consent');
+    await tap(page, 'Not now');
+    assert.equal(await box(page).inputValue(), 'what is a bid bond');
+    assert.equal(model.requests.length, 0);
+
+    await tap(page, 'Send');
+    await tap(page, 'Allow');
+    await sees(page, 'Written by AI');
+    await openTab(page, 'Settings');
+    await tap(page, 'Withdraw consent');
+    await sees(page, 'The Coach will ask before');
+    await openTab(page, 'Coach');
+    await ask(page, 'and a payment bond');
+    await sees(page, 'Send your questions to AI?');
+    assert.equal(model.requests.length, 1);
+  });
+
+  test('a failure keeps the draft through a force-quit, and a lost reply counts once', async () => {
+    const {page, contractor} = await openCoach(server);
+    await contractor.post('/coach/consent', {granted: true});
+    model.fail();
+    await ask(page, 'what is a bid bond');
+    await sees(page, 'Coach unavailable, try again');
+    await checkScreen(page, 'coach-unavailable');
+
+    await page.reload();
+    await openTab(page, 'Coach');
+    assert.equal(await box(page).inputValue(), 'what is a bid bond');
+    model.reset();
+    await page.route('**/coach', route => route.fetch().then(() => route.abort()), {times: 1});
+    await tap(page, 'Send');
+    await sees(page, 'Coach unavailable, try again');
+    await tap(page, 'Send');
+    await sees(page, '4 of 5 free questions left today');
+    await sees(page, REMINDER);
+    assert.equal(await shown(page, REMINDER).count(), 1);
+    assert.equal(model.requests.length, 1);
+  });
+
+  test('says that it is still working at 10 seconds, and gives up at 55', async () => {
+    const {page} = await openCoach(server);
+    await page.clock.install();
+    await page.route('**/coach', () => {});
+    await ask(page, 'what is a bid bond');
+    await sees(page, 'Looking that up');
+    await page.clock.fastForward(11_000);
+    await sees(page, 'Still working');
+    await page.clock.fastForward(45_000);
+    await sees(page, 'Coach unavailable, try again');
+  });
+});
