@@ -50,6 +50,7 @@
         <div id="pages"></div>
       </div>
       <div id="zoom" hidden>
+        <button id="form" hidden></button>
         <button id="zoom-out" aria-label="Zoom out">
           <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M5 12h14" /></svg>
         </button>

@@ -40,9 +40,13 @@ export const BidDetail = Type.Object({
 });
 export type BidDetail = Static<typeof BidDetail>;
 
-/** What the viewer page needs. A PDF has no `pages`: the viewer draws its file. */
+/** The forms in which the viewer page can show a document. */
 export const ViewedDocument = Type.Object({
   name: Type.String(),
-  pages: Nullable(Type.Array(Type.String())),
+  isPdf: Type.Boolean(),
+  hasText: Type.Boolean(),
 });
 export type ViewedDocument = Static<typeof ViewedDocument>;
+
+export const DocumentText = Type.Object({pages: Type.Array(Type.String())});
+export type DocumentText = Static<typeof DocumentText>;

@@ -50,3 +50,12 @@ export async function listAttachments(db: Db, job: Job): Promise<Attachment[]> {
     };
   });
 }
+
+/** The text of each page of a `ready` document. */
+export async function storedPages(db: Db, id: string): Promise<string[] | null> {
+  const [row] = await db
+    .select({pages: documents.pages})
+    .from(documents)
+    .where(eq(documents.id, id));
+  return row?.pages ?? null;
+}

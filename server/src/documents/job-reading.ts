@@ -1,14 +1,12 @@
 import type {BidDetail, BidDocument} from '@bidfinder/core/api/documents';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
-import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import type {TextPage} from '../facts/read-facts';
 import {valueFields} from '../notices/card-value';
 import {recordDocumentValue, type StoredJob} from '../notices/job-store';
-import {listAttachments, type Attachment} from './attachments';
+import {listAttachments, storedPages, type Attachment} from './attachments';
 import {jobFacts} from './job-facts';
 import {inReadingOrder} from './roles';
-import {documents} from './tables';
 import {toTextPages} from './text-pages';
 
 const NOTICE: BidDocument = {
@@ -61,11 +59,8 @@ export async function readablePages(db: Db, job: StoredJob): Promise<TextPage[]>
   ];
   const ready = (await listAttachments(db, job)).filter(({state}) => state === 'ready');
   for (const attachment of inReadingOrder(ready)) {
-    const [row] = await db
-      .select({pages: documents.pages})
-      .from(documents)
-      .where(eq(documents.id, attachment.id));
-    pages.push(...toTextPages({...attachment, pages: row?.pages ?? []}));
+    const stored = await storedPages(db, attachment.id);
+    pages.push(...toTextPages({...attachment, pages: stored ?? []}));
   }
   return pages;
 }

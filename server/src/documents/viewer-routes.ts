@@ -1,14 +1,15 @@
-import {ViewedDocument} from '@bidfinder/core/api/documents';
+import {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
 import fastifyStatic from '@fastify/static';
 import {Type} from '@sinclair/typebox';
 import contentDisposition from 'content-disposition';
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, isNotNull} from 'drizzle-orm';
 import pLimit from 'p-limit';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError, notFound} from '../http/errors';
 import {serveFolder} from '../http/static-files';
 import {shippedFile} from '../paths';
 import type {Services} from '../services';
+import {storedPages} from './attachments';
 import type {DocumentTools} from './reader';
 import {documents} from './tables';
 
@@ -40,22 +41,25 @@ export async function viewerRoutes(
   const inTurn = pLimit(REFETCHES_AT_ONCE);
   const refetches = new Map<string, Promise<Uint8Array>>();
 
-  async function requireShown(id: string) {
+  async function requireShown(id: string): Promise<ViewedDocument & {url: string}> {
     const [row] = await db
       .select({
-        name: sql<string>`${documents.name}`,
+        name: documents.name,
         url: documents.url,
         shownAs: documents.shownAs,
-        pages: sql`case when ${documents.shownAs} = 'text' then ${documents.pages} end`.mapWith(
-          documents.pages,
-        ),
+        state: documents.state,
       })
       .from(documents)
-      .where(eq(documents.id, id));
-    if (!row?.shownAs) {
+      .where(and(eq(documents.id, id), isNotNull(documents.shownAs)));
+    if (!row) {
       throw notFound('document');
     }
-    return row;
+    return {
+      name: row.name ?? '',
+      url: row.url,
+      isPdf: row.shownAs === 'pdf',
+      hasText: row.state === 'ready',
+    };
   }
 
   /** For a file that another server read, or that the cache has dropped. */
@@ -94,7 +98,7 @@ export async function viewerRoutes(
     {
       config: PUBLIC,
       schema: {
-        summary: "A document's name, and its text unless it is a PDF",
+        summary: "A document's name, and how it can be shown",
         params: DocumentParams,
         response: {200: ViewedDocument},
       },
@@ -103,12 +107,31 @@ export async function viewerRoutes(
   );
 
   api.get(
+    '/documents/:documentId/text',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "A document's text, by page",
+        params: DocumentParams,
+        response: {200: DocumentText},
+      },
+    },
+    async request => {
+      const pages = await storedPages(db, request.params.documentId);
+      if (!pages) {
+        throw notFound('text');
+      }
+      return {pages};
+    },
+  );
+
+  api.get(
     '/documents/:documentId/file',
     {config: PUBLIC, schema: {summary: 'A PDF that has been read', params: DocumentParams}},
     async (request, reply) => {
       const id = request.params.documentId;
-      const {name, url, shownAs} = await requireShown(id);
-      if (shownAs !== 'pdf') {
+      const {name, url, isPdf} = await requireShown(id);
+      if (!isPdf) {
         throw notFound('file');
       }
       const bytes = (await cache.has(id)) ? null : await refetch(id, url);

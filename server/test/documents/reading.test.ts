@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {createFileSource} from '../../src/documents/file-source';
 import {readablePages} from '../../src/documents/job-reading';
+import {readDocumentSettings} from '../../src/documents/limits';
 import {documents} from '../../src/documents/tables';
 import {requireJob} from '../../src/notices/job-store';
+import {readSettings} from '../../src/settings';
 import {noticeRow} from '../support/extract';
 import {docxOf, noticeFilesWithLinks, pdfOf, startFileHost, untilRead} from '../support/fake-files';
 import {serveOnLoopback} from '../support/loopback';
+import {eventually} from '../support/scratch';
 import {startServer} from '../support/server';
 
 const SCOPE = 'Remove the ballast and the old membrane down to the deck.';
@@ -115,8 +119,11 @@ test("a value from a document names its page and reaches the list's card", async
   const documentId = named(bid, 'Solicitation.pdf').id;
   assert.deepEqual(bid.facts.value.source, {documentId, name: 'Solicitation.pdf', page: 2});
   assert.deepEqual([bid.valueLowUsd, bid.valueUsd], [100_000, 250_000]);
-  const {body} = await server.get('/bids?trade=roofing&radius=any');
-  assert.equal(body.bids.find(({noticeId}) => noticeId === ids.plain).valueUsd, 250_000);
+  const cardValue = await eventually(async () => {
+    const {body} = await server.get('/bids?trade=roofing&radius=any');
+    return body.bids.find(({noticeId}) => noticeId === ids.plain).valueUsd;
+  });
+  assert.equal(cardValue, 250_000);
 });
 
 test('only PDFs are served as files, in ranges and never as a page', async () => {
@@ -128,7 +135,7 @@ test('only PDFs are served as files, in ranges and never as a page', async () =>
   assert.equal(pdf.headers.get('content-type'), 'application/pdf');
   assert.match(pdf.headers.get('content-security-policy'), /sandbox/);
   const text = `/documents/${named(bid, 'Wages – Denver.pdf').id}`;
-  assert.match((await server.get(text)).body.pages[0], /<script>/);
+  assert.match((await server.get(`${text}/text`)).body.pages[0], /<script>/);
   assert.equal((await server.get(`${text}/file`)).status, 404);
   assert.equal((await server.get('/documents/..%2Fdatabase.lock/file')).status, 400);
 });
@@ -176,4 +183,18 @@ test('an outage or an error page fails a file, which a later visit reads', async
   storeIsDown = false;
   server.clock.advance(11 * 60_000);
   assert.equal(statesOf(await untilRead(contractor, ids.down))['Down.pdf'], 'ready');
+});
+
+test('a host that stalls, before its reply or within it, is given up on', async () => {
+  const settings = readSettings({}, host.env);
+  const source = createFileSource(
+    {...readDocumentSettings(settings), timeLimitMs: 100},
+    server.clock,
+  );
+  const {signal} = new AbortController();
+  const silent = host.linkTo({onLink: () => true});
+  const trickling = host.linkTo({name: 'Slow.pdf', onStore: reply => reply.write('%PDF') || true});
+  assert.deepEqual(await source.names([silent], signal), [null]);
+  await assert.rejects(source.file(silent, signal), {name: 'AbortError'});
+  await assert.rejects(source.file(trickling, signal), {name: 'AbortError'});
 });

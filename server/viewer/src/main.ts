@@ -1,10 +1,12 @@
-import type {ViewedDocument} from '@bidfinder/core/api/documents';
+import type {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
 import {describeMatch} from '@bidfinder/core/passages';
+import {onPinch} from './pinch';
 import {showText} from './text-view';
 import type {Stage, View} from './view';
 import './viewer.css';
 
 const ZOOM_STEP = 1.3;
+const PREFERS_TEXT = 'viewer-prefers-text';
 
 const element = <T extends HTMLElement>(id: string): T => document.getElementById(id) as T;
 const query = element<HTMLInputElement>('query');
@@ -22,17 +24,40 @@ const stage: Stage = {
   },
 };
 
-async function openDocument(): Promise<View> {
-  const id = new URLSearchParams(location.search).get('document') ?? '';
-  const path = `../documents/${encodeURIComponent(id)}`;
+async function fetchJson<Reply>(path: string): Promise<Reply> {
   const reply = await fetch(path);
   if (!reply.ok) {
     throw new Error(`The server answered ${reply.status}`);
   }
-  const {name, pages} = (await reply.json()) as ViewedDocument;
+  return reply.json();
+}
+
+/** A printed page is small on a phone, so a PDF can also be read as text that fits the screen. */
+function offerOtherForm(asText: boolean): void {
+  const button = element('form');
+  button.textContent = asText ? 'Original' : 'Text only';
+  button.hidden = false;
+  button.addEventListener('click', () => {
+    const place = new URLSearchParams(location.hash.slice(1));
+    if (place.get('page') !== pageField.defaultValue) {
+      history.replaceState(null, '', `#page=${pageField.defaultValue}`);
+    }
+    sessionStorage.setItem(PREFERS_TEXT, String(!asText));
+    location.reload();
+  });
+}
+
+async function openDocument(): Promise<View> {
+  const id = new URLSearchParams(location.search).get('document') ?? '';
+  const path = `../documents/${encodeURIComponent(id)}`;
+  const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(path);
+  const asText = hasText && (!isPdf || sessionStorage.getItem(PREFERS_TEXT) === 'true');
   document.title = name;
-  return pages
-    ? showText(pages, stage)
+  if (isPdf && hasText) {
+    offerOtherForm(asText);
+  }
+  return asText
+    ? showText((await fetchJson<DocumentText>(`${path}/text`)).pages, stage)
     : (await import('./pdf-view')).showPdf(`${path}/file`, stage);
 }
 
@@ -50,8 +75,11 @@ function connectToolbar(view: View): void {
   });
   onClick('previous', () => view.find(query.value, -1));
   onClick('next', () => view.find(query.value, 1));
-  onClick('zoom-in', () => view.zoom(ZOOM_STEP));
-  onClick('zoom-out', () => view.zoom(1 / ZOOM_STEP));
+  // The buttons keep the start of the lines in sight.
+  const zoomBy = (factor: number): void => view.zoom(factor, {x: 0, y: innerHeight / 3});
+  onClick('zoom-in', () => zoomBy(ZOOM_STEP));
+  onClick('zoom-out', () => zoomBy(1 / ZOOM_STEP));
+  onPinch(scroller, view.zoom);
   pageField.addEventListener('focus', () => pageField.select());
   pageField.addEventListener('change', () => {
     const page = pageWithin(view, pageField.value);

@@ -22,6 +22,7 @@ import {reveal, type Stage, type View} from './view';
 type FindProgress = {state?: number; matchesCount: {current: number; total: number}};
 
 const LARGEST_SCALE = 4;
+const REDRAW_AFTER_ZOOM_MS = 200;
 // Phones refuse much larger canvases.
 const MAX_CANVAS_PIXELS = 5_000_000;
 
@@ -101,7 +102,7 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
       page.div.append(layer);
       if (!shown.revealed && layer.firstElementChild) {
         shown.revealed = true;
-        reveal(scroller, layer.firstElementChild);
+        reveal(scroller, page.div, layer.firstElementChild);
       }
     }
   }
@@ -137,12 +138,13 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
         findPrevious: step === -1,
         highlightAll: true,
       }),
-    zoom(factor) {
+    zoom(factor, {x, y}) {
       const scale = Math.min(Math.max(viewer.currentScale * factor, fitScale / 2), LARGEST_SCALE);
-      const {left, top, width, height} = scroller.getBoundingClientRect();
+      const {left, top} = scroller.getBoundingClientRect();
       viewer.updateScale({
         scaleFactor: scale / viewer.currentScale,
-        origin: [left + width / 2, top + height / 2],
+        origin: [x - left, y - top],
+        drawingDelay: REDRAW_AFTER_ZOOM_MS,
       });
     },
   };

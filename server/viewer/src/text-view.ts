@@ -4,8 +4,12 @@ import {reveal, type Stage, type View} from './view';
 const SMALLEST_TYPE_PX = 10;
 const LARGEST_TYPE_PX = 40;
 
-/** Word and text files, as text that wraps to the screen. */
-export function showText(texts: string[], {scroller, pages, onPage, onMatch}: Stage): View {
+/** A line break in the middle of a sentence, left by a page that was wider than the screen. */
+const WRAPPED_LINE = /([a-z,;]) ?\n(?=[a-z]{2})/g;
+
+/** A document as text that wraps to the screen. */
+export function showText(stored: string[], {scroller, pages, onPage, onMatch}: Stage): View {
+  const texts = stored.map(text => text.replace(WRAPPED_LINE, '$1 '));
   const sheets = texts.map(text =>
     Object.assign(document.createElement('section'), {textContent: text}),
   );
@@ -31,7 +35,7 @@ export function showText(texts: string[], {scroller, pages, onPage, onMatch}: St
   }
 
   function goToPage(page: number): void {
-    reveal(scroller, sheets[page - 1]!, 0);
+    reveal(scroller, sheets[page - 1]!);
   }
 
   pages.className = 'text-pages';
@@ -50,7 +54,7 @@ export function showText(texts: string[], {scroller, pages, onPage, onMatch}: St
         return span ? [span] : [];
       });
       if (marks[0]) {
-        reveal(scroller, marks[0]);
+        reveal(scroller, marks[0].parentElement!, marks[0]);
       } else if (page) {
         goToPage(page);
       }
@@ -66,7 +70,7 @@ export function showText(texts: string[], {scroller, pages, onPage, onMatch}: St
       const match = marks[current];
       if (match) {
         match.classList.add('selected');
-        reveal(scroller, match);
+        reveal(scroller, match.parentElement!, match);
       }
       onMatch(current, marks.length);
     },

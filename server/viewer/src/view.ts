@@ -7,7 +7,8 @@ export type View = {
   showPassage(passage: Omit<Passage, 'documentId'>): void;
   /** Starts a new search, or with a `step` moves to the match before or after. */
   find(query: string, step?: 1 | -1): void;
-  zoom(factor: number): void;
+  /** `about` is the point of the window that stays still. */
+  zoom(factor: number, about: {x: number; y: number}): void;
 };
 
 export type Stage = {
@@ -41,12 +42,20 @@ export function textUnder(root: Element): {text: string; rangesOf(span: Span): R
   };
 }
 
-/** Brings an element a third of the way down. `scrollIntoView` would also move the app around the frame. */
-export function reveal(scroller: Element, element: Element, share = 1 / 3): void {
+/** Room for the buttons that float over the foot of the page. */
+const FOOT_ROOM_PX = 64;
+
+/**
+ * Brings a mark a third of the way down, as far as that keeps its page filling the frame.
+ * `scrollIntoView` would also move the app around the frame.
+ */
+export function reveal(scroller: Element, page: Element, mark: Element = page): void {
   const frame = scroller.getBoundingClientRect();
-  const {top, left} = element.getBoundingClientRect();
+  const sheet = page.getBoundingClientRect();
+  const {top, left} = mark.getBoundingClientRect();
+  const lowest = sheet.bottom + FOOT_ROOM_PX - frame.height;
   scroller.scrollBy({
-    top: top - frame.top - frame.height * share,
+    top: Math.max(sheet.top, Math.min(top - frame.height / 3, lowest)) - frame.top,
     left: left - frame.left - frame.width / 10,
   });
 }

@@ -83,6 +83,10 @@ header input:focus {
   padding: 0 6px;
 }
 
+#query::-webkit-search-cancel-button {
+  display: none;
+}
+
 #query::placeholder {
   color: var(--soft-ink);
   opacity: 1;
@@ -96,7 +100,8 @@ header input:focus {
   text-align: center;
 }
 
-#matches {
+#matches,
+#page-count {
   padding: 0 4px;
 }
 
@@ -167,8 +172,9 @@ main {
   background: var(--ink);
 }
 
-#retry {
-  padding: 0 24px;
+#retry,
+#form {
+  padding: 0 16px;
 }
 
 #retry,
@@ -205,11 +211,18 @@ main {
 }
 
 .text-pages section {
+  box-sizing: border-box;
+  min-height: 100vh;
   margin-bottom: 8px;
   padding: 20px;
   background: #fff;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
+}
+
+.text-pages section:empty::before {
+  content: 'This page has no readable text.';
+  color: var(--soft-ink);
 }
 
 mark {
