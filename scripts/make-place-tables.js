@@ -77,7 +77,7 @@ function readZips() {
 /** The postal files write "Mcconnell Afb" and "Mc Lean". */
 function tidyName(name) {
   return name
-    .replace(/\bMc ?([a-z])/gi, (_, letter) => `Mc${letter.toUpperCase()}`)
+    .replace(/\bMc ?(?!bh\b)([a-z])/gi, (_, letter) => `Mc${letter.toUpperCase()}`)
     .replace(
       /\b(Afb|Arb|Angb|Sfb|Cbc|Fe(?= Warren)|Mcbh|Mdl|Jbsa|Jber|Jbphh|Usaf|[ADF]po)\b/g,
       word => word.toUpperCase(),

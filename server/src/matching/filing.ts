@@ -3,7 +3,7 @@ import {vocabulary, type CodeSense, type Meaning} from './vocabulary';
 
 /** What a NAICS code or a product code says about a notice. */
 export type CodeReading = {
-  kind: 'construction' | 'service' | 'goods' | 'ship' | 'vehicle' | 'design' | 'other' | 'blank';
+  kind: 'construction' | 'service' | 'goods' | 'ship' | 'vehicle' | 'offSite' | 'other' | 'blank';
   /** The trades that have exactly this code. */
   owners: Trade[];
   /** Those, and the trades whose code this is but for a lost last digit. */
@@ -13,7 +13,7 @@ export type CodeReading = {
   catchAll: boolean;
 };
 
-const KINDS = ['construction', 'service', 'goods', 'ship', 'vehicle', 'design'] as const;
+const KINDS = ['construction', 'service', 'goods', 'ship', 'vehicle', 'offSite'] as const;
 const LONGEST_CODE = 6;
 const MOST_REMEMBERED = 10_000;
 

@@ -87,7 +87,7 @@ function gatherEvidence(clues: WorkClues): Evidence | null {
     clues.productCode || (CODE_IN_TITLE.exec(clues.title)?.[1] ?? ''),
   );
   const isOutOfReach =
-    naics.kind === 'design' ||
+    naics.kind === 'offSite' ||
     naics.kind === 'vehicle' ||
     (naics.kind === 'other' && product.kind !== 'construction' && product.kind !== 'service');
   if (isOutOfReach && naics.meant.length === 0) {

@@ -56,8 +56,7 @@ export function findNamedWork(evidence: Evidence): NamedWork {
   const inTitle = namedInTitle(evidence);
   const mayBeTradeWork =
     naics.kind === 'construction' || naics.meant.length > 0 || product.hinted.length > 0;
-  return inTitle.some(({trade}) => trade !== 'general' || !naics.meant.includes(trade)) ||
-    !mayBeTradeWork
+  return inTitle.length > 0 || !mayBeTradeWork
     ? {mentions: inTitle, from: 'title'}
     : {mentions: namedInDescription(evidence), from: 'description'};
 }

@@ -25,12 +25,17 @@ export function readPurchase({naics, product, title, description}: Evidence): Pu
     if (product.kind === 'ship' && firstWith(title, 'ship')) {
       return 'shipWork';
     }
-    if (!working && (offSite || supplying)) {
-      return offSite ? 'offSite' : 'goods';
+    if (offSite && !installing && (!working || product.kind === 'offSite')) {
+      return 'offSite';
     }
-    return 'siteWork';
+    // Site work is often filed under the product code of what it installs.
+    const isStockOrder =
+      product.kind === 'goods' && !working && firstWith(description(), 'vehicle');
+    return isStockOrder || (supplying && (!working || product.kind === 'goods'))
+      ? 'goods'
+      : 'siteWork';
   }
-  if (filedAs('design') || (offSite && !installing)) {
+  if (filedAs('offSite') || (offSite && !installing)) {
     return 'offSite';
   }
   if (filedAs('vehicle') || firstWith(title, 'vehicle')) {

@@ -32,7 +32,7 @@ const COMMON_CODE_LISTS = {
   'Goods codes': 'goods',
   'Ship codes': 'ship',
   'Vehicle and weapon codes': 'vehicle',
-  'Design codes': 'design',
+  'Off-site codes': 'offSite',
 } as const;
 
 type ValueOf<Table> = Table[keyof Table];

@@ -33,6 +33,8 @@ const FIELD_READ = 500;
 const CITY_NAME = /^\p{L}[\p{L} .'’-]{1,39}$/u;
 const NOT_A_CITY = /^(see |n\.?a\.?$|tbd$|none$|null$|various|multiple|unknown|[adf]po\b)/i;
 
+const GUAM_MAIL = /^9654[0-3]$/;
+
 const NOWHERE: Place = {
   popZip: null,
   popCity: null,
@@ -87,8 +89,8 @@ function placeByAddress(street: string, state: string | null): Place | undefined
 export function locate(clues: PlaceClues): Place {
   const field = (name: keyof PlaceClues): string => clues[name].slice(0, FIELD_READ).trim();
   const [street, city, title] = [field('street'), field('city'), field('title')];
-  const state = readStateField(field('state'));
   const digits = readZipField(field('zip'));
+  const state = readStateField(field('state')) ?? (GUAM_MAIL.test(digits ?? '') ? 'GU' : null);
   const zip = digits ? findZip(digits) : undefined;
   const country = readCountryFields(field('country'), field('state'));
 

@@ -1,14 +1,18 @@
 import {findPhrases, type Found, type Word} from '../matching/phrases';
 import {gazetteer, type Name} from './gazetteer';
 import {keyOfWords, placeWords} from './spelling';
-import {findTown, isSameArea, type Spot} from './towns';
+import {findTown, isCity, isSameArea, type Spot, type Town} from './towns';
 
 /** A place that a text names, between the characters `start` and `end`. */
 export type NamedPlace =
-  NamedSpot | (Span & {kind: 'state'; state: string}) | (Span & {kind: 'abroad'; country: string});
+  | NamedSpot
+  | (Span & {kind: 'state'; state: string})
+  | (Span & {kind: 'country' | 'overseasSite'; country: string});
 
 type Span = {start: number; end: number};
 type NamedSpot = Span & {kind: 'town' | 'site'; spot: Spot};
+
+type NamedTown = NamedSpot & {spot: Town};
 
 type Reading = {text: string; words: Word[]};
 
@@ -20,16 +24,18 @@ const WORDLIKE_CODES = new Set(
 );
 const CODES_THAT_RUN_ON = new Set(['AS', 'IN', 'OR', 'VA']);
 
-/** Facilities that are named after their town: "Tulsa Federal Building", "FCI Sandstone". */
+/** Facilities that are named after their town: "Tulsa Federal Building", "USCG Station Juneau". */
 const AFTER_A_TOWN =
-  /^ (federal (building|bldg|center|courthouse)|(U\.?S\.? )?courthouse|national cemetery|(international |regional |municipal )?airport|ATCT|ARTCC|land port of entry|LPOE|NFH|national fish hatchery|ranger (district|station)|job corps|service unit|harbor|CBOC)\b/i;
-const BEFORE_A_TOWN = new Set('fci fcc usp fmc fpc fdc mcc mdc lpoe sector'.split(' '));
-const COAST_GUARD_STATION = /(uscg|coast guard|\bcg) (air )?(station|sta|base) $/i;
+  /^ (federal (building|bldg|center|courthouse)|(U\.?S\.? )?courthouse|national cemetery|(international |regional |municipal )?airport|ATCT|ARTCC|land port of entry|LPOE|NFH|national fish hatchery|service unit|harbor|CBOC)\b/i;
+const COAST_GUARD_UNIT = /(uscg|coast guard|\bcg) (air )?(station|sta|base|sector)$/i;
+const BEFORE_A_TOWN = new Set(['at', 'in', 'near']);
+const SHIP_PREFIX = /\b(USS|USNS|USCGC|CGC) $/;
 
 const ENDS_A_NAME = /^(\s*($|[,.;:)|(–—]|-[ -]|\d{5})| [a-z])/;
 const OPENS_A_REGION = /(,|\(|[-–—|]|\b[Ii][Nn]) ?$/;
 
-const isCapitalised = (text: string, at: number): boolean => /\p{Lu}/u.test(text.charAt(at));
+const isCapitalised = (text: string, at: number): boolean =>
+  text.charAt(at) !== text.charAt(at).toLowerCase();
 const before = (text: string, at: number): string => text.slice(Math.max(0, at - 24), at);
 const after = (text: string, at: number): string => text.slice(at, at + 32);
 
@@ -38,7 +44,7 @@ function townIn(
   first: number,
   last: number,
   state: string | null,
-): NamedSpot | undefined {
+): NamedTown | undefined {
   const start = words[first]?.start;
   const end = words[last]?.end;
   if (
@@ -59,7 +65,7 @@ function townAt(
   edge: number,
   direction: 1 | -1,
   state: string | null,
-): NamedSpot | undefined {
+): NamedTown | undefined {
   for (let extra = MOST_WORDS_IN_A_TOWN - 1; extra >= 0; extra--) {
     const other = edge + extra * direction;
     const town = townIn(reading, Math.min(edge, other), Math.max(edge, other), state);
@@ -108,7 +114,7 @@ function readName(
   }
   const [start, end] = [words[found.first]!.start, words[found.last]!.end];
   const written = text.slice(start, end);
-  if (written === written.toLowerCase()) {
+  if (written === written.toLowerCase() || SHIP_PREFIX.test(before(text, start))) {
     return undefined;
   }
   if (name.kind !== 'site') {
@@ -116,7 +122,7 @@ function readName(
     const standsAlone =
       OPENS_A_REGION.test(before(text, start)) && ENDS_A_NAME.test(after(text, end));
     return name.kind === 'overseasSite' || standsAlone
-      ? {kind: 'abroad', country: name.country, start, end}
+      ? {kind: name.kind, country: name.country, start, end}
       : undefined;
   }
   const [spot, ...namesakes] = found.meanings.flatMap(site =>
@@ -128,18 +134,25 @@ function readName(
     : undefined;
 }
 
-function facilityTowns(reading: Reading, state: string | null): NamedPlace[] {
+/** A town named without its state. Unless the state is known, only a city is safe to go by. */
+function bareTowns(reading: Reading, state: string | null): NamedSpot[] {
   const {text, words} = reading;
-  return words.flatMap(({key, start, end}, index) => {
-    const follows =
-      BEFORE_A_TOWN.has(key) ||
-      (/^(station|sta|base)$/.test(key) && COAST_GUARD_STATION.test(before(text, end + 1)));
-    const town = follows
-      ? townAt(reading, index + 1, 1, state)
-      : isCapitalised(text, start) &&
-        AFTER_A_TOWN.test(after(text, end)) &&
-        townAt(reading, index, -1, state);
-    return town ? [{...town, kind: 'site' as const}] : [];
+  const townAtWord = ({key, start, end}: Word, index: number): NamedTown | undefined => {
+    if (state && BEFORE_A_TOWN.has(key)) {
+      const town = townAt(reading, index + 1, 1, state);
+      return town?.spot.zipCount && ENDS_A_NAME.test(after(text, town.end)) ? town : undefined;
+    }
+    if (!isCapitalised(text, start)) {
+      return undefined;
+    }
+    if (/^(sta|base|sector)/.test(key) && COAST_GUARD_UNIT.test(before(text, end))) {
+      return townAt(reading, index + 1, 1, state);
+    }
+    return AFTER_A_TOWN.test(after(text, end)) ? townAt(reading, index, -1, state) : undefined;
+  };
+  return words.flatMap((word, index) => {
+    const town = townAtWord(word, index);
+    return town && (state || isCity(town.spot)) ? [{...town, kind: 'site' as const}] : [];
   });
 }
 
@@ -160,7 +173,7 @@ export function findNamedPlaces(text: string, state: string | null): NamedPlace[
     );
   });
   const towns = places.filter(({kind}) => kind === 'town');
-  return [...places, ...facilityTowns(reading, state)]
+  return [...places, ...bareTowns(reading, state)]
     .filter(
       place =>
         place.kind === 'town' ||

@@ -14,6 +14,8 @@ const townLines = once(() => readLines('towns.tsv'));
 
 export const isSameArea = (a: Point, b: Point): boolean => milesBetween(a, b) <= SAME_AREA_MILES;
 
+export const isCity = ({zipCount}: Town): boolean => zipCount >= ZIPS_OF_A_CITY;
+
 /** The town, base or small county with this `placeKey` in each state that has one. */
 export function townsNamed(key: string): Town[] {
   return rowsFor(townLines(), key).map(([, state = '', lat, lon, city = '', zipCount]) => ({
@@ -33,6 +35,6 @@ export function findTown(key: string, state: string | null): Town | undefined {
   }
   const [largest, second] = towns.sort((a, b) => b.zipCount - a.zipCount);
   const standsOut =
-    !second || largest!.zipCount >= Math.max(ZIPS_OF_A_CITY, second.zipCount * TIMES_ITS_NAMESAKES);
+    !second || (isCity(largest!) && largest!.zipCount >= second.zipCount * TIMES_ITS_NAMESAKES);
   return standsOut ? largest : undefined;
 }
