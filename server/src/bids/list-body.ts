@@ -1,8 +1,8 @@
 import type {BidList} from '@bidfinder/core/api/bids';
 import {isWithinRadius, milesToBid, type Point, type Radius} from '@bidfinder/core/distance';
-import type {Entry, TradeList} from './open-list';
+import type {Entry, Section, TradeList} from './open-list';
 
-/** A degree of latitude is 69.1 miles. Rounded down, it rules most jobs out with no trigonometry. */
+/** A degree of latitude is 69.1 miles. Rounding down errs on the side of a wider box. */
 const MILES_PER_DEGREE = 69;
 const LONGEST_CARD_ENDING = '12345.6},'.length;
 
@@ -11,19 +11,29 @@ export type ListQuery = {from: Point | null; radius: Radius; nowMs: number};
 
 type Found = {json: Buffer; miles: number | null};
 
-function find(entries: Entry[], {from, radius, nowMs}: ListQuery): Found[] {
-  const reach = radius === null ? Infinity : (radius + 1) / MILES_PER_DEGREE;
-  const lat = from?.lat ?? 0;
-  const found: Found[] = [];
-  for (const entry of entries) {
-    if (entry.deadlineMs > nowMs && Math.abs((entry.popLat ?? lat) - lat) <= reach) {
-      const miles = milesToBid(from, entry);
-      if (isWithinRadius(miles, radius)) {
-        found.push({json: entry.json, miles});
+/** The entries in a box around the circle. */
+function nearby({entries, lats, lons}: Section, from: Point, radius: number): Entry[] {
+  const latReach = (radius + 1) / MILES_PER_DEGREE;
+  // Degrees of longitude are narrowest at the box's edge nearest the pole.
+  const lonReach =
+    latReach / Math.cos((Math.min(90, Math.abs(from.lat) + latReach) * Math.PI) / 180);
+  const near: Entry[] = [];
+  for (let index = 0; index < lats.length; index++) {
+    if (Math.abs(lats[index]! - from.lat) <= latReach) {
+      const apart = Math.abs(lons[index]! - from.lon);
+      if (Math.min(apart, 360 - apart) <= lonReach) {
+        near.push(entries[index]!);
       }
     }
   }
-  return found;
+  return near;
+}
+
+function find(section: Section, {from, radius, nowMs}: ListQuery): Found[] {
+  return (from && radius !== null ? nearby(section, from, radius) : section.entries)
+    .filter(({deadlineMs}) => deadlineMs > nowMs)
+    .map(entry => ({json: entry.json, miles: milesToBid(from, entry)}))
+    .filter(({miles}) => isWithinRadius(miles, radius));
 }
 
 /** The JSON of a BidList, copied together from cards that were serialised when the list changed. */

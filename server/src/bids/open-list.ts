@@ -10,8 +10,10 @@ import {listings} from '../notices/tables';
 export type Entry = Pick<Bid, 'jobId' | 'popLat' | 'popLon'> &
   Pick<TradeMatch, 'trade' | 'list'> & {deadlineMs: number; json: Buffer};
 
-/** Soonest deadline first. */
-export type TradeList = Record<TradeMatch['list'], Entry[]>;
+/** Soonest deadline first. The places lie side by side as well, which makes a search several times quicker. */
+export type Section = {entries: Entry[]; lats: Float64Array; lons: Float64Array};
+
+export type TradeList = Record<TradeMatch['list'], Section>;
 
 /** The published list at one revision. It is never changed, only replaced. */
 export type OpenList = {
@@ -31,17 +33,25 @@ function entriesOf(card: Bid, matches: TradeMatch[]): Entry[] {
   });
 }
 
+function sectionOf(entries: Entry[]): Section {
+  return {
+    entries,
+    lats: new Float64Array(entries.map(({popLat}) => popLat ?? NaN)),
+    lons: new Float64Array(entries.map(({popLon}) => popLon ?? NaN)),
+  };
+}
+
 function listOf(revision: number, byJob: Map<string, Entry[]>): OpenList {
-  const byTrade = Object.fromEntries(
-    TRADES.map((trade): [Trade, TradeList] => [trade, {bids: [], related: []}]),
-  ) as OpenList['byTrade'];
   const entries = [...byJob.values()]
     .flat()
     .sort((a, b) => a.deadlineMs - b.deadlineMs || (a.jobId < b.jobId ? -1 : 1));
-  for (const entry of entries) {
-    byTrade[entry.trade][entry.list].push(entry);
-  }
-  return {revision, byJob, byTrade};
+  const lists = TRADES.map((trade): [Trade, TradeList] => {
+    const ofTrade = entries.filter(entry => entry.trade === trade);
+    const section = (list: Entry['list']) =>
+      sectionOf(ofTrade.filter(entry => entry.list === list));
+    return [trade, {bids: section('bids'), related: section('related')}];
+  });
+  return {revision, byJob, byTrade: Object.fromEntries(lists) as OpenList['byTrade']};
 }
 
 export const emptyList = (): OpenList => listOf(0, new Map());

@@ -14,7 +14,7 @@ function build(list: TradeList, freshness: Freshness, nowMs: number): Cached {
   const body = listBody(list, {from: null, radius: null, nowMs}, freshness);
   const compressed: Partial<Record<Encoding, Promise<Buffer>>> = {};
   const nextDeadlines = [list.bids, list.related].map(
-    entries => entries.find(({deadlineMs}) => deadlineMs > nowMs)?.deadlineMs ?? Infinity,
+    ({entries}) => entries.find(({deadlineMs}) => deadlineMs > nowMs)?.deadlineMs ?? Infinity,
   );
   return {
     // From the content, so that every server gives the same tag.

@@ -48,8 +48,7 @@ function madeAt(
   if (!Number.isNaN(stated)) {
     return new Date(Math.min(stated, now.getTime()));
   }
-  const isTheSame = scan.changed.length === 0 && scan.rowCount === state?.download?.rowCount;
-  return (isTheSame && state.updatedAt) || now;
+  return (scan.digest === state?.download?.digest && state.updatedAt) || now;
 }
 
 /** Fetches and loads the daily extract, unless it and our rules are both unchanged. */
@@ -78,7 +77,7 @@ export async function refreshFromExtract(
       source.unwanted = scan.unwanted;
       return {
         updatedAt: madeAt(validators, scan, state, clock.now()),
-        download: {...validators, readWith, rowCount: scan.rowCount},
+        download: {...validators, readWith, rowCount: scan.rowCount, digest: scan.digest},
       };
     };
     const input = {files: [{path, name: "SAM.gov's extract"}], notices: []};

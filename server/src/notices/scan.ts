@@ -35,6 +35,8 @@ export type Scan = {
   flaws: Record<string, number>;
   unchanged: string[];
   changed: ChangedJob[];
+  /** Of every row that a trade wants. */
+  digest: string;
   unwanted: UnwantedRows;
 };
 
@@ -79,7 +81,7 @@ export function scan(
   onProgress: (rowCount: number) => void,
 ): Scan {
   const unwanted = emptyUnwantedRows(sources.byteCount);
-  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: [], unwanted};
+  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: [], digest: '', unwanted};
   const index = new RowIndex();
   const wanted = new Set<string>();
   const storedKeys = new Set([...stored.keys()].map(keyOfJob));
@@ -159,15 +161,17 @@ export function scan(
     }
   }
 
+  const whole = createHash('sha1').update(String(result.rowCount));
   const rowsByKey = index.rowsOf([...wanted].map(keyOfJob));
   for (const id of wanted) {
     const job = {id, rows: rowsByKey.get(keyOfJob(id)) ?? [], notices: noticesByJob.get(id) ?? []};
     const fingerprint = fingerprintOf(sources, rules, job.rows, job.notices);
+    whole.update(fingerprint);
     if (stored.get(id) === fingerprint) {
       result.unchanged.push(id);
     } else {
       result.changed.push({...job, fingerprint});
     }
   }
-  return result;
+  return {...result, digest: whole.digest('base64url')};
 }

@@ -69,6 +69,7 @@ type LastDownload = {
   /** A digest of our rules and of the URL. */
   readWith: string;
   rowCount: number;
+  digest: string;
   etag: string | null;
   lastModified: string | null;
 };

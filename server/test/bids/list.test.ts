@@ -70,8 +70,8 @@ test('from anywhere, a radius takes exactly the jobs within it', async () => {
     fc.integer({min: min * 100, max: max * 100}).map(value => value / 100);
   await fc.assert(
     fc.asyncProperty(
-      degrees(20, 60),
-      degrees(-110, -70),
+      degrees(-90, 90),
+      degrees(-180, 180),
       fc.nat(placed.length - 1),
       async (lat, lon, edge) => {
         const miles = bid => milesBetween({lat, lon}, {lat: bid.popLat, lon: bid.popLon});
