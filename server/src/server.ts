@@ -7,6 +7,7 @@ import {createModel} from './coach/model';
 import type {Database} from './database/database';
 import type {Api} from './http/api';
 import {createLog, type Log} from './log';
+import {vocabulary} from './matching/vocabulary';
 import {createFeed} from './notices/feed';
 import type {Services} from './services';
 import {StartupError, type Settings} from './settings';
@@ -27,6 +28,8 @@ export async function serve(
 ): Promise<RunningServer> {
   const log = given.log ?? createLog(settings);
   const clock = given.clock ?? createClock(settings.startAt);
+  // Read now, so that a mistake in its files stops the start and names the line.
+  vocabulary();
   const outside = {
     feed: createFeed(settings, clock),
     model: createModel(settings),
