@@ -1,13 +1,9 @@
-import {DAY_MS} from '@bidfinder/core/time';
 import {buildJob} from './build-job';
 import type {Notice} from './notice';
 import type {ChangedJob} from './scan';
 import type {Sources} from './sources';
 import type {jobs} from './tables';
-import {mergeVersions, postedAt} from './versions';
-
-/** How long after a notice's day the extract may still lack it. */
-const EXTRACT_LAG_MS = 3 * DAY_MS;
+import {awaitedUntil, mergeVersions, survivingVersions} from './versions';
 
 export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'leftFeedAt'>;
 
@@ -30,7 +26,6 @@ function rowOf(
   context: {sample: boolean; now: Date},
 ): JobRow | null {
   const job = buildJob(versions, context);
-  const last = versions.at(-1)!;
   return (
     job && {
       id,
@@ -43,8 +38,7 @@ function rowOf(
       detail: JSON.stringify(job.detail),
       versions: JSON.stringify(versions),
       linksWantedFor: job.detail.attachmentsKnown ? null : job.card.naicsCode || null,
-      awaitedUntil:
-        last.feed === 'api' ? new Date(postedAt(last).getTime() + EXTRACT_LAG_MS) : null,
+      awaitedUntil: awaitedUntil(versions.at(-1)!),
     }
   );
 }
@@ -54,11 +48,13 @@ export function buildRows(sources: Sources, {changed, now}: BuildOrder): BuiltRo
   const {sample} = sources;
   const built: BuiltRows = {rows: [], notices: [], failures: []};
   for (const job of changed) {
-    const fresh = job.rows.map(row => sources.noticeAt(row)).filter(({jobId}) => jobId === job.id);
+    const rows = job.rows.map(row => sources.noticeAt(row)).filter(({jobId}) => jobId === job.id);
+    const fresh = [...rows, ...job.notices];
     // The samples are dated afresh at each start, so they have no past.
     const stored = sample ? [] : (JSON.parse(job.storedVersions ?? '[]') as Notice[]);
     try {
-      const versions = mergeVersions(stored, [...fresh, ...job.notices]);
+      const kept = sources.isWhole ? survivingVersions(stored, fresh, now) : stored;
+      const versions = mergeVersions(kept, fresh);
       const row = rowOf(job, versions, {sample, now});
       if (row) {
         built.rows.push(row);

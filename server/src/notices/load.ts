@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {eq, gt} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import type {FeedStateChange} from './feed-state';
 import type {LoadServices} from './load-services';
@@ -9,13 +9,10 @@ import {saveChanged} from './save-changed';
 import {publish} from './save-jobs';
 import type {Scan} from './scan';
 import type {LoadInput} from './sources';
-import {jobs} from './tables';
+import {jobs, noticeIds} from './tables';
 import type {UnwantedRows} from './unwanted-rows';
 
-type StoredJob = Pick<
-  typeof jobs.$inferSelect,
-  'id' | 'fingerprint' | 'awaitedUntil' | 'leftFeedAt'
->;
+type StoredJob = Pick<typeof jobs.$inferSelect, 'id' | 'fingerprint' | 'leftFeedAt'>;
 
 export type Load = {
   input: LoadInput;
@@ -27,11 +24,18 @@ export type Load = {
 };
 
 function readStoredJobs(db: Db, sample: boolean): Promise<StoredJob[]> {
-  const {id, fingerprint, awaitedUntil, leftFeedAt} = jobs;
-  return db
-    .select({id, fingerprint, awaitedUntil, leftFeedAt})
+  const {id, fingerprint, leftFeedAt} = jobs;
+  return db.select({id, fingerprint, leftFeedAt}).from(jobs).where(eq(jobs.sample, sample));
+}
+
+/** Jobs from the API that the extract has yet to bring. One whose notices it brought under another job owns none. */
+async function awaitedJobIds(db: Db, now: Date): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({id: jobs.id})
     .from(jobs)
-    .where(eq(jobs.sample, sample));
+    .innerJoin(noticeIds, eq(noticeIds.jobId, jobs.id))
+    .where(gt(jobs.awaitedUntil, now));
+  return rows.map(({id}) => id);
 }
 
 /** Reads the input, stores the jobs that changed and publishes the list. Hold the refresh lock. */
@@ -57,8 +61,9 @@ export async function loadNotices(
 
     const now = clock.now();
     const present = new Set([...unchanged, ...changed.map(({id}) => id)]);
-    const isKept = ({awaitedUntil, leftFeedAt}: StoredJob): boolean =>
-      !leftFeedAt && (keeps === 'all' || (keeps === 'awaited' && (awaitedUntil ?? now) > now));
+    const awaited = new Set(keeps === 'awaited' ? await awaitedJobIds(db, now) : []);
+    const isKept = ({id, leftFeedAt}: StoredJob): boolean =>
+      !leftFeedAt && (keeps === 'all' || awaited.has(id));
     // A job that could not be read again is taken off, since its old deadline may be wrong.
     const belongs = (job: StoredJob): boolean =>
       !failed.has(job.id) && (present.has(job.id) || isKept(job));

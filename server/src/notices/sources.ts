@@ -71,6 +71,8 @@ export class Sources {
   readonly sample: boolean;
   /** Keeps a sample from ever being taken for a real job. */
   readonly idPrefix: string;
+  /** Files hold a whole feed, and a search only a part of it. */
+  readonly isWhole: boolean;
   readonly byteCount: number;
   readonly #input: LoadInput;
   readonly #files: OpenFile[] = [];
@@ -78,6 +80,7 @@ export class Sources {
   constructor(input: LoadInput) {
     this.#input = input;
     this.sample = input.sampleAttachments !== undefined;
+    this.isWhole = input.files.length > 0;
     this.idPrefix = this.sample ? 'sample-' : '';
     for (const {path, name} of input.files) {
       const fd = about(name, () => openSync(path, 'r'));

@@ -1,12 +1,19 @@
 import type {Amendment} from '@bidfinder/core/api/bids';
+import {DAY_MS} from '@bidfinder/core/time';
 import {postingOrder, readDeadline, readPosted} from './dates';
-import type {Notice} from './notice';
+import {isStage, type Notice} from './notice';
 import {saysCancelled} from './wording';
+
+const EXTRACT_LAG_MS = 3 * DAY_MS;
 
 /** Of two copies of one notice, the extract's has the text and the hour, and the API's the links. */
 function mergeCopies(known: Notice | undefined, fresh: Notice): Notice {
   const fuller = known?.feed === 'extract' && fresh.feed === 'api' ? known : fresh;
-  return {...fuller, attachmentUrls: fresh.attachmentUrls ?? known?.attachmentUrls ?? null};
+  return {
+    ...fuller,
+    active: fresh.active,
+    attachmentUrls: fresh.attachmentUrls ?? known?.attachmentUrls ?? null,
+  };
 }
 
 /** A job's versions, oldest first and each once, in whatever order they came. */
@@ -28,6 +35,28 @@ export function mergeVersions(stored: Notice[], fresh: Notice[]): Notice[] {
         a.id.localeCompare(b.id),
     )
     .map(({notice}) => notice);
+}
+
+/** Until then a notice from the API may be missing from the extract. */
+export const awaitedUntil = (notice: Notice): Date | null =>
+  notice.feed === 'api' ? new Date(postedAt(notice).getTime() + EXTRACT_LAG_MS) : null;
+
+/**
+ * The stored versions that still count beside a whole feed. Older ones stay, as history. A newer one
+ * that the feed has dropped no longer speaks for the job, unless it ended the job.
+ */
+export function survivingVersions(stored: Notice[], fresh: Notice[], now: Date): Notice[] {
+  const orders = fresh.filter(({kind}) => isStage(kind)).map(({posted}) => postingOrder(posted));
+  return stored.flatMap(notice => {
+    if (!isStage(notice.kind) || (awaitedUntil(notice) ?? now) > now || saysCancelled(notice)) {
+      return [notice];
+    }
+    if (orders.length === 0) {
+      return [{...notice, active: false}];
+    }
+    const isHistory = orders.some(order => order >= postingOrder(notice.posted));
+    return isHistory || fresh.some(({id}) => id === notice.id) ? [notice] : [];
+  });
 }
 
 /** Every version that `mergeVersions` keeps has a date. */

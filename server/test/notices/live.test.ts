@@ -79,6 +79,26 @@ describe('a server on live bids', () => {
     assert.equal((await requireJob(server.db, gone.NoticeId)).status, 'active');
   });
 
+  test('follows the extract when it withdraws a version, but never revives an awarded job', async () => {
+    const base = rows;
+    const [withdrawn, won, announced] = base.slice(5);
+    const amendment = versionOf(withdrawn, {ResponseDeadLine: '2028-03-01T14:00:00-07:00'});
+    const siteVisit = versionOf(announced, {Type: 'Special Notice'});
+    await publish([amendment, versionOf(won, {Type: 'Award Notice'}), siteVisit, ...base]);
+    assert.ok(await cardOf(amendment));
+    await publish([siteVisit, ...base.filter(row => row !== announced)]);
+    assert.equal((await cardOf(withdrawn)).deadlineAt, '2028-01-27T21:00:00.000Z');
+    const jobs = await Promise.all(
+      [amendment, won, announced].map(row => requireJob(server.db, row.NoticeId)),
+    );
+    assert.deepEqual(
+      jobs.map(({status}) => status),
+      ['active', 'awarded', 'archived'],
+    );
+    await publish(base);
+    assert.ok(await cardOf(announced));
+  });
+
   test("a document's value outlasts refreshes, until an amendment states another", async () => {
     const row = rows.at(-1);
     const {jobId} = await cardOf(row);

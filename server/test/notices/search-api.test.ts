@@ -144,6 +144,12 @@ describe('a server with a key', () => {
     assert.deepEqual((await requireJob(server.db, old.NoticeId)).attachmentUrls, [LINK]);
   });
 
+  test('a same-day job stays one job when the extract spells its office differently', async () => {
+    sam.publish([amended, old, {...sameDay, 'AAC Code': 'OTHER1'}]);
+    await server.refresh();
+    assert.deepEqual(await roofingIds(server), idsOf([old, amendment, sameDay]));
+  });
+
   test('a restart spends no more calls', async () => {
     await server.close();
     server = await startLive(sam, {
@@ -158,7 +164,7 @@ describe('a server with a key', () => {
     server.clock.set('2027-01-07T01:00:00Z');
     sam.searchFault = answering(429, {nextAccessTime: '2027-Jan-08 00:00:00+0000 UTC'});
     await topUp();
-    sam.publish([old, amendment, amended, noticeRow()]);
+    sam.publish([old, amendment, amended, sameDay, noticeRow()]);
     await server.refresh(12 * HOUR_MS);
     await topUp();
     assert.equal(sam.searches.length, 3);
