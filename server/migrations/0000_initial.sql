@@ -21,6 +21,13 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"proof_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"profile_id" uuid NOT NULL,
 	"purchase_id" uuid NOT NULL,
@@ -162,6 +169,29 @@ CREATE TABLE "registration_steps" (
 	CONSTRAINT "registration_steps_profile_id_step_no_pk" PRIMARY KEY("profile_id","step_no")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"contact_name" text NOT NULL,
+	"topic" text,
+	"status" text DEFAULT 'booked' NOT NULL,
+	"cancelled_by" text,
+	"month" text NOT NULL,
+	"network" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"adviser_id" uuid,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer DEFAULT 30 NOT NULL,
+	"meeting_url" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "checklist_ticks" (
 	"profile_id" uuid NOT NULL,
 	"job_id" text NOT NULL,
@@ -190,6 +220,7 @@ CREATE TABLE "scorecards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_consents" ADD CONSTRAINT "coach_consents_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -203,6 +234,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_job_id_jobs_id_fk" FOREIGN KEY
 ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_ids" ADD CONSTRAINT "notice_ids_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_steps" ADD CONSTRAINT "registration_steps_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_adviser_id_profiles_id_fk" FOREIGN KEY ("adviser_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_ticks" ADD CONSTRAINT "checklist_ticks_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_ticks" ADD CONSTRAINT "checklist_ticks_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_bids" ADD CONSTRAINT "saved_bids_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +253,13 @@ CREATE INDEX "coach_threads_job_id_index" ON "coach_threads" USING btree ("job_i
 CREATE INDEX "documents_job_id_index" ON "documents" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "documents_unfinished_index" ON "documents" USING btree ("notice_id") WHERE state in ('naming', 'reading');--> statement-breakpoint
 CREATE INDEX "notice_ids_job_id_index" ON "notice_ids" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "bookings_profile_id_index" ON "bookings" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "bookings_slot_id_index" ON "bookings" USING btree ("slot_id");--> statement-breakpoint
+CREATE INDEX "bookings_network_index" ON "bookings" USING btree ("network") WHERE network is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_booking_per_slot" ON "bookings" USING btree ("slot_id") WHERE status = 'booked';--> statement-breakpoint
+CREATE INDEX "slots_adviser_id_start_at_index" ON "slots" USING btree ("adviser_id","start_at");--> statement-breakpoint
+CREATE INDEX "slots_start_at_index" ON "slots" USING btree ("start_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_sample_per_time" ON "slots" USING btree ("start_at") WHERE sample;--> statement-breakpoint
 CREATE INDEX "checklist_ticks_job_id_index" ON "checklist_ticks" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "saved_bids_job_id_index" ON "saved_bids" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "scorecards_job_id_index" ON "scorecards" USING btree ("job_id");

@@ -1,6 +1,7 @@
 import {Type, type Static} from '@sinclair/typebox';
 import {MAX_USD} from '../money';
 import {MAX_CREW_SIZE, MAX_RADIUS_MILES} from '../profile';
+import {MAX_EMAIL_LENGTH} from '../sign-in';
 import {TRADES} from '../trades';
 import {Nullable, OneOf, Timestamp, Uuid} from './schema';
 
@@ -47,3 +48,11 @@ export type ProfileChange = Static<typeof ProfileChange>;
 
 export const Session = Type.Object({token: Type.String(), profile: Profile});
 export type Session = Static<typeof Session>;
+
+export const EmailProof = Type.Object({
+  email: Type.String({maxLength: 2 * MAX_EMAIL_LENGTH}),
+  code: Type.Optional(Type.String({maxLength: 32, description: 'Left out, a code is mailed'})),
+});
+export type EmailProof = Static<typeof EmailProof>;
+
+export const CodeSent = Type.Object({expiresInMinutes: Type.Integer()});

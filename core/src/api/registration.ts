@@ -4,9 +4,11 @@ import {OneOf, Timestamp} from './schema';
 
 export const StepNo = Type.Integer({minimum: 1, maximum: STEP_COUNT});
 
+export const StepNotes = Type.Object({notes: Type.String({maxLength: MAX_NOTES_LENGTH})});
+
 export const StepChange = Type.Object({
   status: OneOf(STEP_STATUSES),
-  notes: Type.Optional(Type.String({maxLength: MAX_NOTES_LENGTH})),
+  notes: Type.Optional(StepNotes.properties.notes),
 });
 export type StepChange = Static<typeof StepChange>;
 

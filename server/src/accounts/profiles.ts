@@ -1,10 +1,13 @@
 import type {Profile} from '@bidfinder/core/api/profile';
+import {eq} from 'drizzle-orm';
 import {accessOf} from '../billing/access';
+import type {Db} from '../database/database';
+import {HttpError} from '../http/errors';
 import type {Services} from '../services';
 import type {Settings} from '../settings';
-import type {profiles} from './tables';
+import {profiles} from './tables';
 
-type ProfileRow = typeof profiles.$inferSelect;
+export type ProfileRow = typeof profiles.$inferSelect;
 
 export type Account = ProfileRow & Pick<Profile, 'role'>;
 
@@ -24,4 +27,17 @@ export async function toProfile({db, clock}: Services, account: Account): Promis
     premium,
     createdAt: account.createdAt.toISOString(),
   };
+}
+
+/** Another request deleted or merged the caller's profile just now. A retry gets 401, or the merged one. */
+export const profileGone = (): HttpError =>
+  new HttpError(503, 'profile_changed', 'Your profile has just changed. Try again.');
+
+/** Makes a profile's other transactions wait for this one, on every server. */
+export async function lockProfile(tx: Db, profileId: string): Promise<ProfileRow> {
+  const [row] = await tx.select().from(profiles).where(eq(profiles.id, profileId)).for('update');
+  if (!row) {
+    throw profileGone();
+  }
+  return row;
 }

@@ -1,13 +1,16 @@
 import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
+import {NoContent} from '@bidfinder/core/api/schema';
 import {HOUR_MS} from '@bidfinder/core/time';
 import {eq} from 'drizzle-orm';
 import {PUBLIC, type Api} from '../http/api';
 import {limitByAddress} from '../limits/per-address';
 import {requireZip} from '../places/require-zip';
 import {timeZoneAt} from '../places/time-zone';
+import {releaseSlots} from '../scheduling/move-data';
 import type {Services} from '../services';
-import {toAccount, toProfile} from './profiles';
+import {lockProfile, profileGone, toAccount, toProfile} from './profiles';
 import {openSession} from './sessions';
+import {signInRoutes} from './sign-in-routes';
 import {profiles} from './tables';
 
 const NEW_PROFILES = {
@@ -48,7 +51,25 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
         .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneAt(place)})})
         .where(eq(profiles.id, account.id))
         .returning();
-      return toProfile(services, row ? toAccount(row, settings) : account);
+      if (!row) {
+        throw profileGone();
+      }
+      return toProfile(services, toAccount(row, settings));
     },
   );
+
+  api.delete(
+    '/me',
+    {schema: {summary: 'Delete the profile and every linked record', response: {204: NoContent}}},
+    async ({account}, reply) => {
+      await db.transaction(async tx => {
+        await lockProfile(tx, account.id);
+        await releaseSlots(tx, account.id, clock.now());
+        await tx.delete(profiles).where(eq(profiles.id, account.id));
+      });
+      return reply.code(204).send(null);
+    },
+  );
+
+  signInRoutes(api, services);
 }

@@ -6,7 +6,8 @@ import type {Services} from '../services';
 import {toAccount, type Account} from './profiles';
 import {profiles, sessions} from './tables';
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
 
 /** Returns the new token. Only its hash is stored. */
 export async function openSession(db: Db, profileId: string, now: Date): Promise<string> {
@@ -15,12 +16,20 @@ export async function openSession(db: Db, profileId: string, now: Date): Promise
   return token;
 }
 
+export function tokenOf(request: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+export async function closeSession(db: Db, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
+}
+
 /** The account behind a request's token, or null. */
 export async function findCaller(
   {db, settings}: Services,
   request: FastifyRequest,
 ): Promise<Account | null> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const token = tokenOf(request);
   if (!token) {
     return null;
   }

@@ -32,3 +32,11 @@ export const sessions = pgTable(
   {tokenHash: text().primaryKey(), profileId: ownerColumn(), createdAt: instant().notNull()},
   table => [index().on(table.profileId)],
 );
+
+/** A profile's newest sign-in code. The address is part of the hash, so an unproved one is never stored. */
+export const signInCodes = pgTable('sign_in_codes', {
+  profileId: ownerColumn().primaryKey(),
+  proofHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,8 +1,10 @@
-import {RegistrationStep, StepChange, StepNo} from '@bidfinder/core/api/registration';
+import {RegistrationStep, StepChange, StepNo, StepNotes} from '@bidfinder/core/api/registration';
 import {Type} from '@sinclair/typebox';
 import type {Api} from '../http/api';
 import type {Services} from '../services';
 import {findSteps, saveStep} from './steps';
+
+const StepAddress = Type.Object({stepNo: StepNo});
 
 export async function registrationRoutes(api: Api, {db, clock}: Services): Promise<void> {
   api.get(
@@ -21,12 +23,26 @@ export async function registrationRoutes(api: Api, {db, clock}: Services): Promi
     {
       schema: {
         summary: "Set a step's status and notes",
-        params: Type.Object({stepNo: StepNo}),
+        params: StepAddress,
         body: StepChange,
         response: {200: RegistrationStep},
       },
     },
     ({account, params, body}) =>
-      saveStep(db, {profileId: account.id, stepNo: params.stepNo}, body, clock.now()),
+      saveStep(db, {profileId: account.id, ...params}, body, clock.now()),
+  );
+
+  api.put(
+    '/registration/:stepNo/notes',
+    {
+      schema: {
+        summary: "Set a step's notes and leave its status alone",
+        params: StepAddress,
+        body: StepNotes,
+        response: {200: RegistrationStep},
+      },
+    },
+    ({account, params, body}) =>
+      saveStep(db, {profileId: account.id, ...params}, body, clock.now()),
   );
 }

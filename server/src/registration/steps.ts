@@ -17,16 +17,16 @@ export async function findSteps(db: Db, profileId: string): Promise<Registration
   return rows.map(toStep);
 }
 
-/** Notes that are left out stay as they were. */
+/** What is left out stays as it was. */
 export async function saveStep(
   db: Db,
   key: {profileId: string; stepNo: number},
-  change: StepChange,
+  change: Partial<StepChange>,
   now: Date,
 ): Promise<RegistrationStep> {
   const [row] = await db
     .insert(registrationSteps)
-    .values({...key, ...change, updatedAt: now})
+    .values({...key, status: 'not_started', ...change, updatedAt: now})
     .onConflictDoUpdate({
       target: [registrationSteps.profileId, registrationSteps.stepNo],
       set: {...change, updatedAt: now},

@@ -1,4 +1,164 @@
-import type {Api} from '../http/api';
+import {
+  AdviserBooking,
+  AdviserSlot,
+  Booking,
+  NewBooking,
+  NewSlot,
+  OpenSlot,
+} from '@bidfinder/core/api/scheduling';
+import {NoContent, Uuid} from '@bidfinder/core/api/schema';
+import {MINUTE_MS} from '@bidfinder/core/time';
+import {Type} from '@sinclair/typebox';
+import {eq} from 'drizzle-orm';
+import {repeatWhileServing} from '../background';
+import {ADVISERS, type Api} from '../http/api';
+import {addressKey} from '../limits/per-address';
 import type {Services} from '../services';
+import {forgetPastNetworks} from './allowance';
+import {findBookings, isInCareOf} from './booking-lists';
+import {bookSlot, cancelBooking} from './bookings';
+import {findAdviserSlots, findOpenSlots, publishSlot, withdrawSlot} from './slots';
+import {bookings} from './tables';
 
-export async function schedulingRoutes(_api: Api, _services: Services): Promise<void> {}
+const ById = Type.Object({id: Uuid});
+
+function contractorRoutes(api: Api, services: Services): void {
+  const {db, clock} = services;
+
+  api.get(
+    '/slots',
+    {
+      schema: {
+        summary: 'Open call times, soonest first',
+        response: {200: Type.Object({slots: Type.Array(OpenSlot)})},
+      },
+    },
+    async () => ({slots: await findOpenSlots(services)}),
+  );
+
+  api.post(
+    '/bookings',
+    {
+      schema: {
+        summary: 'Book a slot. Asking again for one that the caller holds gives 200',
+        body: NewBooking,
+        response: {200: Booking, 201: Booking},
+      },
+    },
+    async (request, reply) => {
+      const caller = {profileId: request.account.id, network: addressKey(request, 'bookings')};
+      const {booking, isNew} = await bookSlot(services, caller, request.body);
+      return reply.code(isNew ? 201 : 200).send(booking);
+    },
+  );
+
+  api.get(
+    '/bookings',
+    {
+      schema: {
+        summary: "The caller's calls to come, and those of the last day",
+        response: {200: Type.Object({bookings: Type.Array(Booking)})},
+      },
+    },
+    async ({account}) => ({
+      bookings: await findBookings(db, eq(bookings.profileId, account.id), clock.now()),
+    }),
+  );
+
+  api.delete(
+    '/bookings/:id',
+    {
+      schema: {
+        summary: 'Cancel a booking and reopen its slot',
+        params: ById,
+        response: {200: Booking},
+      },
+    },
+    ({account, params}) =>
+      cancelBooking(services, params.id, {
+        by: 'contractor',
+        allowed: eq(bookings.profileId, account.id),
+      }),
+  );
+}
+
+function adviserRoutes(api: Api, services: Services): void {
+  const {db, clock, settings} = services;
+
+  api.get(
+    '/adviser/slots',
+    {
+      config: ADVISERS,
+      schema: {
+        summary: "The adviser's open and booked slots to come",
+        response: {200: Type.Object({slots: Type.Array(AdviserSlot)})},
+      },
+    },
+    async ({account}) => ({slots: await findAdviserSlots(db, account.id, clock.now())}),
+  );
+
+  api.post(
+    '/adviser/slots',
+    {
+      config: ADVISERS,
+      schema: {summary: 'Publish a slot', body: NewSlot, response: {201: AdviserSlot}},
+    },
+    async ({account, body}, reply) =>
+      reply.code(201).send(await publishSlot(db, account.id, body, clock.now())),
+  );
+
+  api.delete(
+    '/adviser/slots/:id',
+    {
+      config: ADVISERS,
+      schema: {
+        summary: 'Withdraw a slot that nobody has booked',
+        params: ById,
+        response: {204: NoContent},
+      },
+    },
+    async ({account, params}, reply) => {
+      await withdrawSlot(db, account.id, params.id);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    '/adviser/bookings',
+    {
+      config: ADVISERS,
+      schema: {
+        summary: "Bookings, each with the contractor's trade, ZIP and registration progress",
+        response: {200: Type.Object({bookings: Type.Array(AdviserBooking)})},
+      },
+    },
+    async ({account}) => ({
+      bookings: await findBookings(db, isInCareOf(account.id, settings), clock.now()),
+    }),
+  );
+
+  api.delete(
+    '/adviser/bookings/:id',
+    {
+      config: ADVISERS,
+      schema: {
+        summary: 'Cancel a booking and close its slot',
+        params: ById,
+        response: {200: Booking},
+      },
+    },
+    ({account, params}) =>
+      cancelBooking(services, params.id, {
+        by: 'adviser',
+        allowed: isInCareOf(account.id, settings),
+      }),
+  );
+}
+
+export async function schedulingRoutes(api: Api, services: Services): Promise<void> {
+  contractorRoutes(api, services);
+  adviserRoutes(api, services);
+  repeatWhileServing(api, 'forget networks', 10 * MINUTE_MS, () =>
+    forgetPastNetworks(services.db, services.clock.now()),
+  );
+}

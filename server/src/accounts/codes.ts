@@ -1,0 +1,116 @@
+import {randomInt} from 'node:crypto';
+import {CODE_LIFE_MINUTES} from '@bidfinder/core/sign-in';
+import {DAY_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {and, eq, gt, lt, sql} from 'drizzle-orm';
+import type {Db} from '../database/database';
+import {HttpError} from '../http/errors';
+import {giveOneBack, takeOne} from '../limits/counters';
+import type {Services} from '../services';
+import type {Mail} from './mailer';
+import {hashOf} from './sessions';
+import {signInCodes} from './tables';
+
+/** A profile's claim to own an address. */
+export type Claim = {profileId: string; email: string};
+
+// Together these allow 50 guesses a day at one address's million codes, from any number of networks.
+const TRIES_PER_CODE = 5;
+const CODES_PER_EMAIL_PER_DAY = 10;
+
+const proofHashOf = ({profileId, email}: Claim, code: string): string =>
+  hashOf(`${profileId} ${email} ${code}`);
+
+const codeSpent = (): HttpError =>
+  new HttpError(
+    400,
+    'code_spent',
+    'That code has expired or was tried too often. Ask for a new one.',
+  );
+
+function codeMail(to: string, code: string): Mail {
+  return {
+    to,
+    subject: `Your Federal Bid Finder code is ${code}`,
+    text: [
+      `Your code is ${code}`,
+      `Type it into Federal Bid Finder within ${CODE_LIFE_MINUTES} minutes.`,
+      'Give it to no one: it opens your profile.',
+      'If you did not ask for it, you can ignore this email.',
+    ].join('\n\n'),
+  };
+}
+
+/** Never looks at who owns the address, so neither its reply nor its timing can tell. */
+export async function mailCode(
+  {db, clock, settings, mailer, log}: Services,
+  claim: Claim,
+): Promise<void> {
+  const now = clock.now();
+  const key = `codes-for:${hashOf(claim.email)}`;
+  const resetsAt = new Date(now.getTime() + DAY_MS);
+  if (
+    settings.rateLimits &&
+    !(await takeOne(db, {key, limit: CODES_PER_EMAIL_PER_DAY, now, resetsAt}))
+  ) {
+    throw new HttpError(
+      429,
+      'too_many',
+      'Too many codes went to that address. Try again tomorrow.',
+    );
+  }
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  await mailer.send(codeMail(claim.email, code)).catch(async err => {
+    log.error({err}, 'A sign-in code could not be mailed');
+    await giveOneBack(db, key);
+    throw new HttpError(
+      503,
+      'mail_failed',
+      "We couldn't send the email. Check the address, or try again soon.",
+    );
+  });
+  const pending = {
+    proofHash: proofHashOf(claim, code),
+    tries: 0,
+    expiresAt: new Date(now.getTime() + CODE_LIFE_MINUTES * MINUTE_MS),
+  };
+  await db
+    .insert(signInCodes)
+    .values({profileId: claim.profileId, ...pending})
+    .onConflictDoUpdate({target: signInCodes.profileId, set: pending});
+}
+
+/** Uses up one try, and refuses a wrong code. Call it outside a transaction, which a refusal would undo. */
+export async function checkCode(db: Db, claim: Claim, code: string, now: Date): Promise<void> {
+  const [pending] = await db
+    .update(signInCodes)
+    .set({tries: sql`${signInCodes.tries} + 1`})
+    .where(
+      and(
+        eq(signInCodes.profileId, claim.profileId),
+        lt(signInCodes.tries, TRIES_PER_CODE),
+        gt(signInCodes.expiresAt, now),
+      ),
+    )
+    .returning();
+  if (!pending) {
+    throw codeSpent();
+  }
+  if (pending.proofHash !== proofHashOf(claim, code)) {
+    throw new HttpError(
+      400,
+      'wrong_code',
+      "That code isn't right. Use the one in the newest email.",
+    );
+  }
+}
+
+/** A code works once, also when two requests bring it together. */
+export async function spendCode(tx: Db, profileId: string): Promise<void> {
+  const spent = await tx
+    .delete(signInCodes)
+    .where(eq(signInCodes.profileId, profileId))
+    .returning();
+  if (spent.length === 0) {
+    throw codeSpent();
+  }
+}

@@ -1,0 +1,38 @@
+import {eq, or, sql} from 'drizzle-orm';
+import type {Db} from '../database/database';
+import {spendCode, type Claim} from './codes';
+import {mergeProfiles} from './merge';
+import {profileGone, type ProfileRow} from './profiles';
+import {openSession} from './sessions';
+import {profiles} from './tables';
+
+/** `newToken` is set when the caller's own token stays with another profile. */
+type Linked = {row: ProfileRow; newToken?: string};
+
+/** Gives the caller the profile of an address that they have just proved. */
+export function linkEmail(db: Db, {profileId, email}: Claim, now: Date): Promise<Linked> {
+  return db.transaction(async tx => {
+    // An address that no profile has yet has no row to lock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('email'), hashtext(${email}))`);
+    const rows = await tx
+      .select()
+      .from(profiles)
+      .where(or(eq(profiles.id, profileId), eq(profiles.email, email)))
+      .orderBy(profiles.id)
+      .for('update');
+    const caller = rows.find(row => row.id === profileId);
+    const owner = rows.find(row => row.id !== profileId);
+    if (!caller) {
+      throw profileGone();
+    }
+    await spendCode(tx, profileId);
+    if (!owner) {
+      await tx.update(profiles).set({email}).where(eq(profiles.id, profileId));
+      return {row: {...caller, email}};
+    }
+    // Two linked profiles may be two people's, so they are never merged.
+    return caller.email === null
+      ? {row: await mergeProfiles(tx, caller, owner)}
+      : {row: owner, newToken: await openSession(tx, owner.id, now)};
+  });
+}

@@ -1,0 +1,54 @@
+import {eq} from 'drizzle-orm';
+import {movePurchases} from '../billing/move-data';
+import {moveCoachData} from '../coach/move-data';
+import type {Db} from '../database/database';
+import {moveRegistration} from '../registration/move-data';
+import {moveBookings} from '../scheduling/move-data';
+import {moveScorecardData} from '../scorecards/move-data';
+import type {ProfileRow} from './profiles';
+import {profiles, sessions} from './tables';
+
+/** The device's token goes on working, so a lost reply or a request in flight cannot sign it out. */
+async function moveSessions(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {
+  await tx
+    .update(sessions)
+    .set({profileId: toProfileId})
+    .where(eq(sessions.profileId, fromProfileId));
+}
+
+const MOVES = [
+  moveSessions,
+  moveRegistration,
+  moveScorecardData,
+  moveCoachData,
+  movePurchases,
+  moveBookings,
+];
+
+function fillBlanks(linked: ProfileRow, anonymous: ProfileRow): Partial<ProfileRow> {
+  const {zip, lat, lon, city, state, timeZone, radiusMiles} = linked.zip ? linked : anonymous;
+  return {
+    ...{zip, lat, lon, city, state, timeZone, radiusMiles},
+    trade: linked.trade ?? anonymous.trade,
+    crewSize: linked.crewSize ?? anonymous.crewSize,
+    bondingCapacityUsd: linked.bondingCapacityUsd ?? anonymous.bondingCapacityUsd,
+  };
+}
+
+/** Moves all that an anonymous profile holds into a linked one, and deletes it. Lock both first. */
+export async function mergeProfiles(
+  tx: Db,
+  anonymous: ProfileRow,
+  linked: ProfileRow,
+): Promise<ProfileRow> {
+  for (const move of MOVES) {
+    await move(tx, anonymous.id, linked.id);
+  }
+  await tx.delete(profiles).where(eq(profiles.id, anonymous.id));
+  const [merged] = await tx
+    .update(profiles)
+    .set(fillBlanks(linked, anonymous))
+    .where(eq(profiles.id, linked.id))
+    .returning();
+  return merged!;
+}

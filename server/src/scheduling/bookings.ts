@@ -1,0 +1,133 @@
+import type {Booking, NewBooking} from '@bidfinder/core/api/scheduling';
+import {
+  allowanceMonth,
+  canCancel,
+  CANCEL_NOTICE_HOURS,
+  NAME_HINT,
+} from '@bidfinder/core/scheduling';
+import {and, eq, type SQL} from 'drizzle-orm';
+import {lockProfile} from '../accounts/profiles';
+import {accessOf} from '../billing/access';
+import type {Db} from '../database/database';
+import {HttpError, notFound} from '../http/errors';
+import type {Services} from '../services';
+import {requireFreeBooking, requireRoomOnNetwork} from './allowance';
+import {toBooking} from './booking-lists';
+import {isBookable} from './slots';
+import {bookings, slots} from './tables';
+
+// Every transaction locks in one order, so that none deadlocks: profile, slot, network, booking.
+
+type Caller = {profileId: string; network: string};
+type Canceller = NonNullable<Booking['cancelledBy']>;
+
+/** One transaction. Asking again for a slot that the caller holds gives that booking, with `isNew` false. */
+export async function bookSlot(
+  {db, clock, settings}: Services,
+  {profileId, network}: Caller,
+  wanted: NewBooking,
+): Promise<{booking: Booking; isNew: boolean}> {
+  const {slotId} = wanted;
+  const contactName = wanted.contactName.trim();
+  if (!contactName) {
+    throw new HttpError(400, 'invalid', NAME_HINT);
+  }
+  return db.transaction(async tx => {
+    const {timeZone} = await lockProfile(tx, profileId);
+    const now = clock.now();
+    const [slot] = await tx
+      .update(slots)
+      .set({status: 'booked'})
+      .where(and(eq(slots.id, slotId), isBookable(settings, now)))
+      .returning();
+    if (!slot) {
+      return {booking: await requireHeld(tx, profileId, slotId), isNew: false};
+    }
+    const month = allowanceMonth(now, timeZone);
+    const free = !(await accessOf(tx, profileId, now)).unlimitedBookings;
+    const limited = free && settings.rateLimits;
+    if (free) {
+      await requireFreeBooking(tx, profileId, month);
+    }
+    if (limited) {
+      await requireRoomOnNetwork(tx, network);
+    }
+    const topic = wanted.topic?.trim() || null;
+    const [row] = await tx
+      .insert(bookings)
+      .values({
+        slotId,
+        profileId,
+        contactName,
+        topic,
+        month,
+        network: limited ? network : null,
+        createdAt: now,
+      })
+      .returning();
+    return {booking: toBooking(row!, slot), isNew: true};
+  });
+}
+
+async function requireHeld(tx: Db, profileId: string, slotId: string): Promise<Booking> {
+  const [held] = await tx
+    .select()
+    .from(bookings)
+    .innerJoin(slots, eq(slots.id, bookings.slotId))
+    .where(
+      and(
+        eq(bookings.slotId, slotId),
+        eq(bookings.profileId, profileId),
+        eq(bookings.status, 'booked'),
+      ),
+    );
+  if (!held) {
+    throw new HttpError(409, 'slot_taken', 'That time was just taken');
+  }
+  return toBooking(held.bookings, held.slots);
+}
+
+export const cancellation = (by: Canceller): Partial<typeof bookings.$inferInsert> => ({
+  status: 'cancelled',
+  cancelledBy: by,
+  network: null,
+});
+
+/** A contractor's cancellation reopens the slot, and an adviser's closes it. Cancelling twice changes nothing. */
+export function cancelBooking(
+  {db, clock}: Services,
+  bookingId: string,
+  {by, allowed}: {by: Canceller; allowed: SQL},
+): Promise<Booking> {
+  const thisOne = eq(bookings.id, bookingId);
+  return db.transaction(async tx => {
+    const [found] = await tx
+      .select({slot: slots})
+      .from(bookings)
+      .innerJoin(slots, eq(slots.id, bookings.slotId))
+      .where(and(thisOne, allowed))
+      .for('update', {of: slots});
+    // Read only now that the slot is locked, since another cancellation may have held it.
+    const [booking] = await tx.select().from(bookings).where(thisOne);
+    if (!found || !booking) {
+      throw notFound('booking');
+    }
+    const {slot} = found;
+    if (booking.status === 'cancelled') {
+      return toBooking(booking, slot);
+    }
+    if (by === 'contractor' && !canCancel(slot.startAt, clock.now())) {
+      throw new HttpError(
+        409,
+        'too_late',
+        `A call can be cancelled up to ${CANCEL_NOTICE_HOURS} hours before it starts.`,
+      );
+    }
+    await tx
+      .update(slots)
+      .set({status: by === 'contractor' ? 'open' : 'cancelled'})
+      .where(eq(slots.id, slot.id));
+    const [cancelled] = await tx.update(bookings).set(cancellation(by)).where(thisOne).returning();
+    return toBooking(cancelled!, slot);
+  });
+}
