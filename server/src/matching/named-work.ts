@@ -23,9 +23,11 @@ function namedInTitle({title, naics, product}: Evidence): Mention[] {
       ((sense === 'alone' || sense === 'hint') && backed(trade)),
   );
   if (plain.length > 0) {
-    // A trade keeps its own code on a weak word, unless the title names work that shares the code.
+    // A trade keeps its own code on a weak word or an aside, unless the work named shares the code.
     const codeIsTaken = plain.some(({trade}) => !trade || naics.meant.includes(trade));
-    const own = weak.filter(({trade}) => trade && naics.meant.includes(trade));
+    const own = [...title.filter(({aside}) => aside), ...weak].filter(
+      ({trade}) => trade && naics.meant.includes(trade),
+    );
     return codeIsTaken || naics.catchAll ? plain : [...plain, ...own];
   }
   const special = weak.filter(({trade}) => trade !== 'general');

@@ -156,21 +156,27 @@ function bareTowns(reading: Reading, state: string | null): NamedSpot[] {
   });
 }
 
+/** "Alexandria VA" is a town in Virginia or a VA center in Louisiana, so it needs more to go by. */
+function readNameEndingInVa(
+  reading: Reading,
+  found: Found<Name>,
+  state: string | null,
+): NamedPlace | undefined {
+  const {text, words} = reading;
+  const {start, end} = words[found.last]!;
+  const inVirginia = readState(reading, {...found, first: found.last}, 'VA', true);
+  if (state === 'VA' || before(text, start).endsWith(', ') || /^ \d{5}/.test(after(text, end))) {
+    return inVirginia ?? readName(reading, found, 'VA');
+  }
+  return readName(reading, found, state ?? (inVirginia?.kind === 'town' ? 'VA' : null));
+}
+
 /** Every place that a text names, in order. `state` settles names that several states share. */
 export function findNamedPlaces(text: string, state: string | null): NamedPlace[] {
   const reading = {text, words: placeWords(text)};
   const places = findPhrases(gazetteer().names, reading.words).flatMap(found => {
-    // "Salem, VA" reads as the name of a VA center, and "Dayton, VA" must not.
-    const {first, last} = found;
-    const endsInVirginia =
-      last > first &&
-      reading.words[last]!.key === 'va' &&
-      before(text, reading.words[last]!.start).endsWith(', ');
-    return (
-      (endsInVirginia
-        ? readState(reading, {...found, first: last}, 'VA', true)
-        : readName(reading, found, state)) ?? []
-    );
+    const endsInVa = found.last > found.first && reading.words[found.last]!.key === 'va';
+    return (endsInVa ? readNameEndingInVa : readName)(reading, found, state) ?? [];
   });
   const towns = places.filter(({kind}) => kind === 'town');
   return [...places, ...bareTowns(reading, state)]
