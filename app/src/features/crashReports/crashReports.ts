@@ -24,13 +24,13 @@ if (CRASH_REPORT_KEY) {
 }
 
 export function setCrashReportUser(profileId: string | undefined): void {
-  if (Bugsnag.isStarted()) {
+  if (CRASH_REPORT_KEY) {
     Bugsnag.setUser(profileId);
   }
 }
 
 export function reportCrash(error: Error): void {
-  if (Bugsnag.isStarted()) {
+  if (CRASH_REPORT_KEY) {
     Bugsnag.notify(error, event => {
       event.severity = 'error';
     });
@@ -39,7 +39,7 @@ export function reportCrash(error: Error): void {
 
 /** For a failure that the app recovered from. `kind` is sent as it is, so it must be a fixed word. */
 export function reportHandledError(kind: string): void {
-  if (Bugsnag.isStarted()) {
+  if (CRASH_REPORT_KEY) {
     Bugsnag.notify(Object.assign(new Error(), {name: kind}));
   }
 }

@@ -1,29 +1,57 @@
-import type {RegistrationStep, StepChange} from '@bidfinder/core/api/registration';
-import {progressOf, type RegistrationProgress} from '@bidfinder/core/registration';
+import type {RegistrationStep} from '@bidfinder/core/api/registration';
+import {
+  progressOf,
+  STEP_TITLES,
+  type RegistrationProgress,
+  type StepStatus,
+} from '@bidfinder/core/registration';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {request} from '../http/request';
-import {serverNow} from '../http/serverClock';
 import {defineCollection} from '../outbox/collection';
-import type {Records} from '../outbox/records';
 
-const steps = defineCollection<RegistrationStep>('registration', async () => {
-  const reply = await request<{steps: RegistrationStep[]}>({url: '/registration'});
-  return Object.fromEntries(reply.steps.map(step => [step.stepNo, step]));
+export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string};
+
+type Registration = {steps: Step[]; progress: RegistrationProgress; query: UseQueryResult<unknown>};
+
+// A status and a note are separate records, so that ticking a step cannot undo another device's note.
+const fields = defineCollection<string>('registration', async () => {
+  const {steps} = await request<{steps: RegistrationStep[]}>({url: '/registration'});
+  return Object.fromEntries(
+    steps.flatMap(({stepNo, status, notes}) => [
+      [`${stepNo}.status`, status],
+      [`${stepNo}.notes`, notes],
+    ]),
+  );
 });
 
-/** A step that is absent is not started. */
-export function useRegistration(): {
-  steps: Records<RegistrationStep>;
-  progress: RegistrationProgress;
-} {
-  const {records} = steps.useRecords();
-  return {steps: records, progress: progressOf(Object.values(records))};
+/** All seven steps, in order. */
+export function useRegistration(): Registration {
+  const {records, query} = fields.useRecords();
+  const standing = useMemo(() => {
+    const steps = STEP_TITLES.map((title, index) => ({
+      stepNo: index + 1,
+      title,
+      status: (records[`${index + 1}.status`] ?? 'not_started') as StepStatus,
+      notes: records[`${index + 1}.notes`] ?? '',
+    }));
+    return {steps, progress: progressOf(steps)};
+  }, [records]);
+  return {...standing, query};
 }
 
-export function saveStep(stepNo: number, change: Required<StepChange>): Promise<void> {
-  const step = {stepNo, ...change, updatedAt: new Date(serverNow()).toISOString()};
-  return steps.write(String(stepNo), step, {
+export function saveStatus(stepNo: number, status: StepStatus): Promise<void> {
+  return fields.write(`${stepNo}.status`, status, {
     method: 'put',
     url: `/registration/${stepNo}`,
-    data: change,
+    data: {status},
+  });
+}
+
+export function saveNotes(stepNo: number, notes: string): Promise<void> {
+  return fields.write(`${stepNo}.notes`, notes, {
+    method: 'put',
+    url: `/registration/${stepNo}/notes`,
+    data: {notes},
   });
 }

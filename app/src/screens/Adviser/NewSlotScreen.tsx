@@ -1,7 +1,103 @@
-import type {ReactElement} from 'react';
+import {MEETING_URL_HINT, readMeetingUrl, SLOT_MINUTES} from '@bidfinder/core/scheduling';
+import {inZone, MINUTE_MS} from '@bidfinder/core/time';
+import {useMutation} from '@tanstack/react-query';
+import {useFormik} from 'formik';
+import Link from 'lucide-react-native/icons/link';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {lazy, Suspense, useState, type ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {object, string} from 'yup';
+import {Announcement} from '../../components/ui/Announcement';
+import {Button} from '../../components/ui/Button';
+import {Card} from '../../components/ui/Card';
+import {ErrorText} from '../../components/ui/ErrorText';
+import {fieldOf} from '../../components/ui/fieldOf';
+import {IconButton} from '../../components/ui/IconButton';
 import {Page} from '../../components/ui/Page';
+import {TextField} from '../../components/ui/TextField';
 import {TopBar} from '../../components/ui/TopBar';
+import {palette} from '../../constants/theme';
+import {publishSlot} from '../../features/adviser/adviserApi';
+import {messageOf} from '../../features/http/RequestError';
+import {callTime} from '../../features/schedule/callWords';
+import {useNow} from '../../hooks/useNow';
+import type {ScreenProps} from '../../types/routes';
+import {showSuccess} from '../../utils/toasts';
 
-export function NewSlotScreen(): ReactElement {
-  return <Page header={<TopBar title="NewSlot" />}>{null}</Page>;
+// Loaded on demand: the calendar is large, and contractors never see it.
+const StartPicker = lazy(async () => ({
+  default: (await import('../../components/Adviser/StartPicker')).StartPicker,
+}));
+
+const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
+const RULES = object({
+  meetingUrl: string().test('link', MEETING_URL_HINT, (text = '') => readMeetingUrl(text) !== null),
+});
+
+export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElement {
+  const {now, zone} = useNow();
+  const [startAt, setStartAt] = useState(() =>
+    inZone(now, zone).add(1, 'day').hour(10).startOf('hour').valueOf(),
+  );
+  const publishing = useMutation({mutationFn: publishSlot});
+
+  function onSuccess(): void {
+    showSuccess('The slot is published.');
+    navigation.goBack();
+  }
+  const form = useFormik({
+    initialValues: {meetingUrl: ''},
+    validationSchema: RULES,
+    onSubmit: ({meetingUrl}) =>
+      publishing.mutate({meetingUrl, startAt: new Date(startAt).toISOString()}, {onSuccess}),
+  });
+
+  return (
+    <Page
+      header={<TopBar title={`New ${SLOT_MINUTES}-minute slot`} />}
+      footer={
+        <>
+          <ErrorText message={publishing.error && messageOf(publishing.error)} />
+          <Button label="Publish slot" busy={publishing.isPending} onPress={form.submitForm} />
+        </>
+      }>
+      <TextField
+        label="Meeting link"
+        icon={Link}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint="Only the contractor who books this slot sees it."
+        {...fieldOf(form, 'meetingUrl')}
+      />
+      <Card>
+        {/* The picker's wheels take only a drag, so these serve a keyboard or a screen reader. */}
+        <View style={styles.start}>
+          <IconButton
+            icon={Minus}
+            label={`${SLOT_MINUTES} minutes earlier`}
+            onPress={() => setStartAt(startAt - SLOT_MS)}
+          />
+          <Announcement kind="smallStrong" style={styles.when}>
+            {callTime(startAt, zone)}
+          </Announcement>
+          <IconButton
+            icon={Plus}
+            label={`${SLOT_MINUTES} minutes later`}
+            onPress={() => setStartAt(startAt + SLOT_MS)}
+          />
+        </View>
+        <Suspense fallback={<ActivityIndicator aria-label="Loading" color={palette.accent} />}>
+          <StartPicker startAt={startAt} onChange={setStartAt} />
+        </Suspense>
+      </Card>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  start: {flexDirection: 'row', alignItems: 'center'},
+  when: {flex: 1, textAlign: 'center'},
+});

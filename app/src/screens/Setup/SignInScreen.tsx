@@ -1,7 +1,23 @@
+import type {Profile} from '@bidfinder/core/api/profile';
 import type {ReactElement} from 'react';
-import {Page} from '../../components/ui/Page';
-import {TopBar} from '../../components/ui/TopBar';
+import {EmailProofPage} from '../../components/Account/EmailProofPage';
+import {isSetUp} from '../../features/profile/contractor';
+import type {ScreenProps} from '../../types/routes';
+import {showSuccess} from '../../utils/toasts';
 
-export function SignInScreen(): ReactElement {
-  return <Page header={<TopBar title="SignIn" />}>{null}</Page>;
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
+  // Any other profile takes the app to its own screens.
+  function finishSetUp(profile: Profile): void {
+    if (profile.role === 'contractor' && !isSetUp(profile)) {
+      showSuccess('Signed in. Nothing is saved under this email yet, so pick your trade and ZIP.');
+      navigation.goBack();
+    }
+  }
+  return (
+    <EmailProofPage
+      title="Sign in"
+      why="Enter the email that you linked on another device, or your adviser email. There is no password."
+      onLinked={finishSetUp}
+    />
+  );
 }

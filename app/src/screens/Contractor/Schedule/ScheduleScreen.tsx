@@ -1,7 +1,24 @@
+import {SLOT_MINUTES} from '@bidfinder/core/scheduling';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {OpenTimes} from '../../../components/Contractor/Schedule/OpenTimes';
+import {YourCalls} from '../../../components/Contractor/Schedule/YourCalls';
 import {Page} from '../../../components/ui/Page';
 import {TabHeader} from '../../../components/ui/TabHeader';
 
 export function ScheduleScreen(): ReactElement {
-  return <Page header={<TabHeader title="Schedule" />}>{null}</Page>;
+  // A tab stays mounted, so its lists come and go with the focus: each visit asks the server again.
+  const focused = useIsFocused();
+  return (
+    <Page
+      header={
+        <TabHeader
+          title="Talk to an adviser"
+          subtitle={`Pick a time for a ${SLOT_MINUTES}-minute video call`}
+        />
+      }>
+      {focused && <YourCalls />}
+      {focused && <OpenTimes />}
+    </Page>
+  );
 }

@@ -1,7 +1,20 @@
 import type {ReactElement} from 'react';
-import {Page} from '../../../components/ui/Page';
-import {TopBar} from '../../../components/ui/TopBar';
+import {EmailProofPage} from '../../../components/Account/EmailProofPage';
+import type {ScreenProps} from '../../../types/routes';
+import {showSuccess} from '../../../utils/toasts';
 
-export function LinkEmailScreen(): ReactElement {
-  return <Page header={<TopBar title="LinkEmail" />}>{null}</Page>;
+export function LinkEmailScreen({navigation}: ScreenProps<'LinkEmail'>): ReactElement {
+  return (
+    <EmailProofPage
+      title="Link an email"
+      why="With an email you can sign in on another device, or after losing this one. If you have linked it before, what is on this device is added to that profile."
+      onLinked={({role}) => {
+        showSuccess('Your email is linked.');
+        // An adviser's address takes the app to the console.
+        if (role === 'contractor') {
+          navigation.goBack();
+        }
+      }}
+    />
+  );
 }
