@@ -3,7 +3,8 @@ import {readUsd, type UsdRange} from '@bidfinder/core/money';
 const UNIT = '(?: ?(million|billion|thousand|mil|mm|[mkb])(?![a-z]))?';
 const FIGURE = String.raw`(?:\$ ?)?(\d(?:[\d,.]{0,18}\d)?(?:, 000[\d,]{0,8})?)${UNIT}`;
 const UP_TO = '(?:less than|under|not? (?:more|greater) than|not (?:to )?exceed(?:ing)?|up to)';
-const JOINER = String.raw`(?: dollars| usd)?,? ?(?:(?:and|but) (?:${UP_TO} )?|to|through|[-–—&?¿~]{1,2}) ?`;
+const IN_WORDS = String.raw`(?:[a-z -]{3,50}dollars \()?`;
+const JOINER = String.raw`\)?(?: dollars| usd)?,? ?(?:(?:and|but) (?:${UP_TO} )?|to|through|[-–—&?¿~]{1,2}) ?${IN_WORDS}`;
 const AMOUNTS = new RegExp(`^${FIGURE}(?:${JOINER}${FIGURE})?`, 'i');
 
 const BELOW = new RegExp(`(?:${UP_TO}|below|\\bnte|<):? ?$`, 'i');

@@ -21,6 +21,7 @@ const DEMANDED_AFTER =
   /^(?:[^;]{0,110}?\b(?:(?:is|are|be) (?:also )?required?|(?:shall|must) (?:be (?:furnished|provided|submitted|included)|accompany))\b|:? required\b(?!:? ?no))/i;
 const PRICE_CONDITION =
   /\b(?:exceed(?:s|ing)?|over|above|greater than|more than|excess of) (?=\$)|\bunless\b[^$]{0,50}(?=\$[\d,.]+ or less)/i;
+const OTHER_CONDITION = /\b(?:if(?! awarded| selected)|in the event|whenever)\b/i;
 const PERCENT = /(?<![\d.])(\d{1,2}(?:\.\d)?)\)? ?(?:%|percent)/i;
 const CLAUSE_AMOUNT =
   /^ (?:shall|must|will) be (?:in the amount of |at least )?[a-z _(]{0,12}\d{1,2}\)?[ _]{0,6}(?:%|percent)/i;
@@ -45,7 +46,10 @@ function readDemand(mention: Mention): Demand | null {
   }
   const price = condition && readAmounts(sentence.slice(condition.index + condition[0].length), '');
   const aboveUsd = price?.lowUsd ?? price?.highUsd;
-  return aboveUsd ? {required: true, aboveUsd} : {required: true};
+  if (aboveUsd) {
+    return {required: true, aboveUsd};
+  }
+  return OTHER_CONDITION.test(before) ? null : {required: true};
 }
 
 export function readBonds(pages: Page[]): Pick<Facts, 'bonds' | 'bidGuarantee'> {

@@ -2,7 +2,7 @@ import type {Facts} from '@bidfinder/core/api/facts';
 import {strongest} from './changes';
 import {quoteOf, readMentions, type Mention, type Page} from './mentions';
 
-const FORM_NAME = String.raw`\b(?:SF|standard form(?: \(SF\))?)(?: form)?[ -]?(1442|1449|1413|18|24|30|33|LLL)(?![\d,]\d|\d)`;
+const FORM_NAME = String.raw`\b(?<!\d{3} ?)(?:SF|standard form(?: \(SF\))?)(?: form)?[ -]?(1442|1449|1413|18|24|30|33|LLL)(?![\d,]\d|\d)`;
 const FORM = new RegExp(FORM_NAME, 'gi');
 const EVERY_FORM = new RegExp(FORM_NAME, 'gi');
 const OFFER_FORM = /^SF (?:1442|1449|18|33)$/;

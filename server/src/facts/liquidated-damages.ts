@@ -6,6 +6,7 @@ const DAMAGES = /liquidated damages?/gi;
 /** Overtime and subcontracting clauses have liquidated damages of their own. */
 const NOT_FOR_DELAY = /subcontracting|overtime|unpaid wages|employee|key personnel|terminat/i;
 const RATE = /\$[ _]{0,8}(\d{1,3}(?:,\d{3}){0,2}|\d{1,7})(\.\d\d)?(?!,?\d)/g;
+const RATE_FIRST = /\$[\d,.]{1,12} (?:per|each|a) (?:calendar )?day (?:in|as) $/i;
 const DAILY = /\b(?:per|each|every|a) (?:\w+ ){0,2}day\b|\/ ?day\b|\bdaily\b/i;
 const IMPOSED_BEFORE = /\b(?:shall pay|subject to|be assessed|includes?) $/i;
 const IMPOSED_AFTER =
@@ -20,14 +21,21 @@ function readDamages(mention: Mention): Reading | null {
     return null;
   }
   const isChanged = CHANGE.test(sentence);
-  const [first, second] = after.matchAll(RATE);
+  const rateFirst = RATE_FIRST.exec(before);
+  const opening = rateFirst ? rateFirst[0] + mention.word : '';
+  const [first, second] = (opening + after).matchAll(RATE);
   const rate = isChanged && /\bfrom \$/i.test(after) ? second : first;
   const usd = rate ? Number(`${rate[1]?.replaceAll(',', '')}${rate[2] ?? ''}`) : null;
   if (usd === 0) {
     return null;
   }
   if (rate && DAILY.test(sentence)) {
-    const quoted = quoteOf(mention, end + rate.index + rate[0].length);
+    const at = end - opening.length + rate.index;
+    const quoted = quoteOf(
+      mention,
+      Math.max(end, at + rate[0].length),
+      Math.min(at, mention.start),
+    );
     return {rank: isChanged ? 2 : 1, fact: {perDayUsd: usd, ...quoted}};
   }
   const isImposed = IMPOSED_BEFORE.test(before) || IMPOSED_AFTER.test(after);

@@ -28,14 +28,14 @@ const LONGEST_HEADING = 45;
 const UNTIDY_SPACE = /[\s\x00-\x1f]{2,}|[\x00-\x09\x0b-\x1f\xa0]/g;
 
 const ABBREVIATIONS =
-  'No|Nos|Bldgs?|Blg|BLDG|Mrs?|Ms|Dr|Lt|Sgt|St|Ft|Rd|Ave|Rm|Ste|Attn|[Aa]pprox|[Ee]st|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thu|Thurs|Fri|REV|Rev';
+  'No|Nos|Bldgs?|Blg|BLDG|Mrs?|Ms|Dr|Lt|Sgt|St|Ft|Rd|Ave|Rm|Ste|Attn|[Aa]pprox|[Ee]st|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thu|Thurs|Fri|REV|Rev';
 /** The extract drops paragraph breaks, so a full stop may touch the next capital. */
 const SENTENCE_END = new RegExp(
   [
     String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)`,
     String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids) )`,
     String.raw`[!?](?= [A-Z]|$)`,
-    String.raw`•|\*\*|---`,
+    String.raw`•|-{3,}|\*(?<!\b(?:due|by|on|than|is|are|for|be|to|a):? ?\*|\*\*)\*+`,
   ].join('|'),
   'g',
 );
@@ -68,11 +68,15 @@ export function sentenceEnd(text: string, at: number): number {
   return at + REACH_ON >= text.length ? text.length : Math.max(at, from + near.lastIndexOf(' '));
 }
 
-/** What `read` makes of each place where `anchor`, a global pattern, occurs. */
+/**
+ * What `read` makes of each place where `anchor`, a global pattern, occurs.
+ * A common anchor can name a word that must stand `nearby`, which spares finding its sentence.
+ */
 export function readMentions<T>(
   pages: Page[],
   anchor: RegExp,
   read: (mention: Mention) => T | null,
+  nearby?: RegExp,
 ): T[] {
   const readings: T[] = [];
   for (const page of pages) {
@@ -81,6 +85,9 @@ export function readMentions<T>(
     for (let match; (match = anchor.exec(text));) {
       const {index: start, 0: word} = match;
       const end = start + word.length;
+      if (nearby && !nearby.test(text.slice(Math.max(0, start - REACH_BACK), end + 60))) {
+        continue;
+      }
       const before = text.slice(sentenceStart(text, start), start);
       const after = text.slice(end, sentenceEnd(text, end));
       const reading = read({page, start, end, word, before, after});

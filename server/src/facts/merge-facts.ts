@@ -17,7 +17,10 @@ function newer<T extends Quoted>(
 
 /** A visit that is only moved stays mandatory, and keeps the earlier words that say so. */
 function newerVisit(earlier: Facts['siteVisit'], later: Facts['siteVisit']): Facts['siteVisit'] {
-  const visit = newer(earlier, later, ({date, offered}) => date !== null || !offered);
+  const isOnAttendance = later?.date === null && later.mandatory !== null && earlier?.date;
+  const visit = isOnAttendance
+    ? earlier
+    : newer(earlier, later, ({date, offered}) => date !== null || !offered);
   const rule = [later, earlier].find(each => each && each.mandatory !== null);
   if (!visit?.offered || !rule || rule === visit) {
     return visit;

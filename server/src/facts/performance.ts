@@ -6,23 +6,25 @@ const COUNT_OF_DAYS =
   /\b(?<![.,/$])[1-9](?:,\d{3}|\d{0,3})\)?[ -]{0,3}(?:\([a-z -]{3,40}\) )?(?:consecutive |total )?(?:(?:calend[ae]r|cal\.?|working|business|work)[ -]?)?days?\b/gi;
 const EARLIER_COUNT = /\bdays?\b/gi;
 
-const PERIOD_NAMES = String.raw`period[ -]of[ -]performance|performance (?:period|time|duration)|time (?:of|for) (?:performance|completion)|(?:contract|construction|project|work|total|estimated) (?:duration|time\b|length|period|completion(?: time| date)?)|(?:duration|length) (?:of|for) (?:the |this )?(?:\w+ )?(?:contract|project|work|construction)|completion (?:time|period|date|of performance)|\bpop\b`;
+const PERIOD_NAMES = String.raw`period[ -]of[ -]performance|performance (?:period|time|duration)|time (?:of|for) (?:performance|completion)|(?:contract|construction|project|work|total|estimated) (?:duration|time\b|length|period|completion(?: time| date)?)|(?:duration|length) (?:of|for) (?:the |this )?(?:\w+ )?(?:contract|project|work|construction)|completion (?:time|period|date|of performance)|(?:project|work|construction) (?:is \w+ to|will|should) (?:take|last)|\bpop\b`;
 const PERIOD = new RegExp(PERIOD_NAMES, 'gi');
 const PERIOD_FOLLOWS = new RegExp(
-  String.raw`^\)? (?:${PERIOD_NAMES}|(?:(?:from|after) [\w ()]{3,50} )?to complete (?:all|the|this) (?:work|project|contract|construction))`,
+  String.raw`^\)? (?:${PERIOD_NAMES}|(?:(?:from|after) [\w ()]{3,50} )?to complete(?:\.|$| (?:all|the|this) (?:\w+ )?(?:work|project|contract|construction)))`,
   'i',
 );
 const WORK = '(?:work|project|construction|contract|performance|job|services|repairs|installation)';
 const FINISH = new RegExp(
-  String.raw`\bcomplet(?:e|ion of) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
+  String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
   'gi',
 );
 const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z ()-]{0,45}$/i;
 
 const OTHER_COUNT =
-  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|option|phase|mobiliz)|\bby $|\d ?(?:-|–|to|and) ?$/i;
+  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby $|\d ?(?:-|–|to|and) ?$/i;
 const OTHER_COUNT_FOLLOWS =
-  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request)|per\b|a (?:week|year)|each|extension)/i;
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)|\?$/i;
+/** In "starts at award and runs for 90 days", the start is no part of the count. */
+const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
 const OTHER_TASK =
   /task orders?|punch ?list items|deficienc|submittal|registration|training|warranty/i;
 
@@ -45,7 +47,9 @@ function readCount(mention: Mention): Reading | null {
   const afterFinish = afterLast(lead, FINISH);
   const isNamed =
     PERIOD_FOLLOWS.test(after) ||
-    (afterPeriod !== null && afterPeriod.length <= 120 && !OTHER_COUNT.test(afterPeriod));
+    (afterPeriod !== null &&
+      afterPeriod.length <= 120 &&
+      !OTHER_COUNT.test(afterLast(afterPeriod, RUNS_ON) ?? afterPeriod));
   const isLimit =
     afterFinish !== null &&
     LIMIT.test(afterFinish) &&
@@ -66,7 +70,10 @@ function readCount(mention: Mention): Reading | null {
 
 function readOtherMeasure(mention: Mention): Facts['performance'] {
   const measure = OTHER_MEASURE.exec(mention.after);
-  return measure && {days: null, ...quoteOf(mention, mention.end + measure[0].length)};
+  if (!measure || /past performance/i.test(mention.before)) {
+    return null;
+  }
+  return {days: null, ...quoteOf(mention, mention.end + measure[0].length)};
 }
 
 export function readPerformance(pages: Page[]): Facts['performance'] {

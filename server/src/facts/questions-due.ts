@@ -10,15 +10,15 @@ const QUESTIONS =
 /** A notice may itself be a request for information, so these words need more to show a question. */
 const MAY_BE_THE_NOTICE = /^(?:rfi|request for information)$/i;
 const ASKING_PERIOD =
-  /^(?:\(s\)|\))? (?:submission |submittal )?(?:deadline|cut-? ?off|period|due date)/i;
+  /^(?:\(s\)|\))? (?:submission |submittal )?(?:deadline|cut-? ?off|period|due date)|^(?:\(s\))?\)? (?:are|shall|must) /i;
 
 const ANSWERED =
-  /\b(?:answers?|answering|answered|responses?|respond(?:ing)?|repl(?:y|ies)|address(?:es)?)(?: (?:to|for|of|and))?(?: (?:all|any|the|these|those|following|submitted|received|additional|contractors?|vendors?|offerors?|bidders?|industry|written|technical|projnet)['’]?){0,3} $|\b(?:following|below|these|survey) $/i;
+  /\b(?:answers?|answering|answered|responses?|respond(?:ing)?|repl(?:y|ies)|address(?:es)?)(?: (?:to|for|of|and))?(?: (?:all|any|the|these|those|following|submitted|received|additional|contractors?|vendors?|offerors?|bidders?|industry|written|technical|projnet)['’]?){0,3} $|\b(?:answers|responses) to (?:\S+ ){0,2}\S*$|\b(?:following|below|these|survey) $/i;
 /** What the questions are about says nothing of whose deadline follows. */
 const SUBJECT =
-  /\b(?:regarding|concerning|about|on|for|to|with|of) (?:th(?:is|e) )?(?:[\w/-]+ ){0,2}?(?:request for )?(?:proposals?|quot(?:e|ation)s?|bids?|bidding|site visit|amendment)\b(?! (?:due|date|deadline|is due|are due))|\bnot (?:be )?(?:\w+ (?:or|and) )?(?:answered|responded)/gi;
+  /\b(?:regarding|concerning|about|on|for|to|with|of|from|following|after) (?:th(?:is|e) )?(?:[\w/-]+ ){0,2}?(?:request for )?(?:proposals?|quot(?:e|ation)s?|bids?|bidding|site visit|amendment)\b(?! (?:due|date|deadline|is due)|(?<=s) (?:are|must|shall)\b)|\bnot (?:be )?(?:\w+ (?:or|and) )?(?:answered|responded)/gi;
 const OTHER_EVENT =
-  /\b(?:(?:proposal|quot(?:e|ation)|offer|bid|response|capabilit(?:y|ies))s?\b|answer(?:s|ed)\b|respond|posted|published|issued|award|site visit|conference|session|industry day|meeting|regist|rsvp|as of\b|dated\b|amendment|attach(?:ment|ed)|solicitation (?:clos|due|is|has))/i;
+  /\b(?:(?:proposal|quot(?:e|ation)|offer|bid|response|capabilit(?:y|ies))s?\b|answer(?:s|ed)\b|respond|posted|published|issued|award|site visit|conference|session|industry day|meeting|regist|rsvp|as of\b|dated\b|amendment|see attach|solicitation (?:clos|due|is|has))/i;
 const DEADLINE =
   /\b(?:due|later than|nlt|by|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extended|ends?|suspense)\b/i;
 const DEADLINE_BEFORE =
@@ -48,7 +48,7 @@ function readDeadline(mention: Mention, postedAt: Date): Reading | null {
   const inNextSentence = opening.length > after.length;
   const gap = opening
     .slice(inNextSentence ? after.length : 0)
-    .replace(/^\)? ?(?:and|&|\/) ?answers?\b(?=.{0,20}(?:period|deadline))/i, '')
+    .replace(/^\)? ?(?:and|&|\/) ?answers?\b(?=.{0,20}(?:period|deadline)| due)/i, '')
     .replace(SUBJECT, '');
   const isDeadline =
     inNextSentence || DEADLINE.test(gap) || (gap.length <= 70 && DEADLINE_BEFORE.test(before));

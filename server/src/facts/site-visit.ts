@@ -9,17 +9,18 @@ import {
   type Page,
   type Quoted,
 } from './mentions';
+import {findDates} from './dates';
 import {visitDate} from './visit-date';
 
 type Visit = NonNullable<Facts['siteVisit']>;
 type Attendance = {mandatory: boolean; mention: Mention; last: number};
 
 const VISIT =
-  /site[ -]?(?:visit|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting)s?\b|walk[ -]?(?:through|thru)s?\b|job[ -]?(?:walk|showing)s?\b/gi;
+  /site(?:\(s\))?[ -]?(?:visi?t|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting)s?\b|walk[ -]?(?:through|thru)s?\b|job[ -]?(?:walk|showing)s?\b|visit the (?:(?:project|work|job) )?site\b/gi;
 
 /** Visits made during the work, by the contractor or an inspector, are not for bidders. */
 const DURING_THE_WORK =
-  /\b(?:final|post-?award|pre-?construction|after award|punch|periodic|monthly|weekly|quarterly|annual|status meetings|each|per)\b[^.]{0,40}$/i;
+  /\b(?:(?<!and |one |a )final|post-?award|pre-?construction|after award|punch|periodic|monthly|weekly|quarterly|annual|status meetings)\b[^.]{0,40}$/i;
 const FOR_BIDDERS =
   /\b(?:offeror|bidder|quoter|vendor|interested|prospective|pre-? ?(?:bid|propos|quot)|organized|attendance|encouraged|mandatory)/i;
 const IS_PLANNED =
@@ -28,21 +29,28 @@ const IS_PLANNED =
 const NONE_BEFORE =
   /\b(?:no|not be an?|not (?:hold|conduct|host|offer|schedule)(?:ing)? an?) (?:(?:formal|organized|scheduled|official|pre-?\w+) )*$/i;
 const NONE_AFTER =
-  /^(?::? (?:none|n\/a)\b| (?:will|is|has|are) not (?:be |been |being )?(?:held|scheduled|conducted|offered|planned|available))/i;
+  /^(?::? (?:none|n\/?a)\b| (?:will|is|has|are) not (?:be |been |being )?(?:held|scheduled|conducted|offered|planned|available))/i;
 const CALLED_OFF = /^[^;]{0,70}?\b(?:is|been|was) (?:hereby )?(cancell?ed|postponed)\b/i;
 
 const OPTIONAL =
-  /\b(?:not|non)[ -]?(?:be |a )?(?:mandatory|required|requirement)|\b(?:optional|voluntary|encouraged|urged|recommended)\b/i;
+  /\b(?:not|non)[ -]?(?:be |a )?(?:mandatory|required|requirement)|\b(?:optional|encouraged|urged|recommended)\b/i;
 const MANDATORY =
   /\bmandatory\b|\b(?:must|required to) attend\b|\b(?:attendance|visit|walk-?through)\b[^,.]{0,30}\b(?:is|are|will be) required\b(?! to)/i;
 const ABOUT_SIGNING_UP = /\b(?:rsvp|regist|identification|\bid\b|ppe\b|badge|passport|form\b)/i;
+const OTHER_DUTY =
+  /\bnot required to (?!attend|visit|participate|(?:submit|make) (?:an? )?(?:bid|quot|offer|propos))/i;
+const WITHDRAWN =
+  /\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:res?cinded|waived|removed|to (?:optional|encouraged))/i;
 const ON_ATTENDING = /^ ?(?:\S+ ){0,7}?(?:attend|participation)|^ ?(?:It|This(?: visit)?) is\b/i;
 
-const isForBidders = ({before, word}: Mention): boolean =>
-  !DURING_THE_WORK.test(before) ||
-  (/visit/i.test(word) && /\b(?:second|and) final $/i.test(before));
+const isForBidders = ({before, after}: Mention): boolean =>
+  !DURING_THE_WORK.test(before) && !after.endsWith('?');
 
-function saysMandatory(sentence: string): boolean | null {
+function saysMandatory(words: string): boolean | null {
+  const sentence = words.replace(OTHER_DUTY, '');
+  if (WITHDRAWN.test(sentence)) {
+    return false;
+  }
   if (ABOUT_SIGNING_UP.test(sentence) && !/mandatory (?:\S+ )?(?:site|walk|job)/i.test(sentence)) {
     return null;
   }
@@ -114,10 +122,11 @@ export function readSiteVisit(pages: Page[], postedAt: Date): Facts['siteVisit']
   });
   const calledOff = mentions.find(({after}) => CALLED_OFF.test(after));
   const how = calledOff && CALLED_OFF.exec(calledOff.after);
+  const [droppedDay] = findDates(how?.[0] ?? '', postedAt).map(({day}) => day);
   const standing = standingDate(
     dated.filter(
-      ({mention, last, changed}) =>
-        !how || (mention === calledOff ? last > mention.end + how[0].length : changed),
+      ({day, mention, changed}) =>
+        !how || (droppedDay ? day > droppedDay : changed && mention !== calledOff),
     ),
   );
   if (standing) {

@@ -14,16 +14,16 @@ const PORTALS: Record<string, string> = {
   'dod safe': 'DoD SAFE',
 };
 
-const OFFER = String.raw`(?<!pre-|for )\b(?:quot(?:e|ation)|offer|proposal|bid)s?\b`;
+const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid)s?\b(?<!(?:pre-|for )\w+)`;
 const OFFER_IS_SENT = new RegExp(
   [
     String.raw`${OFFER}[^.]{0,60}?\b(?:(?:shall|must|will|should|may|can|are to|is to)(?: only)? be|are|only|submission is) (?:\w+ly |only )?(?:submitted|sent|received|accepted|provided|delivered|uploaded|due|required|$)`,
-    String.raw`\b(?:submit|send|upload|e-?mail|deliver) (?:[\w/'’]+ ){0,4}?${OFFER}`,
+    String.raw`\b(?:submit|send|upload|e-?mail|deliver) (?:(?!with )[\w/'’]+ ){0,4}?${OFFER}(?!,? which)`,
   ].join('|'),
   'i',
 );
 const NOT_THE_OFFER =
-  /question|inquir|\brfis?\b|site visit|invoice|capabilit|protest|past performance|notif/i;
+  /question|inquir|\brfis?\b|site visit|invoice|capabilit|protest|letterhead|past performance|notif/i;
 const REFUSED_BEFORE = /\b(?:no|not|nor|never|if|unless|cannot)\b(?! later)(?!\.)/i;
 const REFUSED_AFTER =
   /^[^.]{0,70}?\b(?:not (?:be )?(?:accept|consider|allow|permit|authoriz)|prohibited|rejected|only (?:if|after|when))/i;
@@ -32,14 +32,23 @@ const ADDRESS =
 
 type Submission = NonNullable<Facts['submission']>;
 
+function afterEarlierAddress(text: string, kept: number): number {
+  return text.slice(0, text.length - kept).lastIndexOf('@') + 1;
+}
+
 function readChannel(mention: Mention): {rank: number; fact: Submission} | null {
   const {before, word, after, start} = mention;
   const sent = OFFER_IS_SENT.exec(before);
-  const isOrder = /^e-?mail$/i.test(word) && OFFER_IS_SENT.exec(word + after)?.index === 0;
+  const isOrder =
+    !sent && /^e-?mail$/i.test(word) && OFFER_IS_SENT.exec(word + after.slice(0, 60))?.index === 0;
   if (!sent && !isOrder) {
     return null;
   }
-  const lead = before.slice(Math.max(0, (sent?.index ?? before.length) - 40));
+  const near = before.slice(Math.max(0, (sent?.index ?? before.length) - 40));
+  // A paragraph that ends in an address has no full stop, so its subject must not carry over.
+  const lead = near.slice(
+    afterEarlierAddress(near, before.length - (sent?.index ?? before.length)),
+  );
   if (NOT_THE_OFFER.test(lead) || REFUSED_BEFORE.test(lead) || REFUSED_AFTER.test(after)) {
     return null;
   }
@@ -58,5 +67,8 @@ function readChannel(mention: Mention): {rank: number; fact: Submission} | null 
 }
 
 export function readSubmission(pages: Page[]): Facts['submission'] {
-  return strongest(readMentions(pages, CHANNEL, readChannel))?.fact ?? null;
+  return (
+    strongest(readMentions(pages, CHANNEL, readChannel, /quot|offers?\b|proposal|bid/i))?.fact ??
+    null
+  );
 }

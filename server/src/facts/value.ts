@@ -9,17 +9,17 @@ const EARLIER_SUM = /\$ ?\d[\d,.]*/g;
 
 const MAGNITUDE = /magnitude|\b(?:2|8)?36\.204/gi;
 const ESTIMATE =
-  /\b(?:(?:price|cost|dollar|value|project|construction|target|estimated?) range|range of (?:this|the) |(?:estimated?|anticipated|expected|approximate)\b[^$]{0,50}?\b(?:cost|value|price|amount|budget)|(?:cost|value|price|project|work|construction|contract)\b[^$]{0,50}?\b(?:estimated?|valued)|(?:construction|project) (?:budget|cost|value|size)|cost limitation)/gi;
+  /\b(?:(?:price|cost|dollar|value|project|construction|target|estimated?) range|range of (?:this|the) |(?:estimated?|anticipated|expected|approximate)\b[^$]{0,50}?\b(?:cost|value|price|amount|budget)|(?:cost|value|price|project|work|construction|contract)\b[^$]{0,50}?\b(?:estimated?|valued|(?:expected|anticipated) to (?:be|range|fall)(?= between| from))|(?:construction|project) (?:budget|cost|value|size)|cost limitation)/gi;
 
 const CALLED_AN_ESTIMATE =
   /magnitude|36\.204|estimat|anticipat|expected|approximate|range|budget|limitation/i;
 
 /** Other sums that notices give, named after the last word about value. */
 const OTHER_SUM =
-  /size standard|\bstandard\b|bond|insur|liquidated|damages|guarantee|threshold|receipts|revenue|minimum|wage|\bfees?\b|\bfine\b|allowance|base year|naics/i;
+  /size standard|\bstandard\b|bond|insur|liquidated|damages|guarantee|threshold|receipts|revenue|minimum|wage|\bfees?\b|\bfine\b|allowance|base year/i;
 /** These make the whole sentence about something else, wherever they stand in it. */
 const OTHER_WORK =
-  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|examples?|comparable|relevant|completed|incumbent|previous|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:project|order|call|year)/i;
+  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:project|order|call|year)/i;
 const OTHER_SUM_FOLLOWS =
   /^,? ?(?:\(?(?:small business )?size standard|in (?:average |annual )|per\b|each\b|annually|a year|\/|square|sq\b|[sl]f\b|cubic|cy\b|gallon|linear|tons?\b|feet|acres)/i;
 
@@ -31,7 +31,8 @@ type Reading = {rank: number; fact: NonNullable<Facts['value']>};
 function readSum(mention: Mention): Reading | null {
   const {before, word, after} = mention;
   // A heading such as "Magnitude of Construction." may stand as a sentence of its own.
-  const context = before.length < SHORT_LEAD ? backward(mention, before.length + 70) : before;
+  const isBare = before.length < SHORT_LEAD && !CALLED_AN_ESTIMATE.test(before);
+  const context = isBare ? backward(mention, before.length + 70) : before;
   const replaces = /\bfrom\b.*\$.* to (?:between )?$/i.test(context) && CHANGE.test(context);
   const lead = ((replaces ? null : afterLast(context, EARLIER_SUM)) ?? context).slice(-REACH);
   const afterMagnitude = afterLast(lead, MAGNITUDE);

@@ -8,7 +8,7 @@ export type VisitDate = {day: string; time: string | null; first: number; last: 
 const HELD =
   /\b(?:held|(?:re-?)?scheduled?|conducted|hosted|takes? place|occur|planned|set for|offered|arranged|will be (?:on|at))\b/i;
 const OTHER_EVENT =
-  /\b(?:regist|rsvp|later than|nlt\b|prior to|before|due\b|deadline|question|request|submit|(?<!pre-? ?)(?:proposal|quot(?:e|ation)|offer|bid)s?\b|respon|clos(?:e|ing)|issu|posted|amendment|award|sign[ -]?in|minutes|notes|attach|until|after|extend|dated|solicitation (?:will|is|on))|\bby\b(?! the \w+ on)(?:.{0,30})$/i;
+  /\b(?:regist|rsvp|later than|nlt\b|prior to|before|due\b|deadline|question|request|submit|(?<!pre-? ?)(?:proposal|quot(?:e|ation)|offer|bid)s?\b|respon|clos(?:e|ing)|issu|posted|amendment|award|sign[ -]?in|minutes|notes|attach|until|after|week of|unable|extend|dated|(?<!for th(?:is|e) )solicitation (?:will|is|on))|(?<!conducted |hosted |held |led )\bby\b.{0,30}$/i;
 const SIGNING_UP =
   /\b(?:deadline|due date|cut-? ?off|last day|rsvps?|regist\w+|requests?|questions?)\b[^:]{0,50}$/i;
 const DATE_LABEL =
