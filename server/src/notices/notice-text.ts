@@ -5,7 +5,7 @@ import {mergeFacts} from '../facts/merge-facts';
 import {readFacts} from '../facts/read-facts';
 import type {Notice} from './notice';
 import {postedAt} from './versions';
-import {isOnlyANote} from './wording';
+import {isOnlyANote, restates} from './wording';
 
 export type NoticeText = {
   /** The text that stands, newest first. It holds every fact's quote. */
@@ -25,7 +25,7 @@ function standingTexts(versions: Notice[]): Notice[] {
   let standing: Notice[] = [];
   for (const notice of versions.filter(({description}) => description)) {
     const text = notice.description;
-    const others = standing.filter(({description}) => !text.includes(description));
+    const others = standing.filter(({description}) => !restates(text, description));
     standing = isOnlyANote(text, others[0]?.description ?? '') ? [...others, notice] : [notice];
   }
   return standing;

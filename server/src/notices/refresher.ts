@@ -37,7 +37,6 @@ export function createRefresher(
       await markChecked(db, feed.sample, clock.now(), isFeeds ? error.message : OUR_OWN_FAULT);
       return;
     }
-    hasLoaded = true;
     const pruned = await pruneJobs(db, clock.now());
     if (pruned > 0) {
       log.info({jobs: pruned}, 'Pruned old jobs');

@@ -73,6 +73,13 @@ test('a note keeps the earlier text, place, trade and facts', () => {
   assert.equal(jobOf(first, versionOf(first, {Description: ''})).description, SCOPE);
 });
 
+test('a long note keeps the earlier text, but one that restates it does not repeat it', () => {
+  const answers = `Amendment 2. ${'Question: may we work on Saturdays? Answer: yes. '.repeat(60)}`;
+  assert.ok(jobOf(first, versionOf(first, {Description: answers})).description.endsWith(SCOPE));
+  const restated = `Amendment 1 corrects the first word. ${SCOPE.replace('Remove', 'Strip')}`;
+  assert.equal(jobOf(first, versionOf(first, {Description: restated})).description, restated);
+});
+
 test('a full new text replaces the old, and a new place the old place', () => {
   const Description =
     'Install a standing seam metal roof on the hangar, with new gutters and snow guards.';
