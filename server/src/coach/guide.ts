@@ -1,12 +1,46 @@
-import type {GuideEntry} from '@bidfinder/core/api/coach';
+import {readdirSync} from 'node:fs';
+import type {CoachSource, GuideEntry} from '@bidfinder/core/api/coach';
+import {formatUsd} from '@bidfinder/core/money';
+import {BID_GUARANTEE_PERCENT, THRESHOLDS_USD} from '@bidfinder/core/thresholds';
+import {shippedFile} from '../paths';
+import {lazily, readData} from './data-files';
 
-export const BONDS: GuideEntry = {
-  id: 'bonds-when',
-  title: 'When a job needs bonds',
-  text: 'Construction over **$150,000** needs a performance bond and a payment bond, each for 100% of the price.',
-  citation: 'FAR 28.102-1',
-  checkedOn: '2027-01-06',
+/** An entry of the guide, a refusal, or one of the Coach's own replies, which cite nothing. */
+export type Entry = Omit<GuideEntry, 'citation'> & {
+  citation?: string;
+  /** The name of its file, such as "bonds" or "refusals". */
+  subject: string;
+  /** Ways of asking for it. */
+  asks: string[];
 };
 
-export const findEntry = (id: string): GuideEntry | undefined =>
-  id === BONDS.id ? BONDS : undefined;
+type EntryFile = {checkedOn: string; entries: Omit<Entry, 'subject' | 'checkedOn'>[]};
+
+const FIGURES = new Map<string, string>([
+  ['bidGuaranteePercent', String(BID_GUARANTEE_PERCENT)],
+  ...Object.entries(THRESHOLDS_USD).map(([name, usd]): [string, string] => [name, formatUsd(usd)]),
+]);
+
+function readEntries(folder: string, subject: string): Entry[] {
+  const {checkedOn, entries} = readData<EntryFile>(`${folder}/${subject}.yaml`);
+  return entries.map(entry => ({
+    ...entry,
+    subject,
+    checkedOn,
+    text: entry.text.replace(/\{(\w+)\}/g, (blank, name: string) => FIGURES.get(name) ?? blank),
+  }));
+}
+
+export const allEntries = lazily((): Entry[] => [
+  ...readdirSync(shippedFile('data/guide'))
+    .filter(file => file.endsWith('.yaml'))
+    .flatMap(file => readEntries('guide', file.replace('.yaml', ''))),
+  ...readEntries('coach', 'refusals'),
+  ...readEntries('coach', 'replies'),
+]);
+
+export const findEntry = (id: string): Entry | undefined =>
+  allEntries().find(entry => entry.id === id);
+
+export const sourcesOfEntry = ({id, title, citation}: Entry): CoachSource[] =>
+  citation ? [{kind: 'guide', entryId: id, name: title}] : [];

@@ -9,10 +9,10 @@ export async function answerWithModel(
   model: Model,
   evidence: Evidence,
 ): Promise<Reply> {
-  const {account, registration, job, history, question} = evidence;
+  const {account, registration, pinned, history, question} = evidence;
   const {text} = await model
     .complete({
-      system: `Trade: ${account.trade}. ZIP ${account.zip}, ${account.state}. Registration: ${registration.label}. Bid: ${job?.noticeId ?? 'none'}`,
+      system: `Trade: ${account.trade}. ZIP ${account.zip}, ${account.state}. Registration: ${registration.label}. Bid: ${pinned?.bid.noticeId ?? 'none'}`,
       messages: [
         ...history.flatMap(turn => [
           {role: 'user' as const, content: turn.question},

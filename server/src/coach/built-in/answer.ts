@@ -1,13 +1,13 @@
-import type {CoachSource} from '@bidfinder/core/api/coach';
-import type {Evidence, Reply} from '../evidence';
-import {BONDS} from '../guide';
+import {sourceOfQuote, type Evidence, type Reply} from '../evidence';
+import {sourcesOfEntry} from '../guide';
 
-export function answerBuiltIn({job}: Evidence): Reply {
-  const facts = Object.values(job?.facts ?? {}).flatMap((fact): CoachSource[] =>
-    fact ? [{kind: 'document', ...fact.source, quote: fact.quote}] : [],
+export function answerBuiltIn({guide, pinned}: Evidence): Reply {
+  const entry = guide[0]?.item;
+  const facts = Object.values(pinned?.bid.facts ?? {}).flatMap(fact =>
+    fact ? [sourceOfQuote(fact)] : [],
   );
   return {
-    text: BONDS.text,
-    sources: [...facts.slice(0, 2), {kind: 'guide', entryId: BONDS.id, name: BONDS.title}],
+    text: entry?.text ?? 'I do not know that.',
+    sources: [...facts.slice(0, 2), ...(entry ? sourcesOfEntry(entry) : [])],
   };
 }

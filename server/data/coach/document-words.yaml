@@ -1,0 +1,89 @@
+# Words of a question that solicitations use everywhere or not at all, so they prove nothing.
+weak: >-
+  able allow allowed bid big contract contractor day document expect far government happen include
+  job kind list long make mention often ok okay project provide require required requirement rule
+  solicitation soon specific take told type work
+
+# Each line is one thing, as contractors say it and as solicitations write it.
+same:
+  - site visit, walkthrough, walk through, walk thru, job walk, pre bid conference, pre proposal conference
+  - bid, offer, proposal, quote, quotation, offeror, bidder
+  - submit, send, turn in, hand in, submission, upload, deliver
+  - hours, what time, working hours, duty hours, work schedule
+  - weekend, saturday, sunday, monday through friday
+  - night, evening, after hours, outside of these hours, duty hours
+  - trash, debris, garbage, waste, refuse, rubbish, dumpster
+  - haul, dispose, disposal, dump, get rid, throw away
+  - clean up, cleanup, clean, housekeeping
+  - outage, shut off, shutoff, shut down, shutdown, turn off, cut power, interruption
+  - power, electricity, electrical, utility
+  - hot work, weld, torch, braze, burn permit, open flame
+  - dig, digging, excavation, excavate, trench
+  - notice, advance, ahead, prior, heads up, notify
+  - badge, pass, base access, visitor, get on base, credential, identification
+  - background check, criminal history, felony, vetting
+  - crew, guys, workers, employees, personnel, staff
+  - superintendent, foreman, supervisor, super
+  - project manager, pm
+  - safety officer, ssho, safety and health officer, safety guy, safety person
+  - quality control, qc, qcm, cqc
+  - experience, qualifications, years experience
+  - warranty, guarantee, warrant
+  - brand, manufacturer, model, make and model, existing unit
+  - air handler, air handling unit, ahu
+  - rooftop unit, rtu
+  - vfd, variable frequency drive
+  - test and balance, tab, balancing, balance
+  - replace, swap, change out, replacement
+  - demo, demolition, demolish, tear out, tear off, remove
+  - store, storage, staging, stage, laydown, lay down
+  - park, parking
+  - toilet, restroom, bathroom, porta potty, portable toilet, sanitary facilities
+  - damage, break, broken
+  - hazardous, hazmat, chemical, toxic
+  - refrigerant, freon
+  - pick the winner, choose, who wins, decide, basis for award, basis of award, evaluate, evaluation, judged, scored
+  - lowest price, low bid, cheapest, lpta
+  - past performance, references, track record, past projects, past jobs
+  - page limit, how many pages, page limitation, page count, pages
+  - font, typeface
+  - limit, maximum, max, exceed, limitation, cap
+  - minimum, at least, min
+  - invoice, bill, billing, payment request, get paid, wawf
+  - liquidated damages, lds, penalty, late fee, finish late
+  - finish, complete, completion, done, period of performance
+  - start, begin, commence
+  - notice to proceed, ntp
+  - hold my price, acceptance period, good for, valid, remain firm, government acceptance
+  - insurance, coverage, insured
+  - subcontractor, sub, subcontract
+  - self perform, own organization, own forces, limitations on subcontracting
+  - joint venture, jv, teaming
+  - drawings, plans, blueprints, prints
+  - as built, record drawings
+  - spec, specification
+  - permit, clearance
+  - license, licensed, registered
+  - meeting, conference
+  - kickoff, preconstruction, pre construction
+  - photo, picture, photograph, camera
+  - occupied, occupant, vacant, unoccupied, tenant
+  - furnish, supply, provide, supplied
+  - rate, wage, pay, per hour, hourly
+  - size, square feet, square footage, sf, dimensions
+  - thick, thickness, mil, gauge
+  - tall, height, high
+  - color, colour
+  - ship, deliver, delivery, fob
+  - quantity, qty
+  - funds, funding, funded, money
+  - email, e mail
+  - fax, facsimile
+  - phone, telephone, call
+  - smoke, smoking, tobacco
+  - schedule, gantt, timeline
+  - inspection, inspect, punch list, sign off
+  - contract type, firm fixed price, fixed price, pricing arrangement
+  - american made, buy american, domestic, imported, foreign
+  - training, train, instruction
+  - manual, o m, operation and maintenance

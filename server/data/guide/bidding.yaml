@@ -1,0 +1,218 @@
+checkedOn: '2027-01-06'
+entries:
+  - id: site-visit
+    title: Site visits
+    citation: FAR 52.236-27, 52.236-3
+    asks:
+      - do I have to go to the site visit
+      - is the walkthrough mandatory
+      - I missed the site visit, can I still bid
+      - can I bid without seeing the site
+    text: >-
+      A site visit is optional unless the solicitation makes it **mandatory**, and missing a
+      mandatory one can get your bid rejected. You should go anyway: you bear the cost of
+      anything that a reasonable inspection would have shown. If you missed it, ask the
+      contracting officer in writing whether you may still bid.
+
+  - id: base-access
+    title: Getting on a base
+    citation: Practice in 2026 notices
+    asks:
+      - do I just show up at the military base
+      - how do I get on base
+      - what ID do I need at the gate
+      - background checks and badges for my crew
+      - worker with a felony record
+      - do I need a security clearance
+    text: >-
+      You cannot just show up. Bases want each visitor's details **in advance**, often days
+      ahead, and a **REAL ID** or passport at the gate. Email the contact in the notice
+      before its cutoff. Workers usually need a background check for a pass, which is not a
+      security clearance; the base decides who gets in.
+
+  - id: questions
+    title: Asking questions
+    citation: FAR 52.214-6
+    asks:
+      - who do I ask about the drawings or specs
+      - the plans are unclear or do not make sense
+      - can I call the contracting officer with a question
+      - they told me something verbally at the site visit, can I rely on it
+      - missed the question deadline
+    text: >-
+      Send questions **in writing** to the **contracting officer** named in the notice,
+      early and before any cutoff; later ones may go unanswered. Spoken answers do not bind
+      the government, even at a site visit. Answers that matter go to every bidder in an
+      amendment.
+
+  - id: late-bids
+    title: Late bids
+    citation: FAR 14.304
+    asks:
+      - does a postmark by the due date count
+      - my bid was a few minutes late
+      - will they accept a late bid
+      - I emailed it before the deadline but it arrived after
+      - missed the deadline
+      - can I get the due date extended
+    text: >-
+      Late is late: your bid must be **received** by the exact time, and a postmark or a
+      sent time does not count. A late bid is not considered, even by a minute. The narrow
+      exceptions are an electronic bid that reached government systems by 5 p.m. one working
+      day earlier, or proof that it was under government control on time. Send it a day
+      early and confirm receipt. Only an amendment extends the date.
+
+  - id: deadline-hour
+    title: The hour of a deadline
+    citation: FAR 14.304
+    asks:
+      - what time zone is the deadline in
+      - no time listed on the due date
+      - office is closed on the due date
+    text: >-
+      Go by the hour and **time zone** in the solicitation, usually the local time of the
+      receiving office, not yours. With no hour stated, the deadline is **4:30 p.m.** at
+      that office. An emergency closure can move it to the next working day.
+
+  - id: how-to-submit
+    title: Sending a bid
+    citation: FAR 14.301
+    asks:
+      - how do I submit my bid
+      - do I upload the bid on SAM.gov
+      - can I email my bid
+      - where do I send my quote
+      - what is PIEE
+    text: >-
+      Follow the **solicitation's instructions** exactly. Bids normally go to the
+      contracting officer by email, through a portal such as PIEE (which needs its own
+      account), or on paper, and **not through SAM.gov** or this app. Email only if the
+      solicitation allows it. Send it early and ask for confirmation that it was received.
+
+  - id: acceptance
+    title: How long your price must hold
+    citation: FAR 36.701, 52.214-15, 52.212-1
+    asks:
+      - how long do I have to hold my price
+      - how long is my bid good for
+      - what is the acceptance period
+      - when will I hear back who won
+    text: >-
+      Hold your price for the **acceptance period** in the solicitation: block 13d of the SF
+      1442. If none is stated, it has been **60 days** for sealed bids and 30 for commercial
+      offers. Offering less can get your bid rejected. An award normally comes within that
+      time, so get supplier quotes that last as long.
+
+  - id: withdraw
+    title: Changing or withdrawing a bid
+    citation: FAR 14.303, 14.304(e)
+    asks:
+      - can I withdraw my bid
+      - can I change my price after I submitted
+      - revise my bid before the deadline
+    text: >-
+      **Before the deadline** you can withdraw or change your bid, in **writing**, and the
+      notice must arrive in time. After opening, a sealed bid binds you for the acceptance
+      period, unless you prove a mistake to the contracting officer.
+
+  - id: mistake
+    title: A mistake in your bid
+    citation: FAR 14.407-3
+    asks:
+      - I made a mistake in my bid
+      - left material out of my price and I am low bidder
+      - math error or typo, I underbid
+      - they asked me to verify my bid
+    text: >-
+      Tell the **contracting officer in writing at once**, before award, and do not confirm
+      the price. With clear and convincing **evidence**, such as your original worksheets
+      and supplier quotes, you may be allowed to **correct or withdraw** the bid. Keep those
+      records unchanged. Relief is much harder after award.
+
+  - id: bid-time
+    title: How long a job stays open
+    citation: FAR 5.203
+    asks:
+      - how much time do they have to give to bid
+      - why is the deadline so short
+    text: >-
+      Non-commercial solicitations over {simplifiedAcquisition} stay open at least **30
+      days**. Smaller buys need only a reasonable time, which can be days, so have SAM and a
+      surety ready beforehand.
+
+  - id: past-performance
+    title: Having no past performance
+    citation: FAR 15.305(a)(2)(iv)
+    asks:
+      - I have no federal past performance, can I win
+      - never done a government job before
+      - does commercial or residential experience count
+      - do I need references
+      - what is CPARS
+    text: >-
+      You can win without federal past performance: having none is rated **neutral**, not
+      against you. A solicitation can still require similar experience, and commercial or
+      private jobs usually count, so list a few with references. Agencies record your
+      federal work in CPARS.
+
+  - id: competency
+    title: Being found not responsible
+    citation: FAR 19.601
+    asks:
+      - they found me not responsible
+      - what is a certificate of competency
+      - responsible bidder
+    text: >-
+      Responsible means having the money, skill and record to do the job. If a contracting
+      officer doubts that of a small firm that would otherwise win, the case goes to the
+      **SBA**, which can issue a **Certificate of Competency** that overrules the doubt.
+
+  - id: cmmc
+    title: CMMC
+    citation: DFARS 252.204-7021
+    asks:
+      - what is CMMC
+      - do I need cybersecurity certification
+    text: >-
+      CMMC is the Defense Department's **cybersecurity** standard. You need it only where
+      the solicitation says so. For trade work that is often **Level 1**, a self-assessment,
+      to be in place before award.
+
+  - id: debrief
+    title: Finding out why you lost
+    citation: FAR 15.506, 13.106-3
+    asks:
+      - I lost, can I find out why
+      - what is a debrief
+      - why did I not win
+    text: >-
+      After a negotiated (RFP) award, ask the contracting officer in writing for a
+      **debriefing within 3 days** of the notice. For a simplified buy you can ask for a
+      brief explanation. Sealed-bid prices are public.
+
+  - id: protest
+    title: Protests
+    citation: FAR 33.103; 4 CFR 21.2
+    asks:
+      - how long do I have to protest
+      - how do I protest an award
+      - the award was unfair, can I challenge it
+      - GAO protest cost
+      - the spec is written for one brand
+    text: >-
+      Protest a flaw in the solicitation **before bids are due**. Protest anything else
+      within **10 days** of when you knew or should have known (at GAO, 10 days after a
+      required debriefing). You can file with the agency or with GAO, which charges a fee
+      and decides within 100 days. Talk to a lawyer quickly.
+
+  - id: size-protest
+    title: Size protests
+    citation: FAR 19.302; 13 CFR part 121
+    asks:
+      - the winner is not really a small business
+      - size protest
+      - appeal the wrong NAICS code
+    text: >-
+      Send a **size protest** to the contracting officer within **5 business days** of bid
+      opening, or of notice of the apparent winner; the SBA decides it. An appeal of the
+      NAICS code is due within 10 calendar days of the solicitation.

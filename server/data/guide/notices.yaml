@@ -1,0 +1,175 @@
+checkedOn: '2027-01-06'
+entries:
+  - id: sources-sought
+    title: Sources sought
+    citation: FAR 15.201(e); RFO 19.104
+    asks:
+      - what is a sources sought
+      - do I send a price for market research
+      - is a sources sought worth answering
+      - request for information
+      - can I still bid if I did not reply to the sources sought
+    text: >-
+      A sources sought notice is **market research**, not a bid, so send no price. Reply
+      with a short capability statement: your size, similar experience and bonding limit. It
+      is worth answering, because replies from small firms help the agency decide to set the
+      job aside for them. You can still bid later if you do not reply.
+
+  - id: capability-statement
+    title: A capability statement
+    citation: FAR 15.201(e)
+    asks:
+      - what is a capability statement
+      - what goes in a capability statement
+    text: >-
+      A capability statement is a page or two about your firm: what you do, your UEI, CAGE
+      and NAICS codes, your size and certifications, a few similar past jobs, your bonding
+      limit and a contact. For a sources sought notice, answer each question that it asks.
+
+  - id: presolicitation
+    title: Presolicitations
+    citation: FAR 5.203
+    asks:
+      - what is a presolicitation
+      - can I bid on a presolicitation
+      - it says coming soon, no documents yet
+    text: >-
+      A presolicitation is advance notice, so you **cannot bid yet**, and its date is not a
+      bid deadline. The solicitation normally follows 15 days or more later. Save the job,
+      watch for it, and use the time to get SAM and a surety ready.
+
+  - id: combined
+    title: Combined synopsis/solicitation
+    citation: FAR 12.603
+    asks:
+      - what is a combined synopsis solicitation
+      - do I wait for the real solicitation
+      - what is a solicitation
+      - which notice types can I bid on
+    text: >-
+      A solicitation is the request for offers, and a combined synopsis/solicitation **is
+      the real solicitation**: no separate one follows. You can bid on either now, by the
+      deadline. Presolicitations, sources sought, special notices and awards take no bids.
+
+  - id: award-notices
+    title: Awards, special notices and sole source
+    citation: FAR 5.301, 14.403
+    asks:
+      - what is an award notice
+      - how do I see who won and for how much
+      - look up past awards and winning prices
+      - what is a special notice
+      - intent to sole source
+      - can I see the other bids
+    text: >-
+      An **award notice** on SAM.gov shows who won and at what price. You cannot bid on it,
+      but you can offer to subcontract, and past awards help you price. Sealed-bid prices
+      are public after opening. A special notice announces an event, or an intent to
+      sole-source (buy from one firm without competition); reply if you could do that work.
+
+  - id: lpta
+    title: LPTA and best value
+    citation: FAR 15.101
+    asks:
+      - what is LPTA
+      - lowest price technically acceptable
+      - what is best value tradeoff
+      - does the lowest bid always win
+      - how do they pick the winner
+    text: >-
+      **LPTA** means lowest price technically acceptable: the cheapest offer that meets
+      every requirement wins, and extras earn nothing. A sealed bid also goes to the lowest
+      responsible bidder. Under **best value** tradeoff, experience and past performance can
+      outweigh price. The evaluation section says which applies.
+
+  - id: ifb-rfp
+    title: IFB, RFP and RFQ
+    citation: FAR 14.101, 15.101, 13.004
+    asks:
+      - difference between IFB, RFP and RFQ
+      - what is an IFB
+      - what is an RFP
+      - what is a sealed bid
+      - can I negotiate my price
+    text: >-
+      An **IFB** (invitation for bids) is a sealed bid: opened in public, with no
+      negotiation, and won by the lowest price from a responsible bidder who follows the
+      rules. An **RFP** (request for proposals) can be negotiated, and other factors can
+      outweigh price. An **RFQ** (request for quotations) asks for a quote, which is not a
+      binding offer.
+
+  - id: idiq
+    title: IDIQ, MATOC and JOC
+    citation: FAR subpart 16.5
+    asks:
+      - what is an IDIQ
+      - what is a MATOC, MACC, SATOC or JOC
+      - can I bid a task order
+      - BPA or BOA holders only
+      - is the work guaranteed on an indefinite delivery contract
+    text: >-
+      IDIQ (indefinite delivery, indefinite quantity), MATOC and JOC are **umbrella
+      contracts**: the agency picks firms once, then issues task orders over several years.
+      Those orders are generally open only to the holders, and little beyond a stated
+      minimum is guaranteed. If you are not a holder, offer to subcontract to one.
+
+  - id: fixed-price
+    title: Firm fixed price
+    citation: FAR 16.202
+    asks:
+      - what is firm fixed price
+      - can I raise my price if material costs go up
+      - what is a CLIN or line item
+    text: >-
+      Firm fixed price means that you do the work for your price and carry any overrun. It
+      does **not** rise with material costs, unless the contract has a price adjustment
+      clause, so lock in supplier quotes. A CLIN is a numbered line item; price every one.
+
+  - id: naics
+    title: NAICS codes
+    citation: Census Bureau, 2022 NAICS
+    asks:
+      - what is a NAICS code
+      - which NAICS for my trade
+      - >-
+        NAICS for roofing, HVAC, plumbing, electrical, painting, flooring, fencing, welding
+        or concrete
+      - can I have more than one NAICS
+      - can I bid if I do not have that NAICS code
+      - what is a PSC code
+    text: >-
+      A NAICS code names an industry and sets the size limit for a job. Roofing is 238160;
+      HVAC and plumbing 238220; electrical 238210; painting 238320; flooring 238330; fencing
+      238990; on-site welding 238190; concrete 238110; general building 236220. You can list
+      several in SAM, with one primary. What counts is being small under the solicitation's
+      code. A PSC code describes what is being bought.
+
+  - id: people
+    title: The contracting officer and the COR
+    citation: FAR 43.102, 1.602
+    asks:
+      - what is a contracting officer
+      - what is a COR
+      - difference between CO and COR
+      - who has authority
+    text: >-
+      The **contracting officer** (CO or KO) is the only person who can award or change a
+      contract. The contracting officer's representative (COR) and inspectors watch the
+      work, but cannot change its price, scope or time.
+
+  - id: start-work
+    title: Notice to proceed and period of performance
+    citation: FAR 52.211-10
+    asks:
+      - what is a notice to proceed
+      - when can I start work
+      - what is period of performance
+      - what happens after I win
+      - what is a statement of work
+      - what are submittals
+    text: >-
+      After award you deliver bonds and proof of insurance, then wait for the written
+      **notice to proceed** (NTP). Do not start before it. The period of performance is the
+      time allowed, usually in calendar days from that notice. The statement of work (SOW)
+      says what to do, and which submittals, such as product data and schedules, need
+      approval first.

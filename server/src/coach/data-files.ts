@@ -1,0 +1,12 @@
+import {readFileSync} from 'node:fs';
+import {load} from 'js-yaml';
+import {shippedFile} from '../paths';
+
+export const readData = <T>(path: string): T =>
+  load(readFileSync(shippedFile(`data/${path}`), 'utf8')) as T;
+
+/** Makes a value at its first use, so that start-up does not pay for it. */
+export function lazily<T>(make: () => T): () => T {
+  let value: T | undefined;
+  return () => (value ??= make());
+}

@@ -1,0 +1,63 @@
+import {stemmer} from 'stemmer';
+import {AMOUNT} from '../amounts';
+import {lazily, readData} from '../data-files';
+
+type WordsFile = {filler: string; trades: string; same: Record<string, string>};
+
+/** Stands for any amount of money. */
+export const MONEY = 'usd';
+
+const LONGEST_PHRASE = 5;
+
+/** Lower-case words. "SF-1442" and "sf1442" both give "sf", "1442". */
+export function wordsOf(text: string): string[] {
+  return (
+    text
+      .toLowerCase()
+      .replace(AMOUNT, ` ${MONEY} `)
+      .replace(/['’]/g, '')
+      .replace(/%/g, ' percent ')
+      .replace(/\b(sf|of|wh)(?=\d)/g, '$1 ')
+      .match(/[a-z\d]+/g) ?? []
+  );
+}
+
+export const stemsOf = (text: string): string[] => wordsOf(text).map(stemmer);
+
+export const language = lazily(() => {
+  const {filler, trades, same} = readData<WordsFile>('coach/words.yaml');
+  return {
+    filler: new Set(wordsOf(filler)),
+    trades: new Set(stemsOf(trades)),
+    words: wordsOf([filler, trades, ...Object.values(same)].join(' ')),
+    terms: new Map(
+      Object.entries(same).flatMap(([term, phrases]) =>
+        phrases.split(', ').map(phrase => [stemsOf(phrase).join(' '), stemmer(term)]),
+      ),
+    ),
+  };
+});
+
+/** Splits words into the longest phrases that `table` knows by their stems, and drops the filler between them. */
+export function readPhrases<T>(
+  words: string[],
+  table: Map<string, T>,
+): {stems: string; known?: T}[] {
+  const all = words.map(stemmer);
+  const phrases = [];
+  for (let at = 0, length; at < words.length; at += length) {
+    length = Math.min(LONGEST_PHRASE, words.length - at);
+    while (length > 1 && !table.has(all.slice(at, at + length).join(' '))) {
+      length -= 1;
+    }
+    const stems = all.slice(at, at + length).join(' ');
+    if (length > 1 || !language().filler.has(words[at]!)) {
+      phrases.push({stems, known: table.get(stems)});
+    }
+  }
+  return phrases;
+}
+
+/** What a question is about: stems, with slang and synonyms replaced by one term each. */
+export const termsOf = (words: string[]): string[] =>
+  readPhrases(words, language().terms).map(({stems, known}) => known ?? stems);
