@@ -37,7 +37,7 @@ describe('the registration guide', needsChromium(), () => {
     await tap(page, 'Start');
     await sees(page, 'Do this first: create your Login.gov account');
     await checkScreen(page, 'registration-step');
-    await tap(page, 'Step 3');
+    await tap(page, 'Go to step 3');
     await tap(page, 'Mark done');
     await tap(page, 'Back');
     await sees(page, '2/7');

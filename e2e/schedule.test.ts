@@ -111,7 +111,10 @@ describe('the schedule', needsChromium(), () => {
     await button(page, /^Book Tue/).waitFor();
     await checkScreen(page, 'schedule');
     await book(page, 'Tue, Jan 12, 11:00 AM MST');
-    await sees(page, /Premium|Paywall/);
+    await page
+      .getByRole('heading', {name: /Premium|Paywall/})
+      .first()
+      .waitFor();
     await page.close();
   });
 

@@ -42,6 +42,12 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
   );
   const publishing = useMutation({mutationFn: publishSlot});
 
+  function moveTo(start: number): void {
+    setStartAt(start);
+    if (publishing.isError) {
+      publishing.reset();
+    }
+  }
   function onSuccess(): void {
     showSuccess('The slot is published.');
     navigation.goBack();
@@ -78,7 +84,7 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
           <IconButton
             icon={Minus}
             label={`${SLOT_MINUTES} minutes earlier`}
-            onPress={() => setStartAt(startAt - SLOT_MS)}
+            onPress={() => moveTo(startAt - SLOT_MS)}
           />
           <Announcement kind="smallStrong" style={styles.when}>
             {callTime(startAt, zone)}
@@ -86,11 +92,11 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
           <IconButton
             icon={Plus}
             label={`${SLOT_MINUTES} minutes later`}
-            onPress={() => setStartAt(startAt + SLOT_MS)}
+            onPress={() => moveTo(startAt + SLOT_MS)}
           />
         </View>
         <Suspense fallback={<ActivityIndicator aria-label="Loading" color={palette.accent} />}>
-          <StartPicker startAt={startAt} onChange={setStartAt} />
+          <StartPicker startAt={startAt} onChange={moveTo} />
         </Suspense>
       </Card>
     </Page>

@@ -25,18 +25,12 @@ export function RegistrationScreen(): ReactElement {
   return (
     <Page
       header={
-        <TabHeader title="Register in SAM" subtitle="You need it to win federal work">
+        <TabHeader title="Register in SAM">
           <ProgressBar progress={progress} />
         </TabHeader>
       }
       footer={
-        nextStepNo === null ? (
-          <Button
-            label="Check on SAM.gov"
-            iconAfter={ExternalLink}
-            onPress={() => openExternal('https://sam.gov')}
-          />
-        ) : (
+        nextStepNo !== null && (
           <Button
             label="Continue"
             iconAfter={ArrowRight}
@@ -58,6 +52,11 @@ export function RegistrationScreen(): ReactElement {
             This list is your own record, and the app cannot see your registration. Before you bid,
             check on SAM.gov that it is Active, and when it expires.
           </Txt>
+          <Button
+            label="Check on SAM.gov"
+            iconAfter={ExternalLink}
+            onPress={() => openExternal('https://sam.gov')}
+          />
         </Card>
       )}
       <Card>
@@ -75,8 +74,8 @@ export function RegistrationScreen(): ReactElement {
         })}
       </Card>
       <Txt kind="caption" ink="muted">
-        Registering and renewing are free. You do it yourself on SAM.gov: this app is not the
-        government and submits nothing for you.
+        You need it to win federal work. Registering and renewing are free. You do it yourself on
+        SAM.gov: this app is not the government and submits nothing for you.
       </Txt>
     </Page>
   );

@@ -77,14 +77,13 @@ export function RegistrationStepScreen({
         <Pill label={label} tone={tone === 'grey' ? 'blue' : tone} />
       </View>
       {first && (
-        <Banner
-          icon={Info}
-          message={first.message}
-          action={{
-            label: `Step ${first.stepNo}`,
-            onPress: () => navigation.push('RegistrationStep', {stepNo: first.stepNo}),
-          }}
-        />
+        <View>
+          <Banner icon={Info} message={first.message} />
+          <TextLink
+            label={`Go to step ${first.stepNo}`}
+            onPress={() => navigation.push('RegistrationStep', {stepNo: first.stepNo})}
+          />
+        </View>
       )}
       <Txt kind="small">{tips.summary}</Txt>
       {TIPS.map(({part, ...look}) => (

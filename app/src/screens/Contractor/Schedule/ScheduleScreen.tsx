@@ -12,10 +12,7 @@ export function ScheduleScreen(): ReactElement {
   return (
     <Page
       header={
-        <TabHeader
-          title="Talk to an adviser"
-          subtitle={`Pick a time for a ${SLOT_MINUTES}-minute video call`}
-        />
+        <TabHeader title="Talk to an adviser" subtitle={`${SLOT_MINUTES} minutes, by video`} />
       }>
       {focused && <YourCalls />}
       {focused && <OpenTimes />}
