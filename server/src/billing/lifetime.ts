@@ -1,25 +1,27 @@
 import {isSubscription} from '@bidfinder/core/products';
-import {DAY_MS, HOUR_MS} from '@bidfinder/core/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
 import type {PurchaseRow} from './tables';
 
-export type Standing = Pick<
+type Standing = Pick<
   PurchaseRow,
   'source' | 'productId' | 'state' | 'expiresAt' | 'willRenew' | 'checkedAt'
 >;
 
-/** How long a subscription that was set to renew stays in force while its store cannot be asked. */
+export const RETRY_MS = MINUTE_MS;
+
+/** How long a subscription that is set to renew outlasts its period until its store says what happened. */
 export const RENEWAL_LEEWAY_MS = 6 * HOUR_MS;
 
 export function isInForce(purchase: Standing, now: Date): boolean {
-  const {state, productId, expiresAt, willRenew, checkedAt} = purchase;
+  const {state, productId, expiresAt, willRenew} = purchase;
   if (state !== 'active' && state !== 'grace') {
     return false;
   }
   if (!expiresAt) {
     return !isSubscription(productId);
   }
-  const renewalUnheardOf = state === 'active' && willRenew && checkedAt < expiresAt;
-  return now.getTime() < expiresAt.getTime() + (renewalUnheardOf ? RENEWAL_LEEWAY_MS : 0);
+  const renewalDue = state === 'active' && willRenew;
+  return now.getTime() < expiresAt.getTime() + (renewalDue ? RENEWAL_LEEWAY_MS : 0);
 }
 
 /** Notifications get lost or are never set up, so whatever can still change is read again. */
@@ -38,6 +40,7 @@ export function nextCheck(purchase: Standing): Date | null {
   if (!expiresAt) {
     return after(7 * DAY_MS);
   }
-  const leftMs = expiresAt.getTime() - checkedAt.getTime();
-  return after(leftMs > 0 ? Math.min(leftMs, DAY_MS) : HOUR_MS);
+  // At the period's end, then at doubling gaps if the store is slow to settle it.
+  const gapMs = Math.abs(expiresAt.getTime() - checkedAt.getTime());
+  return after(Math.min(Math.max(gapMs, RETRY_MS), DAY_MS));
 }

@@ -1,15 +1,12 @@
 import type {StoreSource} from '@bidfinder/core/products';
-import {MINUTE_MS} from '@bidfinder/core/time';
 import {and, eq, ne, type SQL} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import type {Services} from '../services';
 import {addHolder, holdersOf} from './holders';
 import {isUuid} from './ids';
-import {isInForce, nextCheck} from './lifetime';
-import {StoreUnavailable, type Purchase} from './store';
+import {isInForce, nextCheck, RETRY_MS} from './lifetime';
+import {StoreUnavailable, type Purchase, type PurchasePointer} from './store';
 import {purchases, type PurchaseRow} from './tables';
-
-export const RETRY_MS = MINUTE_MS;
 
 export function byStoreKey(source: StoreSource, storeKey: string): SQL | undefined {
   return and(eq(purchases.source, source), eq(purchases.storeKey, storeKey));
@@ -36,28 +33,41 @@ async function saveState(tx: Db, purchase: Purchase, checkedAt: Date): Promise<P
     .from(purchases)
     .where(byStoreKey(source, storeKey))
     .for('update');
-  if (isFinal(stored!) || (stored!.checkedAt > checkedAt && !isFinal({...stored!, state}))) {
+  if (isFinal(stored!) || stored!.checkedAt > checkedAt) {
     return stored!;
   }
   await tx.update(purchases).set(values).where(eq(purchases.id, stored!.id));
   return {...stored!, ...values};
 }
 
-/** Ends an earlier purchase and carries its profiles over. An unseen one is noted, so that it cannot be claimed later. */
-async function takeOver(tx: Db, successor: PurchaseRow, storeKey: string): Promise<void> {
-  const {source, productId, sandbox, checkedAt} = successor;
-  const ended = {state: 'replaced', willRenew: false, recheckAt: null} as const;
-  const [earlier] = await tx
+/**
+ * Ends a purchase for good, and gives its id unless it had already ended this way. An unseen one is noted
+ * too, so that it cannot be claimed later.
+ */
+export async function closePurchase(
+  db: Db,
+  {source, storeKey, productId, sandbox}: PurchasePointer,
+  state: 'replaced' | 'refunded',
+  checkedAt: Date,
+): Promise<string | undefined> {
+  const ended = {state, willRenew: false, recheckAt: null};
+  const [row] = await db
     .insert(purchases)
     .values({source, storeKey, productId, sandbox, checkedAt, ...ended})
     .onConflictDoUpdate({
       target: [purchases.source, purchases.storeKey],
       set: ended,
-      setWhere: ne(purchases.state, 'replaced'),
+      setWhere: ne(purchases.state, state),
     })
     .returning({id: purchases.id});
-  for (const profileId of earlier ? (await holdersOf(tx, earlier.id)).reverse() : []) {
-    await addHolder(tx, successor.id, profileId, checkedAt);
+  return row?.id;
+}
+
+async function takeOver(tx: Db, successor: PurchaseRow, storeKey: string): Promise<void> {
+  const {id, checkedAt} = successor;
+  const earlierId = await closePurchase(tx, {...successor, storeKey}, 'replaced', checkedAt);
+  for (const profileId of earlierId ? (await holdersOf(tx, earlierId)).reverse() : []) {
+    await addHolder(tx, id, profileId, checkedAt);
   }
 }
 

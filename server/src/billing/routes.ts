@@ -1,12 +1,13 @@
 import {Claim, ClaimReply, Plan} from '@bidfinder/core/api/billing';
-import {isProductId} from '@bidfinder/core/products';
 import {HOUR_MS} from '@bidfinder/core/time';
 import type {Api} from '../http/api';
 import {limitByAddress} from '../limits/per-address';
 import type {Services} from '../services';
 import {planOf, toEntitlement} from './access';
+import {notificationRoutes} from './notification-routes';
+import {keepPurchasesCurrent} from './recheck';
 import {recordPurchase} from './record';
-import {ReceiptRefused, StoreUnavailable} from './store';
+import {ReceiptRefused, requireProduct, StoreUnavailable} from './store';
 import {testStoreRoutes} from './test-store-routes';
 
 // Each claim spends some of the operator's quota at the store.
@@ -43,11 +44,9 @@ export async function billingRoutes(api: Api, services: Services): Promise<void>
       },
     },
     async (request, reply) => {
-      const {source, productId, receipt} = request.body;
-      const store = stores[source];
-      if (!isProductId(productId)) {
-        throw new ReceiptRefused('This app does not sell that product.');
-      }
+      const {source, receipt} = request.body;
+      const productId = requireProduct(request.body.productId);
+      const store = await stores[source]?.();
       if (!store) {
         // A real buyer's receipt will pass once the operator sets the store up. A test receipt never will.
         throw source === 'local'
@@ -64,5 +63,7 @@ export async function billingRoutes(api: Api, services: Services): Promise<void>
     },
   );
 
+  notificationRoutes(api, services);
+  keepPurchasesCurrent(api, services);
   await testStoreRoutes(api, services);
 }

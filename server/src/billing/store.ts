@@ -1,4 +1,4 @@
-import type {ProductId} from '@bidfinder/core/products';
+import {isProductId, type ProductId} from '@bidfinder/core/products';
 import {HttpError} from '../http/errors';
 import type {PurchaseRow} from './tables';
 
@@ -21,13 +21,33 @@ export type Store = {
   verify(productId: ProductId, receipt: string): Promise<Purchase>;
 };
 
-export type RealStore = Store & {read(pointer: PurchasePointer): Promise<Purchase>};
+type RealStore = Store & {read(pointer: PurchasePointer): Promise<Purchase>};
+
+export type AppStore = RealStore & {
+  /** Proves a notification and gives the purchase that it is about, if any. */
+  readNotification(signedPayload: string, sandbox: boolean): Promise<PurchasePointer | null>;
+};
+
+export type PlayStore = RealStore & {
+  /** Proves that a push comes from the operator's own Pub/Sub subscription. */
+  isOurPush(idToken: string): Promise<boolean>;
+  readNotification(base64: string): {pointer: PurchasePointer; voided: boolean} | null;
+  /** Unlocks refunded in the last 30 days, which is as far back as Play tells. */
+  voidedUnlocks(): Promise<PurchasePointer[]>;
+};
 
 /** Asking again will not help. */
 export class ReceiptRefused extends HttpError {
   constructor(message = 'The store does not know this receipt as a purchase in this app.') {
     super(422, 'receipt_refused', message);
   }
+}
+
+export function requireProduct(productId: string | null | undefined): ProductId {
+  if (!isProductId(productId)) {
+    throw new ReceiptRefused('This app does not sell that product.');
+  }
+  return productId;
 }
 
 /** Never the store's own status: a 401 would sign the user out. `reason` is for the log. */

@@ -1,11 +1,34 @@
 import type {Clock} from '../clock';
 import type {Settings} from '../settings';
 import {createLocalStore} from './local-store';
-import type {RealStore, Store} from './store';
+import type {AppStore, PlayStore, Store} from './store';
+import {REAL_NETWORK} from './store-network';
+import {readAppStoreSettings, readPlaySettings} from './store-settings';
 
-/** A store that is not set up is absent, and grants nothing. */
-export type Stores = {app_store?: RealStore; play_store?: RealStore; local?: Store};
+/** A store that is not set up is absent, and grants nothing. The real ones load their libraries when first asked for. */
+export type Stores = {
+  app_store?: () => Promise<AppStore>;
+  play_store?: () => Promise<PlayStore>;
+  local?: () => Promise<Store>;
+};
 
-export function createStores(settings: Settings, clock: Clock): Stores {
-  return {local: settings.production ? undefined : createLocalStore(clock)};
+function once<T>(make: () => Promise<T>): () => Promise<T> {
+  let made: Promise<T> | undefined;
+  return () => (made ??= make());
+}
+
+export function createStores(
+  {env, production}: Settings,
+  clock: Clock,
+  network = REAL_NETWORK,
+): Stores {
+  const apple = readAppStoreSettings(env);
+  const play = readPlaySettings(env);
+  return {
+    app_store:
+      apple && once(async () => (await import('./app-store')).createAppStore(apple, network)),
+    play_store:
+      play && once(async () => (await import('./play-store')).createPlayStore(play, network)),
+    local: production ? undefined : async () => createLocalStore(clock),
+  };
 }

@@ -1,0 +1,42 @@
+import {writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {text} from 'node:stream/consumers';
+import {createStores} from '../../../src/billing/stores';
+import {createClock} from '../../../src/clock';
+import {readSettings} from '../../../src/settings';
+import {serveOnLoopback} from '../../support/loopback';
+import {scratchFolder} from '../../support/scratch';
+import {startServer} from '../../support/server';
+
+export const isPremium = async user => (await user.get('/me')).body.premium;
+export const planOf = async user => (await user.get('/entitlements')).body;
+
+export function scratchFile(contents) {
+  const file = join(scratchFolder(), 'file');
+  writeFileSync(file, contents);
+  return file;
+}
+
+/** Serves `answer`, which gives `[status, body]`. Set `trouble` to a function that may answer in its place, or hold it up. */
+export async function serveStore(answer) {
+  const store = {trouble: null};
+  const loopback = await serveOnLoopback(async (request, response) => {
+    const call = {
+      method: request.method,
+      url: new URL(request.url, 'http://store'),
+      bearer: request.headers.authorization?.split(' ')[1],
+      body: await text(request),
+    };
+    const proper = () => answer(call).catch(() => [401, {}]);
+    const [status, body] = (await store.trouble?.(call, proper)) ?? (await proper());
+    response.writeHead(status, {'content-type': 'application/json'}).end(JSON.stringify(body));
+  });
+  return Object.assign(store, loopback);
+}
+
+/** The real server and store libraries, with every store call sent to `fake`. */
+export function startShop(fake, options = {}) {
+  const settings = {...readSettings({}, fake.env), production: true};
+  const stores = createStores(settings, createClock(), {origin: fake.url, checkRevocation: false});
+  return startServer({rows: [], services: {stores}, ...options});
+}
