@@ -6,11 +6,17 @@ import {evidenceFor, registrationWarning, siteVisitWarning} from './scorecard-ev
 import {describeSetAside} from './set-asides';
 import {STAGE_WORDS} from './stages';
 
+export const CAUTION_TOPICS = {
+  stage: 'Takes no offers',
+  setAside: 'Reserved job',
+  siteVisit: 'Site visit',
+  bonding: 'Bonding shortfall',
+  registration: 'SAM registration',
+  unread: 'Text not loaded',
+} as const;
+
 /** Something outside the four answers that could stop a bid. `**` marks the words to stress. */
-export type Caution = {
-  about: 'stage' | 'setAside' | 'siteVisit' | 'bonding' | 'registration' | 'unread';
-  text: string;
-};
+export type Caution = {about: keyof typeof CAUTION_TOPICS; text: string};
 
 export function beforeYouBid(situation: Situation): Caution[] {
   const {bid, capacityUsd, now} = situation;

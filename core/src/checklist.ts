@@ -127,3 +127,7 @@ export function checklistFor(bid: KnownBid, now: Instant, zone: string): Checkli
       ];
   }
 }
+
+export function checklistTitle({stage}: KnownBid): string {
+  return {open: 'How to submit', upcoming: 'How to get ready', research: 'How to reply'}[stage];
+}

@@ -82,21 +82,23 @@ export async function startFileHost() {
 
 /** Files for --notices: the rows as an extract, and a search reply that gives each row's `links`. */
 export function noticeFilesWithLinks(rows) {
-  const opportunitiesData = rows.map(row => ({
-    noticeId: row.NoticeId,
-    title: row.Title,
-    solicitationNumber: row['Sol#'],
-    fullParentPathName: row['Department/Ind.Agency'],
-    fullParentPathCode: row['AAC Code'],
-    postedDate: row.PostedDate.slice(0, 10),
-    type: row.Type,
-    responseDeadLine: row.ResponseDeadLine,
-    naicsCode: row.NaicsCode,
-    active: row.Active,
-    resourceLinks: row.links,
-  }));
+  const opportunitiesData = rows
+    .filter(row => row.links)
+    .map(row => ({
+      noticeId: row.NoticeId,
+      title: row.Title,
+      solicitationNumber: row['Sol#'],
+      fullParentPathName: row['Department/Ind.Agency'],
+      fullParentPathCode: row['AAC Code'],
+      postedDate: row.PostedDate.slice(0, 10),
+      type: row.Type,
+      responseDeadLine: row.ResponseDeadLine,
+      naicsCode: row.NaicsCode,
+      active: row.Active,
+      resourceLinks: row.links,
+    }));
   const reply = join(scratchFolder(), 'reply.json');
-  writeFileSync(reply, JSON.stringify({totalRecords: rows.length, opportunitiesData}));
+  writeFileSync(reply, JSON.stringify({totalRecords: opportunitiesData.length, opportunitiesData}));
   return [writeExtract(rows), reply];
 }
 

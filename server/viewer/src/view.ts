@@ -42,18 +42,18 @@ export function textUnder(root: Element): {text: string; rangesOf(span: Span): R
   };
 }
 
-/** Room for the buttons that float over the foot of the page. */
-const FOOT_ROOM_PX = 64;
+/** A page counts as the current one while it fills most of the frame. */
+const LEAST_SHARE_OF_FRAME = 0.6;
 
 /**
- * Brings a mark a third of the way down, as far as that keeps its page filling the frame.
+ * Brings a mark a third of the way down, as far as that keeps its page the current one.
  * `scrollIntoView` would also move the app around the frame.
  */
 export function reveal(scroller: Element, page: Element, mark: Element = page): void {
   const frame = scroller.getBoundingClientRect();
   const sheet = page.getBoundingClientRect();
   const {top, left} = mark.getBoundingClientRect();
-  const lowest = sheet.bottom + FOOT_ROOM_PX - frame.height;
+  const lowest = sheet.bottom - frame.height * LEAST_SHARE_OF_FRAME;
   scroller.scrollBy({
     top: Math.max(sheet.top, Math.min(top - frame.height / 3, lowest)) - frame.top,
     left: left - frame.left - frame.width / 10,

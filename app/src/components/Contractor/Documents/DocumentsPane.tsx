@@ -53,4 +53,4 @@ export function DocumentsPane({bid, passage}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({pane: {flex: 1, gap: 4}});
+const styles = StyleSheet.create({pane: {flex: 1, gap: 4, padding: 12}});

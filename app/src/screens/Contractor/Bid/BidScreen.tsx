@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
-import {Page} from '../../../components/ui/Page';
-import {TopBar} from '../../../components/ui/TopBar';
+import {BidPage} from '../../../components/Contractor/Bid/BidPage';
+import {WithBid} from '../../../components/Contractor/Bid/WithBid';
+import type {ScreenProps} from '../../../types/routes';
 
-export function BidScreen(): ReactElement {
-  return <Page header={<TopBar title="Bid" />}>{null}</Page>;
+export function BidScreen({route: {params}}: ScreenProps<'Bid'>): ReactElement {
+  return (
+    <WithBid key={params.noticeId} noticeId={params.noticeId} title="Bid">
+      {(situation, state) => <BidPage situation={situation} state={state} params={params} />}
+    </WithBid>
+  );
 }

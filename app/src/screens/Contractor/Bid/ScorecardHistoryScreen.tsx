@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
-import {Page} from '../../../components/ui/Page';
-import {TopBar} from '../../../components/ui/TopBar';
+import {WithBid} from '../../../components/Contractor/Bid/WithBid';
+import {ScorecardHistory} from '../../../components/Contractor/Scorecard/ScorecardHistory';
+import type {ScreenProps} from '../../../types/routes';
 
-export function ScorecardHistoryScreen(): ReactElement {
-  return <Page header={<TopBar title="ScorecardHistory" />}>{null}</Page>;
+export function ScorecardHistoryScreen({route}: ScreenProps<'ScorecardHistory'>): ReactElement {
+  return (
+    <WithBid noticeId={route.params.noticeId} title="Scorecard">
+      {situation => <ScorecardHistory situation={situation} />}
+    </WithBid>
+  );
 }

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
-import {Page} from '../../../components/ui/Page';
-import {TopBar} from '../../../components/ui/TopBar';
+import {WithBid} from '../../../components/Contractor/Bid/WithBid';
+import {ScorecardFlow} from '../../../components/Contractor/Scorecard/ScorecardFlow';
+import type {ScreenProps} from '../../../types/routes';
 
-export function ScorecardScreen(): ReactElement {
-  return <Page header={<TopBar title="Scorecard" />}>{null}</Page>;
+export function ScorecardScreen({route}: ScreenProps<'Scorecard'>): ReactElement {
+  return (
+    <WithBid noticeId={route.params.noticeId} title="Scorecard">
+      {situation => <ScorecardFlow situation={situation} />}
+    </WithBid>
+  );
 }

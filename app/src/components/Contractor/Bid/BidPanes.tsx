@@ -1,0 +1,90 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {column, corners, PAGE_MARGIN, palette} from '../../../constants/theme';
+import {SegmentedTabs} from '../../ui/SegmentedTabs';
+import {Txt} from '../../ui/Txt';
+import type {BidLayout} from './bidLayout';
+import {Pane} from './Pane';
+
+const TABS = ['Overview', 'Documents', 'Coach'] as const;
+
+export type BidTab = (typeof TABS)[number];
+
+type Props = {
+  columns: BidLayout['columns'];
+  tab: BidTab;
+  onTab: (tab: BidTab) => void;
+  overview: ReactNode;
+  documents: ReactNode;
+  coach: ReactNode;
+};
+
+/** Tabs on a phone, two columns on a tablet, three when wide. Only styles change, so no pane remounts. */
+export function BidPanes({columns, tab, onTab, overview, documents, coach}: Props): ReactElement {
+  const tabbed = columns === 1;
+  const sideTab = tab === 'Overview' && !tabbed ? 'Documents' : tab;
+  const isShown = (pane: BidTab): boolean => columns === 3 || sideTab === pane;
+  return (
+    <>
+      {tabbed && <SegmentedTabs tabs={TABS} current={tab} onChange={onTab} />}
+      <View style={[styles.panes, !tabbed && styles.spaced]}>
+        <Pane
+          shown={!tabbed || tab === 'Overview'}
+          style={[styles.fill, !tabbed && styles.rounded, columns === 3 && styles.firstOfThree]}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.overview, tabbed && styles.margins]}>
+            {overview}
+          </ScrollView>
+        </Pane>
+        <Pane shown={sideTab !== 'Overview'} style={SIDE_STYLES[columns]}>
+          {columns === 2 && (
+            <SegmentedTabs tabs={TABS.slice(1)} current={sideTab} onChange={onTab} />
+          )}
+          <View style={styles.pair}>
+            <Pane
+              shown={isShown('Documents')}
+              style={[styles.white, columns === 3 && [styles.rounded, styles.secondOfThree]]}>
+              {documents}
+            </Pane>
+            <Pane
+              shown={isShown('Coach')}
+              style={[styles.white, columns === 3 && [styles.rounded, styles.lastOfThree]]}>
+              {columns === 3 && (
+                <Txt kind="strong" role="heading" style={styles.coachTitle}>
+                  Coach
+                </Txt>
+              )}
+              {coach}
+            </Pane>
+          </View>
+        </Pane>
+      </View>
+    </>
+  );
+}
+
+const GAP = 14;
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: GAP},
+  spaced: {marginHorizontal: PAGE_MARGIN, marginVertical: 16},
+  fill: {flex: 1},
+  white: {flex: 1, backgroundColor: palette.card},
+  rounded: {borderRadius: corners.card, overflow: 'hidden'},
+  overview: {...column, gap: 12},
+  margins: {paddingHorizontal: PAGE_MARGIN, paddingVertical: 14},
+  pair: {flex: 1, flexDirection: 'row', gap: GAP},
+  secondOfTwo: {flex: 1.35},
+  firstOfThree: {minWidth: 290},
+  restOfThree: {flex: 3},
+  secondOfThree: {flex: 1.5},
+  lastOfThree: {minWidth: 300},
+  coachTitle: {paddingHorizontal: 16, paddingTop: 14},
+});
+
+const SIDE_STYLES = {
+  1: styles.fill,
+  2: [styles.secondOfTwo, styles.rounded],
+  3: styles.restOfThree,
+};

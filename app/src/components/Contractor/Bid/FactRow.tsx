@@ -1,0 +1,53 @@
+import type {FactName} from '@bidfinder/core/api/facts';
+import {describeFact, FACT_LABELS, NOT_FOUND, passageOf} from '@bidfinder/core/fact-words';
+import type {Situation} from '@bidfinder/core/known-bid';
+import {formatRange} from '@bidfinder/core/money';
+import type {Passage} from '@bidfinder/core/passages';
+import {localDay} from '@bidfinder/core/time';
+import type {LucideIcon} from 'lucide-react-native';
+import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import Footprints from 'lucide-react-native/icons/footprints';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type {ReactElement} from 'react';
+import type {Tone} from '../../../constants/theme';
+import {ListRow} from '../../ui/ListRow';
+
+type Props = {name: FactName; situation: Situation; onOpen?: (passage: Passage) => void};
+
+const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
+  value: {icon: Banknote, tone: 'green'},
+  siteVisit: {icon: Footprints, tone: 'amber'},
+  questionsDue: {icon: CircleQuestionMark, tone: 'blue'},
+  bonds: {icon: ShieldCheck, tone: 'blue'},
+  bidGuarantee: {icon: BadgeDollarSign, tone: 'blue'},
+  performance: {icon: CalendarRange, tone: 'green'},
+  wages: {icon: HardHat, tone: 'amber'},
+  liquidatedDamages: {icon: Hourglass, tone: 'red'},
+  forms: {icon: FilePenLine, tone: 'blue'},
+  submission: {icon: Send, tone: 'green'},
+};
+
+export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): ReactElement {
+  const fact = bid.facts?.[name];
+  // The card carries the value, so it shows before the facts have loaded.
+  const words =
+    name === 'value' && bid.valueUsd !== null
+      ? formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})
+      : describeFact(name, bid, localDay(now, zone));
+  return (
+    <ListRow
+      icon={LOOKS[name].icon}
+      tone={words ? LOOKS[name].tone : 'grey'}
+      label={FACT_LABELS[name]}
+      title={words ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
+      onPress={fact && onOpen ? () => onOpen(passageOf(fact)) : undefined}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type {Situation} from '@bidfinder/core/known-bid';
+import type {Passage} from '@bidfinder/core/passages';
+import type {ReactElement} from 'react';
+import type {BidState} from '../../../features/bidDetail/useBid';
+import {useOnline} from '../../../hooks/useOnline';
+import {Card} from '../../ui/Card';
+import {ScorecardCard} from '../Scorecard/ScorecardCard';
+import {Amendments} from './Amendments';
+import {Attachments} from './Attachments';
+import {BidHeading} from './BidHeading';
+import type {BidLayout} from './bidLayout';
+import {BidNotices} from './BidNotices';
+import {Contacts} from './Contacts';
+import {KeyFacts} from './KeyFacts';
+import {Particulars} from './Particulars';
+import {QuotedFacts} from './QuotedFacts';
+
+type Props = BidLayout & {
+  situation: Situation;
+  state: BidState;
+  onOpen: (passage: Passage) => void;
+};
+
+export function Overview({situation, state, columns, short, onOpen}: Props): ReactElement {
+  const {detail, query} = state;
+  const connected = useOnline() && !query.isError;
+  const scorecard = <ScorecardCard situation={situation} />;
+  return (
+    <>
+      {short && (
+        <Card>
+          <BidHeading situation={situation} />
+        </Card>
+      )}
+      <BidNotices situation={situation} state={state} />
+      {columns > 1 && scorecard}
+      <KeyFacts situation={situation} onOpen={onOpen} />
+      {columns === 1 && scorecard}
+      {detail && (
+        <>
+          {detail.amendments.length > 0 && (
+            <Amendments amendments={detail.amendments} zone={situation.zone} />
+          )}
+          <QuotedFacts situation={situation} detail={detail} onOpen={onOpen} />
+          <Attachments detail={detail} connected={connected} onOpen={onOpen} />
+          <Contacts detail={detail} />
+        </>
+      )}
+      <Particulars situation={situation} address={detail?.popAddress} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {UNSEEN} from './unseen';
+
+type Props = {shown: boolean; style?: StyleProp<ViewStyle>; children: ReactNode};
+
+/** Mounts its children when first shown and then keeps them, so that they hold their place. */
+export function Pane({shown, style, children}: Props): ReactElement {
+  const [used, setUsed] = useState(shown);
+  if (shown && !used) {
+    setUsed(true);
+  }
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!shown}
+      style={[style, !shown && [StyleSheet.absoluteFill, UNSEEN]]}>
+      {used && children}
+    </View>
+  );
+}

@@ -1,0 +1,127 @@
+import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/fact-words';
+import type {Situation} from '@bidfinder/core/known-bid';
+import {FACTORS, QUESTIONS, type Factor} from '@bidfinder/core/scorecard';
+import {evidenceFor, suggestAnswer} from '@bidfinder/core/scorecard-evidence';
+import type {LucideIcon} from 'lucide-react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {corners, palette} from '../../../constants/theme';
+import {Announcement} from '../../ui/Announcement';
+import {Button} from '../../ui/Button';
+import {Card} from '../../ui/Card';
+import {Page} from '../../ui/Page';
+import {TextField} from '../../ui/TextField';
+import {TextLink} from '../../ui/TextLink';
+import {TopBar} from '../../ui/TopBar';
+import {Txt} from '../../ui/Txt';
+import {useBidLayout} from '../Bid/bidLayout';
+import {FactQuote} from '../Bid/FactQuote';
+import {useOpenBid} from '../Bid/useOpenBid';
+import {MarkedText} from '../Coach/MarkedText';
+import {useFirmFigure} from './useFirmFigure';
+import {YesOrNo} from './YesOrNo';
+
+type Props = {
+  factor: Factor;
+  situation: Situation;
+  /** What was confirmed here before going back. */
+  earlier: boolean | undefined;
+  onConfirm: (answer: boolean) => void;
+};
+
+const ICONS: Record<Factor, LucideIcon> = {
+  geography: MapPin,
+  crew: Users,
+  bonding: ShieldCheck,
+  timeline: Clock,
+};
+
+export function QuestionStep({factor, situation: given, earlier, onConfirm}: Props): ReactElement {
+  const {situation, field, edit, keep} = useFirmFigure(factor, given);
+  const {bid} = situation;
+  const {short} = useBidLayout();
+  const openBid = useOpenBid(bid.noticeId);
+  const [picked, setPicked] = useState(earlier);
+  const suggested = suggestAnswer(factor, situation);
+  const chosen = picked ?? suggested;
+  const {facts, title, lines, warns} = evidenceFor(factor, situation);
+  const index = FACTORS.indexOf(factor);
+
+  const answer = (
+    <>
+      <YesOrNo
+        question={QUESTIONS[factor]}
+        chosen={chosen}
+        suggested={suggested}
+        onChoose={setPicked}
+      />
+      <Button
+        label="Confirm"
+        iconAfter={ArrowRight}
+        disabled={chosen === null}
+        onPress={() => keep() && chosen !== null && onConfirm(chosen)}
+      />
+    </>
+  );
+  const count = <Txt kind="small" style={styles.count}>{`${index + 1} of ${FACTORS.length}`}</Txt>;
+  return (
+    <Page header={<TopBar title="Scorecard" aside={count} />} footer={!short && answer}>
+      <View aria-hidden style={styles.steps}>
+        {FACTORS.map((step, at) => (
+          <View key={step} style={[styles.step, at <= index && styles.reached]} />
+        ))}
+      </View>
+      <Announcement kind="title" role="heading">
+        {QUESTIONS[factor]}
+      </Announcement>
+      <Card
+        title={title}
+        icon={warns ? TriangleAlert : ICONS[factor]}
+        tone={warns ? 'amber' : 'blue'}
+        aside={edit && <TextLink label="Edit" onPress={edit} style={styles.edit} />}>
+        {field && <TextField {...field} />}
+        {lines.map(line => (
+          <MarkedText key={line} text={line} />
+        ))}
+      </Card>
+      {facts.length > 0 && (
+        <Card title="What this bid says" icon={FileText}>
+          {bid.facts ? (
+            facts.map(name => {
+              const fact = bid.facts?.[name];
+              return (
+                <View key={name} style={styles.fact}>
+                  <Txt kind="captionLabel">
+                    {fact ? FACT_LABELS[name] : `${FACT_LABELS[name]}: ${NOT_FOUND}`}
+                  </Txt>
+                  {fact && <FactQuote fact={fact} onOpen={passage => openBid({passage})} />}
+                </View>
+              );
+            })
+          ) : (
+            <Txt kind="small" ink="muted">
+              Its text has not loaded, so there is nothing to quote yet.
+            </Txt>
+          )}
+        </Card>
+      )}
+      {short && answer}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {paddingRight: 8},
+  steps: {flexDirection: 'row', gap: 6},
+  step: {flex: 1, height: 6, borderRadius: corners.round, backgroundColor: palette.line},
+  reached: {backgroundColor: palette.accent},
+  edit: {justifyContent: 'flex-end'},
+  fact: {gap: 4},
+});

@@ -1,0 +1,17 @@
+/** A `mailto:` link to the first address in a notice's email field, or null when it holds none. */
+export function mailLink(text: string, subject: string): string | null {
+  const [address] = /[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+/.exec(text) ?? [];
+  return address ? `mailto:${address}?subject=${encodeURIComponent(subject)}` : null;
+}
+
+/** A `tel:` link, which pauses before an extension. null where we cannot tell what to dial, as with most foreign numbers. */
+export function phoneLink(text: string): string | null {
+  const [number = '', extension = ''] = text.split(/ext|x|#/i);
+  const digits = number.replace(/\D/g, '');
+  const [suffix] = /\d+/.exec(extension) ?? [];
+  const international = /^\s*\+[2-9][\d ().-]{7,20}$/.test(number);
+  if (!international && !/^1?[2-9]\d{9}$/.test(digits)) {
+    return null;
+  }
+  return `tel:${international ? '+' : ''}${digits}${suffix ? `,${suffix}` : ''}`;
+}
