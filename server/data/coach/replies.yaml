@@ -98,6 +98,7 @@ entries:
       set-aside or an unfinished registration.
 
   - id: next-step
+    fitTo: nextStep
     title: Your next step
     asks:
       - what should I do next
@@ -108,3 +109,11 @@ entries:
     text: >-
       Meanwhile, talk to a surety agent about bonding, and use the Scorecard on bids near
       you. Registering is free.
+
+  - id: unknown
+    title: ''
+    asks: []
+    text: >-
+      I don't know that one. I only cover federal bidding: bonds, wages, forms, set-asides, SAM
+      registration and getting paid. Try other words, or open a bid and ask there, where I can
+      search its documents. The contracting officer or a free APEX Accelerator can also help.

@@ -1,6 +1,7 @@
 checkedOn: '2027-01-06'
 entries:
   - id: bonds-when
+    fitTo: price
     title: When a job needs bonds
     citation: FAR 28.102-1, 28.102-2
     asks:
@@ -22,6 +23,7 @@ entries:
       solicitation asks for one.
 
   - id: bond-capacity
+    fitTo: price
     title: How much bonding capacity you need
     citation: FAR 28.102-2
     asks:
@@ -38,6 +40,7 @@ entries:
       winner.
 
   - id: bond-kinds
+    fitTo: price
     title: Performance and payment bonds
     citation: FAR 28.102-1, 28.102-2
     asks:
@@ -54,6 +57,7 @@ entries:
       bond is a third kind, which goes in with your bid.
 
   - id: payment-protection
+    fitTo: price
     title: Payment protection on mid-size jobs
     citation: FAR 28.102-1(b), 52.228-13
     asks:
@@ -69,6 +73,7 @@ entries:
       job plus a year.
 
   - id: bid-guarantee
+    fitTo: price
     title: The bid guarantee
     citation: FAR 28.101-1, 28.101-2
     asks:

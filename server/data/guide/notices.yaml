@@ -126,6 +126,7 @@ entries:
       clause, so lock in supplier quotes. A CLIN is a numbered line item; price every one.
 
   - id: naics
+    fitTo: trade
     title: NAICS codes
     citation: Census Bureau, 2022 NAICS
     asks:

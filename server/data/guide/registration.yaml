@@ -1,6 +1,7 @@
 checkedOn: '2027-01-06'
 entries:
   - id: sam-steps
+    fitTo: registration
     title: Registering in SAM
     citation: FAR 52.204-7
     asks:
@@ -46,6 +47,7 @@ entries:
       bank details until then.
 
   - id: sam-active
+    fitTo: registration
     title: When SAM must be Active
     citation: FAR 52.204-7
     asks:
@@ -62,6 +64,8 @@ entries:
       registration. Registering is free, and you can subcontract meanwhile.
 
   - id: sam-time
+    step: 7
+    fitTo: registration
     title: How long registration takes
     citation: Published SAM.gov guides
     asks:
@@ -75,6 +79,7 @@ entries:
       up; exact names and addresses do.
 
   - id: sam-gather
+    step: 1
     title: What to gather for SAM
     citation: FAR 52.204-7(c)
     asks:
@@ -113,6 +118,7 @@ entries:
       suite number included.
 
   - id: uei
+    step: 2
     title: The Unique Entity ID
     citation: Published SAM.gov guides
     asks:
@@ -140,6 +146,7 @@ entries:
       can take days to weeks; the Federal Service Desk (fsd.gov) helps free.
 
   - id: login
+    step: 3
     title: Login.gov
     citation: Published SAM.gov guides
     asks:
@@ -167,6 +174,7 @@ entries:
       update the registration; it is free.
 
   - id: core-data
+    step: 4
     title: Core data and bank details
     citation: FAR 52.204-7(a)
     asks:
@@ -205,6 +213,7 @@ entries:
       DLA emails you a question, answer at once, as it may allow only a few days.
 
   - id: assertions
+    step: 5
     title: Assertions and industry codes
     citation: Published SAM.gov guides
     asks:
@@ -218,6 +227,7 @@ entries:
       trade jobs are filed under it.
 
   - id: reps-certs
+    step: 6
     title: Representations and certifications
     citation: FAR 4.1201
     asks:

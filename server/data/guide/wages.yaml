@@ -1,6 +1,7 @@
 checkedOn: '2027-01-06'
 entries:
   - id: davis-bacon
+    line: constructionWages
     title: Davis-Bacon wages
     citation: FAR 22.403-1, 52.222-6
     asks:
@@ -127,6 +128,7 @@ entries:
       of work that they do.
 
   - id: service-wages
+    line: serviceWages
     title: Service contract wages
     citation: FAR 22.1002-1; DFARS 222.402-70
     asks:
@@ -167,6 +169,7 @@ entries:
       it on **SF 1444**.
 
   - id: e-verify
+    line: eVerify
     title: E-Verify
     citation: FAR 22.1803
     asks:

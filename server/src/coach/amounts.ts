@@ -17,3 +17,23 @@ export function findAmounts(text: string): Amount[] {
     return usd === null ? [] : [{usd, written, start}];
   });
 }
+
+const LIMIT_BEFORE =
+  /\b(?:limit|capacity|line|can (?:only )?(?:get )?bond(?:ed)?|bonded|bondable|bond me|approved(?: me)?|good for|max(?:ed)? out)(?: (?:is|of|for|up|to|at|only|about|around|just))* $/i;
+const LIMIT_AFTER = /^ (?:(?:in|of|single|job|bond|bonding) )*(?:limit|capacity)\b/i;
+const NO_PRICE_AFTER = /^ ?(?:an?|per|\/) ?(?:hour|hr|day)\b/i;
+
+/** The amounts in a question, told apart: prices of jobs, and the asker's bonding limit. */
+export function readStakes(question: string): {pricesUsd: number[]; capacityUsd: number | null} {
+  const prices = new Set<number>();
+  let capacityUsd: number | null = null;
+  for (const {usd, written, start} of findAmounts(question)) {
+    const after = question.slice(start + written.length);
+    if (LIMIT_BEFORE.test(question.slice(0, start)) || LIMIT_AFTER.test(after)) {
+      capacityUsd = usd;
+    } else if (usd > 0 && !NO_PRICE_AFTER.test(after)) {
+      prices.add(usd);
+    }
+  }
+  return {pricesUsd: [...prices], capacityUsd};
+}

@@ -12,6 +12,12 @@ export type Entry = Omit<GuideEntry, 'citation'> & {
   subject: string;
   /** Ways of asking for it. */
   asks: string[];
+  /** What the built-in Coach adds to it from the question or the contractor's profile. */
+  fitTo?: 'price' | 'registration' | 'nextStep' | 'trade';
+  /** The threshold that an amount in the question is compared with. */
+  line?: keyof typeof THRESHOLDS_USD;
+  /** The registration step that it explains. */
+  step?: number;
 };
 
 type EntryFile = {checkedOn: string; entries: Omit<Entry, 'subject' | 'checkedOn'>[]};

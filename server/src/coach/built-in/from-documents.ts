@@ -1,0 +1,55 @@
+import type {BidDetail} from '@bidfinder/core/api/documents';
+import type {Quoted} from '@bidfinder/core/fact-words';
+import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
+import {sourceOfQuote, type Pinned, type Reply} from '../evidence';
+import {plain, sentences} from './compose';
+
+const LONGEST_QUOTE = 460;
+const PASSAGES_LISTED = 3;
+
+export function quote(quoted: Quoted): Reply {
+  const {documentId, name, page} = quoted.source;
+  const where = documentId === NOTICE_DOCUMENT_ID ? 'The notice' : plain(name);
+  return {
+    text: `${where}${page ? `, page ${page},` : ''} says: “${plain(quoted.quote, LONGEST_QUOTE)}”`,
+    sources: [sourceOfQuote(quoted)],
+  };
+}
+
+/** The passage that answers the question, with the next best as further sources; null when none does. */
+export function quoteBestPassage({passages}: Pinned): Reply | null {
+  const [best] = passages;
+  return best?.answers
+    ? {...quote(best), sources: passages.slice(0, PASSAGES_LISTED).map(sourceOfQuote)}
+    : null;
+}
+
+export function describeContacts({contacts}: BidDetail): string[] {
+  return contacts
+    .map(({name, email, phone}) => plain([name, email, phone].filter(Boolean).join(', ')))
+    .filter(Boolean);
+}
+
+/** Why something may be in the package although it was not found; null when all of it was read. */
+export function whatIsUnread({documents, attachmentsKnown}: BidDetail): string | null {
+  const unread = documents.filter(({state}) => state !== 'ready');
+  if (unread.length > 0) {
+    const which = unread.length === 1 ? plain(unread[0]!.name) : `${unread.length} of its files`;
+    return unread.some(({state}) => state === 'unread' || state === 'reading')
+      ? `I have not read ${which} yet.`
+      : `I could not read ${which}, so look there yourself.`;
+  }
+  if (documents.some(({skippedPages}) => skippedPages)) {
+    return 'Some pages had no text that I could read.';
+  }
+  return attachmentsKnown ? null : 'I have only the notice, so look for attachments on SAM.gov.';
+}
+
+export function notFound({bid}: Pinned, what = 'that'): string {
+  const [contact] = describeContacts(bid);
+  return sentences(
+    `I did not find ${what} in this bid's documents.`,
+    whatIsUnread(bid),
+    `Ask the contracting officer in writing${contact ? `: ${contact}` : ''}.`,
+  );
+}
