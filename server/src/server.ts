@@ -3,7 +3,7 @@ import {createMailer} from './accounts/mailer';
 import {buildApp} from './app';
 import {createStores} from './billing/stores';
 import {createClock} from './clock';
-import {createModel} from './coach/model';
+import {createModel} from './coach/model/client';
 import type {Database} from './database/database';
 import type {Api} from './http/api';
 import {createLog, type Log} from './log';

@@ -1,7 +1,7 @@
 import type {Mailer} from './accounts/mailer';
 import type {Stores} from './billing/stores';
 import type {Clock} from './clock';
-import type {Model} from './coach/model';
+import type {Model} from './coach/model/client';
 import type {Database} from './database/database';
 import type {Log} from './log';
 import type {Feed} from './notices/feed';

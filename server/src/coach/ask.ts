@@ -12,7 +12,7 @@ import {answerBuiltIn} from './built-in/answer';
 import {hasConsent} from './consent';
 import {gatherEvidence} from './evidence';
 import {lockProfile, releaseHold, whileHolding} from './holds';
-import {answerWithModel} from './model-answer';
+import {answerWithModel} from './model/answer';
 import {stripPrivateNumbers} from './private-numbers';
 import {coachExchanges, coachThreads} from './tables';
 import {requireThread, type Thread} from './threads';

@@ -1,25 +1,32 @@
 const REMOVED = '[number removed]';
 
-const DIGITS = String.raw`\d(?:[ .\-–]?\d)`;
-const LABEL = String.raw`\b(?:f?ein|i?tin|ssn|ss|social(?: security)?|tax(?:payer)? ?id|routing|aba|acco?unt|acct|checking|savings|bank|card|iban)\b`;
+const GAP = String.raw`[ .\p{Pd}]`;
+const LABEL = String.raw`\b(?:f?ein|i?tin|ssn|ss|social(?: security)?|tax(?:payer)? ?id|routing|aba|acco?unt|acct|checking|savings|bank|card|iban)(?![a-z])`;
+const NAMED_AS_PUBLIC = String.raw`\b(?:naics|zip|far|dfars|sf|form|section)\b\D{0,12}`;
+const SUM_FROM_A_BANK = String.raw`(?<=bank(?! ac)\D{0,30})[1-9]\d{2,3}000\b`;
 
-/** Digits that follow a word such as "account", unless they are an amount of money. */
+/** Digits that follow a word such as "account", unless they are money or a public code. */
 const LABELLED = new RegExp(
-  String.raw`(${LABEL}[^\d$\n]{0,30})(${DIGITS}{5,}|(?<=(?:#|number|no\.?|ending in|is|:) ?)\d{4,5}\b)(?!\d|,\d{3}| ?(?:k|dollars|bucks)\b)`,
-  'gi',
+  String.raw`(${LABEL}[^\d$\n[]{0,30})(?<!${NAMED_AS_PUBLIC})(?:(?!${SUM_FROM_A_BANK})\d(?:${GAP}?\d){5,}|(?<=(?:#|number|no\.?|ending in|is|:) ?)\d{4,}\b)(?!\d|,\d{3}| ?(?:k|dollars|bucks)\b)`,
+  'giu',
 );
 
+/** A number that is not an amount, nor a part of a longer code such as a solicitation number. */
+const standingAlone = (shape: string): RegExp =>
+  new RegExp(String.raw`(?<![\w$]|\d-)${shape}(?!-?\w)`, 'gu');
+
 const SHAPES = [
-  /(?<![\w$-])\d{3}[ .\-–]{1,3}\d{2}[ .\-–]{1,3}\d{4}(?![\w-])/g, // Social Security number
-  /(?<![\d$])\d{2}[ .\-–]{1,3}\d{7}(?!\d)/g, // Employer ID
-  /(?<![\w$-])\d{4}(?:[ -]\d{4}){2,3}(?![\w-])/g, // Card or account, in fours
-  /(?<![\w$-])\d{3}[ -]\d{3}[ -]\d{3}(?![\w-])/g, // Routing number, in threes
-  /(?<![\w$])(?:f?ein|tin|ssn|acct)?\d{8,}(?!\w)/gi, // Any long bare number
-];
+  String.raw`\d{3}${GAP}{1,3}\d{2}${GAP}{1,3}\d{4}`, // Social Security number
+  String.raw`\d{2}${GAP}{1,3}\d{7}`, // Employer ID
+  String.raw`\d{4}(?:${GAP}\d{4,6}){2,3}`, // Card or account, in groups
+  String.raw`\d{3}${GAP}\d{3}${GAP}\d{3}`, // Routing number, in threes
+].map(standingAlone);
+
+const LONG_NUMBER = /(?<![\w$])\d{8,}(?!\w)/g;
 
 /** A question without its tax, bank and card numbers. Amounts, ZIP codes, NAICS codes and clause numbers stay. */
 export function stripPrivateNumbers(text: string): string {
-  return SHAPES.reduce(
+  return [...SHAPES, LONG_NUMBER].reduce(
     (clean, shape) => clean.replace(shape, REMOVED),
     text.replace(LABELLED, `$1${REMOVED}`),
   );

@@ -52,3 +52,10 @@ export async function startFakeModel() {
     close,
   };
 }
+
+/** A new contractor who has allowed their questions to go to the model. */
+export async function consentingContractor(server, fields?) {
+  const contractor = await server.newContractor(fields);
+  await contractor.post('/coach/consent', {granted: true});
+  return contractor;
+}

@@ -5,7 +5,7 @@ import {
   urlSetting,
   type Env,
   type Settings,
-} from '../settings';
+} from '../../settings';
 
 export type Prompt = {system: string; messages: {role: 'user' | 'assistant'; content: string}[]};
 
@@ -25,8 +25,11 @@ export class ModelFailure extends Error {}
 type ExtraFields = Record<string, import('ai').JSONValue>;
 
 const MIN_PROMPT_CHARS = 6000;
+/** For an endpoint that ignores the output limit. */
+const LONGEST_ANSWER = 6000;
 
 const HINTS_BY_STATUS: Record<number, string> = {
+  200: 'That was no chat completion. Check COACH_BASE_URL.',
   400: 'If the prompt was too long, lower COACH_PROMPT_CHARS.',
   401: 'Check COACH_API_KEY.',
   403: 'Check COACH_API_KEY.',
@@ -50,7 +53,7 @@ const withoutReasoning = (text: string): string =>
   text.split('</think>').at(-1)!.split('<think>')[0]!.trim();
 
 function toCompletion(raw: string, finishReason: string): Completion {
-  const text = withoutReasoning(raw);
+  const text = withoutReasoning(raw.replaceAll('\0', ''));
   if (finishReason === 'content-filter') {
     return {text: '', ending: 'refused'};
   }
@@ -61,11 +64,15 @@ function toCompletion(raw: string, finishReason: string): Completion {
         : 'Its answer was empty.',
     );
   }
-  return {text, ending: finishReason === 'length' ? 'cut_short' : 'done'};
+  const isCut = finishReason === 'length' || text.length > LONGEST_ANSWER;
+  return {text: text.slice(0, LONGEST_ANSWER), ending: isCut ? 'cut_short' : 'done'};
 }
 
 function toFailure(error: Error & {lastError?: Error}): ModelFailure {
   const {name, statusCode}: Error & {statusCode?: number} = error.lastError ?? error;
+  if (name === 'TimeoutError' || name === 'AbortError') {
+    return new ModelFailure('It took longer than COACH_TIMEOUT_MS.');
+  }
   return new ModelFailure(
     statusCode
       ? `It answered ${statusCode} (${name}). ${HINTS_BY_STATUS[statusCode] ?? ''}`.trim()

@@ -1,0 +1,62 @@
+import {COACH_UNAVAILABLE, VERIFY_REMINDER} from '@bidfinder/core/coach';
+import {inZone} from '@bidfinder/core/time';
+import {HttpError} from '../../http/errors';
+import {takeOne} from '../../limits/counters';
+import type {Services} from '../../services';
+import type {Evidence, Reply} from '../evidence';
+import {hadPrivateNumbers} from '../private-numbers';
+import {takeCitations} from './citations';
+import {ModelFailure, type Model} from './client';
+import {unsupportedFigures} from './figures';
+import {withNotes} from './notes';
+import {writePrompt} from './prompt';
+
+const REFUSAL = "I can't help with that. Ask me about a bid, bonds, forms or your registration.";
+
+/** A call that fails still counts, since it may still be billed. */
+async function countCall({db, clock}: Services, {callsPerDay}: Model): Promise<void> {
+  const now = clock.now();
+  const resetsAt = inZone(now, 'UTC').add(1, 'day').startOf('day').toDate();
+  if (!(await takeOne(db, {key: 'model-calls', limit: callsPerDay, now, resetsAt}))) {
+    throw new ModelFailure(`Today's ${callsPerDay} calls are used up. See COACH_CALLS_PER_DAY.`);
+  }
+}
+
+async function askAndCheck(model: Model, evidence: Evidence): Promise<Reply> {
+  const {prompt, supplied, grounds} = writePrompt(evidence, model.promptChars);
+  const {text: written, ending} = await model.complete(prompt);
+  if (ending === 'refused') {
+    return {text: REFUSAL, sources: []};
+  }
+  const {text, sources} = takeCitations(written.replaceAll(VERIFY_REMINDER, ''), supplied);
+  if (text === '') {
+    throw new ModelFailure('Its answer held no words of its own.');
+  }
+  const around = new Date(evidence.pinned?.bid.postedAt ?? evidence.now);
+  return {
+    sources,
+    text: withNotes(text, {
+      cutShort: ending === 'cut_short',
+      unsupported: unsupportedFigures(text, grounds, around),
+      numberRemoved: hadPrivateNumbers(evidence.question),
+    }),
+  };
+}
+
+/** Every failure is a 503: passed on, the endpoint's 401 would sign the user out and its 402 show the paywall. */
+export async function answerWithModel(
+  services: Services,
+  model: Model,
+  evidence: Evidence,
+): Promise<Reply> {
+  try {
+    await countCall(services, model);
+    return await askAndCheck(model, evidence);
+  } catch (error) {
+    if (!(error instanceof ModelFailure)) {
+      throw error;
+    }
+    services.log.warn(`The Coach's model gave no answer. ${error.message}`);
+    throw new HttpError(503, 'coach_unavailable', COACH_UNAVAILABLE);
+  }
+}

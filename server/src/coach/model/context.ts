@@ -1,0 +1,134 @@
+import type {CoachSource} from '@bidfinder/core/api/coach';
+import type {FactName} from '@bidfinder/core/api/facts';
+import {bondOutlook} from '@bidfinder/core/bond-outlook';
+import {bondsFor} from '@bidfinder/core/bonding';
+import {describeDaysLeft, describeDeadline} from '@bidfinder/core/deadline';
+import {describeFact, FACT_LABELS} from '@bidfinder/core/fact-words';
+import {whyNoOffers} from '@bidfinder/core/known-bid';
+import {formatRange, formatUsd} from '@bidfinder/core/money';
+import {describeSource} from '@bidfinder/core/passages';
+import {describeMiles, describePlace} from '@bidfinder/core/place-words';
+import {STEP_TITLES} from '@bidfinder/core/registration';
+import {FACTORS, judge, RESULT_LABELS} from '@bidfinder/core/scorecard';
+import {describeSetAside} from '@bidfinder/core/set-asides';
+import {STAGE_WORDS} from '@bidfinder/core/stages';
+import {formatDay, localDay} from '@bidfinder/core/time';
+import {findAmounts} from '../amounts';
+import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
+import {sourcesOfEntry} from '../guide';
+
+/** Labelled values. One that is not known is left out of the prompt. */
+export type Fields = Record<string, string | number | null | undefined>;
+
+/** Something that the model may cite. */
+export type Exhibit = {source: CoachSource; label: string; text: string};
+
+const FULL_DAY = 'dddd, MMM D, YYYY';
+const LEADING_PASSAGES = 3;
+const MOST_ENTRIES = 3;
+
+export function contractorFields({account, registration, now}: Evidence): Fields {
+  const {bondingCapacityUsd: capacity} = account;
+  return {
+    Today: formatDay(localDay(now, account.timeZone), FULL_DAY),
+    Trade: account.trade,
+    ZIP: account.zip,
+    State: account.state,
+    'SAM registration': `${registration.label} steps done`,
+    'Next step': registration.nextStepNo && STEP_TITLES[registration.nextStepNo - 1],
+    'Crew size': account.crewSize,
+    'Bonding limit': capacity === null ? null : formatUsd(capacity),
+  };
+}
+
+/** Models are poor at sums, so the bonds for a price in the question are worked out for them. */
+export function workedBonds(question: string): Fields {
+  const prices = findAmounts(question).slice(0, 2);
+  return Object.fromEntries(
+    prices.map(({usd}) => {
+      const {kind, bidGuaranteeUsd} = bondsFor(usd);
+      const need = {
+        none: 'no bonds',
+        payment_protection: 'payment protection for the full price',
+        bonds: `performance and payment bonds for the full price, and a bid guarantee of ${formatUsd(bidGuaranteeUsd)}`,
+      };
+      return [`Construction priced at ${formatUsd(usd)} usually needs`, need[kind]];
+    }),
+  );
+}
+
+export function bidFields({bid, miles, capacityUsd, scorecard, now, zone}: Pinned): Fields {
+  const bonds = bondOutlook(bid, capacityUsd);
+  const [, ...files] = bid.documents;
+  const read = files.filter(({state}) => state === 'ready');
+  const [contact] = bid.contacts;
+  return {
+    noticeId: bid.noticeId,
+    Title: bid.title,
+    Sample: bid.sample ? 'an invented bid, for trying the app' : null,
+    Agency: bid.agency,
+    Solicitation: bid.solicitationNumber,
+    NAICS: bid.naicsCode,
+    Stage: whyNoOffers(bid, now) ?? 'Taking offers',
+    [STAGE_WORDS[bid.stage].dateLabel]:
+      `${describeDeadline(bid, zone, FULL_DAY)} (${describeDaysLeft(bid, now, zone)})`,
+    Value: formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd}),
+    'Set-aside': describeSetAside(bid.setAside)?.label,
+    Place: describePlace(bid),
+    Distance: miles === null ? null : describeMiles(miles, bid),
+    Contact: contact && [contact.name, contact.email, contact.phone].filter(Boolean).join(', '),
+    Amendments: bid.amendments.length,
+    'Attachments read': bid.attachmentsKnown ? `${read.length} of ${files.length}` : 'none',
+    Bonds: bonds.need,
+    'Bond shortfall': bonds.shortfall,
+    Scorecard:
+      scorecard &&
+      `${RESULT_LABELS[judge(scorecard).result]} (${FACTORS.map(factor => `${factor} ${scorecard[factor] ? 'yes' : 'no'}`).join(', ')})`,
+  };
+}
+
+function factExhibits({bid, now, zone}: Pinned, names: FactName[]): Exhibit[] {
+  return names.flatMap(name => {
+    const fact = bid.facts[name];
+    const reading = `${FACT_LABELS[name]}: ${describeFact(name, bid, localDay(now, zone))}`;
+    return [fact, fact && 'attendance' in fact && fact.attendance].flatMap(quoted =>
+      quoted
+        ? {
+            source: sourceOfQuote(quoted),
+            label: `${describeSource(quoted.source)} (${reading})`,
+            text: quoted.quote,
+          }
+        : [],
+    );
+  });
+}
+
+/** All that could be cited, the most useful first, since the end is dropped when room runs out. */
+export function exhibitsOf({guide, pinned}: Evidence): Exhibit[] {
+  const entries = guide.slice(0, MOST_ENTRIES).flatMap(({item}) =>
+    sourcesOfEntry(item).map(source => ({
+      source,
+      label: `Our guide, ${item.title} (${item.citation})`,
+      text: item.text,
+    })),
+  );
+  if (!pinned) {
+    return entries;
+  }
+  const passages = pinned.passages.map(passage => ({
+    source: sourceOfQuote(passage),
+    label: [describeSource(passage.source), passage.heading].filter(Boolean).join(', under '),
+    text: passage.quote,
+  }));
+  const names = Object.keys(FACT_LABELS) as FactName[];
+  const asked = names.filter(name => name === pinned.topic);
+  const others = names.filter(name => name !== pinned.topic);
+  return [
+    ...factExhibits(pinned, asked),
+    ...passages.slice(0, LEADING_PASSAGES),
+    ...entries.slice(0, 1),
+    ...factExhibits(pinned, others),
+    ...passages.slice(LEADING_PASSAGES),
+    ...entries.slice(1),
+  ];
+}
