@@ -111,10 +111,7 @@ describe('the schedule', needsChromium(), () => {
     await button(page, /^Book Tue/).waitFor();
     await checkScreen(page, 'schedule');
     await book(page, 'Tue, Jan 12, 11:00 AM MST');
-    await page
-      .getByRole('heading', {name: /Premium|Paywall/})
-      .first()
-      .waitFor();
+    await page.getByRole('heading', {name: 'Upgrade to Premium'}).first().waitFor();
     await page.close();
   });
 

@@ -19,3 +19,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@bugsnag/react-native', () => ({}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+jest.mock('../../modules/store-billing/src/NativeStoreBilling', () => ({
+  __esModule: true,
+  default: require('./store-module').createStoreModule(),
+}));

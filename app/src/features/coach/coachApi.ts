@@ -27,6 +27,10 @@ export function useCoachStatus(): UseQueryResult<CoachStatus> {
   });
 }
 
+export function refreshCoachStatus(): Promise<void> {
+  return queryClient.invalidateQueries({queryKey: STATUS_KEY});
+}
+
 /** Newest first. */
 export function useThreads(): UseQueryResult<CoachThread[]> {
   return useQuery({

@@ -6,7 +6,7 @@ import {ListRow} from '../../../components/ui/ListRow';
 import {Page} from '../../../components/ui/Page';
 import {TopBar} from '../../../components/ui/TopBar';
 import {Txt} from '../../../components/ui/Txt';
-import {SERVER_URL} from '../../../constants/buildSettings';
+import {POLICIES} from '../../../constants/policies';
 import {openExternal} from '../../../utils/openExternal';
 
 type Link = {title: string; detail?: string; url: string};
@@ -29,11 +29,6 @@ const CREDITS: Link[] = [
     detail: 'The typeface, under the SIL Open Font License 1.1',
     url: 'https://github.com/itfoundry/Poppins',
   },
-];
-
-const POLICIES: Link[] = [
-  {title: 'Terms of use', url: `${SERVER_URL}/terms`},
-  {title: 'Privacy policy', url: `${SERVER_URL}/privacy`},
 ];
 
 const rowsOf = (links: Link[]): ReactElement[] =>

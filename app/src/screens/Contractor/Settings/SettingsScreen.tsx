@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {AccountCard} from '../../../components/Account/AccountCard';
 import {DeleteData} from '../../../components/Account/DeleteData';
+import {ManageLinks} from '../../../components/Contractor/Billing/ManageLinks';
 import {PlanCard} from '../../../components/Contractor/Billing/PlanCard';
 import {ConsentSetting} from '../../../components/Contractor/Coach/ConsentSetting';
 import {Button} from '../../../components/ui/Button';
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactElement {
         <Txt kind="smallStrong">
           This does not cancel a subscription. Cancel that in the App Store or Google Play.
         </Txt>
+        <ManageLinks />
       </DeleteData>
     </Page>
   );

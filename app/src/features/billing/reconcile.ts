@@ -1,0 +1,90 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
+import type {StoreReceipt} from '../../../modules/store-billing/src/NativeStoreBilling';
+import {store} from '../../store/deviceStore';
+import {queryClient} from '../cache/queryClient';
+import {reportHandledError} from '../crashReports/crashReports';
+import {statusOf} from '../http/RequestError';
+import {claimPurchase} from './planApi';
+import {promptly} from './storeCalls';
+import {STORE_SOURCE, storefront} from './storefront';
+
+/**
+ * What the server made of a receipt. With no answer, a payment that it has yet to store is `unconfirmed`,
+ * and a purchase delivered earlier is `unchecked`.
+ */
+export type Verdict = 'in_force' | 'ended' | 'pending' | 'refused' | 'unconfirmed' | 'unchecked';
+
+/** By receipt id. */
+export type Verdicts = Map<string, Verdict>;
+
+const UNCONFIRMED_KEY = ['unconfirmedPayment'];
+
+/** Receipts from the payment sheet that the server has not answered. The store's own list can lag behind the sheet. */
+const justBought = new Map<string, StoreReceipt>();
+let running: Promise<unknown> = Promise.resolve();
+let queued: Promise<Verdicts> | null = null;
+
+async function judge({productId, proof, finished}: StoreReceipt): Promise<Verdict> {
+  try {
+    const {state, inForce} = await claimPurchase({source: STORE_SOURCE, productId, receipt: proof});
+    return state === 'pending' ? 'pending' : inForce ? 'in_force' : 'ended';
+  } catch (error) {
+    if (statusOf(error) === 422) {
+      reportHandledError('ReceiptRefused');
+      return 'refused';
+    }
+    return finished ? 'unchecked' : 'unconfirmed';
+  }
+}
+
+async function receiptsToSend(): Promise<Iterable<StoreReceipt>> {
+  const listed = await promptly(storefront.getReceipts()).catch(error =>
+    justBought.size > 0 ? [] : Promise.reject(error),
+  );
+  return new Map([
+    ...justBought,
+    ...listed.map(receipt => [receipt.id, receipt] as const),
+  ]).values();
+}
+
+async function sendReceipts(): Promise<Verdicts> {
+  const verdicts: Verdicts = new Map();
+  for (const receipt of await receiptsToSend()) {
+    if (!store.getState().session.token) {
+      break;
+    }
+    const verdict = await judge(receipt);
+    verdicts.set(receipt.id, verdict);
+    if (verdict !== 'unconfirmed') {
+      justBought.delete(receipt.id);
+    }
+    if (!receipt.finished && (verdict === 'in_force' || verdict === 'ended')) {
+      // After a failure the store lists it as unfinished again.
+      await promptly(storefront.finish(receipt.id)).catch(() => reportHandledError('FinishFailed'));
+    }
+  }
+  queryClient.setQueryData(UNCONFIRMED_KEY, [...verdicts.values()].includes('unconfirmed'));
+  return verdicts;
+}
+
+/**
+ * Sends the store's receipts to the server, and finishes each only once the server has stored it. The store
+ * keeps offering an unfinished one, so it is the retry queue and nothing is kept on disk. One run goes at a
+ * time, and calls made during it share the next. Rejects if the store cannot be read.
+ */
+export function reconcile(fromSheet?: StoreReceipt): Promise<Verdicts> {
+  if (fromSheet) {
+    justBought.set(fromSheet.id, fromSheet);
+  }
+  queued ??= running.then(() => {
+    queued = null;
+    return sendReceipts();
+  });
+  running = queued.catch(() => {});
+  return queued;
+}
+
+/** Whether the last run left a payment that the server has not stored. */
+export function useUnconfirmedPayment(): boolean {
+  return useQuery<boolean>({queryKey: UNCONFIRMED_KEY, queryFn: skipToken}).data ?? false;
+}

@@ -1,0 +1,5 @@
+import type {StoreSource} from '@bidfinder/core/products';
+
+export {testStore as storefront} from './testStore.web';
+
+export const STORE_SOURCE: StoreSource = 'local';
