@@ -20,7 +20,7 @@ const SUBJECT =
 const OTHER_EVENT =
   /\b(?:(?:proposal|quot(?:e|ation)|offer|bid|response|capabilit(?:y|ies))s?\b|answer(?:s|ed)\b|respond|posted|published|issued|award|site visit|conference|session|industry day|meeting|regist|rsvp|as of\b|dated\b|amendment|see attach|solicitation (?:clos|due|is|has))/i;
 const DEADLINE =
-  /\b(?:due|later than|nlt|by|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extended|ends?|suspense)\b/i;
+  /\b(?:due|later than|nlt|by|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extended|ends?|suspense|(?:must|shall) be (?:submitted|received))\b/i;
 const DEADLINE_BEFORE =
   /\b(?:due|date|deadline|cut-? ?off|last day|final day|period|extend(?:s|ed)?)\b[^.:]{0,60}$/i;
 const CARRIES_ON =

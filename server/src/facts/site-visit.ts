@@ -40,7 +40,7 @@ const ABOUT_SIGNING_UP = /\b(?:rsvp|regist|identification|\bid\b|ppe\b|badge|pas
 const OTHER_DUTY =
   /\bnot required to (?!attend|visit|participate|(?:submit|make) (?:an? )?(?:bid|quot|offer|propos))/i;
 const WITHDRAWN =
-  /\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:res?cinded|waived|removed|to (?:optional|encouraged))/i;
+  /\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:rescinded|waived|removed|to (?:optional|encouraged))/i;
 const ON_ATTENDING = /^ ?(?:\S+ ){0,7}?(?:attend|participation)|^ ?(?:It|This(?: visit)?) is\b/i;
 
 const isForBidders = ({before, after}: Mention): boolean =>

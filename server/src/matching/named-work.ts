@@ -14,9 +14,10 @@ const namesWork = ({sense, aside}: Mention): boolean =>
 
 function namedInTitle({title, naics, product}: Evidence): Mention[] {
   const plain = title.filter(namesWork);
+  const namesNoTrade = naics.meant.length === 0 || naics.catchAll;
   const backed = (trade: Trade | null): boolean =>
     trade !== null &&
-    (naics.hinted.includes(trade) || (naics.meant.length === 0 && product.hinted.includes(trade)));
+    (naics.hinted.includes(trade) || (namesNoTrade && product.hinted.includes(trade)));
   const weak = title.filter(
     ({sense, trade}) =>
       (sense === 'alone' && naics.kind !== 'goods') ||

@@ -12,7 +12,7 @@ export function readLines(file: string): string[] {
     .split(/\r?\n/);
 }
 
-/** The lines of a hand-kept list: `subject | name; name`. */
+/** The lines of a name list: `subject | name; name`. */
 export function readNameList(file: string): {subject: string; names: string[]}[] {
   return readLines(file)
     .filter(line => line.trim() && !line.startsWith('#'))

@@ -29,6 +29,7 @@ const AFTER_A_TOWN =
   /^ (federal (building|bldg|center|courthouse)|(U\.?S\.? )?courthouse|national cemetery|(international |regional |municipal )?airport|ATCT|ARTCC|land port of entry|LPOE|NFH|national fish hatchery|service unit|harbor|CBOC)\b/i;
 const COAST_GUARD_UNIT = /(uscg|coast guard|\bcg) (air )?(station|sta|base|sector)$/i;
 const BEFORE_A_TOWN = new Set(['at', 'in', 'near']);
+const COUNTY_FOLLOWS = /^( and \S+)? (count(y|ies)|parish)/i;
 const SHIP_PREFIX = /\b(USS|USNS|USCGC|CGC) $/;
 
 const ENDS_A_NAME = /^(\s*($|[,.;:)|(–—]|-[ -]|\d{5})| [a-z])/;
@@ -140,7 +141,9 @@ function bareTowns(reading: Reading, state: string | null): NamedSpot[] {
   const townAtWord = ({key, start, end}: Word, index: number): NamedTown | undefined => {
     if (state && BEFORE_A_TOWN.has(key)) {
       const town = townAt(reading, index + 1, 1, state);
-      return town?.spot.zipCount && ENDS_A_NAME.test(after(text, town.end)) ? town : undefined;
+      const follows = after(text, town?.end ?? 0);
+      const isWhole = ENDS_A_NAME.test(follows) && !COUNTY_FOLLOWS.test(follows);
+      return town?.spot.zipCount && isWhole ? town : undefined;
     }
     if (!isCapitalised(text, start)) {
       return undefined;

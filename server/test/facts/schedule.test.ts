@@ -13,6 +13,7 @@ describe('the deadline for questions', () =>
       ['Questions about this request for proposal are due January 15.', '2027-01-15'],
       ['Questions arising from the site visit are due January 15.', '2027-01-15'],
       ['Questions from prospective bidders must be sent by January 15.', '2027-01-15'],
+      ['Questions must be received in writing January 15.', '2027-01-15'],
       ['Questions must be in writing. The deadline is January 15.', '2027-01-15'],
       ['Questions will not be answered if they arrive after January 15.', '2027-01-15'],
       ['No questions will be taken after January 15, 2027.', '2027-01-15'],

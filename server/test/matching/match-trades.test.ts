@@ -57,6 +57,13 @@ test('words that only look like a trade find nothing', () => {
   ]);
 });
 
+test('under a catch-all code, a weak word counts when the product code backs it', () => {
+  check([
+    [['hvac'], '811310', 'Galley freezer repair', 'J041'],
+    [[], '811310', 'Galley freezer repair', 'J073'],
+  ]);
+});
+
 test('the work is told from its setting', () => {
   check([
     [['roofing'], '236220', 'New roof on the generator shed'],

@@ -138,6 +138,7 @@ test('text that disagrees with itself or with the state gives no point', () => {
   check([
     [{description: 'Roofs in Tulsa, OK and Reno, NV.'}, 'nowhere'],
     [{state: 'TX', title: 'Roof, Tulsa, OK'}, 'TX'],
+    [{state: 'TX', description: 'Fences in Houston and Trinity counties.'}, 'TX'],
     [{description: 'Quote one Price, IN FULL.'}, 'nowhere'],
   ]);
 });
