@@ -13,6 +13,31 @@ filler: >-
   well were weve what whats when whens where wheres whether which while who whos why will with wont
   would wtf yeah yet you your youre
 
+# Filler that still tells two entries apart, as "when do I need a bond" and "where do I get one".
+hints: when where why who not
+
+# Everyday words, which count for little however rare they are in the guide.
+weak: >-
+  able actual add after ago ahead allow always answer apply around ask away back bad basically before
+  best better big biggest bring building business buy call cheap check company contract contractor
+  count couple cover customer day different done down drop each early end enough every everyone
+  everything exact fast few figure find fine first found friday full good government great guy half
+  hand handle happen hard hear help hey hi high hit hold idea include install instead job large last
+  later leave left less line list live long lot low make mine miss monday money month more most move
+  name near never new next normal nothing number office ok okay old once open other outfit over own
+  part past people per person pick place plan post pretty problem question ready real repair replace
+  require rule run set shop short show side since sit site small soon sound stand start stay step
+  stop story straight take talk ten three through throw thru thursday til time today told tomorrow top
+  town true tuesday turn two type under understand until usually wait walk wednesday week went whole
+  toward whatever guess anywhere around down myself right probably maybe likely nice work
+  without write wrong year yes yesterday
+
+# A question with one of these is about federal work, so the nearest entry is worth offering.
+field: >-
+  bid bond bidbond surety government sam register uei ko cor solicitation contract quote setaside
+  davisbacon wage payroll determination sub prime sitevisit amendment naics sf sba award inspector
+  spec crew base job magnitude deadline va
+
 # Subjects of work. They say little about which rule is being asked about.
 trades: >-
   roof roofer hvac plumber plumbing electrical electrician paint painter fence fencing floor flooring
@@ -27,30 +52,30 @@ same:
   uei: unique entity id, unique entity identifier, unique entity, entity id, unique id
   ein: tin, tax id, taxpayer id, fein, employer id
   ssn: social security number, social security
-  officer: contracting officer, contract officer, contract specialist, ko, co, contracting office
+  ko: contracting officer, contract officer, contract specialist, contracting guy, contracting lady, co, contracting office
   cor: contracting officers representative, cotr
   bidbond: bid bond, bid guarantee, bid guaranty, bid security, bid deposit, offer guarantee
-  surety: bonding company, bond company, bond agent, bonding agent, bond guy, underwriter
+  surety: bonding company, bond company, bond agent, bonding agent, bond guy, underwriter, bonding co, bond co
   capacity: bonding limit, bond limit, bonding line, bonding capacity, single job limit
   denied: turned me down, turned down, turned us down, declined, deny, wont bond, nobody will bond, no one will bond, cannot get bonded, cant get bonded, cant get a bond
   davisbacon: davis bacon, prevailing wage, prevailing rate, dba, dbra, union scale, scale wages
   determination: wage determination, wage decision, wage sheet, wd
   sca: service contract act, scls, service contract labor standards
-  maintenance: upkeep, pm, pms, preventive, preventative, tune up, servicing, janitorial, mowing
-  crew: guys, workers, employees, men, staff, hands
+  maintenance: upkeep, pm contract, pm work, preventive, preventative, tune up, janitorial, mowing
+  crew: my guys, our guys, workers, employees, men, staff, my people, my boys
   sub: subcontractor, subcontract, subcontracting, subbing, subbed, farm out
   prime: gc, general contractor, prime contractor
   job: project, gig
   bid: offer, proposal, bidder, bidding
   solicitation: listing, posting, opportunity
-  sitevisit: site visit, walkthrough, walk through, walk thru, walkthru, job walk, site walk, pre bid meeting, prebid, pre bid conference, site tour, site inspection, showing
-  base: military base, air force base, afb, army post, navy base, fort, military installation
+  sitevisit: site visit, walkthrough, walk through, walk thru, walkthru, job walk, site walk, pre bid meeting, prebid, pre bid conference, site tour, site inspection
+  base: military base, air force base, afb, army post, navy base, fort, military installation, on post, garrison, barracks
   setaside: set aside, reserved
   veteran: vet, vets, ex military
   sdvosb: service disabled, disabled veteran, disabled vet, sdvo, sdv
-  woman: women, female, wosb, lady
+  woman: women, female, wosb
   wife: girlfriend, spouse, mom, mother, sister, daughter
-  buddy: friend, cousin, brother in law, brother, uncle, pal
+  buddy: friend, cousin, brother in law, brother, uncle, pal, nephew, niece, father in law, dad, father, neighbor, grandpa
   competitor: competition, other bidders, other guy, other guys, other contractor, other company, rival
   hubzone: hub zone
   8a: 8 a, eight a
@@ -64,30 +89,30 @@ same:
   magnitude: price range, dollar range, value range
   amendment: addendum, addenda, amend
   block: box, boxes, field
-  fill: complete, filling
+  finish: complete, completion, wrap up
   submit: turn in, hand in, send in, send, sent
   deadline: due date, closing date, cutoff, cut off
   mistake: error, screwed up, messed up, goofed, miscalculated, fat fingered
   forgot: forget, left out, left off, omitted
   withdraw: pull my bid, pull out, take back, retract, cancel my bid
   backout: back out, backing out, walk away, bail
-  win: won, winning, awarded
+  win: won, got awarded, was awarded
   lost: lose, losing, didnt win, didnt get it
   pay: paid, paying
   cost: fee, charge, expensive
   reimburse: pay me back, pay back, paid back, refund, money back
-  upfront: up front, down payment, money down, mobilization
+  upfront: up front, down payment, money down, mobilization, percent down, half down, third down
   invoice: bill, billing, pay app
   retainage: retention, holdback, hold back, withhold
   ld: liquidated damages, lds, late fee, late charge
-  imported: foreign, overseas, chinese, china, canadian, canada, mexico, mexican, japanese, korean
+  imported: foreign, overseas, chinese, china, canadian, canada, mexico, mexican, japanese, korean, taiwan, vietnam, india, germany, german, italy, italian, japan, korea, thailand, europe, abroad
   american: usa, domestic, us made, america
   scam: legit, rip off, ripoff, phishing, bogus
   expire: lapse, run out, ran out, expiration
-  mandatory: required, obligatory
-  biweekly: every two weeks, every 2 weeks, every other week, bi weekly, twice a month
+  mandatory: obligatory, compulsory
+  biweekly: every two weeks, every 2 weeks, every other week, bi weekly, twice a month, semi monthly
   overtime: ot, time and a half
-  fake: falsify, fudge, make up, made up, invent, pretend, phony, fabricate, doctor
+  fake: falsify, fudge, make up, made up, invent, pretend, phony
   gift: present, bottle, whiskey, bourbon, steak, beer, donuts
   spec: specification, specs
   drawing: plans, blueprints, prints
@@ -98,7 +123,7 @@ same:
   stuck: stalled, taking forever, sitting
   reps: representations
   certification: cert, certs, certified, certify, certificate
-  difference: vs, versus, diff
+  difference: vs, versus, diff, differ
   howlong: how long, how fast, how soon, how quick, how quickly, how many days, how many weeks
   howmuch: how much
   percent: percentage, pct
@@ -106,3 +131,27 @@ same:
   everify: e verify
   ntp: notice to proceed
   scope: statement of work, sow, scope of work, pws
+  not: no, dont, doesnt, didnt, cant, cannot, wont, isnt, havent, hasnt, arent
+  micropurchase: micro purchase, purchase card, p card, pcard, gpc, government card, government credit card
+  capability: cape statement, cap statement
+  liability: gl, cgl
+  insurance: coi
+  price: my number, our number, pricing
+  hour: hr, hrs, hourly
+  year: yr, yrs
+  week: wk, wks
+  minute: min, mins
+  business: biz
+  without: w o
+  felony: dui, dwi, felon, conviction, convicted, arrested, misdemeanor, probation, parole, prison, jail, rap sheet
+  lowest: cheapest
+  reject: thrown out, throw out, tossed, disqualify, kicked out, dq
+  estimate: igce, ige
+  behalf: for me, for us
+  solo: just me, by myself, only me, one man
+  big: bigger, large, larger
+  threshold: kick in
+  nonunion: non union, open shop
+  getpaid: get paid, got paid, be paid, pay me, pay us, paid me, paid us, my money, our money
+  sf: standard form
+  site: onsite, jobsite

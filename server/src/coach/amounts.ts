@@ -18,13 +18,44 @@ export function findAmounts(text: string): Amount[] {
   });
 }
 
+const NUMBER_WORDS = new Map<string, number>([
+  ...'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
+    .split(' ')
+    .map((word, at): [string, number] => [word, at + 1]),
+  ...'twenty thirty forty fifty sixty seventy eighty ninety'
+    .split(' ')
+    .map((word, at): [string, number] => [word, 20 + 10 * at]),
+  ['half', 0.5],
+  ['quarter', 0.25],
+]);
+const NUMBER_WORD = [...NUMBER_WORDS.keys(), 'hundred'].join('|');
+const SPELLED_AMOUNT = new RegExp(
+  String.raw`\b(?:a |((?:(?:${NUMBER_WORD})(?: and| of)?(?: a)?[ -]){1,5}))(grand|thousand|million|mil)\b`,
+  'gi',
+);
+
+/** Puts "sixty grand" and "half a million" into digits. */
+export const withDigits = (text: string): string =>
+  text.replace(SPELLED_AMOUNT, (_all, spelled: string | undefined, unit: string) => {
+    const count = (spelled ?? 'one')
+      .toLowerCase()
+      .split(/[ -]/)
+      .reduce(
+        (sum, word) =>
+          word === 'hundred' ? (sum || 1) * 100 : sum + (NUMBER_WORDS.get(word) ?? 0),
+        0,
+      );
+    return `${count} ${unit}`;
+  });
+
 const LIMIT_BEFORE =
   /\b(?:limit|capacity|line|can (?:only )?(?:get )?bond(?:ed)?|bonded|bondable|bond me|approved(?: me)?|good for|max(?:ed)? out)(?: (?:is|of|for|up|to|at|only|about|around|just))* $/i;
 const LIMIT_AFTER = /^ (?:(?:in|of|single|job|bond|bonding) )*(?:limit|capacity)\b/i;
 const NO_PRICE_AFTER = /^ ?(?:an?|per|\/) ?(?:hour|hr|day)\b/i;
 
 /** The amounts in a question, told apart: prices of jobs, and the asker's bonding limit. */
-export function readStakes(question: string): {pricesUsd: number[]; capacityUsd: number | null} {
+export function readStakes(typed: string): {pricesUsd: number[]; capacityUsd: number | null} {
+  const question = withDigits(typed);
   const prices = new Set<number>();
   let capacityUsd: number | null = null;
   for (const {usd, written, start} of findAmounts(question)) {

@@ -12,15 +12,22 @@ export type Entry = Omit<GuideEntry, 'citation'> & {
   subject: string;
   /** Ways of asking for it. */
   asks: string[];
+  /** Other words that point to it. */
+  words?: string;
   /** What the built-in Coach adds to it from the question or the contractor's profile. */
   fitTo?: 'price' | 'registration' | 'nextStep' | 'trade';
   /** The threshold that an amount in the question is compared with. */
   line?: keyof typeof THRESHOLDS_USD;
+  /** No solicitation changes it, so on a bid it is given without a search of the documents first. */
+  sameOnEveryBid?: boolean;
   /** The registration step that it explains. */
   step?: number;
 };
 
-type EntryFile = {checkedOn: string; entries: Omit<Entry, 'subject' | 'checkedOn'>[]};
+type EntryFile = {
+  checkedOn: string;
+  entries: (Omit<Entry, 'subject' | 'checkedOn' | 'asks'> & {asks: string})[];
+};
 
 const FIGURES = new Map<string, string>([
   ['bidGuaranteePercent', String(BID_GUARANTEE_PERCENT)],
@@ -28,11 +35,12 @@ const FIGURES = new Map<string, string>([
 ]);
 
 function readEntries(folder: string, subject: string): Entry[] {
-  const {checkedOn, entries} = readData<EntryFile>(`${folder}/${subject}.yaml`);
+  const {entries, ...shared} = readData<EntryFile>(`${folder}/${subject}.yaml`);
   return entries.map(entry => ({
+    ...shared,
     ...entry,
     subject,
-    checkedOn,
+    asks: entry.asks.split(' | '),
     text: entry.text.replace(/\{(\w+)\}/g, (blank, name: string) => FIGURES.get(name) ?? blank),
   }));
 }

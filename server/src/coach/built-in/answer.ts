@@ -1,40 +1,51 @@
 import type {Evidence, Pinned, Reply} from '../evidence';
-import {findEntry, type Entry} from '../guide';
-import {chooseEntries} from '../search/choose-entries';
+import {chooseEntries, type Choice} from '../search/choose-entries';
 import {compose, type Part} from './compose';
 import {BID_ANSWERS} from './from-bid';
 import {notFound, quoteBestPassage} from './from-documents';
 import {answerFromGuide, recite} from './from-guide';
 
-/** On a bid, the guide speaks only when it fits this well, since most questions there are about the documents. */
-const SURE_FROM = 0.7;
+const NEAREST =
+  'I am not sure that I follow, and I only cover federal bidding. The nearest thing in my guide:';
+const DO_NOT_KNOW =
+  "I don't know that one. I only cover federal bidding: bonds, wages, forms, set-asides, SAM registration and getting paid. Try other words, or open a bid and ask there, where I can search its documents. The contracting officer or an APEX Accelerator can also help.";
 
 const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general)\b/i;
 
-function answerAboutBid(evidence: Evidence, pinned: Pinned, entries: Entry[]): Part[] {
-  const {question, guide} = evidence;
-  const sure = (guide[0]?.score ?? 0) >= SURE_FROM ? entries[0] : undefined;
-  const general = answerFromGuide(sure ? [sure] : [], evidence);
-  const asksMeaning = ASKS_MEANING.test(question);
+function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choice): Part[] {
+  const {question} = evidence;
+  const entry = fit === 'nearest' ? undefined : entries[0];
+  const general = answerFromGuide(entry ? [entry] : [], evidence);
+  const isGeneral = entry && (ASKS_MEANING.test(question) || entry.sameOnEveryBid);
   if (pinned.topic) {
-    return [...(asksMeaning ? general : []), ...BID_ANSWERS[pinned.topic](pinned, question)];
+    const meaning = ASKS_MEANING.test(question) && entry?.citation ? general : [];
+    return [...meaning, ...BID_ANSWERS[pinned.topic](pinned, question)];
   }
   const passage = quoteBestPassage(pinned);
-  if (sure?.subject === 'replies') {
+  if (entry && fit === 'close' && !entry.citation) {
     return general;
   }
-  if (sure && (asksMeaning || sure.subject === 'registration')) {
+  if (isGeneral && fit === 'close') {
     return [...general, passage];
   }
-  return [passage ?? notFound(pinned), sure && recite(sure, '**In general:** ')];
+  const rule = entry?.citation && recite(entry, '**In general:** ');
+  return passage ? [passage, fit === 'close' && rule] : [notFound(pinned), rule];
 }
 
 /** Composes an answer from the evidence alone, with no model. */
 export function answerBuiltIn(evidence: Evidence): Reply {
-  const entries = chooseEntries(evidence.guide);
-  if (evidence.pinned && entries[0]?.subject !== 'refusals') {
-    return compose(answerAboutBid(evidence, evidence.pinned, entries));
+  const choice = chooseEntries(evidence.guide, evidence.question);
+  const [entry] = choice.entries;
+  if (entry?.subject === 'refusals' && choice.fit === 'close') {
+    return recite(entry, "I can't help with that. ");
   }
-  return compose(answerFromGuide(entries.length > 0 ? entries : [findEntry('unknown')!], evidence));
+  if (evidence.pinned) {
+    return compose(answerAboutBid(evidence, evidence.pinned, choice));
+  }
+  return compose(
+    entry
+      ? [choice.fit === 'nearest' && NEAREST, ...answerFromGuide(choice.entries, evidence)]
+      : [DO_NOT_KNOW],
+  );
 }

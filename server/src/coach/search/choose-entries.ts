@@ -1,18 +1,39 @@
 import type {Entry} from '../guide';
+import {isInField} from './guide-search';
 import type {Match} from './matcher';
 
-const ANSWERS_FROM = 0.36;
-const NEAR_TIE = 0.9;
+export type Choice = {
+  /** The entry that answers, and a second that is nearly as likely to. None when the guide does not know. */
+  entries: Entry[];
+  /** `close` accounts for most of the question; `nearest` is only the best that the guide has. */
+  fit: 'close' | 'likely' | 'nearest';
+};
 
-/** The entry that answers, and a second one where it is nearly as likely to; none when the guide does not know. */
-export function chooseEntries([best, next]: Match<Entry>[]): Entry[] {
-  if (!best || best.score < ANSWERS_FROM) {
-    return [];
+const CLOSE_SCORE = 0.6;
+const LIKELY = {score: 0.42, weight: 3.2};
+const NEAREST_WEIGHT = {inField: 1.4, outside: 2.1};
+/** The less sure the first entry is, the further behind a second may be. */
+const SECOND_FROM = {close: 0.92, likely: 0.82, nearest: 0.7};
+
+/** Replies that say what the Coach cannot know or do, and so read well beside a rule. */
+const LIMITS = ['winning-price', 'do-it-for-me', 'tax-legal'];
+
+const canPair = ({item}: Match<Entry>): boolean => !!item.citation || LIMITS.includes(item.id);
+
+function fitOf({score, weight}: Match<Entry>): Choice['fit'] {
+  if (score >= CLOSE_SCORE) {
+    return 'close';
   }
-  const areRules = [best, next].every(
-    match => match?.item.citation && match.item.subject !== 'refusals',
-  );
-  return next && areRules && next.score >= best.score * NEAR_TIE
-    ? [best.item, next.item]
-    : [best.item];
+  return score >= LIKELY.score || weight >= LIKELY.weight ? 'likely' : 'nearest';
+}
+
+export function chooseEntries([best, next]: Match<Entry>[], question: string): Choice {
+  const fit = best ? fitOf(best) : 'nearest';
+  const leastWeight = NEAREST_WEIGHT[isInField(question) ? 'inField' : 'outside'];
+  if (!best || (fit === 'nearest' && best.weight < leastWeight)) {
+    return {entries: [], fit};
+  }
+  const isTie =
+    next && canPair(best) && canPair(next) && next.score >= best.score * SECOND_FROM[fit];
+  return {entries: isTie ? [best.item, next.item] : [best.item], fit};
 }

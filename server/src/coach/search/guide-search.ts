@@ -2,8 +2,9 @@ import {lazily, readData} from '../data-files';
 import {allEntries, findEntry, type Entry} from '../guide';
 import type {Exchange} from '../threads';
 import {createMatcher, toQuery, type Match, type Query} from './matcher';
+import {entrySignalledBy} from './signs';
 import {createSpeller} from './spelling';
-import {language, MONEY, termsOf, wordsOf} from './words';
+import {hintsOf, language, MONEY, termsOf, wordsOf} from './words';
 
 export type BidTopic =
   | 'deadline'
@@ -29,11 +30,14 @@ export type BidTopic =
 
 const REFERS_BACK =
   /\b(it|its|that|thats|this|those|them|one|ones|there|tho|though|instead|then)\b|^(and|but|so|ok|okay|what about|how about|what if)\b/;
+/** Terms that ask about a subject without naming one. */
+const ASPECTS = ['howlong', 'howmuch', 'cost', 'price', 'sign', 'due', 'form'];
 const CARRIED_OVER = 0.35;
 const SAME_SUBJECT = 1.15;
-const STANDS_ALONE_FROM = 0.8;
+const BACKGROUND = 0.65;
+const STANDS_ALONE_FROM = 0.7;
 const TOPIC_COVERAGE = 0.7;
-const TOPIC_LIKENESS = 0.45;
+const TOPIC_SCORE = 0.45;
 
 const bidTopics = lazily(() =>
   Object.entries(readData<Record<BidTopic, string>>('coach/bid-topics.yaml')).map(
@@ -45,18 +49,19 @@ const bidTopics = lazily(() =>
 );
 
 const matchEntries = lazily(() =>
-  createMatcher(allEntries(), ({title, asks, text, citation}) => ({
+  createMatcher(allEntries(), ({title, asks, words, text, citation}) => ({
     asks: [title, ...asks],
+    words,
     text: citation ? text : '',
   })),
 );
 
-const matchTopics = lazily(() => createMatcher(bidTopics(), ({asks}) => ({asks, text: ''})));
+const matchTopics = lazily(() => createMatcher(bidTopics(), topic => topic));
 
 const speller = lazily(() =>
   createSpeller([
     ...language().words,
-    ...allEntries().flatMap(({asks, text}) => wordsOf([...asks, text].join(' '))),
+    ...allEntries().flatMap(({asks, words, text}) => wordsOf([...asks, words, text].join(' '))),
     ...bidTopics().flatMap(({asks}) => wordsOf(asks.join(' '))),
   ]),
 );
@@ -67,7 +72,7 @@ const termsIn = (question: string): string[] => termsOf(wordsOf(question).map(co
 
 /** "What about $200k?" asks the last question again. */
 export const isOnlyAnAmount = (question: string): boolean => {
-  const terms = termsIn(question);
+  const terms = termsIn(question).map(term => (/^\d{2,3}$/.test(term) ? MONEY : term));
   return (
     terms.includes(MONEY) &&
     terms.every(term => [MONEY, 'job', 'bid', 'price', 'instead'].includes(term))
@@ -77,29 +82,59 @@ export const isOnlyAnAmount = (question: string): boolean => {
 export const refersBack = (question: string): boolean =>
   REFERS_BACK.test(wordsOf(question).join(' '));
 
+export const isInField = (question: string): boolean =>
+  termsIn(question).some(term => language().field.has(term));
+
+/** In a story that ends in a question, the question counts most. */
+function queryOf(question: string): Query {
+  const asked = question
+    .split(/(?<=[.?!])\s+/)
+    .filter((sentence, at, all) => sentence.endsWith('?') || at === all.length - 1)
+    .join(' ');
+  return new Map([
+    ...toQuery(termsIn(question), BACKGROUND),
+    ...toQuery([...termsIn(asked), ...hintsOf(wordsOf(question))]),
+    // "True?" or "Is that a problem?" leaves the subject in the story.
+    ...toQuery(termsIn(asked).length < 3 ? termsIn(question) : []),
+  ]);
+}
+
+const certain = (item: Entry): Match<Entry> => ({item, weight: Infinity, score: 1, coverage: 1});
+
 /** The guide's entries for a question, best first. A follow-up borrows its subject from the `last` exchange. */
-export function searchGuide(question: string, last?: Exchange): Match<Entry>[] {
-  const terms = termsIn(question);
-  const alone = matchEntries()(toQuery(terms));
+export function searchGuide(
+  question: string,
+  last?: Pick<Exchange, 'question' | 'sources'>,
+): Match<Entry>[] {
+  const query = queryOf(question);
+  const alone = matchEntries()(query);
+  const signalled = entrySignalledBy(question);
+  if (signalled) {
+    return [certain(findEntry(signalled)!), ...alone.filter(({item}) => item.id !== signalled)];
+  }
   const earlier = last?.sources.flatMap(source =>
     source.kind === 'guide' ? (findEntry(source.entryId) ?? []) : [],
   )[0];
+  const terms = termsIn(question);
   if (!last || !earlier) {
-    return alone;
+    return terms.length === 0 ? [certain(findEntry('greeting')!)] : alone;
   }
   if (terms.length === 0 || isOnlyAnAmount(question)) {
-    return [{item: earlier, score: 1, coverage: 1, likeness: 1}];
+    return [certain(earlier)];
   }
-  const isClear = terms.length > 2 && (alone[0]?.score ?? 0) >= STANDS_ALONE_FROM;
+  const [best] = alone;
+  const isClear =
+    best && best.score >= STANDS_ALONE_FROM && (terms.length > 2 || best.item.id === 'thanks');
   const isFollowUp =
     !isClear &&
-    (refersBack(question) || terms.every(term => term.startsWith('how') || term === 'cost'));
-  const query: Query = new Map([
+    (refersBack(question) ||
+      terms.every(term => language().weak.has(term) || ASPECTS.includes(term)));
+  const inContext: Query = new Map([
     ...toQuery(termsIn(`${earlier.title} ${last.question}`), CARRIED_OVER),
-    ...toQuery(terms),
+    ...query,
   ]);
   const touched = new Set(alone.map(({item}) => item));
-  return (isFollowUp ? matchEntries()(query).filter(({item}) => touched.has(item)) : alone)
+  return (isFollowUp ? matchEntries()(inContext).filter(({item}) => touched.has(item)) : alone)
     .map(match => ({
       ...match,
       score: match.score * (match.item.subject === earlier.subject ? SAME_SUBJECT : 1),
@@ -109,8 +144,8 @@ export function searchGuide(question: string, last?: Exchange): Match<Entry>[] {
 
 /** Which of a bid's own fields or facts a question asks for, if any. */
 export function findBidTopic(question: string): BidTopic | null {
-  const [best] = matchTopics()(toQuery(termsIn(question)));
-  return best && best.coverage >= TOPIC_COVERAGE && best.likeness >= TOPIC_LIKENESS
+  const [best] = matchTopics()(queryOf(question));
+  return best && best.coverage >= TOPIC_COVERAGE && best.score >= TOPIC_SCORE
     ? best.item.topic
     : null;
 }

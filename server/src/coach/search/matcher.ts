@@ -1,75 +1,107 @@
-import {language, MONEY, termsOf, wordsOf} from './words';
+import {hintsOf, language, MONEY, termsOf, wordsOf} from './words';
 
-/** A question's terms, each with how much it counts: 1, or less when carried over from an earlier one. */
+/** A question's terms, each with how much it counts: 1, or less when it is only background. */
 export type Query = Map<string, number>;
 
 export type Match<T> = {
   item: T;
+  /** How much points to the item. One rare word that it is often asked with gives about 3. */
+  weight: number;
+  /** That weight as a share of the whole question's, from 0 to 1. */
   score: number;
-  /** The share of the question that the item's words account for. */
+  /** The share of the question that is among the item's words at all. */
   coverage: number;
-  /** How alike the question and the item's nearest way of asking are, from 0 to 1. */
-  likeness: number;
 };
 
-type Wording = {asks: string[]; text: string};
+type Wording = {asks: string[]; words?: string; text?: string};
 
-const IN_TEXT_ONLY = 0.45;
+/** A term's use in one ask counts 1. */
+const USE_IN_WORDS = 1.3;
+const USE_IN_TEXT = 0.3;
+const USES_FOR_HALF_STRENGTH = 0.55;
+
+const HINT = 0.2;
 const MINOR_TERM = 0.4;
-const UNKNOWN_TERM = 0.6;
-const LIKENESS_SHARE = 0.45;
+const UNKNOWN_TERM = 0.45;
+const LIKENESS_SHARE = 0.4;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-const isMinor = (term: string): boolean =>
-  term === MONEY || language().trades.has(term) || /^\d$/.test(term);
+function importanceOf(term: string): number {
+  const {hints, weak, trades} = language();
+  if (hints.has(term)) {
+    return HINT;
+  }
+  return term === MONEY || weak.has(term) || trades.has(term) || /^\d\d?$/.test(term)
+    ? MINOR_TERM
+    : 1;
+}
+
+function termSet(text = ''): Set<string> {
+  const words = wordsOf(text);
+  return new Set([...termsOf(words), ...hintsOf(words)]);
+}
 
 export const toQuery = (terms: string[], weight = 1): Query =>
   new Map(terms.map(term => [term, weight]));
 
-/** Ranks items by how much of a question they cover, and by how like it one of their `asks` is. Rare terms count most. */
+function tally(counts: Iterable<[string, number]>[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const [term, count] of counts.flatMap(some => [...some])) {
+    totals.set(term, (totals.get(term) ?? 0) + count);
+  }
+  return totals;
+}
+
+/** Ranks items by how much of a question they cover, and by how much of one of their `asks` it holds. Rare terms count most. */
 export function createMatcher<T>(
   items: T[],
   wordingOf: (item: T) => Wording,
 ): (query: Query) => Match<T>[] {
   const indexed = items.map(item => {
     const wording = wordingOf(item);
-    const asks = wording.asks.map(ask => new Set(termsOf(wordsOf(ask))));
-    const strength = toQuery(termsOf(wordsOf(wording.text)), IN_TEXT_ONLY);
-    for (const term of new Set(asks.flatMap(ask => [...ask]))) {
-      const uses = asks.filter(ask => ask.has(term)).length + Number(strength.has(term));
-      strength.set(term, uses > 1 ? 1 : 0.85);
-    }
-    return {item, asks, strength};
+    const asks = wording.asks.map(termSet);
+    const pointers = wording.words?.split(', ').map(termSet) ?? [];
+    const uses = tally([
+      ...asks.map(ask => toQuery([...ask])),
+      // "Green card" points somewhere only as a whole.
+      ...pointers.map(terms => toQuery([...terms], terms.size > 1 ? USE_IN_TEXT : USE_IN_WORDS)),
+      toQuery([...termSet(wording.text)], USE_IN_TEXT),
+    ]);
+    const strength = new Map(
+      [...uses].map(([term, count]) => [term, count / (count + USES_FOR_HALF_STRENGTH)]),
+    );
+    return {item, asks: [...asks, ...pointers.filter(({size}) => size > 1)], strength};
   });
-  const spread = new Map<string, number>();
-  for (const [term, strength] of indexed.flatMap(entry => [...entry.strength])) {
-    spread.set(term, (spread.get(term) ?? 0) + strength);
-  }
-  const rarityAt = (count: number): number => Math.log(1 + items.length / (count + 1));
+  const spread = tally(indexed.map(({strength}) => strength));
   const rarity = (term: string): number =>
-    (spread.has(term) ? rarityAt(spread.get(term)!) : UNKNOWN_TERM * rarityAt(0)) *
-    (isMinor(term) ? MINOR_TERM : 1);
+    Math.log(1 + items.length / ((spread.get(term) ?? 0) + 2)) *
+    importanceOf(term) *
+    (spread.has(term) ? 1 : UNKNOWN_TERM);
 
   return query => {
     const weights = [...query].map(([term, weight]) => ({term, weight: weight * rarity(term)}));
-    const total = sum(weights.map(({weight}) => weight));
+    const weigh = (share: (term: string) => number | boolean | undefined): number =>
+      sum(weights.map(({term, weight}) => weight * Number(share(term) ?? 0)));
+    const total = weigh(() => 1);
     return indexed
-      .filter(({strength}) => weights.some(({term}) => strength.has(term)))
+      .filter(({strength}) =>
+        weights.some(({term}) => strength.has(term) && !language().hints.has(term)),
+      )
       .map(({item, asks, strength}) => {
-        const coverage =
-          sum(weights.map(({term, weight}) => weight * (strength.get(term) ?? 0))) / total;
         const likeness = Math.max(
           ...asks.map(ask => {
-            const shared = sum(weights.map(({term, weight}) => (ask.has(term) ? weight : 0)));
-            return shared && shared / Math.sqrt(total * sum([...ask].map(rarity)));
+            const shared = weigh(term => ask.has(term));
+            return shared && shared ** 2 / sum([...ask].map(rarity));
           }),
         );
+        const weight =
+          LIKENESS_SHARE * likeness + (1 - LIKENESS_SHARE) * weigh(term => strength.get(term));
         return {
           item,
-          coverage,
-          likeness,
-          score: LIKENESS_SHARE * likeness + (1 - LIKENESS_SHARE) * coverage,
+          weight,
+          score: weight / total,
+          coverage: weigh(term => strength.has(term)) / total,
         };
       })
       .sort((a, b) => b.score - a.score);

@@ -1,8 +1,10 @@
 import {stemmer} from 'stemmer';
-import {AMOUNT} from '../amounts';
+import {AMOUNT, withDigits} from '../amounts';
 import {lazily, readData} from '../data-files';
 
-type WordsFile = {filler: string; trades: string; same: Record<string, string>};
+type WordsFile = Record<'filler' | 'hints' | 'weak' | 'field' | 'trades', string> & {
+  same: Record<string, string>;
+};
 
 /** Stands for any amount of money. */
 export const MONEY = 'usd';
@@ -12,7 +14,7 @@ const LONGEST_PHRASE = 5;
 /** Lower-case words. "SF-1442" and "sf1442" both give "sf", "1442". */
 export function wordsOf(text: string): string[] {
   return (
-    text
+    withDigits(text)
       .toLowerCase()
       .replace(AMOUNT, ` ${MONEY} `)
       .replace(/['’]/g, '')
@@ -25,11 +27,14 @@ export function wordsOf(text: string): string[] {
 export const stemsOf = (text: string): string[] => wordsOf(text).map(stemmer);
 
 export const language = lazily(() => {
-  const {filler, trades, same} = readData<WordsFile>('coach/words.yaml');
+  const {filler, hints, weak, field, trades, same} = readData<WordsFile>('coach/words.yaml');
   return {
     filler: new Set(wordsOf(filler)),
+    hints: new Set(wordsOf(hints)),
+    weak: new Set(stemsOf(weak)),
+    field: new Set(stemsOf(field)),
     trades: new Set(stemsOf(trades)),
-    words: wordsOf([filler, trades, ...Object.values(same)].join(' ')),
+    words: wordsOf([filler, weak, trades, ...Object.values(same)].join(' ')),
     terms: new Map(
       Object.entries(same).flatMap(([term, phrases]) =>
         phrases.split(', ').map(phrase => [stemsOf(phrase).join(' '), stemmer(term)]),
@@ -61,3 +66,6 @@ export function readPhrases<T>(
 /** What a question is about: stems, with slang and synonyms replaced by one term each. */
 export const termsOf = (words: string[]): string[] =>
   readPhrases(words, language().terms).map(({stems, known}) => known ?? stems);
+
+export const hintsOf = (words: string[]): string[] =>
+  words.map(word => language().terms.get(word) ?? word).filter(word => language().hints.has(word));
