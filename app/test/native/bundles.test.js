@@ -45,6 +45,12 @@ for (const platform of ['android', 'ios']) {
       assert.ok(!code.includes('offline-worker') && !code.includes('TypeBox.Kind'));
     });
 
+    test('buys through the native module, and holds no test store', () => {
+      const code = readFileSync(bundle, 'utf8');
+      assert.ok(code.includes("getEnforcing('StoreBilling')"));
+      assert.ok(!code.includes('test-store') && !code.includes('Store outage'));
+    });
+
     test(
       'compiles to Hermes bytecode',
       {skip: !hermesBuild && 'Hermes ships no compiler for this processor'},

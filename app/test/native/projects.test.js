@@ -96,7 +96,12 @@ test('an iOS release build stops unless the server is https', () => {
 
 test('every native library autolinks on both platforms, and the Podfile finds its scripts', () => {
   const linked = Object.values(config.dependencies);
-  for (const name of ['@bugsnag/react-native', 'react-native-webview', 'react-native-screens']) {
+  for (const name of [
+    '@bugsnag/react-native',
+    'react-native-webview',
+    'react-native-screens',
+    'store-billing',
+  ]) {
     assert.ok(config.dependencies[name], name);
   }
   assertExist(

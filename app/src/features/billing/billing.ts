@@ -97,7 +97,8 @@ async function purchase(productId: ProductId, profileId: string): Promise<Outcom
 }
 
 async function restore(): Promise<Outcome> {
-  await storefront.syncWithStore();
+  // What the device already lists is worth sending even if the sync fails.
+  const syncFailure = await storefront.syncWithStore().then(() => null, outcomeOfError);
   const verdict = firstOf(
     await reconcile(),
     'unconfirmed',
@@ -106,7 +107,7 @@ async function restore(): Promise<Outcome> {
     'pending',
     'refused',
   );
-  return verdict === 'in_force' ? 'restored' : (verdict ?? 'nothing_to_restore');
+  return verdict === 'in_force' ? 'restored' : (verdict ?? syncFailure ?? 'nothing_to_restore');
 }
 
 /** The App Store or Google Play on a phone, and the test store in a browser. */
