@@ -1,89 +1,196 @@
-# Words of a question that solicitations use everywhere or not at all, so they prove nothing.
-weak: >-
-  able allow allowed bid big contract contractor day document expect far government happen include
-  job kind list long make mention often ok okay project provide require required requirement rule
-  solicitation soon specific take told type work
+# Each line is one thing, as contractors say it and as solicitations write it. The words before ">"
+# stand for each other. Those after it are only looked for in documents.
 
-# Each line is one thing, as contractors say it and as solicitations write it.
-same:
-  - site visit, walkthrough, walk through, walk thru, job walk, pre bid conference, pre proposal conference
-  - bid, offer, proposal, quote, quotation, offeror, bidder
-  - submit, send, turn in, hand in, submission, upload, deliver
-  - hours, what time, working hours, duty hours, work schedule
-  - weekend, saturday, sunday, monday through friday
-  - night, evening, after hours, outside of these hours, duty hours
-  - trash, debris, garbage, waste, refuse, rubbish, dumpster
-  - haul, dispose, disposal, dump, get rid, throw away
-  - clean up, cleanup, clean, housekeeping
-  - outage, shut off, shutoff, shut down, shutdown, turn off, cut power, interruption
-  - power, electricity, electrical, utility
-  - hot work, weld, torch, braze, burn permit, open flame
-  - dig, digging, excavation, excavate, trench
-  - notice, advance, ahead, prior, heads up, notify
-  - badge, pass, base access, visitor, get on base, credential, identification
-  - background check, criminal history, felony, vetting
-  - crew, guys, workers, employees, personnel, staff
-  - superintendent, foreman, supervisor, super
-  - project manager, pm
-  - safety officer, ssho, safety and health officer, safety guy, safety person
-  - quality control, qc, qcm, cqc
-  - experience, qualifications, years experience
-  - warranty, guarantee, warrant
-  - brand, manufacturer, model, make and model, existing unit
-  - air handler, air handling unit, ahu
-  - rooftop unit, rtu
-  - vfd, variable frequency drive
-  - test and balance, tab, balancing, balance
-  - replace, swap, change out, replacement
-  - demo, demolition, demolish, tear out, tear off, remove
-  - store, storage, staging, stage, laydown, lay down
-  - park, parking
-  - toilet, restroom, bathroom, porta potty, portable toilet, sanitary facilities
-  - damage, break, broken
-  - hazardous, hazmat, chemical, toxic
-  - refrigerant, freon
-  - pick the winner, choose, who wins, decide, basis for award, basis of award, evaluate, evaluation, judged, scored
-  - lowest price, low bid, cheapest, lpta
-  - past performance, references, track record, past projects, past jobs
-  - page limit, how many pages, page limitation, page count, pages
-  - font, typeface
-  - limit, maximum, max, exceed, limitation, cap
-  - minimum, at least, min
-  - invoice, bill, billing, payment request, get paid, wawf
-  - liquidated damages, lds, penalty, late fee, finish late
-  - finish, complete, completion, done, period of performance
-  - start, begin, commence
-  - notice to proceed, ntp
-  - hold my price, acceptance period, good for, valid, remain firm, government acceptance
-  - insurance, coverage, insured
-  - subcontractor, sub, subcontract
-  - self perform, own organization, own forces, limitations on subcontracting
-  - joint venture, jv, teaming
-  - drawings, plans, blueprints, prints
-  - as built, record drawings
-  - spec, specification
-  - permit, clearance
-  - license, licensed, registered
-  - meeting, conference
-  - kickoff, preconstruction, pre construction
-  - photo, picture, photograph, camera
-  - occupied, occupant, vacant, unoccupied, tenant
-  - furnish, supply, provide, supplied
-  - rate, wage, pay, per hour, hourly
-  - size, square feet, square footage, sf, dimensions
-  - thick, thickness, mil, gauge
-  - tall, height, high
-  - color, colour
-  - ship, deliver, delivery, fob
-  - quantity, qty
-  - funds, funding, funded, money
-  - email, e mail
-  - fax, facsimile
-  - phone, telephone, call
-  - smoke, smoking, tobacco
-  - schedule, gantt, timeline
-  - inspection, inspect, punch list, sign off
-  - contract type, firm fixed price, fixed price, pricing arrangement
-  - american made, buy american, domestic, imported, foreign
-  - training, train, instruction
-  - manual, o m, operation and maintenance
+# Bidding
+- site visit, walkthrough, walkthru, walk through, walk thru, job walk, site walk, pre bid, prebid, pre proposal conference
+- bid, offer, proposal, quote, quotation > offeror, bidder, quoter
+- submit, send, send in, turn in, hand in, submission, upload > submittal, deliver, provide
+- paperwork > form, documentation, submittal
+- question, rfi, inquiry > clarification
+- due, deadline > no later than, submit, received by
+- late bid, late proposal, late quote, late offer, bid is late, quote is late, miss the deadline > late submission, received after, exact time
+- email, e mail > electronic mail, electronically
+- fax, facsimile
+- mail, paper, hard copy, hardcopy, paper copy, hand deliver, drop off, hand carry, in person
+- online, portal, website, web site > electronically, https
+- phone, telephone, phone number, cell
+- contact, poc, point of contact
+- page limit, how many pages, page limitation, page count, max pages > pages
+- font, typeface
+- file size, attachment size, how big a file > mb, gb, megabyte, gigabyte
+- file format, file type, format > pdf, excel
+- zip file, zipped, compressed > zip
+- sign, signature
+- withdraw, pull my bid, take back, retract
+- change my bid, revise, modify > modification
+- amendment, addendum, addenda
+- alternate, option, additive, add alt
+- line item, clin, bid item, price schedule, bid schedule, bid sheet
+- breakdown, break down, break out, breakout, broken out, broken down, itemize
+- partial bid, bid part, bid only part, split award, multiple awards, all or none, all or nothing > all items, single award, all line items, one contractor
+- hold my price, hold the price, hold our price, hold my bid, hold my quote, acceptance period, good for, stay good, valid > remain firm, government acceptance, hold the prices
+- contract type, type of contract, kind of contract, fixed price, lump sum, time and materials > pricing arrangement, ffp
+- budget, magnitude, cost limit, price range > cost limitation, estimated cost, estimated price
+- funds, money > appropriated
+- escalation, price adjustment, price increase, prices go up, tariff, inflation
+- tax, sales tax, tax exempt
+- size standard, count as small, considered small
+- sam, system for award management
+- cybersecurity, cyber, cmmc, nist, sprs
+
+# Choosing the winner
+- pick the winner, pick a winner, winner, who wins, choose, decide, evaluate, judge, score, select > basis for award, basis of award, award will be made
+- lowest price, low price, low bid, lowest bid, low bidder, lowest bidder, cheapest, lowest, lpta > best value, tradeoff, trade off
+- matters more, matters most, more important, most important, counts more, weighted > relative importance, order of importance, equal in importance, approximately equal
+- negotiate, haggle, discussions, best and final
+- past performance, references, track record > cpars, questionnaire
+- past projects, past jobs, past work, similar jobs, similar projects, previous jobs, previous projects, example projects, project examples, old jobs > experience, relevant projects, examples of projects, projects submitted, past performance
+- questionnaire, ppq, survey form
+- how recent, how old, how far back, recent > recency, within the last, within the past, last years
+- experience, qualifications
+- resume, cv
+- debrief, feedback, why i lost
+- responsibility determination, financials, financial statement, bank letter, bank reference, credit reference > financial, pre award survey
+- thrown out, tossed, disqualify, reject, ineligible, nonresponsive > unacceptable, not be considered
+
+# The firm and its people
+- subcontractor, sub, subcontract, sub out, farm out
+- self perform, do myself, do ourselves, own forces, own crew, in house > own organization, limitations on subcontracting
+- joint venture, jv, teaming, team up, partner, mentor protege
+- crew, guy, worker, employee, personnel, staff, tech, technician, people
+- superintendent, foreman, supervisor, super
+- project manager, pm
+- safety officer, ssho, safety and health officer, safety guy, safety person, safety manager
+- quality control, qc, qcm, cqc, qa
+- two hats, both jobs, double up, same person, same guy, dual role > serve as, fulfill the role, more than one, dual hat, other duties
+- license, licensed > registered, certified
+- certification, cert, certificate, certified
+- apprentice, helper, trainee
+- citizen, citizenship, immigrant, green card, visa, foreign national, undocumented > alien, e verify, employment eligibility
+- english, spanish, language
+- uniform, dress code, shirt, clothing, attire
+- drug test, drug screen, drug testing, urinalysis
+- vaccine, vaccination, shots, immunization, tb test > tuberculosis
+- insurance, insured, coverage
+- workers comp, workmans comp, workers compensation > workmen
+- liability > bodily injury
+- bid bond, bid guarantee, bid guaranty, offer guarantee, bid security
+- bonding capacity, bonding letter, surety letter, bonding company, surety
+- rate, wage, hourly, per hour, an hour, scale, prevailing wage, pay
+- fringe, benefits > health and welfare
+- overtime, ot, time and a half
+- sick leave, sick pay, sick time, sick days
+
+# Getting on site
+- badge, id card, pass, credential > identification
+- get on base, get on post, get on site, get onto the base, get on the base, base access, site access, gate, get in > access, visitor, badge, entry
+- background check, criminal, felony, felon, criminal record, vetting, fingerprint, dui, conviction > background investigation
+- escort, escorted, chaperone > accompanied
+- security clearance, secret clearance, clearance > classified
+- hours, what time, working hours, work hours, duty hours, business hours > work schedule
+- weekend, saturday, sunday > monday through friday, monday friday, monday thru friday, weekday
+- night, evening, after hours, second shift, overnight, off hours, work late > outside of these hours, duty hours, working hours, business hours
+- holiday, christmas, thanksgiving, labor day, memorial day
+- occupied, occupant, vacant, unoccupied, tenant, empty, in the building, in use, moved out, stay open > occupancy, remain open, remain operational
+- park, parking
+- truck, van, vehicle, car
+- store, storage, staging, stage, laydown, lay down, conex, stockpile
+- trailer, field office, job shack, site office
+- toilet, restroom, bathroom, porta potty, porta john, portable toilet, latrine > sanitary facilities
+- power, electricity, electric, plug in > utility
+- outage, shut off, shutoff, shut down, shutdown, turn off, cut power, kill, lockout > interruption, interrupt
+- road closure, close the road, lane closure, traffic control, detour, flagger > closure, traffic
+- smoke, smoking, tobacco, vape, cigarette
+- photo, picture, photograph, camera
+- gun, firearm, weapon
+- noise, loud, noisy, quiet
+- weather, rain, snow, rain days
+- phase, phasing, sequence
+
+# Doing the work
+- notice, heads up, notify, warning, lead time, tell them > advance, ahead, prior, notification
+- start, begin, commence, mobilize
+- finish, complete, completion, done, wrap up > period of performance
+- notice to proceed, ntp, go ahead, green light
+- kickoff, kick off, preconstruction, pre construction, precon, pre con > post award
+- meeting, conference
+- schedule, gantt, timeline
+- daily report, daily log, dailies
+- submittal, cut sheet, product data, data sheet > shop drawing
+- drawing, plans, blueprint, prints
+- as built, asbuilt, record drawing, redline
+- cad, autocad, cadd, dwg
+- spec, specification
+- design build, design it, do the design > design after award
+- stamp, seal, stamped, pe > professional engineer, registered architect
+- code, standard > criteria, ufc
+- conflict, disagree, contradict, discrepancy, which wins, dont match > precedence, inconsistency, govern
+- permit > clearance, authorization
+- approve, sign off, permission, authorize
+- change order, changes, modification, mod, extra work
+- hidden conditions, unforeseen, surprise, differing site conditions
+- measure, measurement, field verify, takeoff, take off > verify
+- furnish, supply, provide
+- government furnished, owner furnished, gfe, gfp, government supply, government provide, they supply, they furnish
+- equipment > property, tools
+- brand, manufacturer, make and model, oem, brand name > model, mfr, mfg
+- substitute, substitution, or equal, equivalent, different brand, another brand, other brand, aftermarket, alternative > other manufacturers, brand name
+- used parts, used equipment, refurbished, rebuilt, remanufactured, reconditioned, second hand, gray market
+- part number, model number > p n, nsn
+- serial number > s n
+- american made, buy american, made in usa, made in america, domestic, imported, foreign, chinese, china, overseas
+- replace, swap, swap out, change out, replacement
+- fix, repair, patch, redo > correct
+- demo, demolition, demolish, tear out, tear off, rip out, gut, remove
+- damage, break, broken, ding, wreck
+- who pays, on me, on us, my dime, out of pocket, reimburse > expense, no cost, no additional cost, responsible, liable, responsibility
+- trash, debris, garbage, waste, rubbish, dumpster, junk, scrap > refuse
+- haul, haul off, dispose, disposal, dump, get rid, throw away, landfill
+- salvage, keep the old, turn over > property of the contractor, property of the government
+- clean up, cleanup, clean, housekeeping, sweep
+- recycle, green, sustainable > recovered, bio based, biobased
+- hazardous, hazmat, chemical, toxic, solvent
+- sds, msds, safety data sheet > material data sheet
+- spill, leak > release
+- asbestos, acm
+- lead paint, lead based paint, lbp > lead containing
+- mold, mildew, fungus
+- hot work, burn permit, open flame, fire watch
+- weld, torch, braze, solder, grind > hot work, burn permit, open flame
+- dig, excavation, excavate, trench, locates
+- safety plan, accident prevention plan > safety program, activity hazard analysis
+- accident, injury, injured, gets hurt, got hurt, mishap, incident, near miss
+- ppe, hard hat, safety glasses, protective equipment
+- fall protection, harness, tie off
+- inspection, inspect, inspector
+- punch list, punchlist, closeout, close out
+- training, train, class, orientation > instruction
+- manual, o m, operation and maintenance
+- warranty, guarantee, warrant, guaranty
+
+# Delivery and payment
+- ship, deliver, delivery, shipment, shipping > fob, f o b, freight
+- package, packaging, pack, crate
+- label, marking, tag
+- quantity, qty
+- invoice, bill, billing, payment request, get paid, pay app > wawf, ipp, payment
+- progress payment, draw, partial payment, monthly payment
+- retainage, retention, hold back, holdback, withhold > retain, no progress payments
+- deposit, up front, upfront, down payment, advance payment
+- liquidated damages, lds, penalty, late fee, finish late
+- cancel, terminate, termination, fire me
+
+# Measures
+- limit, maximum, max, cap, limitation, at most > exceed, no more than, up to
+- minimum, at least, min, smallest > no less than, not less than, no smaller than, or greater, or more
+- percent, percentage, share
+- square feet, square footage, square foot, sq ft, sqft, footage, how many squares > gsf, square yards
+- linear feet, lineal feet, lf, how many feet > feet, ft
+- size, dimension > inch, feet, ton, gallon, diameter, capacity
+- thick, thickness, gauge > mil, inch
+- tall, height, high > feet high, foot
+- deep, depth
+- wide, width
+- weigh, weight, heavy > pound, lb
+- color, colour
+- dollar value, dollar amount, dollar size, worth > value, cost, magnitude

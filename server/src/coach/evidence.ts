@@ -21,8 +21,8 @@ import {
   type BidTopic,
 } from './search/guide-search';
 import type {Match} from './search/matcher';
-import {searchPackage, toPackage, type Found, type Package} from './search/package-search';
-import {splitIntoPassages} from './search/passages';
+import {searchPackage, type Found} from './search/package-search';
+import {toPackage, type Package} from './search/passages';
 import {termsOf, wordsOf} from './search/words';
 import {exchangesOf, type Exchange, type Thread} from './threads';
 
@@ -79,7 +79,7 @@ export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
 
 async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promise<Package> {
   const key = JSON.stringify([job.description, documents.filter(({state}) => state === 'ready')]);
-  const pack = packages.get(key) ?? toPackage(splitIntoPassages(await readablePages(db, job)));
+  const pack = packages.get(key) ?? toPackage(await readablePages(db, job));
   packages.set(key, pack);
   return pack;
 }

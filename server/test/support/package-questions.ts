@@ -12,6 +12,7 @@ import {startServer} from './server';
 const FOLDER = join(ROOT, 'server/test/coach/packages');
 const SOURCES_COUNTED = 3;
 const DAYS_OPEN = 30;
+const SAYS_NOT_FOUND = /^[^.]*(not|n['’]t) (find|found|see|say|state|mention|specif)/i;
 
 export const QUESTION_FILES = readdirSync(FOLDER).map(name => join(FOLDER, name));
 
@@ -65,10 +66,10 @@ export function readPackage(file) {
   };
 }
 
-/** An unanswerable question passes when no passage is offered for it. */
-function passes({right}, sources) {
+/** An unanswerable question passes when the answer says so in its first sentence. */
+function passes({right}, {text, sources}) {
   if (!right) {
-    return sources.every(({kind}) => kind !== 'document');
+    return SAYS_NOT_FOUND.test(text);
   }
   return sources
     .slice(0, SOURCES_COUNTED)
@@ -108,7 +109,7 @@ export async function* askAboutPackages(packages, env = {}) {
           ...question,
           answer,
           problem,
-          passed: answer !== null && passes(question, answer.sources),
+          passed: answer !== null && passes(question, answer),
         };
       }
     }
@@ -123,6 +124,6 @@ export function scoreOf(results) {
   const declined = tally(results.filter(({right}) => !right));
   return {
     isMet: found.passed >= 0.9 * found.of && declined.passed === declined.of,
-    summary: `Right passage among the first three sources: ${found.passed} of ${found.of}. Unanswerable, and no passage offered: ${declined.passed} of ${declined.of}.`,
+    summary: `Right passage among the first three sources: ${found.passed} of ${found.of}. Unanswerable, and said to be so: ${declined.passed} of ${declined.of}.`,
   };
 }

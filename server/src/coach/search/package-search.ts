@@ -1,151 +1,161 @@
-import {stemmer} from 'stemmer';
-import {lazily, readData} from '../data-files';
-import {correctSpelling} from './guide-search';
-import type {Passage} from './passages';
-import {MONEY, readPhrases, stemsOf, wordsOf} from './words';
-
-/** A job's passages, and their text in lower case as one string, which is scanned faster than an index is built. */
-export type Package = {passages: Passage[]; text: string; starts: number[]};
+import {conceptsOf, placesOf, type Concept} from './concepts';
+import {passageAt, spanFrom, type Package, type Passage, type Span} from './passages';
 
 export type Found = Passage & {
-  score: number;
-  /** It holds enough of the question's telling words to be offered as the answer. */
+  /** It holds all that the question is about, so it can be offered as the answer. */
   answers: boolean;
+  /** It holds enough of that to be worth a look. */
+  related: boolean;
 };
 
-/** One thing that a question names: its own wording first, then others for it. */
-type Concept = {wordings: string[]; weak: boolean};
+/** Where a concept stands in one sentence, and how much it counts there. */
+type Mention = {worth: number; places: number[]};
+type Located = {weak: boolean; weight: number; mentions: Map<number, Mention>};
+type Scored = Span & {score: number; coverage: number};
 
 const SYNONYM = 0.8;
-const WEAK_WORD = 0.25;
-const ANSWERS_FROM = 0.62;
-const MAX_CONCEPTS = 16;
+const WEAK_WORD = 0.3;
+const IN_HEADING = 0.85;
+const JUST_BEFORE = 0.5;
+const SAME_SENTENCE_BONUS = 0.35;
+const HEADING_BONUS = 0.2;
+const SIDE_BY_SIDE_BONUS = 0.5;
+const SIDE_BY_SIDE_CHARS = 24;
+const EXPECTED_BOOST = 1.25;
+const BOILERPLATE_PENALTY = 0.6;
+
+const ANSWERS_FROM = 0.75;
+const RELATED_FROM = 0.4;
+const SHORTLIST = 120;
 const MAX_FOUND = 6;
+
+const COUNT = String.raw`(?:\d|\b(?:one|two|three|four|five|six|seven|ten|twelve|thirty))\)?`;
 
 /** What the answer to a kind of question looks like. */
 const EXPECTED: [RegExp, RegExp][] = [
   [
-    /\b(how (long|many|soon|far|early|often)|notice|when)\b/i,
-    /\d\)? ?(\w+ )?(day|week|month|year|hour|page)|daily|weekly/i,
+    /\b(how (long|soon|far|early|fast|old|recent)|notice|when|deadline|due)\b/i,
+    new RegExp(String.raw`${COUNT}[ -]?(\w+ )?(minute|hour|day|week|month|year)`, 'i'),
   ],
+  [/\bhow often\b/i, /daily|weekly|monthly|quarterly|annual|\b(each|every|per) (day|week|month)/i],
+  [/\bhow many\b/i, new RegExp(String.raw`[a-z] \(?\d*${COUNT} [a-z]{3}`)],
   [
-    /\b(how (much|many|big)|what (size|percent)|rate|limit)\b/i,
-    /\$ ?\d|\d ?(%|percent|[MG]B|pages|point)/i,
+    /\b(how (much|big|large|thick|tall|high|deep)|size|percent|percentage|rate|limit|max|maximum|minimum)\b/i,
+    /\$ ?\d|\d\)?[ -]?(%|percent|[MG]B|megabyte|page|point|inch|f[eo]*t\b|square|mil\b|ton|gauge|psi)/i,
   ],
   [/\b(hours|what time)\b/i, /\b0\d[03]0\b|\d:\d\d|\d ?[ap]\.?m/i],
+  [/\b(e-?mail|contact|phone|call)\b/i, /\w@\w|\d{3}-\d{4}/],
 ];
+
 /** Contents pages, lists of clauses and definitions name many things and settle none. */
-const BOILERPLATE = /\.{8} ?\d+\b|(\b2?52\.2\d\d-\d+\b.*){2}|["”] means\b/;
+const BOILERPLATE =
+  /\.{8} ?\d+\b(?!\.)|(\b2?52\.2\d\d-\d+\b.*){3}|((?<!\d )\b[A-Z][A-Za-z]{2} (19|20)\d\d\b.*){2}|["”],? means\b/;
 
-const vocabulary = lazily(() => {
-  const {weak, same} = readData<{weak: string; same: string[]}>('coach/document-words.yaml');
-  const synonyms = new Map<string, string[]>();
-  for (const line of same) {
-    const group = line.split(', ').map(phrase => stemsOf(phrase).join(' '));
-    group.forEach(phrase => synonyms.set(phrase, [...(synonyms.get(phrase) ?? []), ...group]));
-  }
-  return {weak: new Set(stemsOf(weak)), synonyms};
-});
+const ASKS =
+  /^(?:and |but |so )?(?:wh[aeioy]|how|is|are|do|does|did|can|could|will|would|should|any)/i;
 
-export function toPackage(passages: Passage[]): Package {
-  const lines = passages.map(({heading, quote}) => `${heading} | ${quote}\n`.toLowerCase());
-  let end = 0;
-  return {
-    passages,
-    text: lines.join(''),
-    starts: lines.map(line => (end += line.length) - line.length),
-  };
-}
-
-/** The passages that hold these stems in a row, by position. */
-function passagesWith({text, starts}: Package, wording: string): Set<number> {
-  const stems = wording.split(' ');
-  // A stem's last letter may not be the word's: "warranti" comes from "warranty".
-  const words = stems.map(
-    stem => `(${stem.length > 3 ? stem.replace(/(?<=b)l$|[ie]$/, '') : stem}[a-z]*)`,
-  );
-  const holding = new Set<number>();
-  const verdicts = new Map<string, boolean>();
-  let at = 0;
-  for (const match of text.matchAll(new RegExp(String.raw`\b${words.join('[ &/-]{1,3}')}`, 'g'))) {
-    if (!verdicts.has(match[0])) {
-      verdicts.set(
-        match[0],
-        stems.every((stem, index) => stemmer(match[index + 1]!) === stem),
-      );
-    }
-    while ((starts[at + 1] ?? Infinity) <= match.index) {
-      at += 1;
-    }
-    if (verdicts.get(match[0])) {
-      holding.add(at);
-    }
-  }
-  return holding;
-}
-
-function conceptsOf(question: string, {text}: Package): Concept[] {
-  const {weak, synonyms} = vocabulary();
-  const words = wordsOf(question)
-    .filter(word => word !== MONEY)
-    .map(word =>
-      correctSpelling(word) === word || synonyms.has(stemmer(word)) || text.includes(word)
-        ? word
-        : correctSpelling(word),
-    );
-  const phrases = new Map(
-    readPhrases(words, synonyms).map(({stems, known}) => [stems, known ?? []]),
-  );
-  return [...phrases]
-    .slice(0, MAX_CONCEPTS)
-    .map(([stems, known]) => ({wordings: [...new Set([stems, ...known])], weak: weak.has(stems)}));
-}
-
-/** How much a concept counts in each passage that holds it. One that no passage holds is the most telling of all. */
-function locate(
-  pack: Package,
-  {wordings, weak}: Concept,
-): {weight: number; hits: Map<number, number>} {
+/** A rare concept counts most, and one that the package never mentions most of all. */
+function locate({sentences, text}: Package, {wordings, weak}: Concept): Located {
   const rarity = (count: number): number =>
-    Math.log(1 + (pack.passages.length + 20) / (count + 1)) * (weak ? WEAK_WORD : 1);
-  const places = wordings.map(wording => passagesWith(pack, wording));
-  const anywhere = new Set(places.flatMap(holding => [...holding])).size;
-  const weight = rarity(Math.sqrt(anywhere * (places[0]!.size || anywhere)));
-  const hits = new Map<number, number>();
-  places.forEach((holding, index) => {
-    const worth = index === 0 ? weight : SYNONYM * Math.min(weight, rarity(holding.size));
-    holding.forEach(at => hits.set(at, Math.max(worth, hits.get(at) ?? 0)));
-  });
-  return {weight, hits};
-}
-
-/** The passages that bear on a question, best first. */
-export function searchPackage(pack: Package, question: string): Found[] {
-  const concepts = conceptsOf(question, pack);
-  const located = concepts.map(concept => locate(pack, concept));
-  const total = located.reduce((sum, {weight}) => sum + weight, 0);
-  const tallies = new Map<number, {score: number; covered: number}>();
-  for (const {weight, hits} of located) {
-    for (const [at, worth] of hits) {
-      const {score = 0, covered = 0} = tallies.get(at) ?? {};
-      tallies.set(at, {score: score + worth / total, covered: covered + weight / total});
+    Math.log(1 + (sentences.length + 100) / (count + 2)) * (weak ? WEAK_WORD : 1);
+  const found = wordings.map(wording => placesOf(wording, text));
+  const anywhere = found.reduce((sum, places) => sum + places.length, 0);
+  const weight = rarity(Math.sqrt(anywhere * (found[0]!.length || 1)));
+  const mentions = new Map<number, Mention>();
+  for (const [index, places] of found.entries()) {
+    const worth = index === 0 ? weight : SYNONYM * Math.min(weight, rarity(places.length));
+    let at = 0;
+    for (const place of places) {
+      while (sentences[at]!.end < place) {
+        at += 1;
+      }
+      const before = mentions.get(at) ?? {worth, places: []};
+      mentions.set(at, {worth: Math.max(worth, before.worth), places: [...before.places, place]});
     }
   }
+  return {weak, weight, mentions};
+}
+
+/** What one sentence holds, with more for concepts that stand side by side as they do in the question. */
+function scoreSentence(located: Located[], at: number): number {
+  let [held, paired] = [0, 0];
+  let previous: Mention | undefined;
+  for (const {mentions} of located) {
+    const mention = mentions.get(at);
+    const isNear = (place: number): boolean =>
+      mention!.places.some(
+        other => other !== place && Math.abs(other - place) <= SIDE_BY_SIDE_CHARS,
+      );
+    held += mention?.worth ?? 0;
+    paired +=
+      mention && previous?.places.some(isNear) ? Math.sqrt(mention.worth * previous.worth) : 0;
+    previous = mention;
+  }
+  return SAME_SENTENCE_BONUS * held + SIDE_BY_SIDE_BONUS * paired;
+}
+
+function scoreSpan(pack: Package, located: Located[], anchor: number): Scored {
+  const {first, last} = spanFrom(pack, anchor);
+  const positions = Array.from({length: last - first + 1}, (_none, index) => first + index);
+  let score = Math.max(...positions.map(at => scoreSentence(located, at)));
+  let [covered, telling] = [0, 0];
+  for (const {weak, weight, mentions} of located) {
+    const worthAt = (at: number | null): number => mentions.get(at ?? -1)?.worth ?? 0;
+    const inside = Math.max(...positions.map(worthAt));
+    const above = worthAt(pack.sentences[anchor]!.heading);
+    const before = Math.max(worthAt(first - 1), worthAt(first - 2));
+    score += Math.max(inside, IN_HEADING * above, JUST_BEFORE * before) + HEADING_BONUS * above;
+    telling += weak ? 0 : weight;
+    covered += weak ? 0 : weight * (inside || above ? 1 : before ? JUST_BEFORE : 0);
+  }
+  return {first, last, score, coverage: covered / telling};
+}
+
+/** The sentences that name a telling concept, or stand below a heading that does. */
+function anchorsOf({sentences}: Package, located: Located[]): number[] {
+  const naming = new Set(located.flatMap(({weak, mentions}) => (weak ? [] : [...mentions.keys()])));
+  return [...sentences.keys()].filter(
+    at => naming.has(at) || naming.has(sentences[at]!.heading ?? -1),
+  );
+}
+
+function rank(pack: Package, question: string): Found[] {
+  const located = conceptsOf(question, pack.text).map(concept => locate(pack, concept));
   const expected = EXPECTED.filter(([asked]) => asked.test(question)).map(([, shape]) => shape);
-  const isTelling = concepts.some(({weak}) => !weak);
-  const best = [...tallies].sort((a, b) => b[1].score - a[1].score).slice(0, 60);
-  const ownStems = concepts.filter(({weak}) => !weak).flatMap(({wordings}) => wordings);
-  const found = best.map(([at, {score, covered}]): Found => {
-    const passage = pack.passages[at]!;
-    const heading = ` ${stemsOf(passage.heading).join(' ')} `;
-    const boost =
-      (expected.some(shape => shape.test(passage.quote)) ? 1.2 : 1) *
-      (ownStems.some(stems => heading.includes(` ${stems} `)) ? 1.1 : 1) *
-      (BOILERPLATE.test(passage.quote) ? 0.7 : 1);
-    return {...passage, score: score * boost, answers: isTelling && covered >= ANSWERS_FROM};
-  });
-  return found
-    .sort((a, b) => Number(b.answers) - Number(a.answers) || b.score - a.score)
-    .filter((passage, index, all) => all.findIndex(({quote}) => quote === passage.quote) === index)
-    .slice(0, MAX_FOUND);
+  const shortlist = anchorsOf(pack, located)
+    .map(anchor => scoreSpan(pack, located, anchor))
+    .sort((a, b) => b.score - a.score)
+    .slice(0, SHORTLIST)
+    .map(span => {
+      const passage = passageAt(pack, span);
+      const isBoilerplate = BOILERPLATE.test(passage.quote) || passage.quote === passage.heading;
+      const boost = expected.some(shape => shape.test(passage.quote)) ? EXPECTED_BOOST : 1;
+      const share = isBoilerplate ? BOILERPLATE_PENALTY : 1;
+      return {...span, passage, score: span.score * boost * share, coverage: span.coverage * share};
+    })
+    .sort((a, b) => b.score - a.score);
+
+  const kept: typeof shortlist = [];
+  for (const span of shortlist) {
+    const repeats = ({first, last, passage}: (typeof kept)[number]): boolean =>
+      (first <= span.last && span.first <= last) || passage.quote === span.passage.quote;
+    if (kept.length < MAX_FOUND && !kept.some(repeats)) {
+      kept.push(span);
+    }
+  }
+  return kept.map(({passage, coverage}) => ({
+    ...passage,
+    answers: coverage >= ANSWERS_FROM,
+    related: coverage >= RELATED_FROM,
+  }));
+}
+
+/** The passages that bear on a question, best first. When the whole finds no answer, the story before it is left out. */
+export function searchPackage(pack: Package, question: string): Found[] {
+  const found = rank(pack, question);
+  const clauses = question.split(/[,.;?!] +|\n+| - /);
+  const asked =
+    clauses.length > 1 && !found[0]?.answers && clauses.find(clause => ASKS.test(clause));
+  const narrower = asked ? rank(pack, asked) : [];
+  return narrower[0]?.answers ? narrower : found;
 }

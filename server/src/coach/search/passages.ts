@@ -1,63 +1,105 @@
 import type {FactSource} from '@bidfinder/core/api/facts';
 import type {TextPage} from '../../facts/read-facts';
-import {oneLine} from '../wording';
 
-/** A few sentences of a document, unchanged but for white space, under the heading that they stand below. */
+/** A sentence, a list item or a row of a table. It runs from `start` to `end` of its package's text. */
+type Sentence = {
+  source: FactSource;
+  words: string;
+  start: number;
+  end: number;
+  /** The position of the heading that it stands below, which for a heading is its own. */
+  heading: number | null;
+};
+
+/** A job's sentences, and all of them in lower case as one string, which is scanned faster than an index is built. */
+export type Package = {sentences: Sentence[]; text: string};
+
+/** Sentences in a row on one page, by position. */
+export type Span = {first: number; last: number};
+
+/** A few sentences of a document, unchanged but for white space. */
 export type Passage = {source: FactSource; heading: string; quote: string};
 
-const LONGEST_PASSAGE = 400;
-const SHORTEST_PASSAGE = 120;
+const LONGEST_PASSAGE = 450;
 const LONGEST_HEADING = 70;
+/** Headings are missed now and then, so one is not trusted far below itself. */
+const HEADING_REACH = 2500;
 
 const ITEM_NUMBER = String.raw`(?:\d{1,2}(?:\.\d{1,2})+\.?|\d{1,2}[a-z]?\.|\(?[a-zA-Z\d]{1,2}\)|[a-zA-Z]\.|•)\s`;
+const CLAUSE_NUMBER = String.raw`\d{0,2}52\.2\d\d-\d+,? [A-Z]`;
 const STARTS_ITEM = new RegExp(`^${ITEM_NUMBER}`);
-/** A blank line, a numbered item, or a line in capitals. */
+/** A blank line, a numbered item or clause, a line in capitals, or a row with a dotted leader. */
 const BLOCK_BREAK = new RegExp(
-  String.raw`\n(?=[ \t]*(?:\n|${ITEM_NUMBER})|[A-Z][A-Z &/-]{5,60}:?\n)`,
+  String.raw`\n(?=[ \t]{0,20}(?:\n|${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.]))`,
 );
-const SENTENCE_BREAK = /(?<=[a-z)]{2}[.?!]|[A-Z\d]{3}\.) (?=[A-Z])/;
-const PIECE = new RegExp(
-  String.raw`\S.{0,${LONGEST_PASSAGE - 1}}(?= |$)|\S{${LONGEST_PASSAGE}}`,
-  'g',
-);
+const SENTENCE_BREAK = / (?=[A-Z])(?<=(?:[a-z)]{2}[.?!]|[A-Z\d)]{3}\.) )/;
+const PIECE = /\S.{0,199}(?= |$)|\S{200}/gu;
 
-function headingOf(block: string): string | null {
-  const line = oneLine(block.split('\n', 1)[0]!);
-  const words = line.replace(STARTS_ITEM, '');
-  const isTitle = /^[A-Z]/.test(words) && !/\b[a-z]{5}|[.,]$/.test(words);
-  return line.length <= LONGEST_HEADING && isTitle && (words !== line || !/[a-z]/.test(line))
-    ? words
-    : null;
+const squeeze = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+
+function isHeading(line: string, next: string): boolean {
+  const words = line.replace(STARTS_ITEM, '').trim();
+  const isTitle = /^[A-Z]/.test(words) && !/\b[a-z]{5}|,$|\.{3}|:.*\d|\$/.test(words);
+  return isTitle && !/^[a-z]/.test(next) && (words !== line || !/[a-z]/.test(line));
 }
 
-export function splitIntoPassages(pages: TextPage[]): Passage[] {
-  const passages: Passage[] = [];
-  let heading = '';
+function sentencesOf(block: string): {words: string; opensSection?: boolean}[] {
+  const line = block.split('\n', 1)[0]!.trim();
+  const rest = block.slice(line.length).trim();
+  const hasHeading = line.length <= LONGEST_HEADING && isHeading(line, rest);
+  const body = squeeze(hasHeading ? rest : block)
+    .split(SENTENCE_BREAK)
+    .flatMap(words => (words.length > LONGEST_PASSAGE ? words.match(PIECE)! : words || []))
+    .map(words => ({words}));
+  return hasHeading ? [{words: squeeze(line), opensSection: true}, ...body] : body;
+}
+
+export function toPackage(pages: TextPage[]): Package {
+  const sentences: Sentence[] = [];
+  let heading: number | null = null;
+  let start = 0;
   for (const {source, text} of pages) {
-    if (passages.at(-1)?.source.documentId !== source.documentId) {
-      heading = '';
-    }
-    let open: Passage | undefined;
-    for (const block of text.split(BLOCK_BREAK).map(part => part.trim())) {
-      const title = headingOf(block);
-      heading = title ?? heading;
-      if (open && open.quote.length >= (title ? LONGEST_HEADING : SHORTEST_PASSAGE)) {
-        open = undefined;
-      }
-      const pieces = oneLine(block)
-        .split(SENTENCE_BREAK)
-        .flatMap(sentence =>
-          sentence.length > LONGEST_PASSAGE ? sentence.match(PIECE)! : sentence || [],
-        );
-      for (const piece of pieces) {
-        if (open && open.quote.length + piece.length < LONGEST_PASSAGE) {
-          open.quote += ` ${piece}`;
-        } else {
-          open = {source, heading, quote: piece};
-          passages.push(open);
-        }
+    for (const block of text.split(BLOCK_BREAK)) {
+      for (const {words, opensSection} of sentencesOf(block.trim())) {
+        const above: Sentence | undefined = heading === null ? undefined : sentences[heading];
+        const holds =
+          above?.source.documentId === source.documentId && start - above.start < HEADING_REACH;
+        heading = opensSection ? sentences.length : holds ? heading : null;
+        sentences.push({source, words, start, end: start + words.length, heading});
+        start += words.length + 1;
       }
     }
   }
-  return passages;
+  const whole = sentences.map(({words}) => words).join('\n');
+  // "İ" is the one letter that grows in lower case, which would shift every position after it.
+  return {sentences, text: whole.replaceAll('İ', 'i').toLowerCase()};
+}
+
+/** As much as can be quoted from the sentence at `at` on, and then from before it, without leaving its section. */
+export function spanFrom({sentences}: Package, at: number): Span {
+  const {source, heading} = sentences[at]!;
+  const fits = (first: number, last: number): boolean =>
+    [sentences[first], sentences[last]].every(
+      edge => edge?.source === source && edge.heading === heading,
+    ) && sentences[last]!.end - sentences[first]!.start <= LONGEST_PASSAGE;
+  const span = {first: at, last: at};
+  while (fits(span.first, span.last + 1)) {
+    span.last += 1;
+  }
+  while (span.first > 0 && fits(span.first - 1, span.last)) {
+    span.first -= 1;
+  }
+  return span;
+}
+
+export function passageAt({sentences}: Package, {first, last}: Span): Passage {
+  const {source, heading} = sentences[first]!;
+  return {
+    source,
+    heading: heading === null ? '' : sentences[heading]!.words,
+    quote: sentences
+      .slice(first, last + 1)
+      .map(({words}) => words)
+      .join(' '),
+  };
 }

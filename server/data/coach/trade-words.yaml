@@ -1,0 +1,74 @@
+# The trades' own terms, in the format of document-words.yaml.
+
+# Heating, cooling and plumbing
+- hvac, ac, air conditioning, air conditioner > heating, cooling, mechanical
+- air handler, air handling unit, ahu
+- rooftop unit, rtu, package unit, packaged unit
+- mini split, minisplit, ductless, split system
+- vfd, variable frequency drive, variable speed drive
+- vav, variable air volume
+- test and balance, tab, air balance, balancing, balance
+- controls, ddc, bas, bms, building automation, bacnet > direct digital control, emcs
+- thermostat, tstat, t stat
+- refrigerant, freon
+- duct, ductwork, sheet metal
+- airflow, air flow, cfm > cubic feet per minute
+- tonnage, ton, btu > mbh, capacity
+- horsepower, hp
+- startup, start up, commissioning
+- pipe, piping, water line
+- water heater, hot water tank
+- sprinkler, fire suppression, fire protection
+- backflow, rpz
+- sewer, sanitary, wastewater
+- pipefitter, pipe fitter, steamfitter
+
+# Electrical
+- voltage, volt > vac, kv
+- amperage, amp, ampere
+- panel, panelboard, breaker box, load center
+- wire, wiring, conductor, cable, cabling
+- conduit, emt, raceway
+- light, lighting, luminaire, light fixture, led
+- generator, genset, standby power, backup power
+
+# Roofing
+- membrane, single ply > tpo, epdm, pvc, modified bitumen
+- mod bit, modified bitumen, torch down, sbs
+- built up, bur, tar and gravel
+- insulation, iso, polyiso, r value > polyisocyanurate
+- deck, decking, sheathing, substrate
+- underlayment, felt, ice and water
+- gutter, downspout, scupper
+- ndl, no dollar limit
+
+# Floors, walls and paint
+- lvt, lvp, luxury vinyl, vinyl plank > resilient
+- vct, vinyl composition tile
+- cove base, baseboard, wall base, rubber base
+- glue, adhesive, mastic
+- subfloor, floor prep, leveling > underlayment, substrate
+- furniture, cubicle, desk > furnishings
+- drywall, sheetrock, gypsum, gyp board, wallboard
+- ceiling tile, drop ceiling, acoustical ceiling, suspended ceiling
+- prep, preparation, surface prep
+- pressure wash, power wash
+- sandblast, abrasive blast, media blast
+- caulk, sealant
+- primer, prime coat
+
+# Fences, concrete and steel
+- chain link, chainlink, cyclone
+- barbed wire, barb wire, razor wire, concertina
+- footing, footer, foundation
+- rebar, reinforcing, reinforcement, wire mesh
+- psi, compressive strength, concrete strength, mix
+- sidewalk, walkway
+- asphalt, blacktop, paving, pavement
+- striping, pavement marking
+- dirt, soil, backfill, spoils > earth, geotechnical
+- grass, sod, seed, turf, landscaping > vegetation
+- crane, hoist, rigging
+- scaffold, scissor lift, boom lift, manlift > aerial lift
+- ironworker, iron worker
+- concrete finisher, cement mason

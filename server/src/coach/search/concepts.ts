@@ -1,0 +1,87 @@
+import {stemmer} from 'stemmer';
+import {lazily, readData} from '../data-files';
+import {correctSpelling} from './guide-search';
+import {MONEY, readPhrases, stemsOf, wordsOf} from './words';
+
+/** One thing that a question names. */
+export type Concept = {
+  /** The question's own words first, then others for the same thing. */
+  wordings: string[][];
+  /** An everyday word, which a passage need not hold to be the answer. */
+  weak: boolean;
+};
+
+type EverydayWords = {weak: string; weakPhrases: string; exact: string};
+
+const MAX_CONCEPTS = 16;
+
+const keyOf = (phrase: string): string => stemsOf(phrase).join(' ');
+
+const vocabulary = lazily(() => {
+  const {weak, weakPhrases, exact} = readData<EverydayWords>('coach/everyday-words.yaml');
+  const synonyms = new Map<string, string[]>();
+  for (const line of ['document', 'trade'].flatMap(kind =>
+    readData<string[]>(`coach/${kind}-words.yaml`),
+  )) {
+    const [alike = [], written = []] = line.split(' > ').map(side => side.split(', '));
+    for (const stems of alike.map(keyOf)) {
+      synonyms.set(stems, [...new Set([...(synonyms.get(stems) ?? []), ...alike, ...written])]);
+    }
+  }
+  return {
+    weak: new Set([...stemsOf(weak), ...weakPhrases.split(', ').map(keyOf)]),
+    exact: new Set(wordsOf(exact)),
+    synonyms,
+  };
+});
+
+/** A stem, but for the words whose stem is that of another: "generator" is not "general". */
+function rootOf(word: string): string {
+  const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
+  return vocabulary().exact.has(singular) ? singular : stemmer(word);
+}
+
+/** Where these words stand in a row in lower-case `text`, in any of their forms. */
+export function placesOf(wording: string[], text: string): number[] {
+  const roots = wording.map(rootOf);
+  // A root's last letter may not be the word's: "warranti" comes from "warranty".
+  const forms = roots.map(root => `(${root.replace(/(?<=..b)l$|(?<=..)[iey]$/, '')}[a-z\\d]*)`);
+  const verdicts = new Map<string, boolean>();
+  const places: number[] = [];
+  for (const match of text.matchAll(
+    new RegExp(String.raw`\b${forms.join("(?:['’]s)?[ &/.-]{1,3}")}`, 'g'),
+  )) {
+    if (!verdicts.has(match[0])) {
+      verdicts.set(
+        match[0],
+        roots.every((root, index) => rootOf(match[index + 1]!) === root),
+      );
+    }
+    if (verdicts.get(match[0])) {
+      places.push(match.index);
+    }
+  }
+  return places;
+}
+
+/** What a question names. A word that the documents' `text` holds is never taken for a typo. */
+export function conceptsOf(question: string, text: string): Concept[] {
+  const {weak, synonyms} = vocabulary();
+  const isKnown = (word: string): boolean =>
+    synonyms.has(stemmer(word)) || weak.has(stemmer(word)) || text.includes(stemmer(word));
+  const words = wordsOf(question)
+    .filter(word => word !== MONEY)
+    .map(word => (isKnown(word) ? word : correctSpelling(word)));
+  const typed = new Map(words.map(word => [stemmer(word), word]));
+  const phrases = new Map(readPhrases(words, synonyms).map(({stems, known}) => [stems, known]));
+  const concepts = [...phrases].map(([stems, others = []]) => {
+    const own = stems.split(' ').map(stem => typed.get(stem)!);
+    return {
+      wordings: [own, ...others.filter(other => keyOf(other) !== stems).map(wordsOf)],
+      weak: weak.has(own.map(rootOf).join(' ')) || /^\d{1,2}$/.test(stems),
+    };
+  });
+  return (
+    concepts.length > MAX_CONCEPTS ? concepts.filter(concept => !concept.weak) : concepts
+  ).slice(-MAX_CONCEPTS);
+}
