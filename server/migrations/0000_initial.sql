@@ -44,6 +44,7 @@ CREATE TABLE "purchases" (
 	"expires_at" timestamp (3) with time zone,
 	"will_renew" boolean NOT NULL,
 	"sandbox" boolean NOT NULL,
+	"replaced_by" uuid,
 	"checked_at" timestamp (3) with time zone NOT NULL,
 	"recheck_at" timestamp (3) with time zone,
 	CONSTRAINT "purchases_store_key" UNIQUE("source","store_key")

@@ -12,6 +12,7 @@ import {publishOpenApi} from './http/openapi';
 import {HTTPS_ONLY_HEADERS, SECURITY_HEADERS} from './http/security-headers';
 import {serveFolder} from './http/static-files';
 import {compileValidator} from './http/validation';
+import {legalRoutes} from './legal/routes';
 import {sweepCounters} from './limits/counters';
 import {shippedFile} from './paths';
 import {placeRoutes} from './places/routes';
@@ -33,6 +34,7 @@ const AREAS: ((api: Api, services: Services) => Promise<void>)[] = [
   billingRoutes,
   registrationRoutes,
   schedulingRoutes,
+  legalRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<Api> {

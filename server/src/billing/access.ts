@@ -6,7 +6,7 @@ import type {Services} from '../services';
 import {isInForce} from './lifetime';
 import {entitlements, purchases, type PurchaseRow} from './tables';
 
-function purchasesOf(db: Db, profileId: string): Promise<PurchaseRow[]> {
+export function purchasesOf(db: Db, profileId: string): Promise<PurchaseRow[]> {
   return db
     .select(getTableColumns(purchases))
     .from(entitlements)

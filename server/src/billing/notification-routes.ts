@@ -69,7 +69,7 @@ export function notificationRoutes(api: Api, services: Services): void {
         }
         const news = store.readNotification(body.message.data ?? '');
         if (news?.voided) {
-          await closePurchase(db, news.pointer, 'refunded', clock.now());
+          await closePurchase(db, news.pointer, {state: 'refunded'}, clock.now());
         } else if (news) {
           await record(() => store.read(news.pointer));
         }

@@ -28,6 +28,7 @@ const SUBSCRIPTION_STATES: Record<string, PurchaseState> = {
   SUBSCRIPTION_STATE_PENDING: 'pending',
   SUBSCRIPTION_STATE_ON_HOLD: 'suspended',
   SUBSCRIPTION_STATE_PAUSED: 'suspended',
+  SUBSCRIPTION_STATE_EXPIRED: 'expired',
 };
 const UNLOCK_STATES: Record<number, PurchaseState> = {0: 'active', 2: 'pending'};
 const TEST_PURCHASE = 0;
@@ -84,18 +85,22 @@ export function createPlayStore(
     );
     const item = paidItem(said);
     const productId = requireProduct(item?.productId);
-    const state = SUBSCRIPTION_STATES[said.subscriptionState ?? ''] ?? 'expired';
+    // Undefined for a pending payment that was called off, and for any state that Play adds later.
+    const state = SUBSCRIPTION_STATES[said.subscriptionState ?? ''];
+    const wasPaid = state !== undefined && state !== 'pending';
+    const lapsed = said.outOfAppPurchaseContext;
+    const buyer = said.externalAccountIdentifiers ?? lapsed?.expiredExternalAccountIdentifiers;
     const unacknowledged =
       said.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' &&
       (state === 'active' || state === 'grace');
     return {
       ...playPointer(token, productId),
       sandbox: Boolean(said.testPurchase),
-      state,
+      state: state ?? 'expired',
       expiresAt: item?.expiryTime ? new Date(item.expiryTime) : null,
-      willRenew: Boolean(item?.autoRenewingPlan?.autoRenewEnabled),
-      buyerHint: said.externalAccountIdentifiers?.obfuscatedExternalAccountId,
-      replaces: said.linkedPurchaseToken ?? said.outOfAppPurchaseContext?.expiredPurchaseToken,
+      willRenew: Boolean(said.lineItems?.some(each => each.autoRenewingPlan?.autoRenewEnabled)),
+      buyerHint: buyer?.obfuscatedExternalAccountId,
+      replaces: wasPaid ? (said.linkedPurchaseToken ?? lapsed?.expiredPurchaseToken) : null,
       acknowledge: unacknowledged ? acknowledger(`subscriptions/${productId}`, token) : undefined,
     };
   }

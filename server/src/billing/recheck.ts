@@ -1,18 +1,26 @@
-import {DAY_MS, HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/time';
 import {and, eq, lte} from 'drizzle-orm';
 import {repeatWhileServing} from '../background';
 import type {Api} from '../http/api';
 import type {Services} from '../services';
-import {RETRY_MS} from './lifetime';
+import {isInForce, nextCheck, RETRY_MS} from './lifetime';
 import {closePurchase, recordPurchase} from './record';
 import {ReceiptRefused, StoreUnavailable} from './store';
-import {purchases} from './tables';
+import {purchases, type PurchaseRow} from './tables';
 
 const REAL_SOURCES = ['app_store', 'play_store'] as const;
 const BATCH = 200;
 const VOIDED_LIST_PAUSE_MS = 6 * HOUR_MS;
 
 type RealSource = (typeof REAL_SOURCES)[number];
+
+/** Play forgets a token 60 days after it ends. One that it refuses while in force is still worth asking about. */
+function nextTry(row: PurchaseRow, failure: unknown, now: Date): Date | null {
+  if (!(failure instanceof ReceiptRefused)) {
+    return new Date(now.getTime() + RETRY_MS);
+  }
+  return isInForce(row, now) ? nextCheck({...row, checkedAt: now}) : null;
+}
 
 /** Reads again each purchase that is due, which also retries its acknowledgement. */
 export async function recheckDue(
@@ -36,10 +44,9 @@ export async function recheckDue(
       await recordPurchase(services, () => store.read(row));
     } catch (err) {
       // What is stored stands. It goes to the back of the queue, unless a newer answer has come meanwhile.
-      const waitMs = err instanceof ReceiptRefused ? 7 * DAY_MS : RETRY_MS;
       await db
         .update(purchases)
-        .set({recheckAt: new Date(clock.now().getTime() + waitMs)})
+        .set({recheckAt: nextTry(row, err, clock.now())})
         .where(and(eq(purchases.id, row.id), eq(purchases.recheckAt, row.recheckAt!)));
       const why = err instanceof StoreUnavailable ? {reason: err.reason} : {err};
       log.warn({purchaseId: row.id, ...why}, 'A purchase could not be read again');
@@ -50,7 +57,7 @@ export async function recheckDue(
 export async function closeVoidedUnlocks({db, clock, stores}: Services): Promise<void> {
   const store = await stores.play_store?.();
   for (const pointer of (await store?.voidedUnlocks()) ?? []) {
-    await closePurchase(db, pointer, 'refunded', clock.now());
+    await closePurchase(db, pointer, {state: 'refunded'}, clock.now());
   }
 }
 

@@ -1,16 +1,14 @@
-import type {StoreSource} from '@bidfinder/core/products';
-import {and, eq, ne, type SQL} from 'drizzle-orm';
+import {and, eq, ne, sql} from 'drizzle-orm';
+import {profileGone} from '../accounts/profiles';
 import type {Db} from '../database/database';
 import type {Services} from '../services';
-import {addHolder, holdersOf} from './holders';
+import {addHolder, addNamedBuyer, moveHolders} from './holders';
 import {isUuid} from './ids';
-import {isInForce, nextCheck, RETRY_MS} from './lifetime';
+import {nextCheck, RETRY_MS} from './lifetime';
 import {StoreUnavailable, type Purchase, type PurchasePointer} from './store';
 import {purchases, type PurchaseRow} from './tables';
 
-export function byStoreKey(source: StoreSource, storeKey: string): SQL | undefined {
-  return and(eq(purchases.source, source), eq(purchases.storeKey, storeKey));
-}
+type Ending = {state: 'refunded'} | {state: 'replaced'; replacedBy: string};
 
 /** The test store has no memory but the row, and Play can go on calling a voided or replaced purchase live. */
 function isFinal({source, state}: PurchaseRow): boolean {
@@ -31,7 +29,7 @@ async function saveState(tx: Db, purchase: Purchase, checkedAt: Date): Promise<P
   const [stored] = await tx
     .select()
     .from(purchases)
-    .where(byStoreKey(source, storeKey))
+    .where(and(eq(purchases.source, source), eq(purchases.storeKey, storeKey)))
     .for('update');
   if (isFinal(stored!) || stored!.checkedAt > checkedAt) {
     return stored!;
@@ -47,28 +45,33 @@ async function saveState(tx: Db, purchase: Purchase, checkedAt: Date): Promise<P
 export async function closePurchase(
   db: Db,
   {source, storeKey, productId, sandbox}: PurchasePointer,
-  state: 'replaced' | 'refunded',
+  ending: Ending,
   checkedAt: Date,
 ): Promise<string | undefined> {
-  const ended = {state, willRenew: false, recheckAt: null};
+  const ended = {...ending, willRenew: false, recheckAt: null};
   const [row] = await db
     .insert(purchases)
     .values({source, storeKey, productId, sandbox, checkedAt, ...ended})
     .onConflictDoUpdate({
       target: [purchases.source, purchases.storeKey],
       set: ended,
-      setWhere: ne(purchases.state, state),
+      setWhere: ne(purchases.state, ending.state),
     })
     .returning({id: purchases.id});
   return row?.id;
 }
 
-async function takeOver(tx: Db, successor: PurchaseRow, storeKey: string): Promise<void> {
-  const {id, checkedAt} = successor;
-  const earlierId = await closePurchase(tx, {...successor, storeKey}, 'replaced', checkedAt);
-  for (const profileId of earlierId ? (await holdersOf(tx, earlierId)).reverse() : []) {
-    await addHolder(tx, id, profileId, checkedAt);
+/** The purchase that stands in the place of `row` now, locked. One subscription's tokens share one set of profiles. */
+async function latestOf(tx: Db, row: PurchaseRow): Promise<PurchaseRow> {
+  if (!row.replacedBy) {
+    return row;
   }
+  const [next] = await tx
+    .select()
+    .from(purchases)
+    .where(eq(purchases.id, row.replacedBy))
+    .for('update');
+  return latestOf(tx, next!);
 }
 
 async function savePurchase(
@@ -77,15 +80,27 @@ async function savePurchase(
   checkedAt: Date,
   claimant: string | undefined,
 ): Promise<PurchaseRow> {
-  const row = await saveState(tx, purchase, checkedAt);
-  const {replaces, buyerHint} = purchase;
-  if (replaces && isInForce(row, checkedAt)) {
-    await takeOver(tx, row, replaces);
+  const {source, replaces, buyerHint} = purchase;
+  if (source === 'play_store') {
+    // An old token locks its successor and a new one its forerunner, which together would deadlock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('play purchases'))`);
   }
-  if (claimant) {
-    await addHolder(tx, row.id, claimant, checkedAt);
-  } else if (buyerHint && isUuid(buyerHint) && (await holdersOf(tx, row.id)).length === 0) {
-    await addHolder(tx, row.id, buyerHint, checkedAt);
+  const row = await saveState(tx, purchase, checkedAt);
+  const latest = await latestOf(tx, row);
+  if (replaces && replaces !== latest.storeKey) {
+    const ending = {state: 'replaced', replacedBy: latest.id} as const;
+    const earlierId = await closePurchase(tx, {...row, storeKey: replaces}, ending, checkedAt);
+    if (earlierId) {
+      await moveHolders(tx, earlierId, latest.id);
+    }
+  }
+  const holding = {purchaseId: latest.id, claimedAt: checkedAt};
+  // A 200 would tell the app to finish a purchase that serves nobody.
+  if (claimant && !(await addHolder(tx, {...holding, profileId: claimant}))) {
+    throw profileGone();
+  }
+  if (buyerHint && isUuid(buyerHint)) {
+    await addNamedBuyer(tx, {...holding, profileId: buyerHint.toLowerCase()});
   }
   return row;
 }

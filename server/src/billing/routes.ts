@@ -24,6 +24,9 @@ export async function billingRoutes(api: Api, services: Services): Promise<void>
   api.addHook('onError', async (request, _reply, error) => {
     if (error instanceof StoreUnavailable) {
       request.log.warn({reason: error.reason}, 'A store could not be asked');
+    } else if (error instanceof ReceiptRefused) {
+      // A wrong bundle id, package name or root certificate shows only like this.
+      request.log.warn({route: request.routeOptions.url}, 'A receipt was refused');
     }
   });
 

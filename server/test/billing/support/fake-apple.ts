@@ -35,6 +35,7 @@ export async function startFakeApple() {
   });
 
   return Object.assign(fake, {
+    source: 'app_store',
     env: {
       APP_STORE_BUNDLE_ID: BUNDLE_ID,
       APP_STORE_APP_ID: String(APP_ID),

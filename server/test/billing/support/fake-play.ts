@@ -65,6 +65,7 @@ export async function startFakePlay() {
     private_key: account.privateKey.export({type: 'pkcs8', format: 'pem'}),
   };
   return Object.assign(fake, {
+    source: 'play_store',
     env: {
       PLAY_PACKAGE_NAME: PACKAGE,
       PLAY_KEY_FILE: scratchFile(JSON.stringify(keyFile)),

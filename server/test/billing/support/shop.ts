@@ -34,9 +34,28 @@ export async function serveStore(answer) {
   return Object.assign(store, loopback);
 }
 
-/** The real server and store libraries, with every store call sent to `fake`. */
-export function startShop(fake, options = {}) {
-  const settings = {...readSettings({}, fake.env), production: true};
-  const stores = createStores(settings, createClock(), {origin: fake.url, checkRevocation: false});
-  return startServer({rows: [], services: {stores}, ...options});
+/** The real server and store libraries, with each store's calls sent to its fake. */
+export function startShop(fakes, options = {}) {
+  const stores = {};
+  for (const {env, url, source} of [fakes].flat()) {
+    const network = {origin: url, checkRevocation: false};
+    stores[source] = createStores(readSettings({}, env), createClock(), network)[source];
+  }
+  const env = {OPERATOR_NAME: 'Example LLC', OPERATOR_EMAIL: 'help@example.com'};
+  return startServer({rows: [], services: {stores}, env, ...options});
+}
+
+/** Holds back the store's next answer, as it stood when asked. Resolves, once asked, to the function that lets it go. */
+export function holdNextAnswer(store) {
+  return new Promise(asked => {
+    store.trouble = async ({bearer}, proper) => {
+      if (!bearer) {
+        return null;
+      }
+      store.trouble = null;
+      const answer = await proper();
+      await new Promise(release => asked(release));
+      return answer;
+    };
+  });
 }
