@@ -36,6 +36,17 @@ function topPrice({valueLowUsd, valueHighUsd}: KnownBid): number | null {
   return valueHighUsd ?? (valueLowUsd === null ? null : valueLowUsd + 1);
 }
 
+/** A term that the notice sets only above some price says nothing about a job that stays under it. */
+function applying<Term extends {aboveUsd?: number}>(
+  term: Term | null | undefined,
+  bid: KnownBid,
+): Term | undefined {
+  return term && (topPrice(bid) ?? Infinity) > (term.aboveUsd ?? 0) ? term : undefined;
+}
+
+const describeLine = ({aboveUsd}: {aboveUsd?: number} = {}): string =>
+  aboveUsd ? ` above ${formatUsd(aboveUsd)}` : '';
+
 function usualNeed(bid: KnownBid): Pick<BondOutlook, 'headline' | 'need' | 'needsSurety'> {
   const price = topPrice(bid);
   const kind = price === null ? 'bonds' : bondsFor(price).kind;
@@ -67,7 +78,7 @@ function usualNeed(bid: KnownBid): Pick<BondOutlook, 'headline' | 'need' | 'need
 }
 
 function describeGuarantee(bid: KnownBid, usual: boolean): string | null {
-  const stated = bid.facts?.bidGuarantee;
+  const stated = applying(bid.facts?.bidGuarantee, bid);
   if (!(stated?.required ?? usual)) {
     return null;
   }
@@ -77,7 +88,7 @@ function describeGuarantee(bid: KnownBid, usual: boolean): string | null {
   const amount = amountUsd
     ? `, up to ${formatUsd(Math.min(amountUsd, THRESHOLDS_USD.bidGuaranteeCap))} here`
     : '';
-  return `${stated ? 'A' : 'With bonds, a'} bid guarantee goes in with your offer: ${share}${amount}.`;
+  return `${stated ? 'A' : 'With bonds, a'} bid guarantee goes in with ${stated?.aboveUsd ? 'an' : 'your'} offer${describeLine(stated)}: ${share}${amount}.`;
 }
 
 function describeShortfall(bid: KnownBid, capacityUsd: number | null): string | null {
@@ -94,7 +105,9 @@ function describeShortfall(bid: KnownBid, capacityUsd: number | null): string | 
 
 /** The notice's own words come first, then the federal defaults for construction. */
 export function bondOutlook(bid: KnownBid, capacityUsd: number | null): BondOutlook {
-  const stated = bid.facts?.bonds?.required;
+  const term = applying(bid.facts?.bonds, bid);
+  const stated = term?.required;
+  const line = describeLine(term);
   const work = kindOfWork(bid);
   if (stated === false || work === 'service') {
     const words =
@@ -105,8 +118,8 @@ export function bondOutlook(bid: KnownBid, capacityUsd: number | null): BondOutl
           }
         : stated
           ? {
-              headline: 'Asked for',
-              need: 'This notice asks for bonds. Its own words give the amount.',
+              headline: `Asked for${line}`,
+              need: `This notice asks for bonds${line}. Its own words give the amount.`,
             }
           : {headline: 'Not required', need: 'This notice says that no bonds are required.'};
     const guarantee = describeGuarantee(bid, false);
@@ -118,9 +131,17 @@ export function bondOutlook(bid: KnownBid, capacityUsd: number | null): BondOutl
   const guarantee = describeGuarantee(bid, overBondLine);
   const shortfall = overBondLine || stated ? describeShortfall(bid, capacityUsd) : null;
   if (stated) {
-    const need = `This notice asks for bonds. ${overBondLine ? usual.need : 'They usually cover the full price.'}`;
-    const headline = overBondLine ? usual.headline : 'Asked for';
-    return {headline, need, needsSurety: true, guarantee, shortfall};
+    const mayComeUnder =
+      (term?.aboveUsd ?? 0) > Math.max(bid.valueLowUsd ?? 0, THRESHOLDS_USD.paymentProtection);
+    const under = mayComeUnder ? ', and a lower price usually needs payment protection' : '';
+    const need = `This notice asks for bonds${line}${under}. Bonds usually cover the full price.`;
+    return {
+      headline: line ? `Needed${line}` : 'Required',
+      need,
+      needsSurety: true,
+      guarantee,
+      shortfall,
+    };
   }
   if (work === 'unclear' && usual.needsSurety) {
     return {

@@ -15,3 +15,8 @@ export function phoneLink(text: string): string | null {
   }
   return `tel:${international ? '+' : ''}${digits}${suffix ? `,${suffix}` : ''}`;
 }
+
+/** SAM.gov gives most numbers as ten bare digits. Any other form stays as written. */
+export function formatPhone(text: string): string {
+  return text.replace(/^1?([2-9]\d\d)(\d{3})(\d{4})$/, '($1) $2-$3');
+}

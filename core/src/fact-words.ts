@@ -54,8 +54,12 @@ const WORDING: Wording = {
   },
   questionsDue: describeWhen,
   bonds: (_fact, _today, bid) => bondOutlook(bid, null).headline,
-  bidGuarantee: ({required, percent}) =>
-    !required ? 'Not required' : percent ? `${percent}% of your price` : 'Required',
+  bidGuarantee({required, percent, aboveUsd}) {
+    const line = aboveUsd ? `, if above ${formatUsd(aboveUsd)}` : '';
+    return required
+      ? `${percent ? `${percent}% of your price` : 'Required'}${line}`
+      : 'Not required';
+  },
   performance: ({days}) =>
     days === null ? IN_ITS_WORDS : `${days} ${days === 1 ? 'day' : 'days'}`,
   wages: ({law}) =>

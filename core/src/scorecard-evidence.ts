@@ -8,7 +8,7 @@ import {formatUsd} from './money';
 import {describeMiles, describePlace, LOCATION_NOT_STATED} from './place-words';
 import type {Factor} from './scorecard';
 import {STAGE_WORDS} from './stages';
-import {localDay} from './time';
+import {daysBetween, localDay} from './time';
 
 /** What stands beside a question. `**` in a line marks the words to stress. */
 export type Evidence = {
@@ -24,6 +24,7 @@ export type Evidence = {
 
 const SUGGEST_BONDING_FROM_PERCENT = 10;
 const SLOW_ACTIVATION_DAYS = 28;
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'];
 
 /** The answer to pre-select, or null for none. The user still confirms it. */
 export function suggestAnswer(
@@ -109,14 +110,36 @@ function crew({bid, crewSize}: Situation): Evidence {
 }
 
 function bonding({bid, capacityUsd}: Situation): Evidence {
-  const {need, shortfall, guarantee} = bondOutlook(bid, capacityUsd);
+  const {headline, need, shortfall, guarantee} = bondOutlook(bid, capacityUsd);
   return {
     facts: ['value', 'bonds'],
     title: capacityUsd === null ? 'Your bonding limit' : `Your limit: ${formatUsd(capacityUsd)}`,
     lines: [shortfall ? `${need} ${shortfall}` : need, ...(guarantee ? [guarantee] : [])],
     warns: shortfall !== null,
-    brief: null,
+    brief: headline.toLowerCase(),
   };
+}
+
+/** The dates that come before the deadline, counted from today. */
+function earlierDates({bid, now, zone}: Situation): string[] {
+  const {siteVisit, questionsDue} = bid.facts ?? {};
+  const dates = [
+    {
+      day: siteVisit?.offered && siteVisit.date,
+      ahead: 'The site visit is',
+      past: 'The site visit was',
+    },
+    {day: questionsDue?.date, ahead: 'Questions are due', past: 'Questions were due'},
+  ];
+  const sentences = dates.flatMap(({day, ahead, past}) => {
+    if (!day) {
+      return [];
+    }
+    const days = daysBetween(localDay(now, zone), day);
+    const when = NEAR_DAYS[days + 1] ?? (days < 0 ? `${-days} days ago` : `in ${days} days`);
+    return `${days < 0 ? past : ahead} **${when}**.`;
+  });
+  return sentences.length > 0 ? [sentences.join(' ')] : [];
 }
 
 function timeline(situation: Situation): Evidence {
@@ -129,7 +152,11 @@ function timeline(situation: Situation): Evidence {
   return {
     facts: ['siteVisit', 'questionsDue', 'performance'],
     title: brief,
-    lines: [`${STAGE_WORDS[bid.stage].dateLabel} **${describeDeadline(bid, zone)}**`, ...warnings],
+    lines: [
+      `${STAGE_WORDS[bid.stage].dateLabel} **${describeDeadline(bid, zone)}**`,
+      ...(ending ? [] : earlierDates(situation)),
+      ...warnings,
+    ],
     warns: warnings.length > 0 || isUrgent(bid, now, zone),
     brief,
   };

@@ -6,6 +6,7 @@ import type {Stage, View} from './view';
 import './viewer.css';
 
 const ZOOM_STEP = 1.3;
+const LARGE_TYPE_PX = 24;
 const PREFERS_TEXT = 'viewer-prefers-text';
 
 const element = <T extends HTMLElement>(id: string): T => document.getElementById(id) as T;
@@ -47,11 +48,19 @@ function offerOtherForm(asText: boolean): void {
   });
 }
 
+/** Someone who has set large type gets text that follows it, until they choose otherwise. */
+function prefersText(): boolean {
+  const chosen = sessionStorage.getItem(PREFERS_TEXT);
+  return chosen
+    ? chosen === 'true'
+    : parseFloat(getComputedStyle(document.documentElement).fontSize) >= LARGE_TYPE_PX;
+}
+
 async function openDocument(): Promise<View> {
   const id = new URLSearchParams(location.search).get('document') ?? '';
   const path = `../documents/${encodeURIComponent(id)}`;
   const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(path);
-  const asText = hasText && (!isPdf || sessionStorage.getItem(PREFERS_TEXT) === 'true');
+  const asText = hasText && (!isPdf || prefersText());
   document.title = name;
   if (isPdf && hasText) {
     offerOtherForm(asText);

@@ -22,6 +22,8 @@ import {reveal, type Stage, type View} from './view';
 type FindProgress = {state?: number; matchesCount: {current: number; total: number}};
 
 const LARGEST_SCALE = 4;
+const READABLE_SCALE = 0.8;
+const GUTTER_PX = 8;
 const REDRAW_AFTER_ZOOM_MS = 200;
 // Phones refuse much larger canvases.
 const MAX_CANVAS_PIXELS = 5_000_000;
@@ -77,6 +79,7 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
   let passage: {page: number; quote: string; revealed: boolean} | null = null;
   let fitScale = 1;
   let fittedWidth = 0;
+  let pastMargins = false;
 
   /** Fits the page to a new width, keeping the reader's zoom and place. A hidden pane has no width. */
   function fitToWidth(): void {
@@ -90,6 +93,24 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
     viewer.update();
   }
 
+  /** A whole page is small print on a phone, so its margins are zoomed out of the frame. Once, as the reader may zoom back. */
+  function zoomPastMargins({div, textLayer}: PDFPageView): void {
+    if (pastMargins || fitScale >= READABLE_SCALE || !textLayer) {
+      return;
+    }
+    pastMargins = true;
+    const runs = [...textLayer.div.querySelectorAll('span[role=presentation]')]
+      .filter(run => run.textContent.trim())
+      .map(run => run.getBoundingClientRect());
+    const sheet = div.getBoundingClientRect();
+    const margin = Math.min(
+      sheet.width / 5,
+      ...runs.map(({left, right}) => Math.min(left - sheet.left, sheet.right - right)),
+    );
+    const printedWidth = sheet.width - 2 * Math.max(margin - GUTTER_PX, 0);
+    viewer.currentScale = Math.max(viewer.currentScale, (fitScale * sheet.width) / printedWidth);
+  }
+
   async function markPassage(): Promise<void> {
     const shown = passage;
     const page: PDFPageView | undefined = shown && viewer.getPageView(shown.page - 1);
@@ -98,11 +119,17 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
     }
     const layer = await highlightLayer(page, shown.quote);
     if (shown === passage) {
+      const mark = shown.revealed ? null : layer.firstElementChild;
+      // A zoom empties the page, so it comes before the layer goes on.
+      if (mark) {
+        zoomPastMargins(page);
+      }
       pages.querySelector('.passage-layer')?.remove();
       page.div.append(layer);
-      if (!shown.revealed && layer.firstElementChild) {
+      if (mark) {
         shown.revealed = true;
-        reveal(scroller, page.div, layer.firstElementChild);
+        scroller.scrollLeft = (scroller.scrollWidth - scroller.clientWidth) / 2;
+        reveal(scroller, page.div, mark);
       }
     }
   }

@@ -1,8 +1,8 @@
 import {findQuote, findWords, splitAtSpans, type Span} from '@bidfinder/core/passages';
 import {reveal, type Stage, type View} from './view';
 
-const SMALLEST_TYPE_PX = 10;
-const LARGEST_TYPE_PX = 40;
+const SMALLEST_TYPE_REM = 0.6;
+const LARGEST_TYPE_REM = 2.5;
 
 /** A line break in the middle of a sentence, left by a page that was wider than the screen. */
 const WRAPPED_LINE = /([a-z,;]) ?\n(?=[a-z]{2})/g;
@@ -15,7 +15,7 @@ export function showText(stored: string[], {scroller, pages, onPage, onMatch}: S
   );
   let marks: HTMLElement[] = [];
   let current = 0;
-  let typePx = 15;
+  let typeRem = 1;
 
   function mark(className: string, spansIn: (text: string, index: number) => Span[]): void {
     sheets.forEach((sheet, index) => {
@@ -76,8 +76,8 @@ export function showText(stored: string[], {scroller, pages, onPage, onMatch}: S
     },
     zoom(factor) {
       const place = scroller.scrollTop / scroller.scrollHeight;
-      typePx = Math.min(Math.max(typePx * factor, SMALLEST_TYPE_PX), LARGEST_TYPE_PX);
-      pages.style.fontSize = `${typePx}px`;
+      typeRem = Math.min(Math.max(typeRem * factor, SMALLEST_TYPE_REM), LARGEST_TYPE_REM);
+      pages.style.fontSize = `${typeRem}rem`;
       scroller.scrollTop = place * scroller.scrollHeight;
     },
   };

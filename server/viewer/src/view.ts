@@ -52,10 +52,11 @@ const LEAST_SHARE_OF_FRAME = 0.6;
 export function reveal(scroller: Element, page: Element, mark: Element = page): void {
   const frame = scroller.getBoundingClientRect();
   const sheet = page.getBoundingClientRect();
-  const {top, left} = mark.getBoundingClientRect();
+  const {top, left, right} = mark.getBoundingClientRect();
+  const fitsAcross = left >= frame.left && right <= frame.right;
   const lowest = sheet.bottom - frame.height * LEAST_SHARE_OF_FRAME;
   scroller.scrollBy({
     top: Math.max(sheet.top, Math.min(top - frame.height / 3, lowest)) - frame.top,
-    left: left - frame.left - frame.width / 10,
+    left: fitsAcross ? 0 : left - frame.left - frame.width / 10,
   });
 }

@@ -206,7 +206,7 @@ main {
 
 .text-pages {
   font:
-    15px / 1.55 Georgia,
+    1rem / 1.55 Georgia,
     serif;
 }
 

@@ -21,7 +21,7 @@ export function BidHeader({situation, columns, short}: Props): ReactElement {
   const navigation = useNavigation();
   const {bid} = situation;
   const saved = useSavedBids().some(({jobId}) => jobId === bid.jobId);
-  const save = {label: saved ? 'Saved' : 'Save', onPress: () => setSaved(bid, !saved)};
+  const save = {label: saved ? 'Saved' : 'Save bid', onPress: () => setSaved(bid, !saved)};
   const broad = columns > 1;
   const roomy = broad && !short;
   return (
@@ -30,7 +30,7 @@ export function BidHeader({situation, columns, short}: Props): ReactElement {
         <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
         <View style={styles.words}>
           {roomy ? (
-            <BidHeading situation={situation} titleLines={2} />
+            <BidHeading situation={situation} titleLines={2} broad />
           ) : (
             <Txt kind="label" numberOfLines={1}>
               {short ? bid.title : 'Bid'}

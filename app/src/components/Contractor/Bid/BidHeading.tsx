@@ -6,24 +6,25 @@ import {Pill} from '../../ui/Pill';
 import {Txt} from '../../ui/Txt';
 import {SamplePill, SetAsidePill, StagePill} from '../Bids/BidPills';
 
-type Props = {situation: Situation; titleLines?: number};
+type Props = {situation: Situation; titleLines?: number; broad?: boolean};
 
 /** What the job is, whose it is, where it is and whether it takes offers. */
-export function BidHeading({situation: {bid, miles, now}, titleLines}: Props): ReactElement {
+export function BidHeading({situation: {bid, miles, now}, titleLines, broad}: Props): ReactElement {
   const ending = endingOf(bid, now);
   const where = [
-    bid.agency,
     describePlace(bid) ?? LOCATION_NOT_STATED,
     miles !== null && describeMiles(miles, bid).replace(/ /g, '\u00a0'),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View>
       <Txt kind="heading" role="heading" numberOfLines={titleLines}>
         {bid.title}
       </Txt>
-      <View style={styles.line}>
+      <View style={broad ? styles.line : styles.lines}>
         <Txt kind="small" ink="muted" style={styles.where}>
-          {where.filter(Boolean).join(' · ')}
+          {[bid.agency, where].filter(Boolean).join(broad ? ' · ' : '\n')}
         </Txt>
         <View style={styles.pills}>
           {ending && <Pill label={ending.label} tone="red" />}
@@ -39,6 +40,7 @@ export function BidHeading({situation: {bid, miles, now}, titleLines}: Props): R
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4},
+  lines: {gap: 4},
   where: {flexShrink: 1},
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, flexShrink: 1},
 });

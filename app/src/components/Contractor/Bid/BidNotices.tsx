@@ -1,39 +1,46 @@
 import {endingOf, whyNoOffers, type Situation} from '@bidfinder/core/known-bid';
+import {siteVisitWarning} from '@bidfinder/core/scorecard-evidence';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSearch from 'lucide-react-native/icons/file-search';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {isBeingRead} from '../../../features/bidDetail/bidDetailApi';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {statusOf} from '../../../features/http/RequestError';
 import {Banner} from '../../ui/Banner';
+import {withoutMarks} from '../Coach/MarkedText';
 
 type Props = {situation: Situation; state: BidState};
 
 function describeTrouble({detail, behind, query}: BidState): string {
-  if (statusOf(query.error) === 404) {
+  const status = statusOf(query.error);
+  if (status === 404) {
     return 'The server no longer has this bid. Check it on SAM.gov.';
   }
+  const cause = status === null ? 'No connection.' : 'The server had a problem.';
   if (!detail) {
-    return "This bid's text and facts need a connection. You can still score and save it.";
+    return `${cause} This bid's text and facts did not load. You can still score and save it.`;
   }
   return behind
-    ? 'No connection, and this bid was amended after this copy was kept. Its facts may have changed.'
-    : 'No connection. This is the copy kept on this device.';
+    ? `${cause} This bid was amended after this copy was kept, so its facts may have changed.`
+    : `${cause} This is the copy kept on this device.`;
 }
 
 /** What the reader must know before trusting the rest of the page. */
-export function BidNotices({situation: {bid, now}, state}: Props): ReactElement {
+export function BidNotices({situation, state}: Props): ReactElement {
+  const {bid, now} = situation;
   const {detail, query} = state;
   const noOffers = whyNoOffers(bid, now);
   const over = endingOf(bid, now) !== null;
+  const visit = !over && siteVisitWarning(situation);
   return (
     <>
       {noOffers && (
         <Banner icon={over ? CircleOff : Info} tone={over ? 'red' : 'amber'} message={noOffers} />
       )}
+      {visit && <Banner icon={Footprints} message={withoutMarks(visit)} />}
       {query.isError && (
         <Banner
           icon={CloudOff}
@@ -43,9 +50,6 @@ export function BidNotices({situation: {bid, now}, state}: Props): ReactElement 
       )}
       {!query.isError && isBeingRead(detail) && (
         <Banner icon={FileSearch} tone="blue" message="Reading the documents for more facts…" />
-      )}
-      {bid.sample && (
-        <Banner icon={FlaskConical} tone="blue" message="An invented sample, not a real job." />
       )}
     </>
   );

@@ -10,33 +10,48 @@ const TABS = ['Overview', 'Documents', 'Coach'] as const;
 
 export type BidTab = (typeof TABS)[number];
 
-type Props = {
-  columns: BidLayout['columns'];
+type Props = BidLayout & {
   tab: BidTab;
   onTab: (tab: BidTab) => void;
   overview: ReactNode;
+  /** Takes the overview's place while it lasts. */
+  task: ReactNode;
   documents: ReactNode;
   coach: ReactNode;
 };
 
 /** Tabs on a phone, two columns on a tablet, three when wide. Only styles change, so no pane remounts. */
-export function BidPanes({columns, tab, onTab, overview, documents, coach}: Props): ReactElement {
+export function BidPanes({
+  columns,
+  short,
+  tab,
+  onTab,
+  overview,
+  task,
+  documents,
+  coach,
+}: Props): ReactElement {
   const tabbed = columns === 1;
   const sideTab = tab === 'Overview' && !tabbed ? 'Documents' : tab;
+  const firstIsShown = !tabbed || tab === 'Overview';
+  const first = [styles.fill, columns === 3 && styles.firstOfThree];
   const isShown = (pane: BidTab): boolean => columns === 3 || sideTab === pane;
   return (
     <>
       {tabbed && <SegmentedTabs tabs={TABS} current={tab} onChange={onTab} />}
-      <View style={[styles.panes, !tabbed && styles.spaced]}>
-        <Pane
-          shown={!tabbed || tab === 'Overview'}
-          style={[styles.fill, !tabbed && styles.rounded, columns === 3 && styles.firstOfThree]}>
+      <View style={[styles.panes, !tabbed && (short ? styles.snug : styles.spaced)]}>
+        <Pane shown={firstIsShown && !task} style={[first, !tabbed && styles.rounded]}>
           <ScrollView
             tabIndex={0}
             contentContainerStyle={[styles.overview, tabbed && styles.margins]}>
             {overview}
           </ScrollView>
         </Pane>
+        {!!task && (
+          <Pane shown={firstIsShown} style={[first, tabbed && styles.margins]}>
+            {task}
+          </Pane>
+        )}
         <Pane shown={sideTab !== 'Overview'} style={SIDE_STYLES[columns]}>
           {columns === 2 && (
             <SegmentedTabs tabs={TABS.slice(1)} current={sideTab} onChange={onTab} />
@@ -69,6 +84,7 @@ const GAP = 14;
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row', gap: GAP},
   spaced: {marginHorizontal: PAGE_MARGIN, marginVertical: 16},
+  snug: {margin: 8, gap: 8},
   fill: {flex: 1},
   white: {flex: 1, backgroundColor: palette.card},
   rounded: {borderRadius: corners.card, overflow: 'hidden'},
@@ -77,8 +93,8 @@ const styles = StyleSheet.create({
   pair: {flex: 1, flexDirection: 'row', gap: GAP},
   secondOfTwo: {flex: 1.35},
   firstOfThree: {minWidth: 290},
-  restOfThree: {flex: 3},
-  secondOfThree: {flex: 1.5},
+  restOfThree: {flex: 2.85},
+  secondOfThree: {flex: 1.45},
   lastOfThree: {minWidth: 300},
   coachTitle: {paddingHorizontal: 16, paddingTop: 14},
 });

@@ -5,43 +5,50 @@ import {describeSource} from '@bidfinder/core/passages';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {palette} from '../../../constants/theme';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {setTicked, useIsTicked} from '../../../features/checklist/checklistApi';
 import {Announcement} from '../../ui/Announcement';
 import {Card} from '../../ui/Card';
 import {CheckRow} from '../../ui/CheckRow';
-import {Page} from '../../ui/Page';
 import {TextLink} from '../../ui/TextLink';
-import {TopBar} from '../../ui/TopBar';
 import {Txt} from '../../ui/Txt';
+import {SamplePill} from '../Bids/BidPills';
+import {useBidMoves} from './bidMoves';
 import {BidNotices} from './BidNotices';
 import {SolicitationButton} from './SolicitationButton';
-import {useOpenBid} from './useOpenBid';
+import {TaskPage} from './TaskPage';
 
 type Props = {situation: Situation; state: BidState};
 
 export function Checklist({situation, state}: Props): ReactElement {
   const {bid, now, zone} = situation;
   const isTicked = useIsTicked(bid.jobId);
-  const openBid = useOpenBid(bid.noticeId);
+  const {show, finish, beside} = useBidMoves(bid.noticeId);
   const steps = checklistFor(bid, now, zone);
   const done = steps.filter(({id}) => isTicked(id)).length;
   return (
-    <Page
-      header={<TopBar title={checklistTitle(bid)} />}
-      footer={<SolicitationButton url={bid.solicitationUrl} />}>
-      <View>
-        <Txt kind="subheading" role="heading">
+    <TaskPage
+      title={checklistTitle(bid)}
+      onBack={finish}
+      footer={!beside && <SolicitationButton url={bid.solicitationUrl} />}>
+      {!beside && (
+        <Txt kind="subheading" role="heading" numberOfLines={3}>
           {bid.title}
         </Txt>
-        <Announcement kind="smallLabel" ink={done === steps.length ? 'green' : 'muted'}>
-          {`${done} of ${steps.length} done`}
-        </Announcement>
+      )}
+      <View style={styles.progress}>
+        <Announcement
+          kind="smallLabel"
+          ink={
+            done === steps.length ? 'green' : 'muted'
+          }>{`${done} of ${steps.length} done`}</Announcement>
+        {bid.sample && !beside && <SamplePill />}
       </View>
       <BidNotices situation={situation} state={state} />
       <Card>
-        {steps.map(({id, label, detail, fact}) => (
-          <View key={id}>
+        {steps.map(({id, label, detail, fact}, index) => (
+          <View key={id} style={index > 0 && styles.ruled}>
             <CheckRow
               label={label}
               detail={detail}
@@ -52,7 +59,7 @@ export function Checklist({situation, state}: Props): ReactElement {
               <TextLink
                 icon={FileText}
                 label={describeSource(fact.source)}
-                onPress={() => openBid({passage: passageOf(fact)})}
+                onPress={() => show({passage: passageOf(fact)})}
                 style={styles.source}
               />
             )}
@@ -63,8 +70,12 @@ export function Checklist({situation, state}: Props): ReactElement {
         This app sends nothing to the government. The solicitation may ask for more than this list,
         and its word is final.
       </Txt>
-    </Page>
+    </TaskPage>
   );
 }
 
-const styles = StyleSheet.create({source: {paddingLeft: 34, marginBottom: -10}});
+const styles = StyleSheet.create({
+  progress: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  ruled: {paddingTop: 10, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.line},
+  source: {paddingLeft: 34, marginBottom: -10},
+});

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {mailLink, phoneLink} from '@bidfinder/core/contact-links';
+import {formatPhone, mailLink, phoneLink} from '@bidfinder/core/contact-links';
 import type {LucideIcon} from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -42,7 +42,9 @@ export function Contacts({detail}: Props): ReactElement {
             </Txt>
           )}
           {!!email && <Way icon={Mail} verb="Email" text={email} url={mailLink(email, subject)} />}
-          {!!phone && <Way icon={Phone} verb="Call" text={phone} url={phoneLink(phone)} />}
+          {!!phone && (
+            <Way icon={Phone} verb="Call" text={formatPhone(phone)} url={phoneLink(phone)} />
+          )}
         </View>
       ))}
       <Txt kind="caption" ink="muted">

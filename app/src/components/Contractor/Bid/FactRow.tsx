@@ -1,4 +1,5 @@
 import type {FactName} from '@bidfinder/core/api/facts';
+import {bondOutlook} from '@bidfinder/core/bond-outlook';
 import {describeFact, FACT_LABELS, NOT_FOUND, passageOf} from '@bidfinder/core/fact-words';
 import type {Situation} from '@bidfinder/core/known-bid';
 import {formatRange} from '@bidfinder/core/money';
@@ -41,12 +42,19 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
     name === 'value' && bid.valueUsd !== null
       ? formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})
       : describeFact(name, bid, localDay(now, zone));
+  const [title, duty] = name === 'siteVisit' && words ? words.split(' · ') : [words];
+  const showsUsualBonds = name === 'bonds' && bid.facts && !fact;
   return (
     <ListRow
       icon={LOOKS[name].icon}
       tone={words ? LOOKS[name].tone : 'grey'}
-      label={FACT_LABELS[name]}
-      title={words ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
+      label={duty ? `${FACT_LABELS[name]} · ${duty}` : FACT_LABELS[name]}
+      title={title ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
+      detail={
+        showsUsualBonds
+          ? `The federal rule: ${bondOutlook(bid, null).headline.toLowerCase()}`
+          : undefined
+      }
       onPress={fact && onOpen ? () => onOpen(passageOf(fact)) : undefined}
     />
   );

@@ -4,7 +4,6 @@ import {describeDaysLeft, describeDeadline, isUrgent} from '@bidfinder/core/dead
 import {endingOf, type Situation} from '@bidfinder/core/known-bid';
 import type {Passage} from '@bidfinder/core/passages';
 import {STAGE_WORDS} from '@bidfinder/core/stages';
-import {useNavigation} from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,6 +15,7 @@ import {openExternal} from '../../../utils/openExternal';
 import {Card} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {TextLink} from '../../ui/TextLink';
+import {useBidMoves} from './bidMoves';
 import {FactRow} from './FactRow';
 
 type Props = {situation: Situation; onOpen: (passage: Passage) => void};
@@ -24,9 +24,9 @@ export const KEY_FACTS: FactName[] = ['value', 'siteVisit', 'questionsDue', 'bon
 
 /** The dates and figures that decide a bid, at a glance. */
 export function KeyFacts({situation, onOpen}: Props): ReactElement {
-  const navigation = useNavigation();
   const {bid, now, zone} = situation;
   const {noticeId} = bid;
+  const {start} = useBidMoves(noticeId);
   const isTicked = useIsTicked(bid.jobId);
   const ending = endingOf(bid, now);
   const steps = checklistFor(bid, now, zone);
@@ -47,7 +47,7 @@ export function KeyFacts({situation, onOpen}: Props): ReactElement {
           <TextLink
             icon={ListChecks}
             label={`${checklistTitle(bid)}: ${done} of ${steps.length} done`}
-            onPress={() => navigation.navigate('Checklist', {noticeId})}
+            onPress={() => start('Checklist')}
           />
           {!ending && (
             <TextLink

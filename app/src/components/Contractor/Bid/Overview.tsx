@@ -24,7 +24,7 @@ type Props = BidLayout & {
 export function Overview({situation, state, columns, short, onOpen}: Props): ReactElement {
   const {detail, query} = state;
   const connected = useOnline() && !query.isError;
-  const scorecard = <ScorecardCard situation={situation} />;
+  const scorecard = <ScorecardCard situation={situation} brief={columns === 1 || short} />;
   return (
     <>
       {short && (

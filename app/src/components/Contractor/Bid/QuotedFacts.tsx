@@ -37,6 +37,9 @@ export function QuotedFacts({situation, detail, onOpen}: Props): ReactElement {
         <View key={name} style={styles.fact}>
           <FactRow name={name} situation={situation} />
           {facts[name] && <FactQuote fact={facts[name]} lines={QUOTE_LINES} onOpen={onOpen} />}
+          {name === 'siteVisit' && facts.siteVisit?.attendance && (
+            <FactQuote fact={facts.siteVisit.attendance} lines={QUOTE_LINES} onOpen={onOpen} />
+          )}
         </View>
       ))}
       <Txt kind="caption" ink="muted">

@@ -16,14 +16,13 @@ import {corners, palette} from '../../../constants/theme';
 import {Announcement} from '../../ui/Announcement';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
-import {Page} from '../../ui/Page';
 import {TextField} from '../../ui/TextField';
 import {TextLink} from '../../ui/TextLink';
-import {TopBar} from '../../ui/TopBar';
 import {Txt} from '../../ui/Txt';
 import {useBidLayout} from '../Bid/bidLayout';
+import {useBidMoves} from '../Bid/bidMoves';
 import {FactQuote} from '../Bid/FactQuote';
-import {useOpenBid} from '../Bid/useOpenBid';
+import {TaskPage} from '../Bid/TaskPage';
 import {MarkedText} from '../Coach/MarkedText';
 import {useFirmFigure} from './useFirmFigure';
 import {YesOrNo} from './YesOrNo';
@@ -33,6 +32,7 @@ type Props = {
   situation: Situation;
   /** What was confirmed here before going back. */
   earlier: boolean | undefined;
+  onBack: () => void;
   onConfirm: (answer: boolean) => void;
 };
 
@@ -43,11 +43,17 @@ const ICONS: Record<Factor, LucideIcon> = {
   timeline: Clock,
 };
 
-export function QuestionStep({factor, situation: given, earlier, onConfirm}: Props): ReactElement {
+export function QuestionStep({
+  factor,
+  situation: given,
+  earlier,
+  onBack,
+  onConfirm,
+}: Props): ReactElement {
   const {situation, field, edit, keep} = useFirmFigure(factor, given);
   const {bid} = situation;
   const {short} = useBidLayout();
-  const openBid = useOpenBid(bid.noticeId);
+  const {show, beside} = useBidMoves(bid.noticeId);
   const [picked, setPicked] = useState(earlier);
   const suggested = suggestAnswer(factor, situation);
   const chosen = picked ?? suggested;
@@ -72,13 +78,13 @@ export function QuestionStep({factor, situation: given, earlier, onConfirm}: Pro
   );
   const count = <Txt kind="small" style={styles.count}>{`${index + 1} of ${FACTORS.length}`}</Txt>;
   return (
-    <Page header={<TopBar title="Scorecard" aside={count} />} footer={!short && answer}>
+    <TaskPage title="Scorecard" aside={count} onBack={onBack} footer={!short && answer}>
       <View aria-hidden style={styles.steps}>
         {FACTORS.map((step, at) => (
           <View key={step} style={[styles.step, at <= index && styles.reached]} />
         ))}
       </View>
-      <Announcement kind="title" role="heading">
+      <Announcement kind={short || beside ? 'subheading' : 'title'} role="heading">
         {QUESTIONS[factor]}
       </Announcement>
       <Card
@@ -91,6 +97,7 @@ export function QuestionStep({factor, situation: given, earlier, onConfirm}: Pro
           <MarkedText key={line} text={line} />
         ))}
       </Card>
+      {short && answer}
       {facts.length > 0 && (
         <Card title="What this bid says" icon={FileText}>
           {bid.facts ? (
@@ -101,7 +108,7 @@ export function QuestionStep({factor, situation: given, earlier, onConfirm}: Pro
                   <Txt kind="captionLabel">
                     {fact ? FACT_LABELS[name] : `${FACT_LABELS[name]}: ${NOT_FOUND}`}
                   </Txt>
-                  {fact && <FactQuote fact={fact} onOpen={passage => openBid({passage})} />}
+                  {fact && <FactQuote fact={fact} onOpen={passage => show({passage})} />}
                 </View>
               );
             })
@@ -112,8 +119,7 @@ export function QuestionStep({factor, situation: given, earlier, onConfirm}: Pro
           )}
         </Card>
       )}
-      {short && answer}
-    </Page>
+    </TaskPage>
   );
 }
 

@@ -1,4 +1,4 @@
-import {beforeYouBid} from '@bidfinder/core/before-you-bid';
+import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/before-you-bid';
 import {passageOf} from '@bidfinder/core/fact-words';
 import type {Situation} from '@bidfinder/core/known-bid';
 import {
@@ -23,7 +23,7 @@ import {Card} from '../../ui/Card';
 import {Quote} from '../../ui/Quote';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
-import {useOpenBid} from '../Bid/useOpenBid';
+import {useBidMoves} from '../Bid/bidMoves';
 import {MarkedText} from '../Coach/MarkedText';
 import {AnswerRow} from './AnswerRow';
 
@@ -54,7 +54,7 @@ function Verdict({answers}: Pick<Props, 'answers'>): ReactElement {
 /** Go or No-go, a way forward from each No, and what else could stop the bid. */
 export function Result({answers, situation}: Props): ReactElement {
   const navigation = useNavigation();
-  const openBid = useOpenBid(situation.bid.noticeId);
+  const {show} = useBidMoves(situation.bid.noticeId);
   const stepNo = situation.registration.nextStepNo;
   const visit = situation.bid.facts?.siteVisit;
   const labelOf = (factor: Factor): string =>
@@ -74,7 +74,7 @@ export function Result({answers, situation}: Props): ReactElement {
                   </Txt>
                   <TextLink
                     label="Ask the Coach how"
-                    onPress={() => openBid({question: REMEDIES[factor].question})}
+                    onPress={() => show({question: REMEDIES[factor].question})}
                     style={styles.link}
                   />
                 </Quote>
@@ -86,11 +86,14 @@ export function Result({answers, situation}: Props): ReactElement {
       <Card title="Before you bid" icon={TriangleAlert} tone="amber">
         {beforeYouBid(situation).map(({about, text}) => (
           <View key={about}>
+            <Txt kind="captionLabel" ink="amber">
+              {CAUTION_TOPICS[about]}
+            </Txt>
             <MarkedText text={text} />
             {about === 'siteVisit' && visit && (
               <TextLink
                 label="Read what it says"
-                onPress={() => openBid({passage: passageOf(visit)})}
+                onPress={() => show({passage: passageOf(visit.attendance ?? visit)})}
                 style={styles.link}
               />
             )}

@@ -2,11 +2,10 @@ import type {Situation} from '@bidfinder/core/known-bid';
 import {FACTORS, type Answers} from '@bidfinder/core/scorecard';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {saveScorecard, useScorecardsOf} from '../../../features/scorecards/scorecardsApi';
-import {Button} from '../../ui/Button';
-import {Page} from '../../ui/Page';
-import {TopBar} from '../../ui/TopBar';
+import {useBidMoves} from '../Bid/bidMoves';
+import {TaskPage} from '../Bid/TaskPage';
+import {ButtonPair} from './ButtonPair';
 import {QuestionStep} from './QuestionStep';
 import {Result} from './Result';
 import {ShareButton} from './ShareButton';
@@ -16,14 +15,16 @@ type Props = {situation: Situation};
 /** Four questions, one at a time, and then the result. */
 export function ScorecardFlow({situation}: Props): ReactElement {
   const navigation = useNavigation();
+  const {finish, beside} = useBidMoves(situation.bid.noticeId);
   const [latest] = useScorecardsOf(situation.bid.jobId);
   const [step, setStep] = useState(0);
   const [given, setGiven] = useState<Partial<Answers>>({});
   const saved = useRef(false);
 
-  // The arrow, Android's button and the iOS swipe all go back one question.
-  usePreventRemove(step > 0, ({data}) =>
-    saved.current ? navigation.dispatch(data.action) : setStep(step - 1),
+  const back = (): void => (step > 0 ? setStep(step - 1) : finish());
+  // On a screen of its own, Android's button and the iOS swipe go back one question too.
+  usePreventRemove(step > 0 && !beside, ({data}) =>
+    saved.current ? navigation.dispatch(data.action) : back(),
   );
 
   const factor = FACTORS[step];
@@ -34,6 +35,7 @@ export function ScorecardFlow({situation}: Props): ReactElement {
         factor={factor}
         situation={situation}
         earlier={given[factor]}
+        onBack={back}
         onConfirm={answer => {
           setGiven({...given, [factor]: answer});
           setStep(step + 1);
@@ -51,26 +53,21 @@ export function ScorecardFlow({situation}: Props): ReactElement {
     if (!saved.current) {
       saved.current = true;
       await saveScorecard(situation.bid, answers, latest);
-      navigation.goBack();
+      finish();
     }
   }
   return (
-    <Page
-      header={
-        <TopBar title="Scorecard" aside={<ShareButton answers={answers} situation={situation} />} />
-      }
+    <TaskPage
+      title="Scorecard"
+      aside={<ShareButton answers={answers} situation={situation} />}
+      onBack={back}
       footer={
-        <View style={styles.actions}>
-          <Button label="Retake" look="outline" onPress={retake} style={styles.action} />
-          <Button label="Save" onPress={save} style={styles.action} />
-        </View>
+        <ButtonPair
+          first={{label: 'Retake', look: 'outline', onPress: retake}}
+          second={{label: 'Save', onPress: save}}
+        />
       }>
       <Result answers={answers} situation={situation} />
-    </Page>
+    </TaskPage>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {flexGrow: 1, minWidth: 110},
-});

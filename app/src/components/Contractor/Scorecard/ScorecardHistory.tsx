@@ -1,7 +1,6 @@
 import type {Situation} from '@bidfinder/core/known-bid';
 import {FACTOR_LABELS, RESULT_LABELS} from '@bidfinder/core/scorecard';
 import {formatInstant} from '@bidfinder/core/time';
-import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -18,8 +17,8 @@ import {ConfirmDialog} from '../../ui/ConfirmDialog';
 import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
 import {ListRow} from '../../ui/ListRow';
-import {Page} from '../../ui/Page';
-import {TopBar} from '../../ui/TopBar';
+import {useBidMoves} from '../Bid/bidMoves';
+import {TaskPage} from '../Bid/TaskPage';
 import {AmendedSince} from './AmendedSince';
 import {Result} from './Result';
 import {ShareButton} from './ShareButton';
@@ -33,25 +32,19 @@ function summarise({result, failed}: OwnScorecard): string {
 
 /** The newest result in full, and every Scorecard kept for this job. */
 export function ScorecardHistory({situation}: Props): ReactElement {
-  const navigation = useNavigation();
   const {bid, zone} = situation;
+  const {start, finish} = useBidMoves(bid.noticeId);
   const scorecards = useScorecardsOf(bid.jobId);
   const [latest] = scorecards;
   const [unwanted, setUnwanted] = useState<OwnScorecard | null>(null);
   const whenOf = ({createdAt}: OwnScorecard): string => formatInstant(createdAt, zone);
   return (
-    <Page
-      header={
-        <TopBar
-          title="Scorecard"
-          aside={latest && <ShareButton answers={latest} situation={situation} />}
-        />
-      }
+    <TaskPage
+      title="Scorecard"
+      aside={latest && <ShareButton answers={latest} situation={situation} />}
+      onBack={finish}
       footer={
-        <Button
-          label={latest ? 'Retake' : 'Score this bid'}
-          onPress={() => navigation.navigate('Scorecard', {noticeId: bid.noticeId})}
-        />
+        <Button label={latest ? 'Retake' : 'Score this bid'} onPress={() => start('Scorecard')} />
       }>
       {latest ? (
         <>
@@ -97,6 +90,6 @@ export function ScorecardHistory({situation}: Props): ReactElement {
           onCancel={() => setUnwanted(null)}
         />
       )}
-    </Page>
+    </TaskPage>
   );
 }
