@@ -62,7 +62,7 @@ export function toPackage(pages: TextPage[]): Package {
     for (const block of text.split(BLOCK_BREAK)) {
       for (const {words, opensSection} of sentencesOf(block.trim())) {
         const above: Sentence | undefined = heading === null ? undefined : sentences[heading];
-        const holds =
+        const holds: boolean =
           above?.source.documentId === source.documentId && start - above.start < HEADING_REACH;
         heading = opensSection ? sentences.length : holds ? heading : null;
         sentences.push({source, words, start, end: start + words.length, heading});
