@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {json} from 'node:stream/consumers';
 import {serveOnLoopback} from './loopback';
 
@@ -59,3 +60,11 @@ export async function consentingContractor(server, fields?) {
   await contractor.post('/coach/consent', {granted: true});
   return contractor;
 }
+
+/** Buys unlimited questions in the test store. */
+export const unlockCoach = contractor =>
+  contractor.post('/entitlements', {
+    source: 'local',
+    productId: 'coach_unlock',
+    receipt: `local:${randomUUID()}`,
+  });
