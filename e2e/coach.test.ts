@@ -98,18 +98,12 @@ describe('the built-in Coach', needsChromium(), () => {
   test('on a bid, a source opens the document at the passage, from the page and from a past thread', async () => {
     const {page} = await openAsContractor(server, {size: 'wide'});
     await tap(page, /Replace TPO roof/);
-    await page
-      .getByText(/Solicitation\.pdf/)
-      .first()
-      .waitFor();
-    await page.waitForResponse(
-      async reply =>
-        /\/bids\/\w+$/.test(reply.url()) && !(await reply.text()).includes('"reading"'),
-    );
+    await sees(page, /Solicitation\.pdf, page/);
+    await seesNo(page, 'Reading the documents');
     await ask(page, 'is there a walk thru');
     const source = button(page, 'Solicitation.pdf, page 4').last();
     const seesPassage = () =>
-      page.frameLocator('iframe:visible').locator('.highlight').first().waitFor();
+      page.frameLocator('iframe:visible').locator('mark.passage').first().waitFor();
     await source.click();
     await seesPassage();
     await checkScreen(page, 'coach-beside-documents');

@@ -7,17 +7,17 @@ import {keptForADay} from '../cache/storedQueries';
 import {request} from '../http/request';
 import {RequestError} from '../http/RequestError';
 
-const NOT_LOADED = 'not_loaded';
+const NOT_LOADED = 'loading';
 const WHILE_LOADING_MS = 5000;
 
 async function fetchList(trade: Trade): Promise<BidList> {
   const list = await request<BidList>({url: '/bids', params: {trade, radius: 'any'}});
-  // A server with no copy yet must not read as "no bids", nor replace the copy on this device.
+  // A server whose first load failed must not read as "no bids", nor replace the copy on this device.
   if (list.updatedAt === null) {
-    const message = list.stale
-      ? "The server couldn't get bids from SAM.gov. Try again later."
-      : "The server is still reading today's bids from SAM.gov. They will show here shortly.";
-    throw new RequestError(message, NOT_LOADED);
+    throw new RequestError(
+      "The server couldn't get bids from SAM.gov. Try again later.",
+      NOT_LOADED,
+    );
   }
   return list;
 }
