@@ -24,10 +24,11 @@ export function allowances({unlimitedQuestions, unlimitedBookings}: Access): str
   return `${questions} and ${calls}.`;
 }
 
-const isLive = ({inForce, state}: Entitlement): boolean =>
+/** Gives something, or may yet. */
+export const isLive = ({inForce, state}: Entitlement): boolean =>
   inForce || state === 'pending' || state === 'suspended';
 
-/** Those that give something or may yet. With none, the last one, to say why the plan is free. */
+/** The live ones. With none, the last one, to say why the plan is free. */
 export function purchasesToShow({entitlements}: Plan): Entitlement[] {
   const live = entitlements.filter(isLive);
   return live.length > 0

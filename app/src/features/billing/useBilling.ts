@@ -3,6 +3,7 @@ import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query'
 import {useContractor} from '../profile/contractor';
 import {billingFor, type Outcome, type Product} from './billing';
 import {useUnconfirmedPayment} from './reconcile';
+import {useAccessGain} from './useAccessGain';
 
 type Task = ProductId | 'restore';
 
@@ -24,6 +25,7 @@ export function useCheckout(onOutcome?: (outcome: Outcome) => void): Checkout {
   const unconfirmed = useUnconfirmedPayment();
   const {
     mutate,
+    reset,
     isPending,
     variables,
     data = null,
@@ -31,6 +33,7 @@ export function useCheckout(onOutcome?: (outcome: Outcome) => void): Checkout {
     mutationFn: (task: Task) => (task === 'restore' ? billing.restore() : billing.purchase(task)),
     onSuccess: onOutcome,
   });
+  useAccessGain(() => data === 'pending' && reset());
   // Whether a payment is unconfirmed changes in the background, before a task as well as after it.
   const settled = data === 'unconfirmed' ? null : data;
   return {

@@ -13,15 +13,15 @@ export function Benefits(): ReactElement {
         icon={MessageCircle}
         tone="amber"
         title="Unlimited Coach questions"
-        detail={`Free gives ${FREE_QUESTIONS_PER_DAY} a day, from midnight`}
+        detail={`Free plan: ${FREE_QUESTIONS_PER_DAY} a day, reset at midnight`}
       />
       <ListRow
         icon={Video}
         title="Unlimited adviser calls"
-        detail={`At open times. Free gives ${FREE_BOOKINGS_PER_MONTH} a month`}
+        detail={`Free plan: ${FREE_BOOKINGS_PER_MONTH} a month`}
       />
       <Txt kind="caption" ink="muted">
-        Bids, the Scorecard and the registration guide stay free.
+        Bids, the Scorecard and the guide stay free.
       </Txt>
     </Card>
   );

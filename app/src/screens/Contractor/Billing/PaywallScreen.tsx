@@ -20,6 +20,7 @@ import {Waiting} from '../../../components/ui/Waiting';
 import {isOffered, sellsHere, type PaywallReason} from '../../../features/billing/offers';
 import {OUTCOME_WORDS} from '../../../features/billing/outcomeWords';
 import {usePlan} from '../../../features/billing/planApi';
+import {isLive} from '../../../features/billing/planWords';
 import {buyLabel, paymentTerms} from '../../../features/billing/productWords';
 import {STORE_SOURCE} from '../../../features/billing/storefront';
 import {useAccessGain} from '../../../features/billing/useAccessGain';
@@ -55,7 +56,7 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
   const payment = (
     <>
       <OutcomeBanner outcome={checkout.outcome} />
-      {chosen && (
+      {chosen && checkout.outcome !== 'unconfirmed' && (
         <>
           <Button
             label={buyLabel(chosen)}
@@ -69,25 +70,27 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
       )}
     </>
   );
-  // In large text a fixed foot would leave no room for the plans.
-  const paymentAtFoot = textScale() <= 1.25;
+  // In large text a full header and a fixed foot would leave no room for the plans.
+  const largeText = textScale() > 1.25;
+  const pitchInHeader = !plan?.premium && !largeText;
 
   return (
     <Page
       header={
         <TabHeader
-          title={plan?.premium ? 'You have Premium' : 'Upgrade to Premium'}
-          subtitle={plan?.premium ? undefined : REASONS[reason]}
+          title={pitchInHeader ? 'Upgrade to Premium' : 'Premium'}
+          subtitle={pitchInHeader ? REASONS[reason] : undefined}
           aside={
             <IconButton icon={X} label="Close" ink="onAccent" onPress={() => navigation.goBack()} />
           }
         />
       }
-      footer={paymentAtFoot && payment}>
+      footer={!largeText && payment}>
+      {largeText && !plan?.premium && <Txt kind="smallStrong">{REASONS[reason]}</Txt>}
       {testing && (
         <Banner icon={FlaskConical} tone="blue" message="Test store: no money is taken." />
       )}
-      {plan && plan.entitlements.length > 0 && <PlanSummary plan={plan} />}
+      {plan?.entitlements.some(isLive) && <PlanSummary plan={plan} />}
       {!plan?.premium && <Benefits />}
       {!plan && <Waiting query={planQuery} />}
       {wanted.length > 0 &&
@@ -101,7 +104,7 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
         ) : (
           <NotSoldHere />
         ))}
-      {!paymentAtFoot && payment}
+      {largeText && payment}
       {selling && <RestoreButton checkout={checkout} />}
       <PolicyLinks />
       {testing && <TestStorePanel />}
