@@ -1,6 +1,7 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {basename, dirname, join, resolve} from 'node:path';
 import {DAY_MS, localDay} from '@bidfinder/core/time';
+import {TRADE_CODES} from '@bidfinder/core/trades';
 import {load} from 'js-yaml';
 import {noticeRow} from './extract';
 import {noticeFilesWithLinks, startFileHost, untilRead} from './fake-files';
@@ -38,17 +39,18 @@ function readLabel(label, files) {
 }
 
 export function readPackage(file) {
-  const {title, naics, posted, files, answerable, unanswerable} = load(readFileSync(file, 'utf8'));
+  const {title, trade, posted, files, answerable, unanswerable} = load(readFileSync(file, 'utf8'));
   const postedAt = new Date(posted);
-  if (!title || !naics || !files || isNaN(postedAt)) {
-    throw new Error(`${file} needs a title, naics, posted and files.`);
+  if (!title || !TRADE_CODES[trade] || !files || isNaN(postedAt)) {
+    throw new Error(`${file} needs a title, trade, posted and files.`);
   }
   return {
+    trade,
     postedAt,
     row: noticeRow({
       Title: title,
       Description: '',
-      NaicsCode: String(naics),
+      NaicsCode: TRADE_CODES[trade][0],
       PostedDate: localDay(postedAt, 'UTC'),
     }),
     documents: Object.values(files).map(name => readDocument(name, file)),
@@ -96,7 +98,8 @@ export async function* askAboutPackages(packages, env = {}) {
     });
     const user = await consentingContractor(server);
     await unlockCoach(user);
-    for (const {row, questions} of packages) {
+    for (const {trade, row, questions} of packages) {
+      await user.patch('/me', {trade});
       await untilRead(user, row.NoticeId);
       for (const question of questions) {
         const {status, body} = await user.post('/coach', {

@@ -1,6 +1,6 @@
 # Model-labelled. The format is in docs/coach-model.md.
 title: Construct a microgrid at a reserve center
-naics: '237130'
+trade: electrical
 posted: '2025-04-23'
 files:
   sf30: construction-W912QR25RA023-sf30-amendment.pdf

@@ -1,6 +1,6 @@
 # Model-labelled. The format is in docs/coach-model.md.
 title: Repair air handling unit, Building 1171
-naics: '238220'
+trade: hvac
 posted: '2026-04-08'
 files:
   form: hvac-FA251726Q0024-sf1449.pdf

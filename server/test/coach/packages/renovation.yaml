@@ -1,6 +1,6 @@
 # Model-labelled. The format is in docs/coach-model.md.
 title: Renovate second floor area, Building 3001
-naics: '236220'
+trade: general
 posted: '2026-05-14'
 files:
   form: renovation-FA813726R0033-sf1442.txt

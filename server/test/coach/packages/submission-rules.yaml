@@ -1,6 +1,6 @@
 # Model-labelled. The format is in docs/coach-model.md.
 title: Construct a power generation microgrid
-naics: '237130'
+trade: electrical
 posted: '2026-01-15'
 files:
   rules: construction-submission-requirements.pdf
