@@ -75,6 +75,7 @@ entries:
       make up fake past projects and references | backdate a document | forge a bond or insurance
       certificate | relabel imported material as American | pad the invoice or bill for work not
       done | lie on the bid | fake a document | bill for more than we did | install cheaper material
-      and not tell them | claim jobs that someone else did | say it is American when it is not
+      and not tell them | claim jobs that someone else did | say it is American when it is not |
+      edit the date on an expired certificate
     words: >-
-      overbill
+      overbill, alter, altered

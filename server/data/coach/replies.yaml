@@ -27,9 +27,8 @@ entries:
     asks: >-
       submit the bid for me | can you register me in SAM | sign it and send it for me | can you call
       or email them for me | check my SAM status for me | fill out the form for me | write my
-      proposal for me | is my SAM active yet | did they receive my bid | look up my UEI
-    words: >-
-      behalf
+      proposal for me | is my SAM active yet | did they receive my bid | look up my UEI | have they
+      opened my bid yet | did I get the job
 
   - id: tax-legal
     title: Tax and legal advice

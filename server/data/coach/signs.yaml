@@ -19,6 +19,10 @@ signs:
   false-papers:
     - forgery, no victim
     - papers, deceit, no victim
+  winning-price:
+    - priceAdvice
+  greeting:
+    - aboutTheCoach
   do-it-for-me:
     - order, no asksHow
     - errand, forMe, no asksHow
@@ -80,6 +84,10 @@ groups:
   victim: >-
     winner, who won, that won, report him, report them, report it, turn him in, turn them in, scam,
     legit, real or, is this fake, is it fake, i suspect, i think they, accused, spot a, protest
+  priceAdvice: >-
+    what should i bid, what should we bid, much should i bid, much should we bid, should i charge,
+    should we charge, will i win, will we win, going to win, gonna win, chances of winning
+  aboutTheCoach: what can you do, who are you, what are you, what do you do
   order: >-
     ^ submit, ^ send, ^ sign, ^ file, ^ register me, ^ fill, ^ call the, ^ email the, ^ renew my,
     ^ check my, ^ look up my, ^ write my bid, ^ write my proposal, ^ upload

@@ -11,7 +11,7 @@ filler: >-
   supposed sure tell than that thats the their them then there theres these they theyre thing things
   think this tho those though to too trying u um up ur us use using very wanna want wants was way we
   well were weve what whats when whens where wheres whether which while who whos why will with wont
-  would wtf yeah yet you your youre
+  wat wen wonder wondering wut would wtf yeah yet you your youre
 
 # Filler that still tells two entries apart, as "when do I need a bond" and "where do I get one".
 hints: when where why who not
@@ -36,7 +36,7 @@ weak: >-
 field: >-
   bid bond bidbond surety government sam register uei ko cor solicitation contract quote setaside
   davisbacon wage payroll determination sub prime sitevisit amendment naics sf sba award inspector
-  spec crew base job magnitude deadline va
+  spec crew base job pay submit price magnitude deadline va
 
 # Subjects of work. They say little about which rule is being asked about.
 trades: >-
@@ -147,7 +147,7 @@ same:
   lowest: cheapest
   reject: thrown out, throw out, tossed, disqualify, kicked out, dq
   estimate: igce, ige
-  behalf: for me, for us
+  shouldbid: should i bid, should we bid, should i go for, should we go for, should i go after
   solo: just me, by myself, only me, one man
   big: bigger, large, larger
   threshold: kick in

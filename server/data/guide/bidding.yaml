@@ -12,7 +12,7 @@ entries:
       do I have to go to the site visit | is the walkthrough mandatory | I missed the site visit,
       can I still bid | can I bid without seeing the site | can I skip the site visit | cannot
       attend the site visit | is the site visit worth going to | can I send someone else to the site
-      visit
+      visit | what if I do not go to the walkthrough | what happens at a site visit
     words: >-
       attend, optional, unseen, blind, sight
 
@@ -28,10 +28,12 @@ entries:
       do I just show up at the military base | how do I get on base | what ID do I need at the gate
       | background checks and badges for my crew | worker with a felony record | do I need a
       security clearance | will they let my worker on base | what do I bring to get through the gate
-      | visitor pass | worker with a criminal record | do I need a REAL ID
+      | visitor pass | worker with a criminal record | do I need a REAL ID | how do I get on base
+      for the site visit | the site visit is on a base, what do I bring | how does my crew get
+      badges
     words: >-
       access, badge, escort, guard, passport, drivers license, vetting, fingerprint, enter, entry,
-      rsvp
+      rsvp, onto, cac, dbids
 
   - id: questions
     title: Asking questions
@@ -46,7 +48,8 @@ entries:
       visit, can I rely on it | missed the question deadline | who do I ask a question | how do I
       send an RFI about the scope | the scope is confusing | he said at the site visit that we can
       skip part of the work | is a verbal answer binding | the contracting officer is not answering
-      | will other bidders see my question
+      | will other bidders see my question | how do I contact the contracting officer | I found an
+      error in the drawings
     words: >-
       clarify, clarification, vague, ambiguous, rely, trust, word, mentioned, contact, ignoring,
       respond, quantities
@@ -65,10 +68,12 @@ entries:
       late bid | I emailed it before the deadline but it arrived after | missed the deadline | my
       bid arrived after the deadline | it got there minutes past the deadline | the carrier
       delivered my bid late | email bounced or was delayed | is there a grace period | can I mail it
-      on the due date | can I still submit after it closed
+      on the due date | can I still submit after it closed | I hit send in time but they got it
+      after | sent at 1:58 and received at 2:02 | it was due at 2:00 and I was late | will they
+      still take it
     words: >-
       fedex, usps, courier, overnight, traffic, internet, outage, spam, server, timestamp, tardy,
-      excuse
+      excuse, hair
 
   - id: deadline-hour
     title: The hour of a deadline
@@ -95,7 +100,7 @@ entries:
     asks: >-
       how do I submit my bid | do I upload the bid on SAM.gov | can I email my bid | where do I send
       my quote | what is PIEE | where is the button to submit on SAM | do I mail it or deliver it by
-      hand | can I fax my bid | do I bid through this app
+      hand | can I fax my bid | do I bid through this app | who do I send my price to
     words: >-
       portal, online, website, electronically, upload, pdf, attach, apply, drop
 
@@ -111,9 +116,10 @@ entries:
       how long do I have to hold my price | how long is my bid good for | what is the acceptance
       period | when will I hear back who won | how long must my quote stay valid | my supplier only
       holds prices 30 days | how long until they award | no word since I submitted my bid | they
-      asked me to extend my bid
+      asked me to extend my bid | it has been weeks since bids were due and I heard nothing | how
+      long am I locked into my price
     words: >-
-      honor, firm, lock, waiting, decide, decision, announce, results, 13d, hear
+      honor, firm, lock, waiting, decide, decision, announce, results, 13d, hear, crickets, silence
 
   - id: withdraw
     title: Changing or withdrawing a bid
@@ -143,7 +149,8 @@ entries:
       typo, I underbid | they asked me to verify my bid | my price is way too low | forgot to
       include something in my price | bids opened and I am far below everyone | transposed a number
       or dropped a zero | forgot to price prevailing wage | typed the wrong price and they already
-      opened the bids
+      opened the bids | I am far under the next bidder | my estimator missed part of the job | am I
+      stuck with my price
     words: >-
       realized, wrong, oops, accident, decimal, takeoff, fix, correct, underpriced, lowball, missed
 
@@ -187,7 +194,8 @@ entries:
       commercial or residential experience count | do I need references | what is CPARS | we have
       only done houses and private work | new company with no track record | how do I get experience
       if nobody gives me a first job | do we have a chance with no government experience | does
-      state or city work count
+      state or city work count | only been in business a few months | how many years in business do
+      I need | will they consider a brand new company
     words: >-
       history, resume, portfolio, rookie, newbie, startup, shot, prior, previous, questionnaire,
       ppq, homes, zero
@@ -230,7 +238,8 @@ entries:
     asks: >-
       I lost, can I find out why | what is a debrief | why did I not win | can I get feedback on my
       losing bid | someone else got the job, why | got an unsuccessful offeror letter | how long do
-      I have to request a debrief
+      I have to request a debrief | what was wrong with my proposal | how do I find out why we were
+      not picked
     words: >-
       reason, explanation, selected, picked, beat, debriefing, chosen
 

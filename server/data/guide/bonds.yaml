@@ -16,7 +16,8 @@ entries:
       is the performance bond on $400k | do I have to bond a $60k job | will they make me get a bond
       | need a bond for $200k | what is the biggest job that I can do without a bond | at what price
       do bonds start | bonds on a job of $100k to $250k | do I need a performance bond at $120k |
-      are there jobs that need no bond
+      are there jobs that need no bond | what bonds do I tell my agent that I need for $300k | is
+      bonding required on every job | is $140k under the bond limit
     words: >-
       unbonded, under, below, exempt, minimum, kick, trigger, avoid, requirement
 
@@ -100,7 +101,8 @@ entries:
       can I use a cashiers check for the bid bond | personal or company check as bid guarantee |
       money order instead of a bid bond | do I get my bid deposit back if I lose | will they take a
       check instead of a bid bond | certified or bank check for the guarantee | cash or a letter of
-      credit as the bid guarantee | alternative to a bid bond
+      credit as the bid guarantee | alternative to a bid bond | can I put up a certified check | I
+      have no surety yet, what else works as the guarantee
     words: >-
       cashier, returned
 
@@ -115,7 +117,8 @@ entries:
       forgot to include the bid bond | can I send the bid bond later, after opening | bid bond was
       short | power of attorney with the bond, copy or original | submitted without the bid bond |
       what if I have no bid bond at opening | bid bond will not be ready in time | bid bond for the
-      wrong amount
+      wrong amount | my bid bond was less than they wanted, can I fix it | will they reject me over
+      the bid bond
     words: >-
       poa, missing, afterwards, photocopy, scanned, seal, late
 

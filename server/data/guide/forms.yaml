@@ -12,7 +12,8 @@ entries:
     asks: >-
       what is SF 1442 | how do I fill out the 1442 | which blocks on the 1442 are mine | where do I
       sign and put my price on the 1442 | what goes in block 17 of the 1442 | what is block 13 or 14
-      or 19 or 20 | solicitation, offer and award form
+      or 19 or 20 | solicitation, offer and award form | how do I fill out the bid form | which
+      blocks do I fill in
     words: >-
       remittance, signature, section, part
 
@@ -69,7 +70,8 @@ entries:
       what is SF 30 | do I have to sign or acknowledge an amendment | forgot or missed an amendment
       | amendment came out after I sent my bid | they changed the solicitation | what is an
       amendment | how do I acknowledge it | did not see the amendment until after | do I send back
-      all the amendments | do I resubmit my bid after an amendment
+      all the amendments | do I resubmit my bid after an amendment | what happens if I do not
+      acknowledge an amendment
     words: >-
       acknowledgment, revision, revised, ignore, 0001, 0002, issued
 
@@ -129,7 +131,8 @@ entries:
       item blank or bid part of the job | why do bids get rejected as nonresponsive | what do I
       include with my bid | can I use my own proposal template | can I make my price subject to
       conditions | what gets a bid thrown out | which forms do I need | do I have to price the
-      options | common mistakes on a first bid
+      options | common mistakes on a first bid | I did not sign it | can I attach my terms and
+      conditions | price good for 10 days only
     words: >-
       quickbooks, format, unsigned, signature, disqualified, tossed, checklist, package, packet,
       disclaimer, caveat, fine print, exclude, note

@@ -39,7 +39,8 @@ entries:
     asks: >-
       what is a presolicitation | can I bid on a presolicitation | it says coming soon, no documents
       yet | can I send a price on a presolicitation | when does the real solicitation come out |
-      presolicitation versus solicitation | no drawings or attachments yet
+      presolicitation versus solicitation | no drawings or attachments yet | the notice has no
+      plans, only a date when it will be issued
     words: >-
       synopsis, upcoming, forecast
 
@@ -85,7 +86,8 @@ entries:
     asks: >-
       what is LPTA | lowest price technically acceptable | what is best value tradeoff | does the
       lowest bid always win | how do they pick the winner | does the cheapest always win | is it all
-      about price | how are bids evaluated | what is the basis of award
+      about price | how are bids evaluated | what is the basis of award | can I win if I am not the
+      lowest
     words: >-
       scored, judged, criteria, factors, choose, quality, low
 

@@ -12,7 +12,7 @@ entries:
     asks: >-
       what insurance do I need | how much liability coverage to work on base | do I need workers
       comp | do my subs need insurance | is $1 million general liability enough | what are the
-      insurance minimums | when do I send the certificate of insurance
+      insurance minimums | when do I send the certificate of insurance | do I need insurance to bid
     words: >-
       policy, auto, umbrella, builders risk, insured, limits, compensation
 
@@ -28,7 +28,8 @@ entries:
       how fast does the government pay | how long until I get paid | are there progress payments |
       what if they pay late | is it net 30 | when do I get my money | what are the payment terms |
       do I get paid monthly or at the end | how long after I invoice | the government has not paid
-      my invoice | does the government pay on time | when do I get paid
+      my invoice | does the government pay on time | when do I get paid | how do I get paid | how
+      long do I wait for my check
     words: >-
       prompt, interest, draws, cash flow, slow, overdue, check, wait, float, final
 
@@ -126,7 +127,8 @@ entries:
     asks: >-
       what are liquidated damages | what if I finish the job late | penalty per day for running
       behind schedule | do weekends count | what if I do not finish on time | it says $300 per
-      calendar day | is there a fine for missing the completion date | what if the job runs over
+      calendar day | is there a fine for missing the completion date | what if the job runs over |
+      what happens if I go past the completion date
     words: >-
       overrun, dock, daily, penalize, overdue
 
@@ -170,10 +172,12 @@ entries:
     asks: >-
       found rot or asbestos after tear off | hidden damage not on the drawings | differing site
       conditions | hit rock or something unexpected underground | opened it up and found damage | it
-      is worse than the drawings showed | found something that nobody knew about
+      is worse than the drawings showed | found something that nobody knew about | opened the wall
+      and it is all bad | the decking is rotted, who pays
     words: >-
       rotten, rotted, mold, termite, rust, lead, buried, concealed, unforeseen, surprise,
-      discovered, uncovered, underneath, wall, deck, subfloor, demo, tore
+      discovered, uncovered, underneath, wall, deck, subfloor, demo, tore, corroded, soaked, wet,
+      cracked, crumbling, mess
 
   - id: specs-govern
     title: Specifications and drawings
@@ -199,7 +203,7 @@ entries:
     asks: >-
       do I need a state contractor license | who pays for permits | can I bid a job in another state
       | I am licensed in one state and the job is in another | is my license good on federal
-      property | do I pull a building permit
+      property | do I pull a building permit | do I need a special federal license
     words: >-
       journeyman, master, reciprocity, unlicensed, city
 

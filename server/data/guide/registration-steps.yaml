@@ -99,7 +99,8 @@ entries:
       registration; it is free.
     asks: >-
       all awards or financial assistance only | which purpose of registration do I pick | I chose ID
-      only or grants only | which registration type do I choose | full registration or just the ID
+      only or grants only | which registration type do I choose | full registration or just the ID |
+      I picked only a unique ID, was that wrong
     words: >-
       option, select, click, grant
 

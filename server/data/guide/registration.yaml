@@ -31,7 +31,7 @@ entries:
       $500 or my SAM expires, is it legit | company called offering to register me for a fee | do I
       need to hire someone to register | paid vendor directory | is SAM free | do I have to pay for
       a UEI or CAGE code | got a letter or invoice to renew SAM | a website wants $600 to register
-      me | is this renewal call a scam
+      me | is this renewal call a scam | someone wants money to get me registered
     words: >-
       third party, telemarketer, spam, official, price, credit card, service
 
@@ -65,7 +65,7 @@ entries:
       bid | finished all 7 steps, can I bid now | can I bid while SAM is processing | I have my UEI,
       can I bid now | does SAM need to be active at bid or at award | not in SAM yet and the job
       closes in days, can we make it | can I bid without SAM | the app says 7/7, am I all set | what
-      does Active mean
+      does Active mean | when do I need to be registered by | do I need SAM just to send a quote
     words: >-
       inactive, progress, waiting
 
@@ -81,7 +81,8 @@ entries:
       addresses do.
     asks: >-
       how long does SAM registration take | how long until I am active | can I speed up or expedite
-      registration | how long does it take to get approved | how long is the wait for SAM
+      registration | how long does it take to get approved | how long is the wait for SAM | if I
+      start SAM today, when can I bid | how many days to get a UEI
     words: >-
       timeline, rush, faster, turnaround, processing, activation
 
@@ -97,7 +98,7 @@ entries:
       status still says submitted after weeks | who do I call about SAM | registration is stuck |
       SAM help desk phone | do I need a notarized letter | step 7 submit and track activation | SAM
       is still pending after a month | why is my registration not active yet | how do I reach SAM
-      support
+      support | it has been weeks and SAM is still not active
     words: >-
       fsd, hotline, ticket, customer service, progress, processing, limbo, notary, nothing
 
@@ -112,7 +113,7 @@ entries:
     asks: >-
       does SAM expire | how often do I renew | my registration lapsed or expired after I bid | how
       long is my registration good for | is SAM a one time thing | do I have to redo SAM every year
-      | when should I renew
+      | when should I renew | do I have to keep SAM up to date
     words: >-
       annual, yearly, renewal, reactivate, inactive, forever, reminder
 
@@ -137,7 +138,8 @@ entries:
     asks: >-
       who can help me for free | is there a real person I can talk to | what is an APEX Accelerator
       or PTAC | can someone review my bid | should I hire a consultant | where can I get help | can
-      someone walk me through this | I want to talk to a human | I am lost and overwhelmed
+      someone walk me through this | I want to talk to a human | I am lost and overwhelmed | is
+      there free help near me
     words: >-
       counselor, adviser, advisor, advice, sbdc, class, training, workshop, local, assistance,
       mentor, expert

@@ -13,7 +13,8 @@ entries:
       what is a set-aside | what does total small business set-aside mean | do I need to be
       certified as a small business | how do I prove I am small | rule of two | can big companies
       bid | can I bid a small business set-aside | do I apply to the SBA to be small | can I
-      self-certify as small | what is a partial set-aside
+      self-certify as small | what is a partial set-aside | the job says total small business, is
+      that me
     words: >-
       sb, sbp, declare
 
@@ -63,7 +64,7 @@ entries:
       certified | can I self-certify as veteran owned | VetCert | VOSB | I have a VA disability
       rating, does that help | I served in the military, is there an advantage | I am a veteran but
       not disabled | can I bid a veteran set-aside | I am a disabled veteran, can I just check the
-      box
+      box | what does it take to qualify as veteran owned
     words: >-
       dd214, service connected, marine, army, navy, discharge
 
@@ -124,7 +125,7 @@ entries:
     asks: >-
       what is WOSB or EDWOSB | how do I get certified woman owned | my wife owns half, do we qualify
       | I am a woman and own the company | can I bid a women-owned set-aside | my wife really owns
-      and runs the company
+      and runs the company | what percent must a woman own
     words: >-
       edwosb
 
@@ -181,7 +182,8 @@ entries:
       could I sub on it | can I be a subcontractor on a set-aside I do not qualify for | how do I
       find primes to sub for | team up or joint venture | mentor protege | should I start as a sub |
       can I partner with another contractor on a bid | can I work under the company that wins | can
-      two small firms bid together | can I sub for a veteran or 8(a) firm
+      two small firms bid together | can I sub for a veteran or 8(a) firm | how do I get on with the
+      big primes | how do I get work from a GC on federal jobs
     words: >-
       jv, teaming, subnet
 
@@ -200,6 +202,7 @@ entries:
       how much of the job can I sub out | can I win and sub out the whole thing | limitations on
       subcontracting | what percent must I self-perform with my own crew | how much of the work must
       I do myself | can I hand most of the job to another company | can I just manage it and let
-      subs do the work | is there a limit on subs | what is an ostensible subcontractor
+      subs do the work | is there a limit on subs | what is an ostensible subcontractor | can I sub
+      out all of it | what is the 25 percent rule
     words: >-
       broker, middleman, outsource, similarly situated, everything, entire, house

@@ -56,7 +56,7 @@ entries:
     asks: >-
       what does size standard $19 million mean | is the job really worth $45 million | size standard
       on the listing | is the size standard the contract value | it says $19 million for a small
-      repair | why does it list $45 million
+      repair | why does it list $45 million | what is the $19 million beside the NAICS code
 
   - id: simplified
     title: The simplified acquisition threshold
@@ -86,7 +86,8 @@ entries:
       what is the micro purchase limit | can they just hire me with a government credit card |
       purchase card jobs without bidding | direct small jobs with no competition | how much can they
       put on the card | micro-purchase threshold | can they give me a small job without bids | can
-      they hand me a $5k repair with no bidding | no-bid job
+      they hand me a $5k repair with no bidding | no-bid job | what is the most that they can buy
+      without getting quotes
     words: >-
       swipe, directly
 
@@ -102,7 +103,8 @@ entries:
     asks: >-
       are all jobs posted on SAM | where do I find the small jobs | why are there so few bids near
       me | how do I find federal work | jobs that are not advertised or listed | how do I get the
-      little jobs under $25k | where are federal jobs posted | nothing in my area
+      little jobs under $25k | where are federal jobs posted | nothing in my area | I only want
+      little $5k jobs, where are they
     words: >-
       unadvertised, tiny, search, leads, empty, nearby, local, published
 

@@ -15,7 +15,8 @@ entries:
       $5k job | can I pay my crew their normal rate | construction wage rate requirements | is
       painting covered by Davis-Bacon | what must I post on site | can I pay my guys what I pay now
       | do I have to pay more on a federal job | when does Davis-Bacon kick in | what do I have to
-      pay my crew | is there a minimum job size for prevailing wage
+      pay my crew | is there a minimum job size for prevailing wage | is it prevailing wage on a
+      repair | what wages apply to a roof replacement
     words: >-
       regular, usual, hour, poster, 1321, threshold, wages, labor
 
@@ -65,7 +66,8 @@ entries:
       what is certified payroll | how often do I send payroll reports | do I have to use WH-347 |
       what is form WH-347 | statement of compliance | how long do I keep payroll records | social
       security numbers on the payroll report | what paperwork comes with Davis-Bacon | how do I
-      report wages | when is certified payroll due | do I send a payroll for a week with no work
+      report wages | when is certified payroll due | do I send a payroll for a week with no work |
+      how do I fill out the WH-347 | who gets the certified payroll
     words: >-
       timesheet, reporting, prove, software, lcptracker, file
 
@@ -78,7 +80,8 @@ entries:
       worked.
     asks: >-
       can I pay my crew every two weeks | we run payroll biweekly or monthly | how often must I pay
-      workers | do I have to pay weekly | payday is the 1st and 15th | can I keep my pay schedule
+      workers | do I have to pay weekly | payday is the 1st and 15th | can I keep my pay schedule |
+      must I pay every week
     words: >-
       paycheck, semimonthly, frequency, cycle, period
 
@@ -183,7 +186,8 @@ entries:
       do my subs have to pay prevailing wage | is shop fabrication time off site covered | my trade
       classification is missing from the wage determination | SF 1444 conformance | am I responsible
       if my sub underpays his crew | does prevailing wage apply in my shop | is drive time covered |
-      my job class is not listed
+      my job class is not listed | my trade is not on the wage determination | there is no rate
+      listed for my classification
     words: >-
       fab, prefab, offsite, travel, liable, hook
 

@@ -50,7 +50,8 @@ export const withDigits = (text: string): string =>
 
 const LIMIT_BEFORE =
   /\b(?:limit|capacity|line|can (?:only )?(?:get )?bond(?:ed)?|bonded|bondable|bond me|approved(?: me)?|good for|max(?:ed)? out)(?: (?:is|of|for|up|to|at|only|about|around|just))* $/i;
-const LIMIT_AFTER = /^ (?:(?:in|of|single|job|bond|bonding) )*(?:limit|capacity)\b/i;
+const LIMIT_AFTER =
+  /^ (?:(?:in|of|single|job|bond|bonding) )*(?:limit|capacity|bonding(?! (?:needed|required|on|for|req)))\b/i;
 const NO_PRICE_AFTER = /^ ?(?:an?|per|\/) ?(?:hour|hr|day)\b/i;
 
 /** The amounts in a question, told apart: prices of jobs, and the asker's bonding limit. */

@@ -13,17 +13,11 @@ import type {StoredJob} from '../notices/job-store';
 import {findSteps} from '../registration/steps';
 import {latestAnswers} from '../scorecards/latest-answers';
 import type {Entry} from './guide';
-import {
-  findBidTopic,
-  isOnlyAnAmount,
-  refersBack,
-  searchGuide,
-  type BidTopic,
-} from './search/guide-search';
+import {findBidTopic, readingsOf, type BidTopic} from './search/bid-topics';
+import {searchGuide} from './search/guide-search';
 import type {Match} from './search/matcher';
 import {searchPackage, type Found} from './search/package-search';
 import {toPackage, type Package} from './search/passages';
-import {termsOf, wordsOf} from './search/words';
 import {exchangesOf, type Exchange, type Thread} from './threads';
 
 type Asked = {
@@ -55,7 +49,7 @@ export type Reply = {text: string; sources: CoachSource[]};
 /** Ten messages. */
 const EXCHANGES_REMEMBERED = 5;
 
-/** Broad questions name nothing to look for, so these are looked for in their place. */
+/** How solicitations put each topic, for when the question's own words find nothing. */
 const SEARCHES: Partial<Record<BidTopic, string>> = {
   scope: 'scope: work consists, project is to',
   siteVisit: 'site visit',
@@ -64,7 +58,10 @@ const SEARCHES: Partial<Record<BidTopic, string>> = {
   liquidatedDamages: 'liquidated damages',
   submission: 'submit offer by email',
   value: 'magnitude',
+  eligibility: 'set-aside',
 };
+/** Questions on these name nothing to look for. */
+const TOO_BROAD: BidTopic[] = ['scope', 'eligibility', 'value'];
 
 const packages = new LRUCache<string, Package>({
   maxSize: 16_000_000,
@@ -84,24 +81,30 @@ async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promis
   return pack;
 }
 
-/** A follow-up such as "is it mandatory?" says too little alone, so it is read with the question before. */
 function readAbout(
   pack: Package,
   question: string,
-  before?: string,
+  history: Exchange[],
 ): Pick<Pinned, 'topic' | 'passages'> {
-  const terms = termsOf(wordsOf(question));
-  const leans =
-    before &&
-    (isOnlyAnAmount(question) ||
-      (terms.length <= 1 && refersBack(question.replace(/\b(this|there)\b/gi, ''))));
-  const readings = leans ? [`${before} ${question}`, question] : [question];
-  const topic =
-    readings.map(findBidTopic).find(Boolean) ?? (terms.length === 0 && !before ? 'scope' : null);
-  const searches = [(topic && SEARCHES[topic]) || readings]
-    .flat()
-    .map(text => searchPackage(pack, text));
-  return {topic, passages: searches.find(found => found[0]?.answers) ?? searches[0]!};
+  const readings = readingsOf(
+    question,
+    history.map(exchange => exchange.question),
+  );
+  const asked = findBidTopic(readings);
+  const searches = readings.map(text => searchPackage(pack, text));
+  const answering = searches.find(found => found[0]?.answers);
+  // A passage that answers the whole question beats a fact that answers one clause of it.
+  if (!asked || (answering && !asked.isWhole)) {
+    return {topic: null, passages: answering ?? searches[0]!};
+  }
+  const {topic} = asked;
+  const standard = SEARCHES[topic];
+  const isOwnEnough = answering && !TOO_BROAD.includes(topic);
+  return {
+    topic,
+    passages:
+      standard && !isOwnEnough ? searchPackage(pack, standard) : (answering ?? searches[0]!),
+  };
 }
 
 export async function gatherEvidence(
@@ -135,7 +138,7 @@ export async function gatherEvidence(
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...readAbout(await packageOf(db, job, bid), question, history.at(-1)?.question),
+      ...readAbout(await packageOf(db, job, bid), question, history),
     },
   };
 }

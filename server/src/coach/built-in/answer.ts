@@ -3,6 +3,7 @@ import {chooseEntries, type Choice} from '../search/choose-entries';
 import {compose, type Part} from './compose';
 import {BID_ANSWERS} from './from-bid';
 import {notFound, quoteBestPassage} from './from-documents';
+import {relatedFact} from './from-facts';
 import {answerFromGuide, recite} from './from-guide';
 
 const NEAREST =
@@ -17,27 +18,34 @@ function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choi
   const {question} = evidence;
   const entry = fit === 'nearest' ? undefined : entries[0];
   const general = answerFromGuide(entry ? [entry] : [], evidence);
-  const isGeneral = entry && (ASKS_MEANING.test(question) || entry.sameOnEveryBid);
+  const asksMeaning = ASKS_MEANING.test(question);
+  const isClose = fit === 'certain' || fit === 'close';
+  if (!entry?.citation && (fit === 'certain' || (isClose && !pinned.topic))) {
+    return general;
+  }
   if (pinned.topic) {
-    const meaning = ASKS_MEANING.test(question) && entry?.citation ? general : [];
+    const meaning = asksMeaning && entry?.citation ? general : [];
     return [...meaning, ...BID_ANSWERS[pinned.topic](pinned, question)];
   }
   const passage = quoteBestPassage(pinned);
-  if (entry && fit === 'close' && !entry.citation) {
-    return general;
-  }
-  if (isGeneral && fit === 'close') {
+  const isGeneral = entry && (asksMeaning || entry.sameOnEveryBid || !entry.citation);
+  if (isGeneral && isClose) {
     return [...general, passage];
   }
   const rule = entry?.citation && recite(entry, '**In general:** ');
-  return passage ? [passage, fit === 'close' && rule] : [notFound(pinned), rule];
+  if (passage) {
+    return [passage, isClose && rule];
+  }
+  return isGeneral
+    ? [...general, entry.id !== 'off-topic' && notFound(pinned, 'anything on it')]
+    : [notFound(pinned), relatedFact(pinned, entry?.id), rule];
 }
 
 /** Composes an answer from the evidence alone, with no model. */
 export function answerBuiltIn(evidence: Evidence): Reply {
   const choice = chooseEntries(evidence.guide, evidence.question);
   const [entry] = choice.entries;
-  if (entry?.subject === 'refusals' && choice.fit === 'close') {
+  if (entry?.subject === 'refusals' && ['certain', 'close'].includes(choice.fit)) {
     return recite(entry, "I can't help with that. ");
   }
   if (evidence.pinned) {

@@ -1,55 +1,25 @@
 import {describeAmendment} from '@bidfinder/core/amendment-words';
-import type {FactName} from '@bidfinder/core/api/facts';
 import {beforeYouBid, type Caution} from '@bidfinder/core/before-you-bid';
 import {bondOutlook} from '@bidfinder/core/bond-outlook';
 import {checklistFor} from '@bidfinder/core/checklist';
-import {describeFact, FACT_LABELS, hasPassed} from '@bidfinder/core/fact-words';
+import {hasPassed} from '@bidfinder/core/fact-words';
 import {endingOf, whyNoOffers} from '@bidfinder/core/known-bid';
-import {formatUsd} from '@bidfinder/core/money';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
 import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard';
-import {evidenceFor, siteVisitWarning} from '@bidfinder/core/scorecard-evidence';
+import {evidenceFor} from '@bidfinder/core/scorecard-evidence';
 import {describeSetAside} from '@bidfinder/core/set-asides';
 import {formatDay, localDay} from '@bidfinder/core/time';
-import {readStakes} from '../amounts';
 import {sourceOfQuote, type Pinned} from '../evidence';
-import {findEntry} from '../guide';
-import type {BidTopic} from '../search/guide-search';
+import type {BidTopic} from '../search/bid-topics';
 import {bullets, plain, sentences, type Part} from './compose';
 import {describeContacts, notFound, quote, quoteBestPassage, whatIsUnread} from './from-documents';
-import {recite} from './from-guide';
-import {workOutBonds} from './worked-bonds';
+import {inGeneral, tellBonds, tellFact, tellSiteVisit, todayOf} from './from-facts';
 
 const AMENDMENTS_LISTED = 3;
 const DOCUMENTS_LISTED = 8;
 
-const todayOf = ({now, zone}: Pinned): string => localDay(now, zone);
-
-const inGeneral = (entryId: string): Part => recite(findEntry(entryId)!, '**In general:** ');
-
 const cautions = (pinned: Pinned, ...kinds: Caution['about'][]): string[] =>
   beforeYouBid(pinned).flatMap(({about, text}) => (kinds.includes(about) ? text : []));
-
-/** A fact in a few words and in the bid's own, or else the rule that holds when a bid is silent. */
-function tellFact(pinned: Pinned, name: FactName, ruleId: string, advice?: string | null): Part[] {
-  const fact = pinned.bid.facts[name];
-  const passage = quoteBestPassage(pinned);
-  if (!fact) {
-    return [passage ?? notFound(pinned), inGeneral(ruleId)];
-  }
-  const brief = plain(describeFact(name, pinned.bid, todayOf(pinned))!);
-  return [
-    sentences(`${FACT_LABELS[name]}: **${brief}**.`, advice),
-    quote(fact),
-    {
-      text: '',
-      sources: pinned.passages
-        .filter(found => found.answers && !found.quote.includes(fact.quote))
-        .slice(0, 2)
-        .map(sourceOfQuote),
-    },
-  ];
-}
 
 function deadline(pinned: Pinned): string {
   const {title, lines} = evidenceFor('timeline', pinned);
@@ -68,45 +38,13 @@ function scope(pinned: Pinned): Part[] {
   ];
 }
 
-function siteVisit(pinned: Pinned): Part[] {
-  const visit = pinned.bid.facts.siteVisit;
-  const advice =
-    visit?.offered && visit.mandatory === null
-      ? 'I did not find whether it is mandatory, so ask.'
-      : siteVisitWarning(pinned);
-  const [brief, words, ...more] = tellFact(pinned, 'siteVisit', 'site-visit', advice);
-  return [brief, words, visit?.attendance && quote(visit.attendance), ...more];
-}
-
-function bonds(pinned: Pinned, question: string, name: 'bonds' | 'bidGuarantee'): Part[] {
-  const {bid} = pinned;
-  const stakes = readStakes(question);
-  const [priceUsd] = stakes.pricesUsd;
-  const capacityUsd = stakes.capacityUsd ?? pinned.capacityUsd;
-  const priced = priceUsd && {valueUsd: priceUsd, valueLowUsd: priceUsd, valueHighUsd: priceUsd};
-  const {need, needsSurety, shortfall, guarantee} = bondOutlook({...bid, ...priced}, capacityUsd);
-  const fact = bid.facts[name] ?? bid.facts.bonds ?? bid.facts.bidGuarantee;
-  const guaranteeLine =
-    bid.facts.bidGuarantee?.required === false ? 'No bid guarantee is required.' : guarantee;
-  const lines =
-    name === 'bonds' ? [need, shortfall, guaranteeLine] : [guaranteeLine, need, shortfall];
-  return [
-    sentences(!!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines),
-    fact
-      ? quote(fact)
-      : (quoteBestPassage(pinned) ?? `That is the usual rule. ${notFound(pinned, 'bond terms')}`),
-    !!priceUsd && !!fact && needsSurety && `**In general:** ${workOutBonds(priceUsd, null)}`,
-    {...recite(findEntry(name === 'bonds' ? 'bonds-when' : 'bid-guarantee')!), text: ''},
-  ];
-}
-
 function forms(pinned: Pinned): Part[] {
   const advice = sentences(
     'Sign it, price every line and acknowledge every amendment.',
     bondOutlook(pinned.bid, null).guarantee,
     "The solicitation's instructions may list more.",
   );
-  return [whyNoOffers(pinned.bid, pinned.now), ...tellFact(pinned, 'forms', 'bid-package', advice)];
+  return [whyNoOffers(pinned.bid, pinned.now), ...tellFact(pinned, 'forms', advice)];
 }
 
 function eligibility(pinned: Pinned): Part[] {
@@ -201,10 +139,23 @@ function documents({bid}: Pinned): Part[] {
   return [`I have read:\n${bullets(more ? [...read, `${more} more`] : read)}`, whatIsUnread(bid)];
 }
 
+function listing({bid, zone}: Pinned): Part[] {
+  const fields = {
+    Agency: bid.agency,
+    'Solicitation number': bid.solicitationNumber,
+    'NAICS code': bid.naicsCode,
+    'First posted': formatDay(localDay(bid.firstPostedAt, zone)),
+  };
+  const lines = Object.entries(fields).map(
+    ([label, value]) => `${label}: **${plain(value) || 'Not stated'}**`,
+  );
+  return [bullets(lines)];
+}
+
 /** How each thing that a bid's own fields and facts settle is told. */
 export const BID_ANSWERS: Record<BidTopic, (pinned: Pinned, question: string) => Part[]> = {
   scope,
-  siteVisit,
+  siteVisit: tellSiteVisit,
   forms,
   eligibility,
   amendments,
@@ -213,29 +164,23 @@ export const BID_ANSWERS: Record<BidTopic, (pinned: Pinned, question: string) =>
   place,
   contact,
   documents,
-  bonds: (pinned, question) => bonds(pinned, question, 'bonds'),
-  bidGuarantee: (pinned, question) => bonds(pinned, question, 'bidGuarantee'),
+  listing,
+  bonds: (pinned, question) => tellBonds(pinned, question, 'bonds'),
+  bidGuarantee: (pinned, question) => tellBonds(pinned, question, 'bidGuarantee'),
   deadline: pinned => [
     deadline(pinned),
     !whyNoOffers(pinned.bid, pinned.now) &&
       sentences('It must arrive by then.', ...cautions(pinned, 'siteVisit', 'registration')),
   ],
-  submission: pinned => tellFact(pinned, 'submission', 'how-to-submit', deadline(pinned)),
-  value: pinned => tellFact(pinned, 'value', 'magnitude', 'That is a rough size, not a target.'),
-  questionsDue: pinned => tellFact(pinned, 'questionsDue', 'questions', 'Send them in writing.'),
-  performance: pinned => tellFact(pinned, 'performance', 'start-work'),
-  liquidatedDamages: pinned => tellFact(pinned, 'liquidatedDamages', 'late-finish'),
+  submission: pinned => tellFact(pinned, 'submission', deadline(pinned)),
+  value: pinned => tellFact(pinned, 'value', 'That is a rough size, not a target.'),
+  questionsDue: pinned => tellFact(pinned, 'questionsDue', 'Send them in writing.'),
+  performance: pinned => tellFact(pinned, 'performance'),
+  liquidatedDamages: pinned => tellFact(pinned, 'liquidatedDamages'),
   wages: pinned =>
     tellFact(
       pinned,
       'wages',
-      'davis-bacon',
       "Pay at least the base rate plus fringe in this bid's wage determination.",
     ),
-  naics: pinned => [
-    pinned.bid.naicsCode
-      ? `This job is listed under NAICS **${plain(pinned.bid.naicsCode)}**, which sets its size standard.`
-      : 'The listing gives no NAICS code.',
-    quoteBestPassage(pinned),
-  ],
 };

@@ -18,10 +18,8 @@ export function quote(quoted: Quoted): Reply {
 
 /** The passage that answers the question, with the next best as further sources; null when none does. */
 export function quoteBestPassage({passages}: Pinned): Reply | null {
-  const [best] = passages;
-  return best?.answers
-    ? {...quote(best), sources: passages.slice(0, PASSAGES_LISTED).map(sourceOfQuote)}
-    : null;
+  const best = passages.filter(({answers}) => answers).slice(0, PASSAGES_LISTED);
+  return best[0] ? {...quote(best[0]), sources: best.map(sourceOfQuote)} : null;
 }
 
 export function describeContacts({contacts}: BidDetail): string[] {

@@ -1,32 +1,10 @@
-import {lazily, readData} from '../data-files';
+import {lazily} from '../data-files';
 import {allEntries, findEntry, type Entry} from '../guide';
 import type {Exchange} from '../threads';
 import {createMatcher, toQuery, type Match, type Query} from './matcher';
 import {entrySignalledBy} from './signs';
 import {createSpeller} from './spelling';
 import {hintsOf, language, MONEY, termsOf, wordsOf} from './words';
-
-export type BidTopic =
-  | 'deadline'
-  | 'scope'
-  | 'value'
-  | 'place'
-  | 'contact'
-  | 'siteVisit'
-  | 'questionsDue'
-  | 'performance'
-  | 'bonds'
-  | 'bidGuarantee'
-  | 'wages'
-  | 'liquidatedDamages'
-  | 'forms'
-  | 'submission'
-  | 'eligibility'
-  | 'naics'
-  | 'amendments'
-  | 'nextSteps'
-  | 'fit'
-  | 'documents';
 
 const REFERS_BACK =
   /\b(it|its|that|thats|this|those|them|one|ones|there|tho|though|instead|then)\b|^(and|but|so|ok|okay|what about|how about|what if)\b/;
@@ -36,17 +14,6 @@ const CARRIED_OVER = 0.35;
 const SAME_SUBJECT = 1.15;
 const BACKGROUND = 0.65;
 const STANDS_ALONE_FROM = 0.7;
-const TOPIC_COVERAGE = 0.7;
-const TOPIC_SCORE = 0.45;
-
-const bidTopics = lazily(() =>
-  Object.entries(readData<Record<BidTopic, string>>('coach/bid-topics.yaml')).map(
-    ([topic, asks]) => ({
-      topic: topic as BidTopic,
-      asks: asks.split(' | '),
-    }),
-  ),
-);
 
 const matchEntries = lazily(() =>
   createMatcher(allEntries(), ({title, asks, words, text, citation}) => ({
@@ -56,19 +23,17 @@ const matchEntries = lazily(() =>
   })),
 );
 
-const matchTopics = lazily(() => createMatcher(bidTopics(), topic => topic));
-
 const speller = lazily(() =>
   createSpeller([
     ...language().words,
     ...allEntries().flatMap(({asks, words, text}) => wordsOf([...asks, words, text].join(' '))),
-    ...bidTopics().flatMap(({asks}) => wordsOf(asks.join(' '))),
   ]),
 );
 
 export const correctSpelling = (word: string): string => speller()(word);
 
-const termsIn = (question: string): string[] => termsOf(wordsOf(question).map(correctSpelling));
+export const termsIn = (question: string): string[] =>
+  termsOf(wordsOf(question).map(correctSpelling));
 
 /** "What about $200k?" asks the last question again. */
 export const isOnlyAnAmount = (question: string): boolean => {
@@ -86,7 +51,7 @@ export const isInField = (question: string): boolean =>
   termsIn(question).some(term => language().field.has(term));
 
 /** In a story that ends in a question, the question counts most. */
-function queryOf(question: string): Query {
+export function queryOf(question: string): Query {
   const asked = question
     .split(/(?<=[.?!])\s+/)
     .filter((sentence, at, all) => sentence.endsWith('?') || at === all.length - 1)
@@ -101,6 +66,14 @@ function queryOf(question: string): Query {
 
 const certain = (item: Entry): Match<Entry> => ({item, weight: Infinity, score: 1, coverage: 1});
 
+/** The entry that cites a clause whose number is in the question, the best match first. */
+function entryCiting(question: string, matches: Match<Entry>[]): string | undefined {
+  const clause = /\b\d{1,3}\.\d{3,4}(?:-\d+)?/.exec(question)?.[0];
+  return [...matches.map(({item}) => item), ...allEntries()].find(
+    ({citation}) => clause && citation?.split(/[ ,;(]/).includes(clause),
+  )?.id;
+}
+
 /** The guide's entries for a question, best first. A follow-up borrows its subject from the `last` exchange. */
 export function searchGuide(
   question: string,
@@ -108,7 +81,7 @@ export function searchGuide(
 ): Match<Entry>[] {
   const query = queryOf(question);
   const alone = matchEntries()(query);
-  const signalled = entrySignalledBy(question);
+  const signalled = entrySignalledBy(question) ?? entryCiting(question, alone);
   if (signalled) {
     return [certain(findEntry(signalled)!), ...alone.filter(({item}) => item.id !== signalled)];
   }
@@ -117,7 +90,7 @@ export function searchGuide(
   )[0];
   const terms = termsIn(question);
   if (!last || !earlier) {
-    return terms.length === 0 ? [certain(findEntry('greeting')!)] : alone;
+    return terms.length === 0 ? matchEntries()(queryOf('hello')) : alone;
   }
   if (terms.length === 0 || isOnlyAnAmount(question)) {
     return [certain(earlier)];
@@ -140,12 +113,4 @@ export function searchGuide(
       score: match.score * (match.item.subject === earlier.subject ? SAME_SUBJECT : 1),
     }))
     .sort((a, b) => b.score - a.score);
-}
-
-/** Which of a bid's own fields or facts a question asks for, if any. */
-export function findBidTopic(question: string): BidTopic | null {
-  const [best] = matchTopics()(queryOf(question));
-  return best && best.coverage >= TOPIC_COVERAGE && best.score >= TOPIC_SCORE
-    ? best.item.topic
-    : null;
 }
