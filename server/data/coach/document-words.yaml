@@ -9,6 +9,8 @@
 - question, rfi, inquiry > clarification
 - due, deadline > no later than, submit, received by
 - late bid, late proposal, late quote, late offer, bid is late, quote is late, miss the deadline > late submission, received after, exact time
+- extend, extension, push back, pushed out, postpone, more time > rescheduled
+- time zone, what time zone, timezone > local time, eastern time, central time, mountain time, pacific time
 - email, e mail > electronic mail, electronically
 - fax, facsimile
 - mail, paper, hard copy, hardcopy, paper copy, hand deliver, drop off, hand carry, in person
@@ -46,7 +48,7 @@
 - past performance, references, track record > cpars, questionnaire
 - past projects, past jobs, past work, similar jobs, similar projects, previous jobs, previous projects, example projects, project examples, old jobs > experience, relevant projects, examples of projects, projects submitted, past performance
 - questionnaire, ppq, survey form
-- how recent, how old, how far back, recent > recency, within the last, within the past, last years
+- how recent, how old, how far back, recent > within the last, within the past
 - experience, qualifications
 - resume, cv
 - debrief, feedback, why i lost
@@ -65,6 +67,7 @@
 - two hats, both jobs, double up, same person, same guy, dual role > serve as, fulfill the role, more than one, dual hat, other duties
 - license, licensed > registered, certified
 - certification, cert, certificate, certified
+- union, union agreement, union shop, project labor agreement, pla > collective bargaining
 - apprentice, helper, trainee
 - citizen, citizenship, immigrant, green card, visa, foreign national, undocumented > alien, e verify, employment eligibility
 - english, spanish, language
@@ -144,7 +147,7 @@
 - demo, demolition, demolish, tear out, tear off, rip out, gut, remove
 - damage, break, broken, ding, wreck
 - who pays, on me, on us, my dime, out of pocket, reimburse > expense, no cost, no additional cost, responsible, liable, responsibility
-- trash, debris, garbage, waste, rubbish, dumpster, junk, scrap > refuse
+- trash, debris, garbage, waste, rubbish, dumpster, junk, scrap > disposal, haul
 - haul, haul off, dispose, disposal, dump, get rid, throw away, landfill
 - salvage, keep the old, turn over > property of the contractor, property of the government
 - clean up, cleanup, clean, housekeeping, sweep
@@ -181,7 +184,7 @@
 - cancel, terminate, termination, fire me
 
 # Measures
-- limit, maximum, max, cap, limitation, at most > exceed, no more than, up to
+- limit, maximum, max, biggest, largest, cap, limitation, at most > exceed, no more than, up to
 - minimum, at least, min, smallest > no less than, not less than, no smaller than, or greater, or more
 - percent, percentage, share
 - square feet, square footage, square foot, sq ft, sqft, footage, how many squares > gsf, square yards
@@ -194,3 +197,19 @@
 - weigh, weight, heavy > pound, lb
 - color, colour
 - dollar value, dollar amount, dollar size, worth > value, cost, magnitude
+
+# Plain verbs and their formal twins
+- buy, purchase, procure, order
+- check, verify, confirm > inspect
+- show, prove, proof > demonstrate, evidence
+- allow, ok, okay > permitted, prohibited, authorized, acceptable
+- customer, client, owner
+- company, firm, outfit, business
+- hook, hook up, tie in, connect, connection
+- put in, install, installation
+- move, relocate
+- reuse, reinstall
+- protect, cover up, mask
+- lock up, secure
+- rent, lease
+- miss, skip, forget, forgot > fail, failure, omit

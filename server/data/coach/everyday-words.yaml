@@ -1,25 +1,53 @@
 # Words of ordinary talk, and words that solicitations use everywhere. They help to rank passages,
 # but a passage need not hold them to be the answer.
 weak: >-
-  able above across after against ahead allow almost alone along always amount answer anywhere apply
-  area around ask asked assume available away back bad basically before behind best better between big
-  bigger bother bring brought build building business buy call care carry case certain chance check
-  close company consider contract contractor cost count couple cover covered crew current day
-  detail different document down due during each early easy either end enough entire every everybody
-  everyone everything exact expect extra fall far fast few figure find fine first fit follow full
-  generally good government gov govt guess guy half hand handle happen hard help hire hit hold hope
-  hurt idea important include info information inside instead involve issue item job last late later
-  learn least leave left less list long lot made main make man matter maybe mention mind mine more
-  most move name near necessary never new next nobody normal nothing number often ok okay old once
-  other outfit outside over own part particular people per person pick piece place plan possible pretty
-  probably problem project provide pull question read ready real reason regular require required
-  requirement responsible rule run seem set shall shop short show since site small solicitation soon
-  sort special specific specifically spell stand stay stick such suppose system take talk technician
-  tech themselves three through till time told took top total try turn two type under understand unit
-  until usual usually wait whatever whoever whole within without wonder work worker worry wrong year
-  yes yourself ourselves bid quote offer proposal submit send supply furnish paperwork fill done
+  able above accept acceptable across actual add afraid after afterward against agree ahead allow
+  almost alone along alright altogether always amount answer anyhow anytime anywhere apart appear
+  apply approximately area around arrange arrive aside ask asked assume attach attend available
+  avoid aware away awful back bad bare barely basically become before beforehand behind believe
+  belong below beside besides best better between beyond bid big bigger biggest boss bother bottom
+  bought bound brief bring brought build building bunch business busy buy call care carry case
+  catch caught cause certain chance cheap cheaper check clear client close closer closest
+  comfortable common company complete completely concern confirm confuse consider continue
+  contract contractor convenient correct cost count couple cover covered crazy create crew curious
+  current currently customer date day decent definitely depend describe detail different difficult
+  direct directly discuss document done doubt down drop due during each earlier earliest early
+  easier easy eat effect eight either else elsewhere employee end enough enter entire especially
+  essentially eventually every everybody everyone everything evidence exact example except exist
+  existing expect extra fact fair fairly fall familiar far fast faster feel felt few fewer figure
+  fill find fine finish firm first fit five folks follow force forever forget forgot forward found
+  four free fresh front full furnish further future gave general generally given glad gone good
+  gov government govt grab great greater group guess guy half hand handle handy hang happen happy
+  hard hardly hate head hear held hello help hey hi higher highest himself hire hit hold home
+  honest honestly hook hope hopefully however huge hurry hurt idea ideal ignore imagine
+  immediately important include indicate info information initial inside instead intend interested
+  involve issue item itself job join jump kept kick knew known lack land large larger largest last
+  late lately later latest lay learn least leave left less let level likely line list live locate
+  located location long longer longest lose lost lot low lower luck lucky made main major make man
+  matter maybe meant meet men mention mess middle mind mine minute miss moment month more morning
+  most mostly move name near nearby nearest nearly necessary neither never new next nice nine
+  nobody none nor normal note nothing nowhere number obvious obviously occur offer official often
+  ok okay old once onto open order ordinary original other otherwise ought ourselves outfit
+  outside over overall own owner paid paperwork part particular people per perform perhaps period
+  person personally pick piece place plain plan plenty plus point poor possible practical prefer
+  prepare present pretty previous prior probably problem project proof proper proposal prove
+  provide pull push question quickly quite quote raise ran rather reach read ready real realistic
+  realize reason reasonable receive recent recommend refer regular relate remain remember request
+  require required requirement respond responsible rest result return rough roughly rule run rush
+  sat satisfy save search second seem seen send sense sent separate serious set seven several
+  shall shop short shot show simple simply since single site situation six skip slow small smaller
+  smallest solicitation sometime sometimes somewhere soon sooner sorry sort sound speak special
+  specific specifically specify spell spend spent split spot stand stay step stick stop straight
+  strict stuck submit such suggest supply suppose switch system take taken talk team tech
+  technician ten terms thank thanks themselves therefore third thought three through throughout
+  throw thru tie tight till time tiny today together told tomorrow took top total totally touch
+  tough toward towards treat tried trouble true truly try turn twice two type typical typically
+  under understand unit unless until unusual upon useful usual usually various versus via vs wait
+  walk watch week weird went whatever whenever wherever whoever whole whom whose willing win wish
+  within without won wonder word work worker worry worse worst write written wrong wrote year yes
+  yesterday yourself
 
-weakPhrases: turn in, hand in, send in
+weakPhrases: turn in, hand in, send in, how recent, how old, how far back, tell them, what time, at least, at most, on me, on us, who pays
 
 # Each has the stem of a word that means something else, so it matches only itself and its plural.
 exact: >-

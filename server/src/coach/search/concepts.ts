@@ -1,7 +1,8 @@
 import {stemmer} from 'stemmer';
 import {lazily, readData} from '../data-files';
 import {correctSpelling} from './guide-search';
-import {MONEY, readPhrases, stemsOf, wordsOf} from './words';
+import {createSpeller} from './spelling';
+import {language, MONEY, readPhrases, stemsOf, wordsOf} from './words';
 
 /** One thing that a question names. */
 export type Concept = {
@@ -28,7 +29,14 @@ const vocabulary = lazily(() => {
       synonyms.set(stems, [...new Set([...(synonyms.get(stems) ?? []), ...alike, ...written])]);
     }
   }
+  const words = [
+    ...new Set(
+      wordsOf([weak, ...language().filler, ...new Set([...synonyms.values()].flat())].join(' ')),
+    ),
+  ];
   return {
+    stems: new Set(words.map(stemmer)),
+    speller: createSpeller(words),
     weak: new Set([...stemsOf(weak), ...weakPhrases.split(', ').map(keyOf)]),
     exact: new Set(wordsOf(exact)),
     synonyms,
@@ -64,24 +72,51 @@ export function placesOf(wording: string[], text: string): number[] {
   return places;
 }
 
-/** What a question names. A word that the documents' `text` holds is never taken for a typo. */
+/** "Diesel or gas" names one thing, and either word answers for it. */
+function joinAlternatives(concepts: Concept[], words: string[]): Concept[] {
+  const sentence = words.join(' ').replace(/ or (an?|the|just) /g, ' or ');
+  const joined: Concept[] = [];
+  for (const [index, concept] of concepts.entries()) {
+    const [before, own] = [concepts[index - 1], concept].map(each => each?.wordings[0]!.join(' '));
+    const last = joined.at(-1);
+    if (last && !last.weak && !concept.weak && sentence.includes(`${before} or ${own}`)) {
+      last.wordings.push(...concept.wordings);
+    } else {
+      joined.push(concept);
+    }
+  }
+  return joined;
+}
+
+/** A word that our lists or the documents' `text` hold is never taken for a typo. */
+function corrected(word: string, text: string): string {
+  const {stems, speller} = vocabulary();
+  const guess = [speller, correctSpelling].map(spell => spell(word)).find(each => each !== word);
+  return !guess || stems.has(stemmer(word)) || text.includes(stemmer(word)) ? word : guess;
+}
+
+/** What a question names, to be looked for in `text`. */
 export function conceptsOf(question: string, text: string): Concept[] {
   const {weak, synonyms} = vocabulary();
-  const isKnown = (word: string): boolean =>
-    synonyms.has(stemmer(word)) || weak.has(stemmer(word)) || text.includes(stemmer(word));
   const words = wordsOf(question)
     .filter(word => word !== MONEY)
-    .map(word => (isKnown(word) ? word : correctSpelling(word)));
+    .map(word => corrected(word, text));
   const typed = new Map(words.map(word => [stemmer(word), word]));
   const phrases = new Map(readPhrases(words, synonyms).map(({stems, known}) => [stems, known]));
-  const concepts = [...phrases].map(([stems, others = []]) => {
+  const named = [...phrases].map(([stems, others = []]): Concept => {
     const own = stems.split(' ').map(stem => typed.get(stem)!);
     return {
       wordings: [own, ...others.filter(other => keyOf(other) !== stems).map(wordsOf)],
-      weak: weak.has(own.map(rootOf).join(' ')) || /^\d{1,2}$/.test(stems),
+      weak: weak.has(own.map(rootOf).join(' ')) || /^(\d\d?|\w)$/.test(stems),
     };
   });
-  return (
-    concepts.length > MAX_CONCEPTS ? concepts.filter(concept => !concept.weak) : concepts
-  ).slice(-MAX_CONCEPTS);
+  // A document may use the words of a phrase apart.
+  const parts = named
+    .flatMap(({wordings: [own = []]}) => (own.length > 1 ? own : []))
+    .filter(word => word.length > 1 && !language().filler.has(word))
+    .map(word => ({wordings: [[word]], weak: true}));
+  const concepts = [...joinAlternatives(named, words), ...parts];
+  return concepts.length > MAX_CONCEPTS
+    ? concepts.filter(concept => !concept.weak).slice(-MAX_CONCEPTS)
+    : concepts;
 }

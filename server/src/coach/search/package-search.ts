@@ -16,17 +16,18 @@ type Scored = Span & {score: number; coverage: number};
 const SYNONYM = 0.8;
 const WEAK_WORD = 0.3;
 const IN_HEADING = 0.85;
-const JUST_BEFORE = 0.5;
+const NEARBY = 0.5;
+const REPEAT_BONUS = 0.1;
 const SAME_SENTENCE_BONUS = 0.35;
 const HEADING_BONUS = 0.2;
 const SIDE_BY_SIDE_BONUS = 0.5;
 const SIDE_BY_SIDE_CHARS = 24;
-const EXPECTED_BOOST = 1.25;
+const EXPECTED_BOOST = 1.4;
 const BOILERPLATE_PENALTY = 0.6;
 
 const ANSWERS_FROM = 0.75;
 const RELATED_FROM = 0.4;
-const SHORTLIST = 120;
+const SHORTLIST = 200;
 const MAX_FOUND = 6;
 
 const COUNT = String.raw`(?:\d|\b(?:one|two|three|four|five|six|seven|ten|twelve|thirty))\)?`;
@@ -40,7 +41,7 @@ const EXPECTED: [RegExp, RegExp][] = [
   [/\bhow often\b/i, /daily|weekly|monthly|quarterly|annual|\b(each|every|per) (day|week|month)/i],
   [/\bhow many\b/i, new RegExp(String.raw`[a-z] \(?\d*${COUNT} [a-z]{3}`)],
   [
-    /\b(how (much|big|large|thick|tall|high|deep)|size|percent|percentage|rate|limit|max|maximum|minimum)\b/i,
+    /\b(how (much|big|large|thick|tall|high|deep)|size|percent|percentage|rate|limit|biggest|largest|smallest|pay|wage|max|maximum|minimum)\b/i,
     /\$ ?\d|\d\)?[ -]?(%|percent|[MG]B|megabyte|page|point|inch|f[eo]*t\b|square|mil\b|ton|gauge|psi)/i,
   ],
   [/\b(hours|what time)\b/i, /\b0\d[03]0\b|\d:\d\d|\d ?[ap]\.?m/i],
@@ -103,10 +104,12 @@ function scoreSpan(pack: Package, located: Located[], anchor: number): Scored {
     const worthAt = (at: number | null): number => mentions.get(at ?? -1)?.worth ?? 0;
     const inside = Math.max(...positions.map(worthAt));
     const above = worthAt(pack.sentences[anchor]!.heading);
-    const before = Math.max(worthAt(first - 1), worthAt(first - 2));
-    score += Math.max(inside, IN_HEADING * above, JUST_BEFORE * before) + HEADING_BONUS * above;
+    const nearby = Math.max(...[first - 2, first - 1, last + 1].map(worthAt));
+    const repeats = Math.log(positions.filter(worthAt).length || 1);
+    score += Math.max(inside, IN_HEADING * above, NEARBY * nearby);
+    score += HEADING_BONUS * above + REPEAT_BONUS * repeats * inside;
     telling += weak ? 0 : weight;
-    covered += weak ? 0 : weight * (inside || above ? 1 : before ? JUST_BEFORE : 0);
+    covered += weak ? 0 : weight * (inside || above ? 1 : nearby ? NEARBY : 0);
   }
   return {first, last, score, coverage: covered / telling};
 }

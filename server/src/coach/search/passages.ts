@@ -28,9 +28,11 @@ const HEADING_REACH = 2500;
 const ITEM_NUMBER = String.raw`(?:\d{1,2}(?:\.\d{1,2})+\.?|\d{1,2}[a-z]?\.|\(?[a-zA-Z\d]{1,2}\)|[a-zA-Z]\.|•)\s`;
 const CLAUSE_NUMBER = String.raw`\d{0,2}52\.2\d\d-\d+,? [A-Z]`;
 const STARTS_ITEM = new RegExp(`^${ITEM_NUMBER}`);
-/** A blank line, a numbered item or clause, a line in capitals, or a row with a dotted leader. */
+const TITLE = String.raw`[A-Z][a-z]{2,20}(?: (?:[A-Z][\w:-]{0,20}|and|of|for|to|[&–-])){0,9}:?`;
+const IS_TITLE = new RegExp(`^${TITLE}$`);
+/** A blank line, a numbered item or clause, a line in capitals, or a title after a full stop. */
 const BLOCK_BREAK = new RegExp(
-  String.raw`\n(?=[ \t]{0,20}(?:\n|${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.]))`,
+  String.raw`\n(?=[ \t]{0,20}(?:\n|${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.])|(?<=\.\n)${TITLE}\n)`,
 );
 const SENTENCE_BREAK = / (?=[A-Z])(?<=(?:[a-z)]{2}[.?!]|[A-Z\d)]{3}\.) )/;
 const PIECE = /\S.{0,199}(?= |$)|\S{200}/gu;
@@ -40,7 +42,11 @@ const squeeze = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').tr
 function isHeading(line: string, next: string): boolean {
   const words = line.replace(STARTS_ITEM, '').trim();
   const isTitle = /^[A-Z]/.test(words) && !/\b[a-z]{5}|,$|\.{3}|:.*\d|\$/.test(words);
-  return isTitle && !/^[a-z]/.test(next) && (words !== line || !/[a-z]/.test(line));
+  return (
+    isTitle &&
+    !/^[a-z]/.test(next) &&
+    (words !== line || !/[a-z]/.test(line) || IS_TITLE.test(line))
+  );
 }
 
 function sentencesOf(block: string): {words: string; opensSection?: boolean}[] {
