@@ -59,9 +59,8 @@
     finds its profile.
   </li>
   <li>
-    <b>Bugsnag</b> may get a report when the phone app fails, and a count of launches. A report
-    holds where the code failed, technical details of the app and the phone, and your profile's
-    random id.
+    <b>Bugsnag</b> may get a report when the phone app fails. A report holds where the code failed,
+    technical details of the app and the phone, and your profile's random id.
   </li>
   <li><b>Our mail provider</b> gets your email address and the code when you ask for one.</li>
 </ul>

@@ -1,8 +1,9 @@
 import {eq, or, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
+import {profileGone} from '../http/errors';
 import {spendCode, type Claim} from './codes';
 import {mergeProfiles} from './merge';
-import {profileGone, type ProfileRow} from './profiles';
+import type {ProfileRow} from './profiles';
 import {openSession} from './sessions';
 import {profiles} from './tables';
 

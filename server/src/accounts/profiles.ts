@@ -2,7 +2,7 @@ import type {Profile} from '@bidfinder/core/api/profile';
 import {eq} from 'drizzle-orm';
 import {accessOf} from '../billing/access';
 import type {Db} from '../database/database';
-import {HttpError} from '../http/errors';
+import {profileGone} from '../http/errors';
 import type {Services} from '../services';
 import type {Settings} from '../settings';
 import {profiles} from './tables';
@@ -28,10 +28,6 @@ export async function toProfile({db, clock}: Services, account: Account): Promis
     createdAt: account.createdAt.toISOString(),
   };
 }
-
-/** Another request deleted or merged the caller's profile just now. A retry gets 401, or the merged one. */
-export const profileGone = (): HttpError =>
-  new HttpError(503, 'profile_changed', 'Your profile has just changed. Try again.');
 
 /** Makes a profile's other transactions wait for this one, on every server. */
 export async function lockProfile(tx: Db, profileId: string): Promise<ProfileRow> {

@@ -1,6 +1,6 @@
 import {and, eq, ne, sql} from 'drizzle-orm';
-import {profileGone} from '../accounts/profiles';
 import type {Db} from '../database/database';
+import {profileGone} from '../http/errors';
 import type {Services} from '../services';
 import {addHolder, addNamedBuyer, moveHolders} from './holders';
 import {isUuid} from './ids';

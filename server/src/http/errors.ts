@@ -14,6 +14,10 @@ export class HttpError extends Error {
 export const notFound = (what: string): HttpError =>
   new HttpError(404, 'not_found', `That ${what} was not found.`);
 
+/** Another request deleted or merged the caller's profile just now. A retry gets 401, or the merged one. */
+export const profileGone = (): HttpError =>
+  new HttpError(503, 'profile_changed', 'Your profile has just changed. Try again.');
+
 const CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'too_large',
@@ -32,7 +36,11 @@ function toHttpError(error: FastifyError): HttpError | null {
       error.message,
     );
   }
-  return POSTGRES_UNSTORABLE_TEXT.includes((error.cause as {code?: string} | undefined)?.code ?? '')
+  const {code = '', constraint} = (error.cause ?? {}) as {code?: string; constraint?: string};
+  if (constraint?.endsWith('_profiles_id_fk')) {
+    return profileGone();
+  }
+  return POSTGRES_UNSTORABLE_TEXT.includes(code)
     ? new HttpError(400, 'invalid', 'Text cannot contain a NUL character.')
     : null;
 }

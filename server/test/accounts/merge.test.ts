@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {PassThrough} from 'node:stream';
 import {after, before, test} from 'node:test';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';
@@ -72,6 +73,26 @@ test('a merge refills no allowance', async () => {
 
   assert.equal((await first.post('/bookings', {slotId: two.id, contactName: 'Pat'})).status, 402);
   assert.equal((await first.post('/coach', {text: 'What is a bid bond?'})).status, 402);
+});
+
+test('a write on its way during a merge is told to come again, and signs nobody out', async () => {
+  const account = await signIn(server, 'slow@example.com');
+  const device = await server.newContractor();
+  const body = new PassThrough();
+  body.write('{"status":');
+  const sent = fetch(`${server.url}/registration/2`, {
+    method: 'PUT',
+    headers: {authorization: `Bearer ${device.token}`, 'content-type': 'application/json'},
+    body,
+    duplex: 'half',
+  });
+
+  await signIn(server, 'slow@example.com', device);
+  body.end('"done"}');
+
+  assert.equal((await (await sent).json()).code, 'profile_changed');
+  await device.put('/registration/2', {status: 'done'});
+  assert.equal((await account.get('/registration')).body.steps[0].status, 'done');
 });
 
 test('two linked profiles are never merged', async () => {

@@ -41,8 +41,8 @@ export function startShop(fakes, options = {}) {
     const network = {origin: url, checkRevocation: false};
     stores[source] = createStores(readSettings({}, env), createClock(), network)[source];
   }
-  const env = {OPERATOR_NAME: 'Example LLC', OPERATOR_EMAIL: 'help@example.com'};
-  return startServer({rows: [], services: {stores}, env, ...options});
+  const env = {OPERATOR_NAME: 'Example LLC', OPERATOR_EMAIL: 'help@example.com', ...options.env};
+  return startServer({rows: [], services: {stores}, ...options, env});
 }
 
 /** Holds back the store's next answer, as it stood when asked. Resolves, once asked, to the function that lets it go. */
