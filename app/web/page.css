@@ -29,6 +29,9 @@ body,
 #root {
   display: flex;
 }
+#bid-list div {
+  reading-flow: source-order;
+}
 :focus-visible {
   outline: 2px solid #1b4fb8;
   outline-offset: 1px;

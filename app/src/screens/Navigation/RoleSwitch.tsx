@@ -9,6 +9,7 @@ import {useProfile} from '../../features/profile/profileApi';
 import {useDeviceState} from '../../store/deviceStore';
 import {AdviserNavigator} from './AdviserNavigator';
 import {ContractorNavigator} from './ContractorNavigator';
+import {rootNavigation} from './rootNavigation';
 import {SetupNavigator} from './SetupNavigator';
 
 const BROWSER_TITLE = {formatter: () => 'Federal Bid Finder'};
@@ -43,7 +44,7 @@ export function RoleSwitch(): ReactElement {
   }
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={BROWSER_TITLE}>
+    <NavigationContainer ref={rootNavigation} theme={navigationTheme} documentTitle={BROWSER_TITLE}>
       {screens()}
     </NavigationContainer>
   );

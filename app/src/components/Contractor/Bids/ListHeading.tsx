@@ -20,9 +20,13 @@ function countBids(arranged: Arrangement | undefined, trade: string): string {
     return `Open ${trade} bids`;
   }
   const {matched, related} = arranged;
-  return matched.length === 0 && related.length > 0
+  const count = countOf(matched.length, `${trade} bid`);
+  if (related.length === 0) {
+    return count;
+  }
+  return matched.length === 0
     ? countOf(related.length, `likely ${trade} bid`)
-    : countOf(matched.length, `${trade} bid`);
+    : `${count} +\u00a0${related.length}\u00a0likely`;
 }
 
 export function ListHeading({arranged, savedCount, onToggleSaved, children}: Props): ReactElement {

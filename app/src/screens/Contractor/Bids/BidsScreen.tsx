@@ -6,6 +6,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BidCard} from '../../../components/Contractor/Bids/BidCard';
+import {ListCell} from '../../../components/Contractor/Bids/ListCell';
 import {ListControls} from '../../../components/Contractor/Bids/ListControls';
 import {ListFoot} from '../../../components/Contractor/Bids/ListFoot';
 import {ListHeading} from '../../../components/Contractor/Bids/ListHeading';
@@ -137,7 +138,9 @@ export function BidsScreen(): ReactElement {
   return (
     <Page fixed header={headerIsFixed && header}>
       <FlashList
+        id="bid-list"
         ref={scroller}
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={keyOf}
         getItemType={kindOf}
