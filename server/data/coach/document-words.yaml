@@ -24,7 +24,8 @@
 - zip file, zipped, compressed > zip
 - sign, signature
 - withdraw, pull my bid, take back, retract
-- change my bid, revise, modify > modification
+- change my bid, revise my bid, modify > modification, revise
+- revision, rev, version, edition
 - amendment, addendum, addenda
 - alternate, option, additive, add alt
 - line item, clin, bid item, price schedule, bid schedule, bid sheet
@@ -52,7 +53,7 @@
 - experience, qualifications
 - resume, cv
 - debrief, feedback, why i lost
-- responsibility determination, financials, financial statement, bank letter, bank reference, credit reference > financial, pre award survey
+- responsibility determination, financials, financial statement, bank letter, bank reference, credit reference > banking
 - thrown out, tossed, disqualify, reject, ineligible, nonresponsive > unacceptable, not be considered
 
 # The firm and its people
@@ -80,17 +81,19 @@
 - bid bond, bid guarantee, bid guaranty, offer guarantee, bid security
 - bonding capacity, bonding letter, surety letter, bonding company, surety
 - rate, wage, hourly, per hour, an hour, scale, prevailing wage, pay
+- wage determination, wage decision, wage sheet > general decision
 - fringe, benefits > health and welfare
 - overtime, ot, time and a half
 - sick leave, sick pay, sick time, sick days
 
 # Getting on site
 - badge, id card, pass, credential > identification
-- get on base, get on post, get on site, get onto the base, get on the base, base access, site access, gate, get in > access, visitor, badge, entry
+- get on base, get on post, get on site, get onto the base, get on the base, base access, site access, gate, get in > visitor, badge, entry, access to the installation, area access
 - background check, criminal, felony, felon, criminal record, vetting, fingerprint, dui, conviction > background investigation
 - escort, escorted, chaperone > accompanied
 - security clearance, secret clearance, clearance > classified
-- hours, what time, working hours, work hours, duty hours, business hours > work schedule
+- working hours, work hours, duty hours, business hours, start time > work schedule, hours of
+- hours, what time > work schedule
 - weekend, saturday, sunday > monday through friday, monday friday, monday thru friday, weekday
 - night, evening, after hours, second shift, overnight, off hours, work late > outside of these hours, duty hours, working hours, business hours
 - holiday, christmas, thanksgiving, labor day, memorial day
@@ -213,3 +216,18 @@
 - lock up, secure
 - rent, lease
 - miss, skip, forget, forgot > fail, failure, omit
+- batch, lot
+
+# Forms of one word that have different stems
+- register, registration
+- comply, compliance, compliant
+- maintain, maintenance
+- qualify, qualification
+- describe, description
+- receive, receipt
+- respond, response
+- fail, failure
+- close, closure
+- enter, entry, entrance
+- pay, paid, payment
+- safe, safety

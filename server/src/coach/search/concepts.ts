@@ -4,42 +4,52 @@ import {correctSpelling} from './guide-search';
 import {createSpeller} from './spelling';
 import {language, MONEY, readPhrases, stemsOf, wordsOf} from './words';
 
+/** `closeness` is 1 for the question's own words. */
+type Wording = {words: string[]; closeness: number};
+
 /** One thing that a question names. */
 export type Concept = {
   /** The question's own words first, then others for the same thing. */
-  wordings: string[][];
+  wordings: Wording[];
   /** An everyday word, which a passage need not hold to be the answer. */
   weak: boolean;
 };
 
 type EverydayWords = {weak: string; weakPhrases: string; exact: string};
 
+const SYNONYM = 0.85;
+const HINT = 0.65;
 const MAX_CONCEPTS = 16;
 
 const keyOf = (phrase: string): string => stemsOf(phrase).join(' ');
 
-const vocabulary = lazily(() => {
-  const {weak, weakPhrases, exact} = readData<EverydayWords>('coach/everyday-words.yaml');
-  const synonyms = new Map<string, string[]>();
-  for (const line of ['document', 'trade'].flatMap(kind =>
-    readData<string[]>(`coach/${kind}-words.yaml`),
-  )) {
-    const [alike = [], written = []] = line.split(' > ').map(side => side.split(', '));
-    for (const stems of alike.map(keyOf)) {
-      synonyms.set(stems, [...new Set([...(synonyms.get(stems) ?? []), ...alike, ...written])]);
+function readSynonyms(lines: string[]): Map<string, Map<string, number>> {
+  const synonyms = new Map<string, Map<string, number>>();
+  for (const line of lines) {
+    const [alike = [], hints = []] = line.split(' > ').map(side => side.split(', '));
+    for (const phrase of alike) {
+      const others = synonyms.get(keyOf(phrase)) ?? new Map<string, number>();
+      hints.forEach(hint => others.set(hint, others.get(hint) ?? HINT));
+      alike.forEach(other => others.set(other, SYNONYM));
+      others.delete(phrase);
+      synonyms.set(keyOf(phrase), others);
     }
   }
-  const words = [
-    ...new Set(
-      wordsOf([weak, ...language().filler, ...new Set([...synonyms.values()].flat())].join(' ')),
-    ),
-  ];
+  return synonyms;
+}
+
+const vocabulary = lazily(() => {
+  const {weak, weakPhrases, exact} = readData<EverydayWords>('coach/everyday-words.yaml');
+  const lines = ['document', 'trade'].flatMap(kind =>
+    readData<string[]>(`coach/${kind}-words.yaml`),
+  );
+  const words = wordsOf([weak, ...language().filler, ...lines].join(' '));
   return {
     stems: new Set(words.map(stemmer)),
     speller: createSpeller(words),
     weak: new Set([...stemsOf(weak), ...weakPhrases.split(', ').map(keyOf)]),
     exact: new Set(wordsOf(exact)),
-    synonyms,
+    synonyms: readSynonyms(lines),
   };
 });
 
@@ -77,7 +87,9 @@ function joinAlternatives(concepts: Concept[], words: string[]): Concept[] {
   const sentence = words.join(' ').replace(/ or (an?|the|just) /g, ' or ');
   const joined: Concept[] = [];
   for (const [index, concept] of concepts.entries()) {
-    const [before, own] = [concepts[index - 1], concept].map(each => each?.wordings[0]!.join(' '));
+    const [before, own] = [concepts[index - 1], concept].map(each =>
+      each?.wordings[0]!.words.join(' '),
+    );
     const last = joined.at(-1);
     if (last && !last.weak && !concept.weak && sentence.includes(`${before} or ${own}`)) {
       last.wordings.push(...concept.wordings);
@@ -88,11 +100,16 @@ function joinAlternatives(concepts: Concept[], words: string[]): Concept[] {
   return joined;
 }
 
-/** A word that our lists or the documents' `text` hold is never taken for a typo. */
+/** A word that our lists or the documents' `text` hold is no typo. Nor is a subject cut down to an everyday word. */
 function corrected(word: string, text: string): string {
-  const {stems, speller} = vocabulary();
-  const guess = [speller, correctSpelling].map(spell => spell(word)).find(each => each !== word);
-  return !guess || stems.has(stemmer(word)) || text.includes(stemmer(word)) ? word : guess;
+  const {stems, speller, weak} = vocabulary();
+  const guess = stems.has(stemmer(word))
+    ? undefined
+    : [speller, correctSpelling].map(spell => spell(word)).find(each => each !== word);
+  if (!guess || (weak.has(stemmer(guess)) && guess.length < word.length)) {
+    return word;
+  }
+  return placesOf([word], text).length > 0 ? word : guess;
 }
 
 /** What a question names, to be looked for in `text`. */
@@ -106,15 +123,19 @@ export function conceptsOf(question: string, text: string): Concept[] {
   const named = [...phrases].map(([stems, others = []]): Concept => {
     const own = stems.split(' ').map(stem => typed.get(stem)!);
     return {
-      wordings: [own, ...others.filter(other => keyOf(other) !== stems).map(wordsOf)],
+      wordings: [
+        {words: own, closeness: 1},
+        ...[...others].map(([other, closeness]) => ({words: wordsOf(other), closeness})),
+      ],
       weak: weak.has(own.map(rootOf).join(' ')) || /^(\d\d?|\w)$/.test(stems),
     };
   });
   // A document may use the words of a phrase apart.
   const parts = named
-    .flatMap(({wordings: [own = []]}) => (own.length > 1 ? own : []))
+    .map(({wordings}) => wordings[0]!.words)
+    .flatMap(own => (own.length > 1 ? own : []))
     .filter(word => word.length > 1 && !language().filler.has(word))
-    .map(word => ({wordings: [[word]], weak: true}));
+    .map(word => ({wordings: [{words: [word], closeness: 1}], weak: true}));
   const concepts = [...joinAlternatives(named, words), ...parts];
   return concepts.length > MAX_CONCEPTS
     ? concepts.filter(concept => !concept.weak).slice(-MAX_CONCEPTS)

@@ -7,8 +7,8 @@ type Sentence = {
   words: string;
   start: number;
   end: number;
-  /** The position of the heading that it stands below, which for a heading is its own. */
-  heading: number | null;
+  /** The positions of the headings that it stands below, the nearest last. One section's sentences share the array. */
+  headings: number[];
 };
 
 /** A job's sentences, and all of them in lower case as one string, which is scanned faster than an index is built. */
@@ -60,20 +60,31 @@ function sentencesOf(block: string): {words: string; opensSection?: boolean}[] {
   return hasHeading ? [{words: squeeze(line), opensSection: true}, ...body] : body;
 }
 
+const numberOf = (heading: string): string => /^\d+(\.[1-9]\d*)*/.exec(heading)?.[0] ?? '';
+
+/** "5.1 Submission" is under "5. Past performance". */
+const isUnder = (words: string, heading: Sentence): boolean =>
+  numberOf(words).startsWith(`${numberOf(heading.words)}.`);
+
 export function toPackage(pages: TextPage[]): Package {
   const sentences: Sentence[] = [];
-  let heading: number | null = null;
-  let start = 0;
+  let headings: number[] = [];
+  let [start, reach] = [0, 0];
   for (const {source, text} of pages) {
-    for (const block of text.split(BLOCK_BREAK)) {
-      for (const {words, opensSection} of sentencesOf(block.trim())) {
-        const above: Sentence | undefined = heading === null ? undefined : sentences[heading];
-        const holds: boolean =
-          above?.source.documentId === source.documentId && start - above.start < HEADING_REACH;
-        heading = opensSection ? sentences.length : holds ? heading : null;
-        sentences.push({source, words, start, end: start + words.length, heading});
-        start += words.length + 1;
+    if (source.documentId !== sentences.at(-1)?.source.documentId) {
+      headings = [];
+    }
+    for (const {words, opensSection} of text
+      .split(BLOCK_BREAK)
+      .flatMap(block => sentencesOf(block.trim()))) {
+      if (opensSection) {
+        headings = [...headings.filter(at => isUnder(words, sentences[at]!)), sentences.length];
+        reach = start + HEADING_REACH;
+      } else if (start > reach && headings.length > 0) {
+        headings = [];
       }
+      sentences.push({source, words, start, end: start + words.length, headings});
+      start += words.length + 1;
     }
   }
   const whole = sentences.map(({words}) => words).join('\n');
@@ -83,10 +94,10 @@ export function toPackage(pages: TextPage[]): Package {
 
 /** As much as can be quoted from the sentence at `at` on, and then from before it, without leaving its section. */
 export function spanFrom({sentences}: Package, at: number): Span {
-  const {source, heading} = sentences[at]!;
+  const {source, headings} = sentences[at]!;
   const fits = (first: number, last: number): boolean =>
     [sentences[first], sentences[last]].every(
-      edge => edge?.source === source && edge.heading === heading,
+      edge => edge?.source === source && edge.headings === headings,
     ) && sentences[last]!.end - sentences[first]!.start <= LONGEST_PASSAGE;
   const span = {first: at, last: at};
   while (fits(span.first, span.last + 1)) {
@@ -99,10 +110,10 @@ export function spanFrom({sentences}: Package, at: number): Span {
 }
 
 export function passageAt({sentences}: Package, {first, last}: Span): Passage {
-  const {source, heading} = sentences[first]!;
+  const {source, headings} = sentences[first]!;
   return {
     source,
-    heading: heading === null ? '' : sentences[heading]!.words,
+    heading: sentences[headings.at(-1) ?? -1]?.words ?? '',
     quote: sentences
       .slice(first, last + 1)
       .map(({words}) => words)
