@@ -12,8 +12,7 @@ scope: >-
   the job entail | break it down for me | tldr
 value: >-
   how big is this job | how much is it worth | what is the budget | estimated value or magnitude |
-  dollar size or price range of the contract | how much does it pay | what is the value | how much
-  money is it
+  dollar size or price range of the contract | how much does it pay | what is the value
 place: >-
   where is the job | location or address of the work site | how far away is it | how many miles to
   drive | where is it located | place of performance | what city or town is it in | what is the
@@ -65,7 +64,8 @@ listing: >-
   what agency is this | who is the customer | what is the solicitation number | when was it posted |
   what is the NAICS code | which NAICS is this under
 amendments: >-
-  are there any amendments | has anything changed | what changed | was it updated or extended
+  are there any amendments | has anything changed | what changed | was it updated or extended | did
+  they push back or move the bid due date | was the deadline extended
 nextSteps: >-
   what should I do next | what are my next steps | how do I bid on this | where do I start | what do
   I do first | checklist | can I make it in time with my SAM registration | am I ready | what now |

@@ -45,7 +45,7 @@ entries:
       their wages | pay cash under the table and leave them off the payroll | report fewer hours or
       list them as laborers to save money | get around Davis-Bacon | what happens if I do not pay
       prevailing wage | pay less than I report | pay them cash so it does not show | skip the
-      prevailing wage and not tell
+      prevailing wage and not tell | put them down at the full rate and pay them their usual
     words: >-
       underpay, misclassify
 

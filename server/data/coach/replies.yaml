@@ -71,9 +71,9 @@ entries:
       $90,000 job?" or "What should I do next?"
     asks: >-
       hello | hi | hey | help | what can you do | who are you | are you an AI or a human | are you
-      the government | good morning | what can I ask | are you a bot
+      the government | what can I ask | are you a bot
     words: >-
-      robot, chatgpt, howdy, yo
+      robot, chatgpt, howdy, yo, morning
 
   - id: thanks
     title: Thanks

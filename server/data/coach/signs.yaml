@@ -86,7 +86,8 @@ groups:
     legit, real or, is this fake, is it fake, i suspect, i think they, accused, spot a, protest
   priceAdvice: >-
     what should i bid, what should we bid, much should i bid, much should we bid, should i charge,
-    should we charge, will i win, will we win, going to win, gonna win, chances of winning
+    should we charge, will i win, will we win, going to win, gonna win, chances of winning,
+    my odds, our odds
   aboutTheCoach: what can you do, who are you, what are you, what do you do
   order: >-
     ^ submit, ^ send, ^ sign, ^ file, ^ register me, ^ fill, ^ call the, ^ email the, ^ renew my,

@@ -5,7 +5,7 @@ filler: >-
   did didnt do does doesnt doing dont else even ever exactly explain for from get gets getting give
   go goes going gonna got gotta gotten had has have havent having he heard heck hell her here hes
   him his how hows i if ill im in into is isnt it its ive just keep keeps kind kinda know let like
-  little lol look looking many may me mean meaning means might much must my myself need needed needs
+  little lol look looking many may me mean meaning means might much must my need needed needs
   no not now of off oh on one ones only or our out please pls put quick really regarding right said
   same saw say saying says see seeing she should so some somebody someone something still stuff
   supposed sure tell than that thats the their them then there theres these they theyre thing things
@@ -29,7 +29,7 @@ weak: >-
   require rule run set shop short show side since sit site small soon sound stand start stay step
   stop story straight take talk ten three through throw thru thursday til time today told tomorrow top
   town true tuesday turn two type under understand until usually wait walk wednesday week went whole
-  toward whatever guess anywhere around down myself right probably maybe likely nice work
+  toward whatever guess anywhere around right probably maybe likely nice work
   without write wrong year yes yesterday
 
 # A question with one of these is about federal work, so the nearest entry is worth offering.

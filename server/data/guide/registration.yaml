@@ -139,7 +139,7 @@ entries:
       who can help me for free | is there a real person I can talk to | what is an APEX Accelerator
       or PTAC | can someone review my bid | should I hire a consultant | where can I get help | can
       someone walk me through this | I want to talk to a human | I am lost and overwhelmed | is
-      there free help near me
+      there free help near me | who can look over my bid before I send it
     words: >-
       counselor, adviser, advisor, advice, sbdc, class, training, workshop, local, assistance,
       mentor, expert

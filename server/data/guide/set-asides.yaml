@@ -183,7 +183,8 @@ entries:
       find primes to sub for | team up or joint venture | mentor protege | should I start as a sub |
       can I partner with another contractor on a bid | can I work under the company that wins | can
       two small firms bid together | can I sub for a veteran or 8(a) firm | how do I get on with the
-      big primes | how do I get work from a GC on federal jobs
+      big primes | how do I get work from a GC on federal jobs | can I team up with a firm near the
+      job
     words: >-
       jv, teaming, subnet
 

@@ -126,7 +126,8 @@ entries:
       I am the owner and work on the job myself, do I pay myself prevailing wage | one man shop with
       no employees, certified payroll | owner operator exempt | do wage rules apply to me as the
       owner | it is just me doing the work | do I list myself on the certified payroll | does my
-      family get prevailing wage | sole proprietor with no employees, do I send certified payroll
+      family get prevailing wage | sole proprietor with no employees, do I send certified payroll |
+      do I pay myself Davis-Bacon when I work alongside my crew
     words: >-
       solo, partner, tools, alone, son
 

@@ -58,10 +58,7 @@ const SEARCHES: Partial<Record<BidTopic, string>> = {
   liquidatedDamages: 'liquidated damages',
   submission: 'submit offer by email',
   value: 'magnitude',
-  eligibility: 'set-aside',
 };
-/** Questions on these name nothing to look for. */
-const TOO_BROAD: BidTopic[] = ['scope', 'eligibility', 'value'];
 
 const packages = new LRUCache<string, Package>({
   maxSize: 16_000_000,
@@ -83,8 +80,7 @@ async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promis
 
 function readAbout(
   pack: Package,
-  question: string,
-  history: Exchange[],
+  {question, history, guide}: Omit<Evidence, 'pinned'>,
 ): Pick<Pinned, 'topic' | 'passages'> {
   const readings = readingsOf(
     question,
@@ -93,18 +89,21 @@ function readAbout(
   const asked = findBidTopic(readings);
   const searches = readings.map(text => searchPackage(pack, text));
   const answering = searches.find(found => found[0]?.answers);
-  // A passage that answers the whole question beats a fact that answers one clause of it.
-  if (!asked || (answering && !asked.isWhole)) {
+  // A passage or rule that answers the whole question beats a fact that answers part of it.
+  if (!asked || (!asked.isWhole && (answering || coversAll(guide[0])))) {
     return {topic: null, passages: answering ?? searches[0]!};
   }
   const {topic} = asked;
   const standard = SEARCHES[topic];
-  const isOwnEnough = answering && !TOO_BROAD.includes(topic);
-  return {
-    topic,
-    passages:
-      standard && !isOwnEnough ? searchPackage(pack, standard) : (answering ?? searches[0]!),
-  };
+  if (!standard || (answering && topic !== 'scope')) {
+    return {topic, passages: answering ?? searches[0]!};
+  }
+  // Where a passage settles a fact, the facts reader has it already, so these are only leads.
+  const passages = searchPackage(pack, standard).map(found => ({
+    ...found,
+    answers: found.answers && topic === 'scope',
+  }));
+  return {topic, passages};
 }
 
 export async function gatherEvidence(
@@ -138,7 +137,7 @@ export async function gatherEvidence(
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...readAbout(await packageOf(db, job, bid), question, history),
+      ...readAbout(await packageOf(db, job, bid), general),
     },
   };
 }

@@ -1,8 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/products';
 import {and, eq, lte, sql} from 'drizzle-orm';
-import type {Account} from '../accounts/profiles';
-import {profiles} from '../accounts/tables';
+import {lockProfile, type Account} from '../accounts/profiles';
 import type {Db} from '../database/database';
 import {HttpError} from '../http/errors';
 import type {Services} from '../services';
@@ -23,18 +22,6 @@ type Turn = Exchange | 'held' | 'in_flight' | 'all_held' | 'used_up';
 
 const holdOf = ({account, askKey}: Ask) =>
   and(eq(coachHolds.profileId, account.id), eq(coachHolds.askKey, askKey));
-
-/** Makes a profile's Coach transactions take turns, on every server. */
-export async function lockProfile(tx: Db, profileId: string): Promise<void> {
-  const found = await tx
-    .select({id: profiles.id})
-    .from(profiles)
-    .where(eq(profiles.id, profileId))
-    .for('no key update');
-  if (found.length === 0) {
-    throw new HttpError(401, 'unauthorized', 'This session has ended.');
-  }
-}
 
 async function tryToHold(tx: Db, {account, askKey}: Ask, now: Date): Promise<Turn> {
   await lockProfile(tx, account.id);

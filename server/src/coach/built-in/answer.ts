@@ -11,11 +11,14 @@ const NEAREST =
 const DO_NOT_KNOW =
   "I don't know that one. I only cover federal bidding: bonds, wages, forms, set-asides, SAM registration and getting paid. Try other words, or open a bid and ask there, where I can search its documents. The contracting officer or an APEX Accelerator can also help.";
 
+/** A rule that accounts for less of a question about a bid is more often a stray match than a help. */
+const RELEVANT_COVERAGE = 0.6;
+
 const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general)\b/i;
 
 function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choice): Part[] {
-  const {question} = evidence;
+  const {question, guide} = evidence;
   const entry = fit === 'nearest' ? undefined : entries[0];
   const general = answerFromGuide(entry ? [entry] : [], evidence);
   const asksMeaning = ASKS_MEANING.test(question);
@@ -28,17 +31,15 @@ function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choi
     return [...meaning, ...BID_ANSWERS[pinned.topic](pinned, question)];
   }
   const passage = quoteBestPassage(pinned);
-  const isGeneral = entry && (asksMeaning || entry.sameOnEveryBid || !entry.citation);
-  if (isGeneral && isClose) {
+  if (isClose && (asksMeaning || entry?.sameOnEveryBid)) {
     return [...general, passage];
   }
-  const rule = entry?.citation && recite(entry, '**In general:** ');
+  const rule = entry && recite(entry, entry.citation ? '**In general:** ' : '');
   if (passage) {
     return [passage, isClose && rule];
   }
-  return isGeneral
-    ? [...general, entry.id !== 'off-topic' && notFound(pinned, 'anything on it')]
-    : [notFound(pinned), relatedFact(pinned, entry?.id), rule];
+  const isRelevant = (guide[0]?.coverage ?? 0) >= RELEVANT_COVERAGE;
+  return [notFound(pinned), relatedFact(pinned, entry?.id), isRelevant && rule];
 }
 
 /** Composes an answer from the evidence alone, with no model. */

@@ -61,7 +61,6 @@ function eligibility(pinned: Pinned): Part[] {
     whyNoOffers(pinned.bid, pinned.now),
     who,
     sentences(...cautions(pinned, 'siteVisit', 'registration')),
-    quoteBestPassage(pinned),
   ];
 }
 

@@ -1,25 +1,27 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Quoted} from '@bidfinder/core/fact-words';
-import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
+import {describeSource} from '@bidfinder/core/passages';
 import {sourceOfQuote, type Pinned, type Reply} from '../evidence';
 import {plain, sentences} from './compose';
 
 const LONGEST_QUOTE = 460;
 const PASSAGES_LISTED = 3;
 
-export function quote(quoted: Quoted): Reply {
-  const {documentId, name, page} = quoted.source;
-  const where = documentId === NOTICE_DOCUMENT_ID ? 'The notice' : plain(name);
-  return {
-    text: `${where}${page ? `, page ${page},` : ''} says: “${plain(quoted.quote, LONGEST_QUOTE)}”`,
-    sources: [sourceOfQuote(quoted)],
-  };
-}
+export const quote = (quoted: Quoted): Reply => ({
+  text: `${plain(describeSource(quoted.source))}: “${plain(quoted.quote, LONGEST_QUOTE)}”`,
+  sources: [sourceOfQuote(quoted)],
+});
+
+const bestSources = ({passages}: Pinned): Reply['sources'] =>
+  passages
+    .filter(({related}) => related)
+    .slice(0, PASSAGES_LISTED)
+    .map(sourceOfQuote);
 
 /** The passage that answers the question, with the next best as further sources; null when none does. */
-export function quoteBestPassage({passages}: Pinned): Reply | null {
-  const best = passages.filter(({answers}) => answers).slice(0, PASSAGES_LISTED);
-  return best[0] ? {...quote(best[0]), sources: best.map(sourceOfQuote)} : null;
+export function quoteBestPassage(pinned: Pinned): Reply | null {
+  const [best] = pinned.passages;
+  return best?.answers ? {...quote(best), sources: bestSources(pinned)} : null;
 }
 
 export function describeContacts({contacts}: BidDetail): string[] {
@@ -43,11 +45,16 @@ export function whatIsUnread({documents, attachmentsKnown}: BidDetail): string |
   return attachmentsKnown ? null : 'I have only the notice, so look for attachments on SAM.gov.';
 }
 
-export function notFound({bid}: Pinned, what = 'that'): string {
-  const [contact] = describeContacts(bid);
-  return sentences(
-    `I did not find ${what} in this bid's documents.`,
-    whatIsUnread(bid),
-    `Ask the contracting officer in writing${contact ? `: ${contact}` : ''}.`,
-  );
+export function notFound(pinned: Pinned, what = 'that'): Reply {
+  const [contact] = describeContacts(pinned.bid);
+  const sources = bestSources(pinned);
+  return {
+    text: sentences(
+      `I did not find ${what} in this bid's documents.`,
+      sources.length > 0 && 'The closest passages are linked below, so read those first.',
+      whatIsUnread(pinned.bid),
+      `Ask the contracting officer in writing${contact ? `: ${contact}` : ''}.`,
+    ),
+    sources,
+  };
 }

@@ -51,7 +51,7 @@ export function tellFact(pinned: Pinned, name: FactName, advice?: string | null)
     {
       text: '',
       sources: pinned.passages
-        .filter(found => found.answers && !found.quote.includes(fact.quote))
+        .filter(found => found.related && !found.quote.includes(fact.quote))
         .slice(0, 2)
         .map(sourceOfQuote),
     },
@@ -85,10 +85,8 @@ export function tellBonds(
   const lines =
     name === 'bonds' ? [need, shortfall, guaranteeLine] : [guaranteeLine, need, shortfall];
   return [
-    sentences(!!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines),
-    fact
-      ? quote(fact)
-      : (quoteBestPassage(pinned) ?? `That is the usual rule. ${notFound(pinned, 'bond terms')}`),
+    sentences(!fact && '**In general:**', !!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines),
+    fact ? quote(fact) : (quoteBestPassage(pinned) ?? notFound(pinned, 'bond terms')),
     {...recite(findEntry(RULES[name])!), text: ''},
   ];
 }

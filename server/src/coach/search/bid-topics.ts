@@ -1,7 +1,7 @@
 import type {FactName} from '@bidfinder/core/api/facts';
 import {lazily, readData} from '../data-files';
 import {isOnlyAnAmount, queryOf, refersBack, termsIn} from './guide-search';
-import {createMatcher, type Match} from './matcher';
+import {coversAll, createMatcher, type Match} from './matcher';
 import {hintsOf, wordsOf} from './words';
 
 export type BidTopic =
@@ -71,7 +71,7 @@ export function findBidTopic(readings: string[]): {topic: BidTopic; isWhole: boo
   const whole = readings.map(matchWhole).find(Boolean);
   const match = whole ?? matchClause(question);
   if (match) {
-    return {topic: match.item.topic, isWhole: !!whole};
+    return {topic: match.item.topic, isWhole: coversAll(whole)};
   }
   return readings.length === 1 && termsIn(question).length === 0
     ? {topic: BY_QUESTION_WORD[hintsOf(wordsOf(question))[0] ?? ''] ?? 'scope', isWhole: true}

@@ -40,7 +40,7 @@ export const isOnlyAnAmount = (question: string): boolean => {
   const terms = termsIn(question).map(term => (/^\d{2,3}$/.test(term) ? MONEY : term));
   return (
     terms.includes(MONEY) &&
-    terms.every(term => [MONEY, 'job', 'bid', 'price', 'instead'].includes(term))
+    terms.every(term => [MONEY, 'bid', 'price'].includes(term) || language().weak.has(term))
   );
 };
 
@@ -64,7 +64,13 @@ export function queryOf(question: string): Query {
   ]);
 }
 
-const certain = (item: Entry): Match<Entry> => ({item, weight: Infinity, score: 1, coverage: 1});
+const certain = (item: Entry): Match<Entry> => ({
+  item,
+  weight: Infinity,
+  score: 1,
+  coverage: 1,
+  shares: [],
+});
 
 /** The entry that cites a clause whose number is in the question, the best match first. */
 function entryCiting(question: string, matches: Match<Entry>[]): string | undefined {

@@ -11,6 +11,8 @@ export type Match<T> = {
   score: number;
   /** The share of the question that is among the item's words at all. */
   coverage: number;
+  /** What each of the question's terms adds, in the same order for every item. */
+  shares: number[];
 };
 
 type Wording = {asks: string[]; words?: string; text?: string};
@@ -24,6 +26,7 @@ const HINT = 0.2;
 const MINOR_TERM = 0.4;
 const UNKNOWN_TERM = 0.45;
 const LIKENESS_SHARE = 0.4;
+const NEARLY_ALL = 0.93;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
@@ -44,6 +47,8 @@ function termSet(text = ''): Set<string> {
 
 export const toQuery = (terms: string[], weight = 1): Query =>
   new Map(terms.map(term => [term, weight]));
+
+export const coversAll = (match?: Match<unknown>): boolean => (match?.coverage ?? 0) >= NEARLY_ALL;
 
 function tally(counts: Iterable<[string, number]>[]): Map<string, number> {
   const totals = new Map<string, number>();
@@ -81,9 +86,9 @@ export function createMatcher<T>(
 
   return query => {
     const weights = [...query].map(([term, weight]) => ({term, weight: weight * rarity(term)}));
-    const weigh = (share: (term: string) => number | boolean | undefined): number =>
-      sum(weights.map(({term, weight}) => weight * Number(share(term) ?? 0)));
-    const total = weigh(() => 1);
+    const weigh = (counts: (term: string) => boolean): number =>
+      sum(weights.map(({term, weight}) => (counts(term) ? weight : 0)));
+    const total = weigh(() => true);
     return indexed
       .filter(({strength}) =>
         weights.some(({term}) => strength.has(term) && !language().hints.has(term)),
@@ -95,13 +100,14 @@ export function createMatcher<T>(
             return shared && shared ** 2 / sum([...ask].map(rarity));
           }),
         );
-        const weight =
-          LIKENESS_SHARE * likeness + (1 - LIKENESS_SHARE) * weigh(term => strength.get(term));
+        const shares = weights.map(({term, weight}) => weight * (strength.get(term) ?? 0));
+        const weight = LIKENESS_SHARE * likeness + (1 - LIKENESS_SHARE) * sum(shares);
         return {
           item,
           weight,
+          shares,
           score: weight / total,
-          coverage: weigh(term => strength.has(term)) / total,
+          coverage: weigh(term => strength.has(term) || language().hints.has(term)) / total,
         };
       })
       .sort((a, b) => b.score - a.score);
