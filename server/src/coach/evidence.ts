@@ -15,7 +15,7 @@ import {latestAnswers} from '../scorecards/latest-answers';
 import type {Entry} from './guide';
 import {findBidTopic, readingsOf, type BidTopic} from './search/bid-topics';
 import {searchGuide} from './search/guide-search';
-import type {Match} from './search/matcher';
+import {coversAll, type Match} from './search/matcher';
 import {searchPackage, type Found} from './search/package-search';
 import {toPackage, type Package} from './search/passages';
 import {exchangesOf, type Exchange, type Thread} from './threads';
