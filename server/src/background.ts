@@ -1,5 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {MINUTE_MS} from '@bidfinder/core/time';
 import type {Api} from './http/api';
+
+/** Some tasks run twice a second, and would flood the log while the database is down. */
+const LOG_FAILURE_EVERY_MS = MINUTE_MS;
 
 /** Runs `work` when the server starts and again after each pause. Closing waits for it to notice `stopping`. */
 export function repeatWhileServing(
@@ -13,10 +17,14 @@ export function repeatWhileServing(
   let loop: Promise<void> | undefined;
 
   async function repeat(): Promise<void> {
+    let loggedAt = -Infinity;
     while (!signal.aborted) {
-      await work(signal).catch(
-        err => signal.aborted || api.log.error({err, task: name}, 'A background task failed'),
-      );
+      await work(signal).catch(err => {
+        if (!signal.aborted && performance.now() - loggedAt >= LOG_FAILURE_EVERY_MS) {
+          loggedAt = performance.now();
+          api.log.error({err, task: name}, 'A background task failed');
+        }
+      });
       await sleep(pauseMs, undefined, {signal}).catch(() => {});
     }
   }

@@ -1,4 +1,5 @@
 import {resolve} from 'node:path';
+import ipaddr from 'ipaddr.js';
 
 export type Env = Record<string, string | undefined>;
 
@@ -88,6 +89,16 @@ function readStart(now: string | undefined): Date | undefined {
   return now === undefined ? undefined : new Date(now);
 }
 
+function readProxies(env: Env): string[] {
+  const proxies = listSetting(env, 'TRUSTED_PROXIES');
+  const isAddress = (text: string) => /[.:]/.test(text) && ipaddr.isValid(text);
+  const isRange = (text: string) => ipaddr.isValidCIDR(text) && !text.endsWith('/0');
+  if (!proxies.every(proxy => isAddress(proxy) || isRange(proxy))) {
+    throw new StartupError('TRUSTED_PROXIES must list addresses or ranges, such as 10.0.0.0/8.');
+  }
+  return proxies;
+}
+
 export function readSettings(flags: Flags, env: Env): Settings {
   const noticeFiles = flags.notices ?? [];
   const logLevel = textSetting(env, 'LOG_LEVEL') ?? 'info';
@@ -113,7 +124,7 @@ export function readSettings(flags: Flags, env: Env): Settings {
     databaseUrl: urlSetting(env, 'DATABASE_URL', ['postgres', 'postgresql']),
     adviserEmails: listSetting(env, 'ADVISER_EMAILS').map(email => email.toLowerCase()),
     rateLimits: textSetting(env, 'RATE_LIMITS') !== 'off',
-    trustedProxies: listSetting(env, 'TRUSTED_PROXIES'),
+    trustedProxies: readProxies(env),
     logLevel,
   };
 }

@@ -7,14 +7,37 @@ import {StartupError} from '../settings';
 import {DRIZZLE_OPTIONS, type Database, type Db} from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const PROBE_AFTER_MS = 10_000;
+
+/** By default PostgreSQL keeps the locks of a machine that has lost power for over two hours. */
+const NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE =
+  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
+
+const drizzleOn = (client: pg.Pool | pg.PoolClient): Db =>
+  drizzle({client, ...DRIZZLE_OPTIONS}) as unknown as Db;
+
+/** Drizzle never gives a connection back when its `begin` fails, so an outage could empty the pool for good. */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? drizzleOn(client);
+    handles.set(client, handle);
+    return handle.transaction(work, config).finally(() => client.release());
+  };
+}
 
 export async function openPostgres(url: string, log: Log): Promise<Database> {
   const options = {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
   };
-  const pool = new pg.Pool(options);
+  const pool = new pg.Pool({
+    ...options,
+    onConnect: client => client.query(NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE),
+  });
   // With no listener, a connection that the database drops would end the process.
   pool.on('connect', client => client.on('error', () => {}));
   pool.on('error', err => log.warn({err}, 'A database connection was lost'));
@@ -28,6 +51,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     client.on('error', error => lost.abort(error));
     await client.connect();
     try {
+      await client.query(NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE);
       return await work(client, lost.signal);
     } finally {
       await client.end();
@@ -45,7 +69,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   });
 
   return {
-    db: drizzle({client: pool, ...DRIZZLE_OPTIONS}) as unknown as Db,
+    db: Object.assign(drizzleOn(pool), {transaction: transactionsOn(pool)}),
     exclusively: (name, work) =>
       onOwnConnection(async (client, lost) => {
         const {rows} = await client.query('select pg_try_advisory_lock(hashtext($1)) as held', [

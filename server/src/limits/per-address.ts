@@ -9,8 +9,11 @@ export type AddressLimit = {name: string; limit: number; windowMs: number; messa
 
 /** One IPv6 customer holds a whole /64, so that is what counts as an address. */
 function networkOf(ip: string): string {
-  const address = ipaddr.process(ip);
-  return address.toByteArray().slice(0, 8).join('.');
+  // Some proxies add the caller's port, and some write "unknown".
+  const bare = /^\[(.+)\]|^([\d.]+):\d+$/.exec(ip)?.findLast(Boolean) ?? ip;
+  return ipaddr.isValid(bare)
+    ? ipaddr.process(bare).toByteArray().slice(0, 8).join('.')
+    : 'unknown';
 }
 
 export function addressKey(request: FastifyRequest, name: string): string {

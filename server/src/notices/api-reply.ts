@@ -1,5 +1,5 @@
-import {looksLikeDate} from './dates';
-import {contactsOf, FeedError, isNoticeId, jobIdOf, kindOf, type Notice} from './notice';
+import {countFlaw, deadlineFlaw, fatalFlaw, refuseIfMostlyFlawed, type Flaws} from './flaws';
+import {contactsOf, FeedError, jobIdOf, kindOf, type Notice} from './notice';
 
 export type SearchPage = {total: number; notices: Notice[]; skipped: number};
 
@@ -72,18 +72,21 @@ export function readSearchPage(json: string): SearchPage {
   try {
     reply = JSON.parse(json);
   } catch {
-    throw new FeedError('it is not whole JSON');
+    throw new FeedError('it is cut off, or is not valid JSON');
   }
   const records = partAt(reply, 'opportunitiesData');
   if (!Array.isArray(records)) {
     throw new FeedError('it is not a SAM.gov search reply, since it lacks opportunitiesData');
   }
-  const notices = records
-    .map(noticeOf)
-    .filter(
-      ({id, posted, link}) =>
-        isNoticeId(id) && looksLikeDate(posted) && !link.includes('alpha.sam.gov'),
-    );
+  const all = records.map(noticeOf);
+  const flaws: Flaws = {};
+  all
+    .flatMap(({id, posted, deadline}) => fatalFlaw(id, posted) ?? deadlineFlaw(deadline) ?? [])
+    .forEach(flaw => countFlaw(flaws, flaw));
+  refuseIfMostlyFlawed(flaws, all.length);
+  const notices = all.filter(
+    ({id, posted, link}) => !fatalFlaw(id, posted) && !link.includes('alpha.sam.gov'),
+  );
   return {
     total: Number(partAt(reply, 'totalRecords')) || 0,
     notices,

@@ -1,4 +1,4 @@
-import {isAscii} from 'node:buffer';
+import {isUtf8} from 'node:buffer';
 import {readSync} from 'node:fs';
 import iconv from 'iconv-lite';
 import {inferSchema, initParser, type Parser} from 'udsv';
@@ -9,7 +9,6 @@ const LONGEST_ROW_BYTES = 2 ** 20;
 const QUOTE = 0x22;
 const CR = 0x0d;
 const LF = 0x0a;
-const BYTE_ORDER_MARK = Buffer.from('\ufeff');
 /** Added to each row as one more cell. udsv pads short rows, so this shows that none is missing. */
 const END_OF_ROW = '|';
 
@@ -17,6 +16,10 @@ const END_OF_ROW = '|';
 type RowVisitor = (cells: string[] | null, bytes: Buffer, offset: number) => void;
 /** Sees each line before it is parsed, and says whether it has dealt with it as a whole row. */
 type Shortcut = (line: Buffer, offset: number) => boolean;
+
+/** SAM.gov writes Windows-1252, and a spreadsheet may save it again as UTF-8. */
+const decode = (bytes: Buffer): string =>
+  isUtf8(bytes) ? bytes.toString() : iconv.decode(bytes, 'windows-1252');
 
 export function readBytes(fd: number, offset: number, length: number): Buffer {
   const bytes = Buffer.allocUnsafe(length);
@@ -27,20 +30,20 @@ export function readBytes(fd: number, offset: number, length: number): Buffer {
 export class CsvFile {
   readonly columns: string[];
   readonly #fd: number;
-  readonly encoding: 'utf8' | 'windows-1252';
   readonly #lineEnd: number;
   readonly #firstRowAt: number;
   readonly #rowEnding: string;
   readonly #parser: Parser;
 
-  constructor(fd: number) {
-    const start = readBytes(fd, 0, 64 * 1024);
+  /** The header is the first line that `headerWord` matches, since a title may stand above it. */
+  constructor(fd: number, headerWord = /\w/) {
+    const start = readBytes(fd, 0, 64 * 1024).toString('latin1');
+    const lines = [...start.matchAll(/[^\r\n]*(\r\n|\r|\n|$)/g)];
+    const {0: line, 1: ending, index} = lines.find(([text]) => headerWord.test(text)) ?? lines[0]!;
     this.#fd = fd;
-    this.encoding = start.subarray(0, 3).equals(BYTE_ORDER_MARK) ? 'utf8' : 'windows-1252';
-    const [line = '', ending = ''] = /^[^\r\n]*(\r\n|\r|\n|$)/.exec(start.toString('latin1')) ?? [];
     this.#lineEnd = ending === '\r' ? CR : LF;
-    this.#firstRowAt = line.length;
-    const header = iconv.decode(start.subarray(0, line.length), this.encoding).trim();
+    this.#firstRowAt = index + line.length;
+    const header = decode(Buffer.from(line, 'latin1')).trim();
     const col = [',', ';', '\t'].find(mark => header.includes(mark)) ?? ',';
     this.#rowEnding = `${col}${END_OF_ROW}\n`;
     const names = header.split(col).map(name => name.replaceAll('"', '').trim());
@@ -52,8 +55,7 @@ export class CsvFile {
   /** The cells of one row's bytes, or null when they do not fit the header. */
   parse(bytes: Buffer): string[] | null {
     const row = bytes.at(-1) === CR ? bytes.subarray(0, -1) : bytes;
-    const text = isAscii(row) ? row.toString('latin1') : iconv.decode(row, this.encoding);
-    const rows = this.#parser.stringArrs<string[]>(text + this.#rowEnding);
+    const rows = this.#parser.stringArrs<string[]>(decode(row) + this.#rowEnding);
     const cells = rows[0];
     const count = this.columns.length;
     return rows.length === 1 && cells?.length === count + 1 && cells[count] === END_OF_ROW
@@ -95,6 +97,9 @@ export class CsvFile {
     }
     let end = lineEnd;
     let cells = this.parse(line);
+    if (!cells && !decode(line).trim()) {
+      return lineEnd;
+    }
     if (!cells) {
       end = this.#endOfQuotes(block, start);
       cells = end > lineEnd ? this.parse(block.subarray(start, end)) : null;

@@ -1,15 +1,7 @@
 import type {WorkClues} from '../matching/match-trades';
 import {CsvFile} from './csv-file';
-import {looksLikeDate} from './dates';
-import {
-  contactsOf,
-  FeedError,
-  isNoticeId,
-  jobIdOf,
-  kindOf,
-  type Notice,
-  type NoticeKind,
-} from './notice';
+import {deadlineFlaw, fatalFlaw} from './flaws';
+import {contactsOf, FeedError, jobIdOf, kindOf, type Notice, type NoticeKind} from './notice';
 
 /** Without any of these the list would be wrong, not merely thinner. */
 const NEEDED_COLUMNS = [
@@ -24,16 +16,22 @@ const NEEDED_COLUMNS = [
 
 const squeeze = (name: string): string => name.toLowerCase().replace(/[^a-z#]/g, '');
 
+const FORMATTED_NUMBER = /^(\d{1,3}[\s,.']\d{3}|\d+(?=[.,]))(?:[.,]00?)?$/;
+
+/** A spreadsheet may write a code as a quantity: 238,160 or 238160.0. */
+const asCode = (text: string): string =>
+  FORMATTED_NUMBER.exec(text)?.[1]?.replace(/\D/, '') ?? text;
+
 /** SAM.gov's daily extract, with its columns found by name. */
 export class Extract extends CsvFile {
   readonly #positions = new Map<string, number>();
 
   constructor(fd: number) {
-    super(fd);
+    super(fd, /notice.?id/i);
     const missing = NEEDED_COLUMNS.filter(name => this.#position(name) < 0);
     if (missing.length > 0) {
       throw new FeedError(
-        `it is not a SAM.gov extract, since its first line lacks ${missing.join(', ')}`,
+        `it is not a SAM.gov extract, since its header lacks ${missing.join(', ')}`,
       );
     }
   }
@@ -51,23 +49,16 @@ export class Extract extends CsvFile {
     return cells[this.#position(column)]?.trim() ?? '';
   }
 
-  /** Why a row is no use, or null. */
-  flawOf(cells: string[]): string | null {
-    if (!isNoticeId(this.idOf(cells))) {
-      return 'no notice id';
-    }
-    return looksLikeDate(this.#cell(cells, 'PostedDate'))
-      ? null
-      : 'a PostedDate that is not YYYY-MM-DD, as when a spreadsheet rewrites dates';
+  fatalFlawOf(cells: string[]): string | null {
+    return fatalFlaw(this.idOf(cells), this.#cell(cells, 'PostedDate'));
   }
 
   idOf(cells: string[]): string {
     return this.#cell(cells, 'NoticeId');
   }
 
-  hasUnreadableDeadline(cells: string[]): boolean {
-    const deadline = this.#cell(cells, 'ResponseDeadLine');
-    return deadline !== '' && !looksLikeDate(deadline);
+  deadlineFlawOf(cells: string[]): string | null {
+    return deadlineFlaw(this.#cell(cells, 'ResponseDeadLine'));
   }
 
   jobIdOf(cells: string[]): string {
@@ -85,7 +76,7 @@ export class Extract extends CsvFile {
   workOf(cells: string[]): WorkClues {
     return {
       title: this.#cell(cells, 'Title'),
-      naicsCode: this.#cell(cells, 'NaicsCode'),
+      naicsCode: asCode(this.#cell(cells, 'NaicsCode')),
       productCode: this.#cell(cells, 'ClassificationCode'),
       description: this.#cell(cells, 'Description'),
     };
@@ -110,7 +101,7 @@ export class Extract extends CsvFile {
       street: cell('PopStreetAddress'),
       city: cell('PopCity'),
       state: cell('PopState'),
-      zip: cell('PopZip'),
+      zip: asCode(cell('PopZip')),
       country: cell('PopCountry'),
       active: cell('Active').toLowerCase() !== 'no',
       link: cell('Link'),

@@ -3,7 +3,8 @@ import {crc32} from 'node:zlib';
 import {matchTrades} from '../matching/match-trades';
 import {readBytes} from './csv-file';
 import type {Extract} from './extract';
-import {FeedError, isStage, type Notice} from './notice';
+import {countFlaw, refuseIfMostlyFlawed, type Flaws} from './flaws';
+import {isStage, type Notice} from './notice';
 import {keyOfJob, RowIndex, type RowPlace} from './row-index';
 import type {Sources} from './sources';
 import {
@@ -15,7 +16,6 @@ import {
 } from './unwanted-rows';
 
 const PROGRESS_EVERY_ROWS = 10_000;
-const MOST_BAD_ROWS = {count: 5, share: 0.1};
 
 export type ScanOrder = {
   /** The fingerprint of each stored job, by id. */
@@ -31,23 +31,13 @@ export type ChangedJob = {id: string; fingerprint: string; rows: RowPlace[]; not
 
 export type Scan = {
   rowCount: number;
-  /** How many rows had each flaw. */
-  flaws: Record<string, number>;
+  flaws: Flaws;
   unchanged: string[];
   changed: ChangedJob[];
   /** Of every row that a trade wants. */
   digest: string;
   unwanted: UnwantedRows;
 };
-
-function refuseIfMostlyBad(flaws: Map<string, number>, rowCount: number): void {
-  const badCount = [...flaws.values()].reduce((sum, count) => sum + count, 0);
-  const [commonest] = [...flaws].sort((a, b) => b[1] - a[1]);
-  const tooMany = badCount > Math.max(MOST_BAD_ROWS.count, rowCount * MOST_BAD_ROWS.share);
-  if (commonest && (tooMany || badCount === rowCount)) {
-    throw new FeedError(`${commonest[1]} of its ${rowCount} rows have ${commonest[0]}`);
-  }
-}
 
 function groupByJob(notices: Notice[], jobIds: Map<string, string>): Map<string, Notice[]> {
   const byJob = new Map<string, Notice[]>();
@@ -96,10 +86,9 @@ export function scan(
   }
 
   function scanExtract(extract: Extract, file: number): void {
-    const flaws = new Map<string, number>();
-    const note = (flaw: string) => flaws.set(flaw, (flaws.get(flaw) ?? 0) + 1);
+    const flaws: Flaws = {};
     const rowsBefore = result.rowCount;
-    const seed = crc32(extract.encoding + extract.columns.join());
+    const seed = crc32(extract.columns.join());
 
     function skipIfUnwanted(line: Buffer, offset: number): boolean {
       const digest = unwantedBefore && digestOf(line, seed);
@@ -115,9 +104,9 @@ export function scan(
 
     function readRow(cells: string[] | null, bytes: Buffer, offset: number): void {
       countRow();
-      const flaw = cells && extract.flawOf(cells);
+      const flaw = cells && extract.fatalFlawOf(cells);
       if (!cells || flaw) {
-        note(flaw ?? 'cells that do not fit the header');
+        countFlaw(flaws, flaw ?? 'cells that do not fit the header');
         return;
       }
       const id = sources.idPrefix + extract.jobIdOf(cells);
@@ -133,17 +122,17 @@ export function scan(
         // The id would otherwise keep its whole row alive.
         wanted.add(Buffer.from(id).toString());
       }
-      // Such a row is still read, so that its job is not listed with an older deadline.
-      if (extract.hasUnreadableDeadline(cells)) {
-        note('a ResponseDeadLine that is not YYYY-MM-DD, as when a spreadsheet rewrites dates');
+      const badDeadline = extract.deadlineFlawOf(cells);
+      if (badDeadline) {
+        countFlaw(flaws, badDeadline);
       } else if (!isWanted) {
         addUnwanted(unwanted, digestOf(bytes, seed), key);
       }
     }
 
     extract.eachRow(readRow, skipIfUnwanted);
-    refuseIfMostlyBad(flaws, result.rowCount - rowsBefore);
-    flaws.forEach((count, flaw) => (result.flaws[flaw] = (result.flaws[flaw] ?? 0) + count));
+    refuseIfMostlyFlawed(flaws, result.rowCount - rowsBefore);
+    Object.entries(flaws).forEach(([flaw, rows]) => countFlaw(result.flaws, flaw, rows));
   }
 
   sources.eachExtract(scanExtract);

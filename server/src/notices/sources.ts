@@ -26,6 +26,7 @@ const FILE_PROBLEMS: Record<string, string> = {
 const WRONG_STARTS: [RegExp, string][] = [
   [/^$/, 'it is empty'],
   [/^</, 'it is a web page, not SAM.gov data'],
+  [/^(```|\/[/*])/, 'it starts with a comment or a code fence'],
   [/^PK/, 'it is a ZIP archive or a workbook, not a CSV'],
   [/^(\xff\xfe|\xfe\xff)/, 'it is UTF-16 text; save it as CSV'],
 ];

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {Facts} from '@bidfinder/core/api/facts';
-import {formatUsd} from '@bidfinder/core/money';
+import {formatUsd, readUsd} from '@bidfinder/core/money';
 import {formatDay} from '@bidfinder/core/time';
 import {Ajv} from 'ajv';
 import fc from 'fast-check';
 import {readAmounts} from '../../src/facts/amounts';
 import {findDates} from '../../src/facts/dates';
 import {mergeFacts} from '../../src/facts/merge-facts';
+import {assertNoRunaway} from '../matching/hostile-text';
 import {assertTrueQuotes, POSTED_AT, read} from './reading';
 
 const SEEDED = {seed: 20270106, numRuns: 400};
@@ -109,4 +110,12 @@ test('no repeated piece makes the reader run away', () => {
     read(opening + piece.repeat(50_000 / piece.length), `${piece} `.repeat(50_000 / piece.length));
     assert.ok(performance.now() - started < RUNAWAY_MS, piece);
   }
+});
+
+test('no run of figures makes the readers of money and dates run away', () => {
+  assertNoRunaway([...'019,.-/$Mk', ',000', ' million', ' to ', 'May ', '2027'], text => {
+    readUsd(text);
+    readAmounts(`$${text}`, '');
+    findDates(text, POSTED_AT);
+  });
 });

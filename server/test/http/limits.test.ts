@@ -40,7 +40,36 @@ test('new profiles are limited per network, as the trusted proxy reports it', as
     made += 1;
   }
   assert.equal(made, 60);
+  assert.equal((await startProfile('[2001:db8::1]:50211')).status, 429);
+  for (const another of ['192.0.2.1:50211', 'unknown']) {
+    assert.equal((await startProfile(another)).status, 200);
+  }
   assert.equal((await startProfile('2001:db8:0:1::1')).status, 200);
   server.clock.advance(HOUR_MS);
   assert.equal((await startProfile('2001:db8::1')).status, 200);
+});
+
+test('every text and list that a request can carry has a stated limit', async () => {
+  const unlimited = [];
+  function check(schema, where) {
+    const types = [schema.type].flat();
+    const limit =
+      schema.maxLength ?? schema.maxItems ?? schema.pattern ?? schema.enum ?? schema.const;
+    if ((types.includes('string') || types.includes('array')) && limit === undefined) {
+      unlimited.push(where);
+    }
+    Object.entries(schema.properties ?? {}).forEach(([name, part]) =>
+      check(part, `${where} ${name}`),
+    );
+    [schema.items ?? [], schema.anyOf ?? []].flat().forEach(part => check(part, where));
+  }
+  const bodies = Object.entries((await server.get('/openapi.json')).body.paths).flatMap(
+    ([path, methods]) =>
+      Object.values(methods)
+        .filter(({requestBody}) => requestBody)
+        .map(({requestBody}) => [requestBody.content['application/json'].schema, path]),
+  );
+  bodies.forEach(([schema, path]) => check(schema, path));
+  assert.ok(bodies.length >= 10);
+  assert.deepEqual(unlimited, []);
 });

@@ -43,6 +43,11 @@ const RESAVED = {
   'CRLF and blank lines': ansi(`${resaved(ROWS, {lineEnd: '\r\n'})}\r\n\r\n`),
   'CR line ends': ansi(resaved(ROWS, {lineEnd: '\r'})),
   'UTF-8 with a byte-order mark': `\ufeff${resaved(ROWS)}\n`,
+  'UTF-8 without one': resaved(ROWS),
+  'lines above the header': ansi(`sep=,\nContract opportunities\n\n${resaved(ROWS)}\n   `),
+  'codes written as quantities': ansi(
+    resaved(ROWS).replaceAll(',238160,', ',"238,160",').replaceAll(',80225,', ',80225.0,'),
+  ),
   'columns in another order': ansi(resaved(ROWS, {columns: EXTRACT_COLUMNS.toReversed()})),
   semicolons: ansi(resaved(ROWS, {mark: ';'})),
   tabs: ansi(resaved(ROWS, {mark: '\t'})),
@@ -70,7 +75,8 @@ const REFUSED = [
   [resaved(manyRows(9, {ResponseDeadLine: '1/27/2027'})), /ResponseDeadLine.*spreadsheet/],
   [extractBytes(manyRows(3)).subarray(0, -20), /cut off/],
   [extractBytes([noticeRow({Description: 'x'.repeat(2 ** 20)})]), /longer than 1 MB/],
-  ['{"totalRecords": 2, "opportunitiesData": [{', /not whole JSON/],
+  ['{"totalRecords": 2, "opportunitiesData": [{', /not valid JSON/],
+  [searchReply([apiRecord(noticeRow({PostedDate: '01/04/2027'}))]), /1 rows have a PostedDate/],
   ['{"error": {"code": "OVER_RATE_LIMIT"}}', /lacks opportunitiesData/],
 ];
 for (const [content, cause] of REFUSED) {

@@ -3,7 +3,6 @@ import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
 import {DAY_MS} from '@bidfinder/core/time';
-import {sql} from 'drizzle-orm';
 import {findBids, recordDocumentValue, requireJob} from '../../src/notices/job-store';
 import {extractBytes, noticeRow} from '../support/extract';
 import {answering, startFakeSam} from '../support/fake-sam';
@@ -161,16 +160,16 @@ describe('a server on live bids', () => {
     assert.deepEqual([list.stale, list.updatedAt], [true, updatedAt]);
   });
 
-  test('prunes jobs that left long ago, but none that a table points to', async () => {
-    const [unused, saved, cached] = await Promise.all(
-      [rows.at(-2), rows.at(-3), rows.at(-4)].map(row => requireJob(server.db, row.NoticeId)),
+  test('prunes jobs that left long ago, but none that was saved, scored or asked about', async () => {
+    const jobs = await Promise.all(
+      rows.slice(-5, -1).map(row => requireJob(server.db, row.NoticeId)),
     );
-    await server.db.execute(sql`create table keeps (job_id text references jobs)`);
-    await server.db.execute(
-      sql`create table caches (job_id text references jobs on delete cascade)`,
-    );
-    await server.db.execute(sql`insert into keeps values (${saved.jobId}), (null)`);
-    await server.db.execute(sql`insert into caches values (${cached.jobId})`);
+    const [unused, saved, scored, asked] = jobs.map(job => job.noticeId);
+    const contractor = await server.newContractor();
+    const answers = {geography: true, crew: true, bonding: true, timeline: true};
+    await contractor.put(`/saved/${saved}`);
+    await contractor.post('/scorecards', {noticeId: scored, ...answers});
+    await contractor.post('/coach', {noticeId: asked, text: 'When is it due?'});
     await publish([noticeRow(FAR_OFF)]);
     assert.equal(
       (await roofingIds(server)).length,
@@ -178,14 +177,21 @@ describe('a server on live bids', () => {
       'a small extract is believed once ours is old',
     );
     await server.refresh(80 * DAY_MS);
-    assert.ok(await requireJob(server.db, unused.noticeId));
+    assert.ok(await requireJob(server.db, unused));
 
     await server.refresh(11 * DAY_MS);
-    const ids = [unused, saved, cached].map(job => job.jobId);
-    await eventually(async () => (await findBids(server.db, ids)).size === 1);
-    assert.equal((await requireJob(server.db, saved.noticeId)).title, saved.title);
-    await assert.rejects(requireJob(server.db, unused.noticeId), {status: 404});
+    const ids = jobs.map(job => job.jobId);
+    await eventually(async () => (await findBids(server.db, ids)).size < ids.length);
+    const replies = await Promise.all(jobs.map(job => server.get(`/bids/${job.noticeId}`)));
+    assert.deepEqual(
+      replies.map(({status}) => status),
+      [404, 200, 200, 200],
+    );
     assert.deepEqual(await roofingIds(server), idsOf(rows));
+
+    await contractor.delete('/me');
+    await server.refresh();
+    await eventually(async () => (await findBids(server.db, ids)).size === 0);
   });
 });
 

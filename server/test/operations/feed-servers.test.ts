@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import pg from 'pg';
 import {recordDocumentValue} from '../../src/notices/job-store';
-import {idsOf, manyRows, roofingIds, roofingList, startLive} from '../notices/support';
+import {idsOf, manyRows, OTHER_WORK, roofingIds, roofingList, startLive} from '../notices/support';
 import {noticeRow, TEST_NOW} from '../support/extract';
-import {answering, FAKE_API_KEY, startFakeSam} from '../support/fake-sam';
+import {answering, apiRecord, FAKE_API_KEY, startFakeSam} from '../support/fake-sam';
 import {createDatabase, needsPostgres, startPostgres} from '../support/postgres';
 import {spawnServer} from '../support/process';
 import {eventually, scratchFolder} from '../support/scratch';
@@ -13,10 +13,10 @@ import {freshStorage} from '../support/server';
 const areIdsOf = (ids, rows) => ids.join() === idsOf(rows).join();
 const serves = (server, rows) => eventually(async () => areIdsOf(await roofingIds(server), rows));
 
-const spawnLive = (sam, storage) =>
+const spawnLive = (sam, env, now = TEST_NOW) =>
   spawnServer({
-    args: ['--live', '--now', TEST_NOW],
-    env: {...sam.env, ...storage, SAM_REFRESH_SECONDS: '1'},
+    args: ['--live', '--now', now],
+    env: {...sam.env, ...env, SAM_REFRESH_SECONDS: '1'},
   });
 
 describe('several servers on one PostgreSQL', needsPostgres(), () => {
@@ -47,6 +47,23 @@ describe('several servers on one PostgreSQL', needsPostgres(), () => {
     await eventually(async () => (await roofingList(servers[1])).bids[0].valueUsd === 25_000);
     assert.equal(sam.extractAnswers.filter(status => status === 200).length, 2);
     assert.equal(sam.searches.length, 5, 'one look at new notices, and four for links');
+  });
+
+  test("processes that start through a day spend one day's ten calls between them", async t => {
+    const sam = await startFakeSam();
+    // Six pages, so that a second look at new notices runs into the budget.
+    const today = {...OTHER_WORK, PostedDate: '2027-01-06'};
+    sam.records = manyRows(5500, today).map(row => apiRecord(row));
+    const env = {DATABASE_URL: await createDatabase(postgres.url), SAM_API_KEY: FAKE_API_KEY};
+    t.after(sam.close);
+    const spent = [];
+    for (const now of ['2027-01-06T06:00:00Z', '2027-01-06T15:00:00Z']) {
+      const server = await spawnLive(sam, {...env, DATA_DIR: scratchFolder()}, now);
+      t.after(() => server.stop('SIGKILL'));
+      await eventually(() => /Loaded notices.*"rows":\d{4}/.test(server.output()));
+      spent.push(sam.searches.length);
+    }
+    assert.deepEqual(spent, [6, 10]);
   });
 
   test('a server killed in the middle of a load shows none of it, and another takes over', async t => {

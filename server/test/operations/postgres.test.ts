@@ -4,6 +4,7 @@ import {once} from 'node:events';
 import {request} from 'node:http';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
+import {openPostgres} from '../../src/database/postgres';
 import {createClient} from '../support/client';
 import {extractBytes, noticeRow} from '../support/extract';
 import {serveOnLoopback} from '../support/loopback';
@@ -82,27 +83,61 @@ describe('production mode on PostgreSQL', needsPostgres(), () => {
     assert.deepEqual((await contractor.get('/slots')).body.slots, []);
   });
 
-  test('a restart of the database under load loses nothing acknowledged, and service returns', async () => {
+  /** Starts profiles on these servers without a pause while `fault` runs, then looks for each that was acknowledged. */
+  async function assertNothingLost(servers, fault) {
     const tokens = [];
     let writing = true;
-    const writers = [first, second, first, second].map(async server => {
-      for (let attempt = 0; writing && attempt < 20_000; attempt++) {
-        const {status, body} = await server.post('/sessions');
-        assert.ok([200, 500, 503].includes(status));
-        tokens.push(...(status === 200 ? [body.token] : []));
+    const writers = servers.map(async server => {
+      for (let reply = {}; writing && reply;) {
+        reply = await server.post('/sessions').catch(() => null);
+        tokens.push(...(reply?.status === 200 ? [reply.body.token] : []));
       }
     });
-    await eventually(() => tokens.length > 20);
-    await postgres.control('stop', '-m', 'immediate');
-    assert.equal((await first.get('/bids?trade=roofing&radius=any')).body.bids.length, 1);
-    await postgres.control('start');
-    const beforeRestart = tokens.length;
-    await eventually(() => tokens.length > beforeRestart + 60);
-    writing = false;
+    try {
+      await eventually(() => tokens.length > 20);
+      await fault();
+      const afterFault = tokens.length;
+      await eventually(() => tokens.length > afterFault + 60);
+    } finally {
+      writing = false;
+    }
     await Promise.all(writers);
     for (const token of tokens) {
       assert.equal((await createClient(second.url, token).get('/me')).status, 200);
     }
+  }
+
+  test('a restart of the database under load loses nothing acknowledged, and service returns', () =>
+    assertNothingLost([first, second, first, second], async () => {
+      await postgres.control('stop', '-m', 'immediate');
+      assert.equal((await first.get('/bids?trade=roofing&radius=any')).body.bids.length, 1);
+      assert.equal((await first.post('/sessions')).body.code, 'server_error');
+      await postgres.control('start');
+    }));
+
+  test('kill -9 of a server during writes loses nothing acknowledged', async () => {
+    const doomed = await startCopy();
+    await assertNothingLost([doomed, doomed, doomed, first], () => doomed.stop('SIGKILL'));
+  });
+
+  test('connections that die just before their transactions begin go back to the pool', async () => {
+    const url = await createDatabase(postgres.url);
+    const {db, close} = await openPostgres(url, {warn() {}});
+    const fillThePool = () =>
+      Promise.allSettled(Array.from({length: 10}, () => db.transaction(async () => 'done')));
+    await fillThePool();
+    // While this process waits for psql, its pool cannot learn that the connections are gone.
+    execFileSync(findProgram('psql'), [
+      `--command=select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and pid <> pg_backend_pid()`,
+      url,
+    ]);
+    assert.ok((await fillThePool()).every(({status}) => status === 'rejected'));
+    await eventually(
+      async () => (await fillThePool()).every(({value}) => value === 'done'),
+      10_000,
+    );
+    await close();
   });
 
   test('a dump restored into a new database serves the same contractor', async () => {

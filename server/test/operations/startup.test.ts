@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {join} from 'node:path';
 import {describe, test} from 'node:test';
+import {createClient} from '../support/client';
 import {noticeRow, TEST_NOW} from '../support/extract';
 import {serveOnLoopback} from '../support/loopback';
 import {spawnServer} from '../support/process';
@@ -27,6 +30,7 @@ describe('the command', () => {
     assert.match(await refusal({args: ['--lve']}), /--lve[^]+Usage/);
     assert.match(await refusal({args: ['--now', 'tomorrow']}), /--now must be an instant/);
     assert.match(await refusal({env: {PORT: 'eighty'}}), /PORT must be a whole number/);
+    assert.match(await refusal({env: {TRUSTED_PROXIES: 'true'}}), /TRUSTED_PROXIES must list/);
     const output = await refusal({env: {DATABASE_URL: 'postgres://user:hunter2@127.0.0.1:1/bids'}});
     assert.match(output, /Cannot reach the database/);
     assert.doesNotMatch(output, /hunter2/);
@@ -43,7 +47,7 @@ describe('the command', () => {
 });
 
 describe('the embedded database', () => {
-  test('lets one server in, and keeps every acknowledged write through kill -9', async t => {
+  test('lets one server in, and keeps every acknowledged write through kill -9 and a backup', async t => {
     const env = await freshStorage();
     const first = await spawnServer({args, env});
     t.after(() => first.stop('SIGKILL'));
@@ -62,12 +66,20 @@ describe('the embedded database', () => {
     }
     await first.exited;
 
-    const second = await spawnServer({args, env});
-    t.after(() => second.stop('SIGKILL'));
-    await second.untilReady();
-    for (const token of tokens) {
-      assert.equal((await second.get('/me', {authorization: `Bearer ${token}`})).body.zip, '80202');
+    async function assertAllKept(storage) {
+      const server = await spawnServer({args, env: storage});
+      t.after(() => server.stop('SIGKILL'));
+      await server.untilReady();
+      for (const token of tokens) {
+        assert.equal((await createClient(server.url, token).get('/me')).body.zip, '80202');
+      }
+      assert.equal(await server.stop(), 0);
     }
-    assert.equal(await second.stop(), 0);
+    await assertAllKept(env);
+
+    const [backup, restored] = [join(scratchFolder(), 'backup.tgz'), scratchFolder()];
+    execFileSync('tar', ['-czf', backup, '-C', env.DATA_DIR, 'database']);
+    execFileSync('tar', ['-xzf', backup, '-C', restored]);
+    await assertAllKept({DATA_DIR: restored});
   });
 });

@@ -73,6 +73,8 @@ export async function startFakeSam(rows = []) {
     searchFault: null,
     /** The query of each call. */
     searches: [],
+    /** Every path that was asked for. */
+    paths: new Set(),
     publish(newRows, lastModified?) {
       sam.extract = Buffer.isBuffer(newRows) ? newRows : extractBytes(newRows);
       sam.lastModified = lastModified && new Date(lastModified).toUTCString();
@@ -132,6 +134,7 @@ export async function startFakeSam(rows = []) {
 
   const server = await serveOnLoopback((request, response) => {
     const {pathname, searchParams} = new URL(request.url, server.url);
+    sam.paths.add(pathname);
     if (pathname === '/search') {
       const query = Object.fromEntries(searchParams);
       sam.searches.push(query);

@@ -6,13 +6,13 @@ import {needsPostgres, startPostgres} from '../support/postgres';
 import {spawnServer} from '../support/process';
 import {scratchFolder} from '../support/scratch';
 import {writeExtract} from '../support/server';
-import {ADVISER_EMAIL, signInAdviser} from '../support/sign-in';
+import {ADVISER_EMAIL, mailedCode, signInAdviser} from '../support/sign-in';
 
 describe('two server processes on one PostgreSQL', needsPostgres(), () => {
-  let postgres, servers, adviser;
+  let postgres, storage, servers, adviser;
   before(async () => {
     postgres = await startPostgres();
-    const storage = {DATABASE_URL: postgres.url, DATA_DIR: scratchFolder()};
+    storage = {DATABASE_URL: postgres.url, DATA_DIR: scratchFolder()};
     const env = {
       ...storage,
       ADVISER_EMAILS: ADVISER_EMAIL,
@@ -81,6 +81,39 @@ describe('two server processes on one PostgreSQL', needsPostgres(), () => {
       pat.via(n, 'POST', '/sessions/link', {email: `person${n}@example.com`}),
     );
     assert.deepEqual(tally(replies), {202: 20, 429: 10});
+  });
+
+  test("an address's codes and a network's new profiles are counted across both", async () => {
+    const crowd = await many(14, () => newPerson());
+    const asked = await many(14, n =>
+      crowd[n].via(n, 'POST', '/sessions/link', {email: 'popular@example.com'}),
+    );
+    assert.deepEqual(tally(asked), {202: 10, 429: 4});
+    const network = newNetwork();
+    const started = await many(70, n =>
+      servers[n % 2].call('POST', '/sessions', undefined, network),
+    );
+    assert.deepEqual(tally(started), {200: 60, 429: 10});
+  });
+
+  test('a code has five tries in all, and works once', async () => {
+    const [pat, email] = [await newPerson(), 'pat@example.com'];
+    const link = (n, code?) => pat.via(n, 'POST', '/sessions/link', {email, code});
+    const newCode = () => link(0).then(() => mailedCode({storage}, email));
+    const code = await newCode();
+    const mistyped = await many(12, n => link(n, code === '000000' ? '000001' : '000000'));
+    assert.equal(mistyped.filter(({body}) => body.code === 'wrong_code').length, 5);
+    assert.equal((await link(1, code)).body.code, 'code_spent');
+    const next = await newCode();
+    assert.deepEqual(tally(await many(4, n => link(n, next))), {200: 1, 400: 3});
+  });
+
+  test("a race cannot pass the day's five questions", async () => {
+    const pat = await newPerson();
+    const replies = await many(12, n =>
+      pat.via(n, 'POST', '/coach', {text: `What is a bid bond? (${n})`}),
+    );
+    assert.deepEqual(tally(replies), {200: 5, 402: 7});
   });
 
   test('cancelling, deleting and rebooking at once leave a slot and its bookings in agreement', async () => {
