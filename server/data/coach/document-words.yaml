@@ -90,6 +90,9 @@
 - badge, id card, pass, credential > identification
 - get on base, get on post, get on site, get onto the base, get on the base, base access, site access, gate, get in > visitor, badge, entry, access to the installation, area access
 - background check, criminal, felony, felon, criminal record, vetting, fingerprint, dui, conviction > background investigation
+- check in, sign in, report in, clock in > upon arrival, report to
+- key, keycard, key card, door code
+- break room, lunch, cafeteria
 - escort, escorted, chaperone > accompanied
 - security clearance, secret clearance, clearance > classified
 - working hours, work hours, duty hours, business hours, start time > work schedule, hours of
@@ -104,7 +107,7 @@
 - trailer, field office, job shack, site office
 - toilet, restroom, bathroom, porta potty, porta john, portable toilet, latrine > sanitary facilities
 - power, electricity, electric, plug in > utility
-- outage, shut off, shutoff, shut down, shutdown, turn off, cut power, kill, lockout > interruption, interrupt
+- outage, shut off, shutoff, shut down, shutdown, turn off, cut power, kill > interruption, interrupt
 - road closure, close the road, lane closure, traffic control, detour, flagger > closure, traffic
 - smoke, smoking, tobacco, vape, cigarette
 - photo, picture, photograph, camera
@@ -166,13 +169,21 @@
 - dig, excavation, excavate, trench, locates
 - safety plan, accident prevention plan > safety program, activity hazard analysis
 - accident, injury, injured, gets hurt, got hurt, mishap, incident, near miss
+- lockout tagout, lock out tag out, lockout, loto > hazardous energy
+- confined space, crawl space, manhole
+- dust, dust control, containment, icra > infection control, barrier
+- emr, mod rate, experience mod, safety record > experience modification, dart, incident rate
+- emergency, on call, call out, callout, service call, response time > respond within
+- watch, witness, observe > in the presence
+- mockup, mock up, test patch, test area > sample
+- attic stock, extra material, spare, leftover > extra stock
 - ppe, hard hat, safety glasses, protective equipment
 - fall protection, harness, tie off
 - inspection, inspect, inspector
 - punch list, punchlist, closeout, close out
 - training, train, class, orientation > instruction
 - manual, o m, operation and maintenance
-- warranty, guarantee, warrant, guaranty
+- warranty, guarantee, warrant, guaranty, stand behind, callback
 
 # Delivery and payment
 - ship, deliver, delivery, shipment, shipping > fob, f o b, freight
@@ -217,6 +228,10 @@
 - rent, lease
 - miss, skip, forget, forgot > fail, failure, omit
 - batch, lot
+- temporary, temp, loaner
+- wrong, faulty, defective, defect > damaged, deficiency
+- match, same as > in kind
+- drive, driving > vehicle
 
 # Forms of one word that have different stems
 - register, registration

@@ -47,9 +47,10 @@ weak: >-
   within without won wonder word work worker worry worse worst write written wrong wrote year yes
   yesterday yourself
 
-weakPhrases: turn in, hand in, send in, how recent, how old, how far back, tell them, what time, at least, at most, on me, on us, who pays
+weakPhrases: put in, turn in, hand in, send in, how recent, how old, how far back, tell them, what time, at least, at most, on me, on us, who pays
 
 # Each has the stem of a word that means something else, so it matches only itself and its plural.
 exact: >-
+  meeting landing opening
   bearing coping decking drawing elevator engine flashing footing generator housing laborer officer
   operator organization railing rating siding specification universal utility

@@ -39,6 +39,9 @@
 - insulation, iso, polyiso, r value > polyisocyanurate
 - deck, decking, sheathing, substrate
 - underlayment, felt, ice and water
+- shingle, comp roof, three tab
+- standing seam, metal roof
+- slope, pitch, taper
 - gutter, downspout, scupper
 - ndl, no dollar limit
 
@@ -72,3 +75,9 @@
 - scaffold, scissor lift, boom lift, manlift > aerial lift
 - ironworker, iron worker
 - concrete finisher, cement mason
+- tuckpointing, tuck pointing, repointing, pointing > mortar
+- block, cmu, cinder block, concrete masonry
+- metal, alloy > steel, aluminum, copper, zinc, brass
+- galvanized, zinc coated, hot dipped
+- handrail, railing, guardrail
+- control joint, expansion joint, saw cut > contraction joint

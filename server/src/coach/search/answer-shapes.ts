@@ -26,7 +26,7 @@ const SHAPES: Shape[] = [
   },
   {
     asked: /\bhow many\b/,
-    looks: either(String.raw`[a-z] \(?\d*${NUMBER}\)? [a-z]{2}`),
+    looks: either(String.raw`[a-z] \(?(?!0)[\d,]{0,8}${NUMBER}\)? (?!of\b)[a-z]{2}`),
     essential: true,
   },
   {asked: /\bhow (thick|tall|high|deep|wide)\b/, looks: either(LENGTH), essential: true},
@@ -40,7 +40,11 @@ const SHAPES: Shape[] = [
     looks: either(MONEY, String.raw`\b\d\d\.\d\d\b`),
   },
   {asked: /\bhours\b|\bwhat time\b(?! zone)/, looks: /\b0\d[03]0\b|\d:\d\d|\d ?[ap]\.?m/i},
-  {asked: /\b(contact|phone|call)\b|\b(who|what).* e-?mail\b/, looks: /\w@\w|\d{3}-\d{4}/},
+  {asked: /\b(who|what).* (contact|phone|call|e-?mail)\b/, looks: /\w@\w|\d{3}-\d{4}/},
+  {
+    asked: /^(can|could|may) (i|we|my|our)\b|\ballowed\b/,
+    looks: /\b(allowed|permitted|prohibited|permission|may|cannot|not be accepted)\b/,
+  },
   {asked: /\baddress\b/, looks: /\b[A-Z]{2},? \d{5}\b/},
   {
     asked: /\b(what|which) (\w+ )?(level|revision|class|grade)\b/,

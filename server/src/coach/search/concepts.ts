@@ -1,8 +1,7 @@
 import {stemmer} from 'stemmer';
-import {lazily, readData} from '../data-files';
+import {isEveryday, placesOf, vocabulary} from './document-vocabulary';
 import {correctSpelling} from './guide-search';
-import {createSpeller} from './spelling';
-import {language, MONEY, readPhrases, stemsOf, wordsOf} from './words';
+import {language, MONEY, readPhrases, wordsOf} from './words';
 
 /** `closeness` is 1 for the question's own words. */
 type Wording = {words: string[]; closeness: number};
@@ -15,72 +14,7 @@ export type Concept = {
   weak: boolean;
 };
 
-type EverydayWords = {weak: string; weakPhrases: string; exact: string};
-
-const SYNONYM = 0.85;
-const HINT = 0.65;
 const MAX_CONCEPTS = 16;
-
-const keyOf = (phrase: string): string => stemsOf(phrase).join(' ');
-
-function readSynonyms(lines: string[]): Map<string, Map<string, number>> {
-  const synonyms = new Map<string, Map<string, number>>();
-  for (const line of lines) {
-    const [alike = [], hints = []] = line.split(' > ').map(side => side.split(', '));
-    for (const phrase of alike) {
-      const others = synonyms.get(keyOf(phrase)) ?? new Map<string, number>();
-      hints.forEach(hint => others.set(hint, others.get(hint) ?? HINT));
-      alike.forEach(other => others.set(other, SYNONYM));
-      others.delete(phrase);
-      synonyms.set(keyOf(phrase), others);
-    }
-  }
-  return synonyms;
-}
-
-const vocabulary = lazily(() => {
-  const {weak, weakPhrases, exact} = readData<EverydayWords>('coach/everyday-words.yaml');
-  const lines = ['document', 'trade'].flatMap(kind =>
-    readData<string[]>(`coach/${kind}-words.yaml`),
-  );
-  const words = wordsOf([weak, ...language().filler, ...lines].join(' '));
-  return {
-    stems: new Set(words.map(stemmer)),
-    speller: createSpeller(words),
-    weak: new Set([...stemsOf(weak), ...weakPhrases.split(', ').map(keyOf)]),
-    exact: new Set(wordsOf(exact)),
-    synonyms: readSynonyms(lines),
-  };
-});
-
-/** A stem, but for the words whose stem is that of another: "generator" is not "general". */
-function rootOf(word: string): string {
-  const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
-  return vocabulary().exact.has(singular) ? singular : stemmer(word);
-}
-
-/** Where these words stand in a row in lower-case `text`, in any of their forms. */
-export function placesOf(wording: string[], text: string): number[] {
-  const roots = wording.map(rootOf);
-  // A root's last letter may not be the word's: "warranti" comes from "warranty".
-  const forms = roots.map(root => `(${root.replace(/(?<=..b)l$|(?<=..)[iey]$/, '')}[a-z\\d]*)`);
-  const verdicts = new Map<string, boolean>();
-  const places: number[] = [];
-  for (const match of text.matchAll(
-    new RegExp(String.raw`\b${forms.join("(?:['’]s)?[ &/.-]{1,3}")}`, 'g'),
-  )) {
-    if (!verdicts.has(match[0])) {
-      verdicts.set(
-        match[0],
-        roots.every((root, index) => rootOf(match[index + 1]!) === root),
-      );
-    }
-    if (verdicts.get(match[0])) {
-      places.push(match.index);
-    }
-  }
-  return places;
-}
 
 /** "Diesel or gas" names one thing, and either word answers for it. */
 function joinAlternatives(concepts: Concept[], words: string[]): Concept[] {
@@ -100,13 +34,24 @@ function joinAlternatives(concepts: Concept[], words: string[]): Concept[] {
   return joined;
 }
 
+/** "Sky lights" is also looked for as "skylights". */
+function withCompounds(concepts: Concept[]): Concept[] {
+  const own = concepts.map(({wordings}) => wordings[0]!.words.join(''));
+  const pairs = own.slice(1).map((word, at) => own[at] + word);
+  return concepts.map(({weak, wordings}, at) => {
+    const joined = wordings[0]!.words.length > 1 ? [own[at]] : [pairs[at - 1], pairs[at]];
+    const compounds = joined.flatMap(word => (word ? {words: [word], closeness: 1} : []));
+    return {weak, wordings: [...wordings, ...compounds]};
+  });
+}
+
 /** A word that our lists or the documents' `text` hold is no typo. Nor is a subject cut down to an everyday word. */
 function corrected(word: string, text: string): string {
-  const {stems, speller, weak} = vocabulary();
+  const {stems, speller} = vocabulary();
   const guess = stems.has(stemmer(word))
     ? undefined
     : [speller, correctSpelling].map(spell => spell(word)).find(each => each !== word);
-  if (!guess || (weak.has(stemmer(guess)) && guess.length < word.length)) {
+  if (!guess || (isEveryday([guess]) && guess.length < word.length)) {
     return word;
   }
   return placesOf([word], text).length > 0 ? word : guess;
@@ -114,7 +59,7 @@ function corrected(word: string, text: string): string {
 
 /** What a question names, to be looked for in `text`. */
 export function conceptsOf(question: string, text: string): Concept[] {
-  const {weak, synonyms} = vocabulary();
+  const {synonyms} = vocabulary();
   const words = wordsOf(question)
     .filter(word => word !== MONEY)
     .map(word => corrected(word, text));
@@ -127,7 +72,7 @@ export function conceptsOf(question: string, text: string): Concept[] {
         {words: own, closeness: 1},
         ...[...others].map(([other, closeness]) => ({words: wordsOf(other), closeness})),
       ],
-      weak: weak.has(own.map(rootOf).join(' ')) || /^(\d\d?|\w)$/.test(stems),
+      weak: isEveryday(own) || /^(\d\d?|\w)$/.test(stems),
     };
   });
   // A document may use the words of a phrase apart.
@@ -136,7 +81,7 @@ export function conceptsOf(question: string, text: string): Concept[] {
     .flatMap(own => (own.length > 1 ? own : []))
     .filter(word => word.length > 1 && !language().filler.has(word))
     .map(word => ({wordings: [{words: [word], closeness: 1}], weak: true}));
-  const concepts = [...joinAlternatives(named, words), ...parts];
+  const concepts = [...joinAlternatives(withCompounds(named), words), ...parts];
   return concepts.length > MAX_CONCEPTS
     ? concepts.filter(concept => !concept.weak).slice(-MAX_CONCEPTS)
     : concepts;

@@ -1,5 +1,6 @@
 import {judgeFormFor} from './answer-shapes';
-import {conceptsOf, placesOf, type Concept} from './concepts';
+import {conceptsOf, type Concept} from './concepts';
+import {placesOf} from './document-vocabulary';
 import {passageAt, spanFrom, type Package, type Passage, type Span} from './passages';
 
 export type Found = Passage & {
@@ -12,8 +13,13 @@ export type Found = Passage & {
 /** Where a concept stands in one sentence, and how much it counts there. */
 type Mention = {worth: number; places: number[]};
 type Located = {weak: boolean; weight: number; mentions: Map<number, Mention>};
-/** `key` is the position of the sentence that holds most of the question. */
-type Scored = Span & {key: number; score: number; coverage: number};
+type Scored = Span & {
+  /** The position of the sentence that holds most of the question. */
+  key: number;
+  score: number;
+  /** For each concept, from 0 to 1. */
+  presence: number[];
+};
 
 const WEAK_WORD = 0.3;
 const IN_HEADING = 0.85;
@@ -25,12 +31,17 @@ const SIDE_BY_SIDE_BONUS = 0.4;
 const SIDE_BY_SIDE_CHARS = 40;
 
 const ANSWERS_FROM = 0.75;
-const RELATED_FROM = 0.4;
+const RELATED_FROM = 0.35;
+const EVERYDAY_RELATED_FROM = 0.6;
+/** A word that the package lacks may only be the contractor's own name for something. */
+const UNMENTIONED = 0.5;
+const MAX_ANCHORS = 1500;
 const SHORTLIST = 200;
 const MAX_FOUND = 6;
 
+/** A clause that asks, and needs no other to be understood. */
 const ASKS =
-  /^(?:and |but |so )?(?:wh[aeioy]|how|is|are|do|does|did|can|could|will|would|should|any)/i;
+  /^(?:and |but |so )?(?:wh\w+|how|is|are|do|does|did|can|could|will|would|should|any)\b(?!.*\b(?:it|its|that|them|those|one)\b)/i;
 
 /** A rare concept counts most, and one that the package never mentions most of all. */
 function locate({sentences, text}: Package, {wordings, weak}: Concept): Located {
@@ -78,8 +89,8 @@ function scoreSpan(pack: Package, located: Located[], anchor: number): Scored {
   const scores = positions.map(at => scoreSentence(located, at));
   let score = Math.max(...scores);
   const key = first + scores.indexOf(score);
-  let [covered, telling] = [0, 0];
-  for (const {weak, weight, mentions} of located) {
+  const presence: number[] = [];
+  for (const {mentions} of located) {
     const worthAt = (at: number): number => mentions.get(at)?.worth ?? 0;
     const inside = Math.max(...positions.map(worthAt));
     const above = Math.max(0, ...pack.sentences[anchor]!.headings.map(worthAt));
@@ -87,18 +98,28 @@ function scoreSpan(pack: Package, located: Located[], anchor: number): Scored {
     const repeats = Math.log(positions.filter(worthAt).length || 1);
     score += Math.max(inside, IN_HEADING * above, NEARBY * nearby);
     score += HEADING_BONUS * above + REPEAT_BONUS * repeats * inside;
-    telling += weak ? 0 : weight;
-    covered += weak ? 0 : weight * (inside || above ? 1 : nearby ? NEARBY : 0);
+    presence.push(inside || above ? 1 : nearby && NEARBY);
   }
-  return {first, last, key, score, coverage: covered / telling};
+  return {first, last, key, score, presence};
 }
 
-/** The sentences that name a telling concept, or stand below a heading that does. */
+/** The sentences that name one of the weightiest concepts, or stand below a heading that does. */
 function anchorsOf({sentences}: Package, located: Located[]): number[] {
-  const naming = new Set(located.flatMap(({weak, mentions}) => (weak ? [] : [...mentions.keys()])));
+  const telling = located.filter(({weak}) => !weak);
+  const naming = new Set(
+    (telling.length > 0 ? telling : [...located])
+      .sort((a, b) => b.weight - a.weight)
+      .flatMap(({mentions}) => [...mentions.keys()])
+      .slice(0, MAX_ANCHORS),
+  );
   return [...sentences.keys()].filter(
     at => naming.has(at) || sentences[at]!.headings.some(heading => naming.has(heading)),
   );
+}
+
+function shareOf(weights: number[], {presence}: Scored): number {
+  const held = weights.reduce((sum, weight, index) => sum + weight * presence[index]!, 0);
+  return held && held / weights.reduce((sum, weight) => sum + weight);
 }
 
 function rank(pack: Package, question: string): Found[] {
@@ -112,7 +133,7 @@ function rank(pack: Package, question: string): Found[] {
     .filter(({passage}) => passage.quote !== passage.heading)
     .map(span => {
       const {boost, trust} = judgeForm(span.passage.quote, pack.sentences[span.key]!.words);
-      return {...span, score: span.score * boost, coverage: span.coverage * trust};
+      return {...span, score: span.score * boost, trust};
     })
     .sort((a, b) => b.score - a.score);
 
@@ -124,11 +145,13 @@ function rank(pack: Package, question: string): Found[] {
       kept.push(span);
     }
   }
-  return kept.map(({passage, coverage}) => ({
-    ...passage,
-    answers: coverage >= ANSWERS_FROM,
-    related: coverage >= RELATED_FROM,
-  }));
+  const telling = located.map(({weak, weight}) => (weak ? 0 : weight));
+  const loose = located.map(({weight, mentions}) => weight * (mentions.size > 0 ? 1 : UNMENTIONED));
+  const relatedFrom = telling.some(Boolean) ? RELATED_FROM : EVERYDAY_RELATED_FROM;
+  return kept.map(span => {
+    const answers = shareOf(telling, span) * span.trust >= ANSWERS_FROM;
+    return {...span.passage, answers, related: answers || shareOf(loose, span) >= relatedFrom};
+  });
 }
 
 /** The passages that bear on a question, best first. When the whole finds no answer, the story before it is left out. */
