@@ -1,3 +1,4 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {Bid} from '@bidfinder/core/api/bids';
 import {TRADES, type Trade} from '@bidfinder/core/trades';
 import {eq, sql} from 'drizzle-orm';
@@ -5,6 +6,8 @@ import type {Db} from '../database/database';
 import type {TradeMatch} from '../matching/match-trades';
 import {withDocumentValue} from '../notices/card-value';
 import {listings} from '../notices/tables';
+
+const CARDS_PER_TURN = 500;
 
 /** A card ready to send. Its JSON stops where the distance goes. */
 export type Entry = Pick<Bid, 'jobId' | 'popLat' | 'popLon'> &
@@ -81,6 +84,9 @@ export async function readOpenList(
         ? entriesOf(withDocumentValue(JSON.parse(card), documentValue), JSON.parse(matches))
         : (known.byJob.get(jobId) ?? []),
     );
+    if (byJob.size % CARDS_PER_TURN === 0) {
+      await letRequestsIn();
+    }
   }
   return listOf(revision, byJob);
 }

@@ -105,7 +105,7 @@ function gatherEvidence(clues: WorkClues): Evidence | null {
   return isSilent ? null : {naics, product, title, description};
 }
 
-/** The trades whose lists show this notice. Every row of the extract passes through here. */
+/** The trades whose lists show this notice. */
 export function matchTrades(clues: WorkClues): TradeMatch[] {
   const evidence = gatherEvidence(clues);
   if (!evidence) {
@@ -131,3 +131,7 @@ export function matchTrades(clues: WorkClues): TradeMatch[] {
       : [{trade, list: 'related', fit, why: "Filed under a short form of your trade's code."}];
   });
 }
+
+/** Whether any list shows this notice. Every row of the extract passes through here. */
+export const isOnAnyList = (clues: WorkClues): boolean =>
+  readNaicsCode(clues.naicsCode).owners.length > 0 || matchTrades(clues).length > 0;

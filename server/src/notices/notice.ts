@@ -38,7 +38,7 @@ const KINDS = new Map<string, NoticeKind>([
   ['sources sought', 'research'],
   ['award notice', 'award'],
 ]);
-const NO_NUMBER = /^(0*|NA|NONE|NULL|TB[AD]|RF[IPQ]|SOURCESSOUGHT|NOTAPPLICABLE|PENDING|UNKNOWN)$/;
+const NO_NUMBER = /^(|NA|NONE|NULL|TB[AD]|RF[IPQ]|SOURCESSOUGHT|NOTAPPLICABLE|PENDING|UNKNOWN)$/;
 const LONGEST_JOB_ID = 56;
 
 export const isNoticeId = (text: string): boolean => /^[\w-]{1,64}$/.test(text);
@@ -51,17 +51,17 @@ export function kindOf(type: string, baseType: string): NoticeKind {
   return KINDS.get(name.trim().toLowerCase()) ?? 'other';
 }
 
+/** Letters and digits alone, without the leading zeros that a spreadsheet drops from a numeric code. */
 const plain = (text: string): string =>
-  /[^A-Z0-9]/.test(text) ? text.toUpperCase().replace(/[^A-Z0-9]/g, '') : text;
+  /^0|[^A-Z0-9]/.test(text) ? text.toUpperCase().replace(/^[^A-Z1-9]+|[^A-Z0-9]+/g, '') : text;
 
 /** Buying office plus solicitation number, however either is punctuated; else the notice's own id. */
 export function jobIdOf(office: string, solicitationNumber: string, noticeId: string): string {
   // Veterans Affairs numbers a reposted solicitation 36C…_1, 36C…_2.
-  const number = plain(solicitationNumber.replace(/^(\s*36C\w{10})_\d\d?\s*$/, '$1'));
-  const id = NO_NUMBER.test(number)
-    ? `notice-${noticeId}`
-    : // A spreadsheet drops the leading zeros of a numeric code.
-      `${plain(office)}-${number}`.replace(/(^|-)0+/g, '$1');
+  const number = plain(
+    /^\s*(36C\w{10})_\d\d?\s*$/.exec(solicitationNumber)?.[1] ?? solicitationNumber,
+  );
+  const id = NO_NUMBER.test(number) ? `notice-${noticeId}` : `${plain(office)}-${number}`;
   return id.length > LONGEST_JOB_ID ? hash('sha1', id) : id;
 }
 

@@ -6,6 +6,9 @@ import type {Answer, Order} from './notices.worker';
 import type {Scan, ScanOrder} from './scan';
 import type {LoadInput} from './sources';
 
+/** Nearly all that a thread allocates dies with its row, so a small nursery is enough. */
+const YOUNG_HEAP_MB = 12;
+
 export type ReaderThread = {
   scan(order: ScanOrder, onProgress: (rowsRead: number) => void): Promise<Scan>;
   build(order: BuildOrder): Promise<BuiltRows>;
@@ -15,7 +18,10 @@ export type ReaderThread = {
 /** A worker thread that reads notices, one order at a time. */
 export function startReader(input: LoadInput, signal: AbortSignal): ReaderThread {
   signal.throwIfAborted();
-  const worker = new Worker(new URL('./notices.worker.js', import.meta.url), {workerData: input});
+  const worker = new Worker(new URL('./notices.worker.js', import.meta.url), {
+    workerData: input,
+    resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
+  });
   const answers = on(worker, 'message', {signal}) as AsyncIterableIterator<[Answer]>;
 
   async function ask<T>(order: Order, onProgress?: (rowsRead: number) => void): Promise<T> {

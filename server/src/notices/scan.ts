@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {crc32} from 'node:zlib';
-import {matchTrades} from '../matching/match-trades';
+import {isOnAnyList} from '../matching/match-trades';
 import {readBytes} from './csv-file';
 import type {Extract} from './extract';
 import {countFlaw, refuseIfMostlyFlawed, type Flaws} from './flaws';
@@ -117,7 +117,7 @@ export function scan(
       }
       const isWanted =
         (storedKeys.has(key) && stored.has(id)) ||
-        (isStage(extract.kindOf(cells)) && matchTrades(extract.workOf(cells)).length > 0);
+        (isStage(extract.kindOf(cells)) && isOnAnyList(extract.workOf(cells)));
       if (isWanted) {
         // The id would otherwise keep its whole row alive.
         wanted.add(Buffer.from(id).toString());
@@ -142,10 +142,7 @@ export function scan(
   }
   const noticesByJob = groupByJob(notices, jobsOfApiNotices);
   for (const [id, versions] of noticesByJob) {
-    if (
-      stored.has(id) ||
-      versions.some(notice => isStage(notice.kind) && matchTrades(notice).length > 0)
-    ) {
+    if (stored.has(id) || versions.some(notice => isStage(notice.kind) && isOnAnyList(notice))) {
       wanted.add(id);
     }
   }
