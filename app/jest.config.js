@@ -5,13 +5,23 @@ const SHIPPED_UNCOMPILED =
 
 /** The same tests run as each phone would resolve the code, so that nothing works only in a browser. */
 const asPlatform = platform => ({
+  ...preset,
   displayName: platform,
-  preset: '@react-native/jest-preset',
-  haste: {...preset.haste, defaultPlatform: platform, platforms: [platform, 'native']},
+  globals: {PLATFORM: platform},
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/test/*.test.ts?(x)'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/setup.js'],
-  transform: {'^.+\\.mjs$': 'babel-jest'},
+  testMatch: ['<rootDir>/test/*.test.[jt]s?(x)'],
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    './test/support/setup.js',
+  ],
+  // The tests themselves stay with Babel, which hoists their mocks.
+  transform: {
+    '(node_modules|(app|core)/src)/.+\\.(m?js|tsx?)$': './test/support/compile.js',
+    ...preset.transform,
+  },
   transformIgnorePatterns: [`node_modules/(?!(${SHIPPED_UNCOMPILED})/)`],
 });
 

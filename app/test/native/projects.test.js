@@ -81,6 +81,17 @@ test('the Xcode project parses, names only files that exist, and ships the fonts
   assert.equal((await readPlist('ios/BidFinder/PrivacyInfo.xcprivacy')).NSPrivacyTracking, false);
 });
 
+test('the iOS app starts from a scene whose delegate exists', async () => {
+  const {UISceneConfigurations} = (await readPlist('ios/BidFinder/Info.plist'))
+    .UIApplicationSceneManifest;
+  const [{UISceneDelegateClassName: name}] =
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.match(
+    read('ios/BidFinder/AppDelegate.swift'),
+    new RegExp(`class ${name.split('.')[1]}: .*UIWindowSceneDelegate[^]+startReactNative`),
+  );
+});
+
 test('an iOS release build stops unless the server is https', () => {
   const {objects} = parseProject(read('ios/BidFinder.xcodeproj/project.pbxproj'));
   const [guard] = Object.values(objects)

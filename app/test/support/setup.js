@@ -23,3 +23,5 @@ jest.mock('../../modules/store-billing/src/NativeStoreBilling', () => ({
   __esModule: true,
   default: require('./store-module').createStoreModule(),
 }));
+
+require('react-native').Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});

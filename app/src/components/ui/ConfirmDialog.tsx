@@ -43,7 +43,7 @@ export function ConfirmDialog({
       onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <Surface style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Txt kind="subheading" role="heading">
               {title}
             </Txt>

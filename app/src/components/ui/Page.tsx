@@ -1,6 +1,14 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ComponentRef, type ReactElement, type ReactNode, type Ref} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useContext, useRef, type ComponentRef, type ReactElement, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {column, PAGE_MARGIN, palette} from '../../constants/theme';
 
@@ -10,13 +18,30 @@ type Props = {
   footer?: ReactNode;
   /** The children fill the page and do their own scrolling. */
   fixed?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 };
 
+const ROOM_FOR_A_HINT = 48;
+
 /** Every screen's frame. It keeps content clear of the keyboard, the notch and the home bar. */
-export function Page({header, footer, fixed, scrollRef, children}: Props): ReactElement {
+export function Page({header, footer, fixed, children}: Props): ReactElement {
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const content = useRef<ComponentRef<typeof View>>(null);
+
+  /** The keyboard shortens the page, which can leave the field in use below its foot. A browser scrolls by itself. */
+  function showFocusedField({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    if (content.current && Platform.OS !== 'web') {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        content.current,
+        (_left, top, _width, height) =>
+          scroller.current?.scrollTo({
+            y: Math.max(0, Math.min(top, top + height + ROOM_FOR_A_HINT - layout.height)),
+          }),
+      );
+    }
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {header}
@@ -27,11 +52,13 @@ export function Page({header, footer, fixed, scrollRef, children}: Props): React
           children
         ) : (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
+            onLayout={showFocusedField}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
+            keyboardShouldPersistTaps="handled">
+            <View ref={content} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
         )}
         {!!footer && <View style={styles.footer}>{footer}</View>}

@@ -21,6 +21,8 @@ export async function request<Reply>({
   const timer = setTimeout(() => patience.abort(), timeout);
   const reply = await client
     .request({
+      // iOS may label a POST that has no type as a form, which the server refuses.
+      data: config.method === 'post' ? {} : undefined,
       ...config,
       headers: token ? {Authorization: `Bearer ${token}`} : {},
       signal: patience.signal,

@@ -5,9 +5,9 @@ import type {Step} from '../../../features/registration/registrationApi';
 import {useStepNotes} from '../../../features/registration/useStepNotes';
 import {TextField} from '../../ui/TextField';
 
-type Props = {step: Step; onFocus: () => void};
+type Props = {step: Step};
 
-export function NotesField({step, onFocus}: Props): ReactElement {
+export function NotesField({step}: Props): ReactElement {
   const [notes, setNotes] = useStepNotes(step);
   return (
     <TextField
@@ -15,7 +15,6 @@ export function NotesField({step, onFocus}: Props): ReactElement {
       multiline
       value={notes}
       onChangeText={setNotes}
-      onFocus={onFocus}
       // No maxLength: it would silently cut a pasted note, or two devices' joined ones.
       error={
         notes.length > MAX_NOTES_LENGTH &&

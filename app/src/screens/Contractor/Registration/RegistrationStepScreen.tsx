@@ -5,8 +5,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useRef, type ComponentRef, type ReactElement} from 'react';
-import {StyleSheet, View, type ScrollView} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {NotesField} from '../../../components/Contractor/Registration/NotesField';
 import {STATUS_LOOKS} from '../../../components/Contractor/Registration/statusLooks';
 import {Banner} from '../../../components/ui/Banner';
@@ -33,7 +33,6 @@ export function RegistrationStepScreen({
   route,
 }: ScreenProps<'RegistrationStep'>): ReactElement {
   const {stepNo} = route.params;
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const step = useRegistration().steps[stepNo - 1]!;
   const {first, ...tips} = STEP_TIPS[stepNo - 1]!;
   const {label, tone} = STATUS_LOOKS[step.status];
@@ -45,7 +44,6 @@ export function RegistrationStepScreen({
 
   return (
     <Page
-      scrollRef={scroller}
       header={<TopBar title={`Step ${stepNo} of ${STEP_COUNT}`} />}
       footer={
         <View style={styles.actions}>
@@ -97,7 +95,7 @@ export function RegistrationStepScreen({
         icon={ExternalLink}
         onPress={() => openExternal('https://sam.gov')}
       />
-      <NotesField step={step} onFocus={() => scroller.current?.scrollToEnd()} />
+      <NotesField step={step} />
     </Page>
   );
 }
