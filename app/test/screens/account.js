@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import {screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
+import storeModule from '../../modules/store-billing/src/NativeStoreBilling';
 import {
   arriveAt,
   goBack,
@@ -69,11 +70,28 @@ test('going back from edited details asks first, and Settings shows what is save
   await arriveAt('About', 'Not a government app');
   expect(screen.queryByText('Edit details')).toBeNull();
   await goBack();
-  await tap('Get Premium');
-  await arriveAt('Paywall', 'Upgrade to Premium', 'Purchases are not open yet');
-  await goBack('Close');
 
   await tap('Delete all data');
   await tap('Delete everything');
   await arriveAt('Onboarding', 'Free. No account needed.');
+});
+
+test("the paywall shows the store's prices, and closes on a purchase", async () => {
+  await launchAsContractor();
+  await tap('Settings', 'tab');
+  await tap('Get Premium');
+  await arriveAt('Paywall', '$12.49', '$99.00', 'Restore purchases');
+  expect(screen.queryByText(/Test store/)).toBeNull();
+  await tap(/\$59\.00/, 'radio');
+  await tap('Buy for $59.00');
+  await see(/You were not charged/);
+
+  jest.spyOn(storeModule, 'purchase').mockImplementationOnce(async productId => ({
+    outcome: 'purchased',
+    receipt: {id: '1', productId, proof: server.unlockProofs[Platform.OS], finished: false},
+  }));
+  await tap('Buy for $59.00');
+  await arriveAt('Settings', 'Your plan');
+  await tap('Coach', 'tab');
+  await see('Unlimited questions');
 });

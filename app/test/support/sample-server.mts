@@ -1,10 +1,18 @@
-import {spawnServer} from '../../../server/test/support/process';
-import {freshStorage} from '../../../server/test/support/server';
-import {ADVISER_EMAIL, mailedCode} from '../../../server/test/support/sign-in';
+// A process that serves the samples, with both stores faked and one paid-for unlock waiting in each.
+import {startFakeApple} from '../../../server/test/billing/support/fake-apple';
+import {startFakePlay} from '../../../server/test/billing/support/fake-play';
+import {startShop} from '../../../server/test/billing/support/shop';
+import {ADVISER_EMAIL} from '../../../server/test/support/sign-in';
 
-export async function startSampleServer() {
-  const storage = await freshStorage();
-  const server = await spawnServer({env: {...storage, ADVISER_EMAILS: ADVISER_EMAIL}});
-  await server.untilReady();
-  return {...server, adviserEmail: ADVISER_EMAIL, codeFor: email => mailedCode({storage}, email)};
-}
+process.on('disconnect', () => process.exit());
+
+const [apple, play] = [await startFakeApple(), await startFakePlay()];
+const {url, storage} = await startShop([apple, play], {
+  rows: undefined,
+  env: {ADVISER_EMAILS: ADVISER_EMAIL},
+});
+const unlockProofs = {
+  ios: apple.claim(apple.sell({productId: 'coach_unlock', expiresDate: undefined})).receipt,
+  android: play.sellUnlock().token,
+};
+process.send({url, storage, unlockProofs});
