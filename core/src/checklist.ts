@@ -1,6 +1,6 @@
 import {bondOutlook} from './bond-outlook';
 import {describeDeadline} from './deadline';
-import {describeFact, NOT_FOUND, type Quoted} from './fact-words';
+import {describeFact, hasPassed, NOT_FOUND, type Quoted} from './fact-words';
 import type {KnownBid} from './known-bid';
 import {describeSetAside} from './set-asides';
 import {localDay, type Instant} from './time';
@@ -37,24 +37,41 @@ function surety(bid: KnownBid): ChecklistItem[] {
     : [];
 }
 
+function siteVisitStep(bid: KnownBid, today: string): ChecklistItem[] {
+  const fact = bid.facts?.siteVisit;
+  if (!fact?.offered) {
+    return [];
+  }
+  const [label, advice] = hasPassed(fact.date, today)
+    ? [
+        'Follow up on the site visit',
+        'If you missed it, ask the contracting officer what you can do.',
+      ]
+    : ['Go to the site visit', 'Ask early what the gate needs from visitors.'];
+  const detail = `${describeFact('siteVisit', bid, today)}. ${advice}`;
+  return [{id: `site-visit-${fact.date ?? 'undated'}`, label, detail, fact}];
+}
+
+function questionsStep(bid: KnownBid, today: string): ChecklistItem[] {
+  const fact = bid.facts?.questionsDue;
+  if (!fact) {
+    return [];
+  }
+  const [label, advice] = hasPassed(fact.date, today)
+    ? ["Read the answers to bidders' questions", 'They are usually posted as an amendment.']
+    : ['Send your questions in writing', 'Spoken answers do not bind the agency.'];
+  const detail = `${describeFact('questionsDue', bid, today)}. ${advice}`;
+  return [{id: 'questions', label, detail, fact}];
+}
+
 function offerSteps(bid: KnownBid, due: string, today: string): ChecklistItem[] {
-  const {siteVisit, questionsDue, wages, forms, bidGuarantee, submission} = bid.facts ?? {};
+  const {wages, forms, bidGuarantee, submission} = bid.facts ?? {};
   const {guarantee} = bondOutlook(bid, null);
   const steps: (ChecklistItem | false)[] = [
     REGISTERED,
     ...eligibility(bid),
-    !!siteVisit?.offered && {
-      id: `site-visit-${siteVisit.date ?? 'undated'}`,
-      label: 'Go to the site visit',
-      detail: `${describeFact('siteVisit', bid, today)}. Ask early what the gate needs from visitors.`,
-      fact: siteVisit,
-    },
-    !!questionsDue && {
-      id: 'questions',
-      label: 'Send your questions in writing',
-      detail: `${describeFact('questionsDue', bid, today)}. Spoken answers do not bind the agency.`,
-      fact: questionsDue,
-    },
+    ...siteVisitStep(bid, today),
+    ...questionsStep(bid, today),
     ...surety(bid),
     {
       id: 'price',

@@ -1,7 +1,9 @@
 /** A `mailto:` link to the first address in a notice's email field, or null when it holds none. */
 export function mailLink(text: string, subject: string): string | null {
   const [address] = /[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+/.exec(text) ?? [];
-  return address ? `mailto:${address}?subject=${encodeURIComponent(subject)}` : null;
+  // Half of an emoji, as in a title that was cut short, cannot be encoded.
+  const encoded = encodeURIComponent(subject.replace(/[\ud800-\udfff]/gu, ''));
+  return address ? `mailto:${address}?subject=${encoded}` : null;
 }
 
 /** A `tel:` link, which pauses before an extension. null where we cannot tell what to dial, as with most foreign numbers. */

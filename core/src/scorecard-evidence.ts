@@ -116,7 +116,9 @@ function bonding({bid, capacityUsd}: Situation): Evidence {
     title: capacityUsd === null ? 'Your bonding limit' : `Your limit: ${formatUsd(capacityUsd)}`,
     lines: [shortfall ? `${need} ${shortfall}` : need, ...(guarantee ? [guarantee] : [])],
     warns: shortfall !== null,
-    brief: headline.toLowerCase(),
+    brief: shortfall
+      ? `may be ${formatUsd(bid.valueUsd! - capacityUsd!)} short`
+      : headline.toLowerCase(),
   };
 }
 

@@ -1,7 +1,8 @@
 export type Legibility = 'legible' | 'blank' | 'garbled';
 
 const FEWEST_LETTERS = 20;
-const MOST_STRAY_SHARE = 0.2;
+// Bullets and tick boxes come out as stray codes too, so a page with real words may hold more of them.
+const MOST_STRAY_SHARE = {withWords: 0.2, without: 0.05};
 // English is about 40% vowels. A font with a scrambled character map gives far fewer.
 const LEAST_VOWEL_SHARE = 0.3;
 const LETTERS_TO_JUDGE_VOWELS = 200;
@@ -15,13 +16,15 @@ const countOf = (text: string, pattern: RegExp): number =>
 export function judgePage(page: string): Legibility {
   const text = page.slice(0, SAMPLE_LENGTH).replace(/\s+/g, '');
   const strays = countOf(text, /[\p{Cc}\p{Co}\ufffd]+/gu);
-  if (strays >= FEWEST_LETTERS && strays > text.length * MOST_STRAY_SHARE) {
+  const hasWords = COMMON_WORD.test(page);
+  const mostStrays = text.length * MOST_STRAY_SHARE[hasWords ? 'withWords' : 'without'];
+  if (strays >= FEWEST_LETTERS && strays > mostStrays) {
     return 'garbled';
   }
   if (countOf(text, /\p{L}+/gu) < FEWEST_LETTERS) {
     return 'blank';
   }
-  if (COMMON_WORD.test(page)) {
+  if (hasWords) {
     return 'legible';
   }
   const latin = countOf(text, /[a-z]+/gi);

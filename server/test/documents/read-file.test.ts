@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import {PDFHexString} from 'pdf-lib';
-import {judgePage, tidyText} from '../../src/documents/legibility';
+import {tidyText} from '../../src/documents/legibility';
 import {readFile} from '../../src/documents/read-file';
 import {readInWorker} from '../../src/documents/read-in-worker';
 import {TEST_NOW} from '../support/extract';
@@ -116,8 +116,8 @@ test('any bytes get a state, and any text can be stored', async () => {
   );
 });
 
-test('real failed extraction is garbled, and real tables are not', NEEDS_SHARED_DATA, () => {
-  const judge = name => judgePage(readFileSync(sharedData(`documents/${name}.txt`), 'utf8'));
-  assert.equal(judge('unreadable-wage-determination'), 'garbled');
-  assert.equal(judge('wage-determination-CO130001'), 'legible');
+test('real failed extraction is garbled, and real tables are not', NEEDS_SHARED_DATA, async () => {
+  const verdict = name => verdictOn(readFileSync(sharedData(`documents/${name}.txt`)));
+  assert.equal((await verdict('unreadable-wage-determination'))[0], 'garbled');
+  assert.deepEqual(await verdict('wage-determination-CO130001'), ['ready', 'text']);
 });

@@ -49,6 +49,7 @@ async function openViewer(url: string, {scroller, pages}: Stage): Promise<PDFVie
     findController: new PDFFindController({eventBus, linkService}),
     annotationMode: AnnotationMode.ENABLE,
     annotationEditorMode: AnnotationEditorType.DISABLE,
+    enableAutoLinking: false,
     removePageBorders: true,
     maxCanvasPixels: MAX_CANVAS_PIXELS,
   });

@@ -20,7 +20,7 @@ import type {ReactElement} from 'react';
 import type {Tone} from '../../../constants/theme';
 import {ListRow} from '../../ui/ListRow';
 
-type Props = {name: FactName; situation: Situation; onOpen?: (passage: Passage) => void};
+type Props = {name: FactName; situation: Situation; onOpen: (passage: Passage) => void};
 
 const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
   value: {icon: Banknote, tone: 'green'},
@@ -55,7 +55,7 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
           ? `The federal rule: ${bondOutlook(bid, null).headline.toLowerCase()}`
           : undefined
       }
-      onPress={fact && onOpen ? () => onOpen(passageOf(fact)) : undefined}
+      onPress={fact ? () => onOpen(passageOf(fact)) : undefined}
     />
   );
 }

@@ -20,7 +20,7 @@ import {FactRow} from './FactRow';
 
 type Props = {situation: Situation; onOpen: (passage: Passage) => void};
 
-export const KEY_FACTS: FactName[] = ['value', 'siteVisit', 'questionsDue', 'bonds'];
+const KEY_FACTS: FactName[] = ['value', 'siteVisit', 'questionsDue', 'bonds'];
 
 /** The dates and figures that decide a bid, at a glance. */
 export function KeyFacts({situation, onOpen}: Props): ReactElement {

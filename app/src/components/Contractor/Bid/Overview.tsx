@@ -12,6 +12,7 @@ import type {BidLayout} from './bidLayout';
 import {BidNotices} from './BidNotices';
 import {Contacts} from './Contacts';
 import {KeyFacts} from './KeyFacts';
+import {NoticeOpening} from './NoticeOpening';
 import {Particulars} from './Particulars';
 import {QuotedFacts} from './QuotedFacts';
 
@@ -40,6 +41,9 @@ export function Overview({situation, state, columns, short, onOpen}: Props): Rea
         <>
           {detail.amendments.length > 0 && (
             <Amendments amendments={detail.amendments} zone={situation.zone} />
+          )}
+          {columns === 1 && !!detail.description && (
+            <NoticeOpening text={detail.description} onOpen={onOpen} />
           )}
           <QuotedFacts situation={situation} detail={detail} onOpen={onOpen} />
           <Attachments detail={detail} connected={connected} onOpen={onOpen} />

@@ -1,6 +1,6 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {FactName} from '@bidfinder/core/api/facts';
-import {FACT_LABELS} from '@bidfinder/core/fact-words';
+import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/fact-words';
 import type {Situation} from '@bidfinder/core/known-bid';
 import type {Passage} from '@bidfinder/core/passages';
 import type {ReactElement} from 'react';
@@ -10,10 +10,10 @@ import {Card} from '../../ui/Card';
 import {Txt} from '../../ui/Txt';
 import {FactQuote} from './FactQuote';
 import {FactRow} from './FactRow';
-import {KEY_FACTS} from './KeyFacts';
 
 type Props = {situation: Situation; detail: BidDetail; onOpen: (passage: Passage) => void};
 
+const NAMES = Object.keys(FACT_LABELS) as FactName[];
 const QUOTE_LINES = 5;
 
 function describeGaps({documents, attachmentsKnown}: BidDetail): string {
@@ -27,21 +27,25 @@ function describeGaps({documents, attachmentsKnown}: BidDetail): string {
 /** Every fact with the words that it was read from. */
 export function QuotedFacts({situation, detail, onOpen}: Props): ReactElement {
   const {facts} = detail;
-  // A key fact that was not found has said so already.
-  const names = (Object.keys(FACT_LABELS) as FactName[]).filter(
-    name => facts[name] || !KEY_FACTS.includes(name),
-  );
+  const found = NAMES.filter(name => facts[name]);
+  const missing = NAMES.filter(name => !facts[name]).map(name => FACT_LABELS[name].toLowerCase());
   return (
-    <Card title="What the notice says">
-      {names.map(name => (
+    <Card title="What this bid says">
+      {found.map(name => (
         <View key={name} style={styles.fact}>
-          <FactRow name={name} situation={situation} />
+          <FactRow name={name} situation={situation} onOpen={onOpen} />
           {facts[name] && <FactQuote fact={facts[name]} lines={QUOTE_LINES} onOpen={onOpen} />}
           {name === 'siteVisit' && facts.siteVisit?.attendance && (
             <FactQuote fact={facts.siteVisit.attendance} lines={QUOTE_LINES} onOpen={onOpen} />
           )}
         </View>
       ))}
+      {missing.length > 0 && (
+        <Txt kind="small">
+          <Txt kind="smallStrong">{`${NOT_FOUND}: `}</Txt>
+          {`${missing.join(', ')}.`}
+        </Txt>
+      )}
       <Txt kind="caption" ink="muted">
         {`Read by software, so check the solicitation before you bid. ${describeGaps(detail)}`}
       </Txt>

@@ -17,6 +17,16 @@ function shorten(name: string): string {
     : name;
 }
 
+/** How many characters of whole words begin every attachment's name, such as the solicitation number. */
+function sharedStart([, first, ...others]: BidDocument[]): number {
+  const name = others.length > 0 ? first!.name : '';
+  const ends = [...name.matchAll(/[ _-]+(?=[a-z]{2})/gi)].map(gap => gap.index + gap[0].length);
+  return Math.max(
+    0,
+    ...ends.filter(end => others.every(other => other.name.startsWith(name.slice(0, end)))),
+  );
+}
+
 export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const row = useRef<ComponentRef<typeof View>>(null);
@@ -30,6 +40,7 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
     }
   }
   useEffect(revealChosen, [chosenId]);
+  const shared = sharedStart(documents);
 
   return (
     <ScrollView
@@ -39,14 +50,14 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
       contentContainerStyle={styles.grown}
       onContentSizeChange={revealChosen}>
       <View ref={row} role="radiogroup" aria-label="Documents" style={[styles.row, styles.grown]}>
-        {documents.map(({id, name, state}) => (
+        {documents.map(({id, name, state}, index) => (
           <View
             key={id}
             ref={id === chosenId ? chosen : null}
             collapsable={false}
             style={styles.grown}>
             <Chip
-              label={shorten(name)}
+              label={shorten(name.slice(index === 0 ? 0 : shared))}
               aria-label={
                 state === 'ready' ? name : `${name}, ${DOCUMENT_STATE_WORDS[state].label}`
               }

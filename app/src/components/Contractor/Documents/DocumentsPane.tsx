@@ -36,7 +36,7 @@ export function DocumentsPane({bid, passage}: Props): ReactElement {
           icon={Paperclip}
           tone="blue"
           message={`${bid.documents.length > 1 ? 'Newer' : 'Any'} attachments are on SAM.gov.`}
-          action={{label: 'Open SAM.gov', onPress: () => openExternal(bid.solicitationUrl)}}
+          action={{label: 'Open', onPress: () => openExternal(bid.solicitationUrl)}}
         />
       )}
       {attachment ? (

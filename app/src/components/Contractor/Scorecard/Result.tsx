@@ -43,7 +43,7 @@ function Verdict({answers}: Pick<Props, 'answers'>): ReactElement {
       </Announcement>
       <Txt kind="small" style={styles.centred}>
         {result === 'go'
-          ? 'All four answers are yes.'
+          ? 'All four answers are yes. Read “Before you bid” below.'
           : `${IN_THE_WAY[failed.length - 1]} in the way: `}
         <Txt kind="smallStrong">{failed.map(factor => FACTOR_LABELS[factor]).join(', ')}</Txt>
       </Txt>
