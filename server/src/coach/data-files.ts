@@ -5,7 +5,7 @@ import {shippedFile} from '../paths';
 export const readData = <T>(path: string): T =>
   load(readFileSync(shippedFile(`data/${path}`), 'utf8')) as T;
 
-/** Makes a value at its first use, so that start-up does not pay for it. */
+/** Makes a value once, at its first use. */
 export function lazily<T>(make: () => T): () => T {
   let value: T | undefined;
   return () => (value ??= make());

@@ -18,6 +18,7 @@ import {questionsLeft} from './allowance';
 import {askCoach} from './ask';
 import {hasConsent, setConsent} from './consent';
 import {findEntry} from './guide';
+import {warmUp} from './search/warm-up';
 import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
 
 const ById = Type.Object({id: Uuid});
@@ -32,6 +33,7 @@ const QUESTIONS_PER_ADDRESS = {
 
 export async function coachRoutes(api: Api, services: Services): Promise<void> {
   const {db, clock, model} = services;
+  warmUp();
 
   api.post(
     '/coach',

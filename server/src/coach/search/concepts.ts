@@ -1,6 +1,7 @@
 import {stemmer} from 'stemmer';
 import {isEveryday, placesOf, vocabulary} from './document-vocabulary';
 import {correctSpelling} from './guide-search';
+import type {Package} from './passages';
 import {language, MONEY, readPhrases, wordsOf} from './words';
 
 /** `closeness` is 1 for the question's own words. */
@@ -45,8 +46,8 @@ function withCompounds(concepts: Concept[]): Concept[] {
   });
 }
 
-/** A word that our lists or the documents' `text` hold is no typo. Nor is a subject cut down to an everyday word. */
-function corrected(word: string, text: string): string {
+/** A word that our lists or the documents hold is no typo. Nor is a subject cut down to an everyday word. */
+function corrected(word: string, pack: Package): string {
   const {stems, speller} = vocabulary();
   const guess = stems.has(stemmer(word))
     ? undefined
@@ -54,15 +55,15 @@ function corrected(word: string, text: string): string {
   if (!guess || (isEveryday([guess]) && guess.length < word.length)) {
     return word;
   }
-  return placesOf([word], text).length > 0 ? word : guess;
+  return placesOf([word], pack).length > 0 ? word : guess;
 }
 
-/** What a question names, to be looked for in `text`. */
-export function conceptsOf(question: string, text: string): Concept[] {
+/** What a question names, to be looked for in a package. */
+export function conceptsOf(question: string, pack: Package): Concept[] {
   const {synonyms} = vocabulary();
   const words = wordsOf(question)
     .filter(word => word !== MONEY)
-    .map(word => corrected(word, text));
+    .map(word => corrected(word, pack));
   const typed = new Map(words.map(word => [stemmer(word), word]));
   const phrases = new Map(readPhrases(words, synonyms).map(({stems, known}) => [stems, known]));
   const named = [...phrases].map(([stems, others = []]): Concept => {

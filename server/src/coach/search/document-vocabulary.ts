@@ -1,5 +1,6 @@
 import {stemmer} from 'stemmer';
 import {lazily, readData} from '../data-files';
+import type {Package} from './passages';
 import {createSpeller} from './spelling';
 import {language, stemsOf, wordsOf} from './words';
 
@@ -68,20 +69,19 @@ function patternOf(root: string): string {
   return String.raw`(${letters.replace(/(?<=..[a-z])(?=[a-z]{3})|(?<=^re)(?=...)/g, '[ -]?')}[a-z\d]*)`;
 }
 
-/** Where these words stand in a row in lower-case `text`, in any of their forms. */
-export function placesOf(words: string[], text: string): number[] {
+/** Where these words stand in a row in a package's text, in any of their forms. */
+export function placesOf(words: string[], {text, wordStarts}: Package): number[] {
   const roots = words.map(rootOf);
-  const pattern = String.raw`\b${roots.map(patternOf).join("(?:['’]s?)?[ &/.-]{1,3}")}`;
+  const pattern = new RegExp(roots.map(patternOf).join("(?:['’]s?)?[ &/.-]{1,3}"), 'y');
+  const opening = roots[0]!.slice(0, 2);
   const verdicts = new Map<string, boolean>();
-  const places: number[] = [];
-  for (const match of text.matchAll(new RegExp(pattern, 'g'))) {
-    if (!verdicts.has(match[0])) {
+  return wordStarts[opening.charCodeAt(0)]!.filter(at => {
+    pattern.lastIndex = at;
+    const match = (opening.length === 1 || text[at + 1] === opening[1]) && pattern.exec(text);
+    if (match && !verdicts.has(match[0])) {
       const found = match.slice(1).map(word => rootOf(word.replace(/[ -]/g, '')));
       verdicts.set(match[0], found.join() === roots.join());
     }
-    if (verdicts.get(match[0])) {
-      places.push(match.index);
-    }
-  }
-  return places;
+    return match && verdicts.get(match[0]);
+  });
 }

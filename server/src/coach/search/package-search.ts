@@ -10,9 +10,8 @@ export type Found = Passage & {
   related: boolean;
 };
 
-/** Where a concept stands in one sentence, and how much it counts there. */
-type Mention = {worth: number; places: number[]};
-type Located = {weak: boolean; weight: number; mentions: Map<number, Mention>};
+/** A concept's `worth` in each sentence, and its `places` in those that name it. */
+type Located = {weak: boolean; weight: number; worth: Float32Array; places: Map<number, number[]>};
 type Scored = Span & {
   /** The position of the sentence that holds most of the question. */
   key: number;
@@ -35,7 +34,7 @@ const RELATED_FROM = 0.35;
 const EVERYDAY_RELATED_FROM = 0.6;
 /** A word that the package lacks may only be the contractor's own name for something. */
 const UNMENTIONED = 0.5;
-const MAX_ANCHORS = 1500;
+const MAX_ANCHORS = 600;
 const SHORTLIST = 200;
 const MAX_FOUND = 6;
 
@@ -43,78 +42,84 @@ const MAX_FOUND = 6;
 const ASKS =
   /^(?:and |but |so )?(?:wh\w+|how|is|are|do|does|did|can|could|will|would|should|any)\b(?!.*\b(?:it|its|that|them|those|one)\b)/i;
 
+const highest = (values: Float32Array, positions: number[]): number =>
+  positions.reduce((best, at) => Math.max(best, values[at]!), 0);
+
 /** A rare concept counts most, and one that the package never mentions most of all. */
-function locate({sentences, text}: Package, {wordings, weak}: Concept): Located {
+function locate(pack: Package, {wordings, weak}: Concept): Located {
+  const {sentences} = pack;
   const rarity = (count: number): number =>
     Math.log(1 + (sentences.length + 100) / (count + 2)) * (weak ? WEAK_WORD : 1);
-  const found = wordings.map(({words}) => placesOf(words, text));
-  const anywhere = found.reduce((sum, places) => sum + places.length, 0);
+  const found = wordings.map(({words}) => placesOf(words, pack));
+  const anywhere = found.reduce((sum, {length}) => sum + length, 0);
   const weight = rarity(Math.sqrt(anywhere * (found[0]!.length || 1)));
-  const mentions = new Map<number, Mention>();
-  for (const [index, places] of found.entries()) {
-    const worth = wordings[index]!.closeness * Math.min(weight, rarity(places.length));
+  const worth = new Float32Array(sentences.length);
+  const places = new Map<number, number[]>();
+  for (const [index, hits] of found.entries()) {
+    const value = wordings[index]!.closeness * Math.min(weight, rarity(hits.length));
     let at = 0;
-    for (const place of places) {
+    for (const place of hits) {
       while (sentences[at]!.end < place) {
         at += 1;
       }
-      const before = mentions.get(at) ?? {worth, places: []};
-      mentions.set(at, {worth: Math.max(worth, before.worth), places: [...before.places, place]});
+      worth[at] = Math.max(worth[at]!, value);
+      places.set(at, [...(places.get(at) ?? []), place]);
     }
   }
-  return {weak, weight, mentions};
+  return {weak, weight, worth, places};
 }
 
-/** What one sentence holds, with more for concepts that stand side by side as they do in the question. */
-function scoreSentence(located: Located[], at: number): number {
-  let [held, paired] = [0, 0];
-  let previous: Mention | undefined;
-  for (const {mentions} of located) {
-    const mention = mentions.get(at);
-    const isNear = (place: number): boolean =>
-      mention!.places.some(
-        other => other !== place && Math.abs(other - place) <= SIDE_BY_SIDE_CHARS,
-      );
-    held += mention?.worth ?? 0;
-    paired +=
-      mention && previous?.places.some(isNear) ? Math.sqrt(mention.worth * previous.worth) : 0;
-    previous = mention;
+/** What each sentence holds, with more for concepts that stand side by side as they do in the question. */
+function scoreSentences({sentences}: Package, located: Located[]): Float32Array {
+  const scores = new Float32Array(sentences.length);
+  for (const [index, {worth, places}] of located.entries()) {
+    const previous = located[index - 1];
+    for (const [at, own] of places) {
+      const isPaired = previous?.places
+        .get(at)
+        ?.some(other =>
+          own.some(place => place !== other && Math.abs(place - other) <= SIDE_BY_SIDE_CHARS),
+        );
+      const paired = isPaired ? Math.sqrt(worth[at]! * previous!.worth[at]!) : 0;
+      scores[at]! += SAME_SENTENCE_BONUS * worth[at]! + SIDE_BY_SIDE_BONUS * paired;
+    }
   }
-  return SAME_SENTENCE_BONUS * held + SIDE_BY_SIDE_BONUS * paired;
+  return scores;
 }
 
-function scoreSpan(pack: Package, located: Located[], anchor: number): Scored {
+function scoreSpan(
+  pack: Package,
+  located: Located[],
+  scores: Float32Array,
+  anchor: number,
+): Scored {
   const {first, last} = spanFrom(pack, anchor);
   const positions = Array.from({length: last - first + 1}, (_none, index) => first + index);
-  const scores = positions.map(at => scoreSentence(located, at));
-  let score = Math.max(...scores);
-  const key = first + scores.indexOf(score);
-  const presence: number[] = [];
-  for (const {mentions} of located) {
-    const worthAt = (at: number): number => mentions.get(at)?.worth ?? 0;
-    const inside = Math.max(...positions.map(worthAt));
-    const above = Math.max(0, ...pack.sentences[anchor]!.headings.map(worthAt));
-    const nearby = Math.max(...[first - 2, first - 1, last + 1].map(worthAt));
-    const repeats = Math.log(positions.filter(worthAt).length || 1);
+  const around = [first - 2, first - 1, last + 1].filter(at => at in scores);
+  const key = positions.reduce((best, at) => (scores[at]! > scores[best]! ? at : best));
+  let score = scores[key]!;
+  const presence = located.map(({worth}) => {
+    const inside = highest(worth, positions);
+    const above = highest(worth, pack.sentences[anchor]!.headings);
+    const nearby = highest(worth, around);
+    const repeats = inside && Math.log(positions.filter(at => worth[at]).length);
     score += Math.max(inside, IN_HEADING * above, NEARBY * nearby);
     score += HEADING_BONUS * above + REPEAT_BONUS * repeats * inside;
-    presence.push(inside || above ? 1 : nearby && NEARBY);
-  }
+    return inside || above ? 1 : nearby && NEARBY;
+  });
   return {first, last, key, score, presence};
 }
 
-/** The sentences that name one of the weightiest concepts, or stand below a heading that does. */
-function anchorsOf({sentences}: Package, located: Located[]): number[] {
+/** The best of the sentences that name a telling concept, or stand below a heading that does. */
+function anchorsOf({sentences}: Package, located: Located[], scores: Float32Array): number[] {
   const telling = located.filter(({weak}) => !weak);
   const naming = new Set(
-    (telling.length > 0 ? telling : [...located])
-      .sort((a, b) => b.weight - a.weight)
-      .flatMap(({mentions}) => [...mentions.keys()])
-      .slice(0, MAX_ANCHORS),
+    (telling.length > 0 ? telling : located).flatMap(({places}) => [...places.keys()]),
   );
-  return [...sentences.keys()].filter(
-    at => naming.has(at) || sentences[at]!.headings.some(heading => naming.has(heading)),
-  );
+  return [...sentences.keys()]
+    .filter(at => naming.has(at) || sentences[at]!.headings.some(heading => naming.has(heading)))
+    .sort((a, b) => scores[b]! - scores[a]!)
+    .slice(0, MAX_ANCHORS);
 }
 
 function shareOf(weights: number[], {presence}: Scored): number {
@@ -123,10 +128,11 @@ function shareOf(weights: number[], {presence}: Scored): number {
 }
 
 function rank(pack: Package, question: string): Found[] {
-  const located = conceptsOf(question, pack.text).map(concept => locate(pack, concept));
+  const located = conceptsOf(question, pack).map(concept => locate(pack, concept));
   const judgeForm = judgeFormFor(question);
-  const shortlist = anchorsOf(pack, located)
-    .map(anchor => scoreSpan(pack, located, anchor))
+  const scores = scoreSentences(pack, located);
+  const shortlist = anchorsOf(pack, located, scores)
+    .map(anchor => scoreSpan(pack, located, scores, anchor))
     .sort((a, b) => b.score - a.score)
     .slice(0, SHORTLIST)
     .map(span => ({...span, passage: passageAt(pack, span)}))
@@ -146,7 +152,7 @@ function rank(pack: Package, question: string): Found[] {
     }
   }
   const telling = located.map(({weak, weight}) => (weak ? 0 : weight));
-  const loose = located.map(({weight, mentions}) => weight * (mentions.size > 0 ? 1 : UNMENTIONED));
+  const loose = located.map(({weight, places}) => weight * (places.size > 0 ? 1 : UNMENTIONED));
   const relatedFrom = telling.some(Boolean) ? RELATED_FROM : EVERYDAY_RELATED_FROM;
   return kept.map(span => {
     const answers = shareOf(telling, span) * span.trust >= ANSWERS_FROM;

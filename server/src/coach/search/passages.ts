@@ -11,8 +11,13 @@ type Sentence = {
   headings: number[];
 };
 
-/** A job's sentences, and all of them in lower case as one string, which is scanned faster than an index is built. */
-export type Package = {sentences: Sentence[]; text: string};
+/** A job's sentences, and all of them in lower case as one `text`. */
+export type Package = {
+  sentences: Sentence[];
+  text: string;
+  /** Where words start, by their first character's code. An index of whole words costs more to build than it saves. */
+  wordStarts: number[][];
+};
 
 /** Sentences in a row on one page, by position. */
 export type Span = {first: number; last: number};
@@ -32,7 +37,7 @@ const TITLE = String.raw`[A-Z][a-z]{2,20}(?: (?:[A-Z][\w:-]{0,20}|and|of|for|to|
 const IS_TITLE = new RegExp(`^${TITLE}$`);
 /** A blank line, a numbered item or clause, a line in capitals, or a title after a full stop. */
 const BLOCK_BREAK = new RegExp(
-  String.raw`\n(?=[ \t]{0,20}(?:\n|${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.])|(?<=\.\n)${TITLE}\n)`,
+  String.raw`\n\s*\n|\n(?=[ \t]{0,20}(?:${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.])|(?<=\.\n)${TITLE}\n)`,
 );
 const SENTENCE_BREAK = / (?=[A-Z])(?<=(?:[a-z)]{2}[.?!]|[A-Z\d)]{3}\.) )/;
 const PIECE = /\S.{0,199}(?= |$)|\S{200}/gu;
@@ -66,15 +71,33 @@ const numberOf = (heading: string): string => /^\d+(\.[1-9]\d*)*/.exec(heading)?
 const isUnder = (words: string, heading: Sentence): boolean =>
   numberOf(words).startsWith(`${numberOf(heading.words)}.`);
 
+const IN_A_WORD = Array.from({length: 128}, (_none, code) =>
+  /[a-z\d]/.test(String.fromCharCode(code)),
+);
+
+function findWordStarts(text: string): number[][] {
+  const starts = IN_A_WORD.map((): number[] => []);
+  let inWord = false;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    const isLetter = code < IN_A_WORD.length && IN_A_WORD[code]!;
+    if (isLetter && !inWord) {
+      starts[code]!.push(at);
+    }
+    inWord = isLetter;
+  }
+  return starts;
+}
+
 export function toPackage(pages: TextPage[]): Package {
   const sentences: Sentence[] = [];
   let headings: number[] = [];
   let [start, reach] = [0, 0];
-  for (const {source, text} of pages) {
+  for (const {source, text: page} of pages) {
     if (source.documentId !== sentences.at(-1)?.source.documentId) {
       headings = [];
     }
-    for (const {words, opensSection} of text
+    for (const {words, opensSection} of page
       .split(BLOCK_BREAK)
       .flatMap(block => sentencesOf(block.trim()))) {
       if (opensSection) {
@@ -89,7 +112,8 @@ export function toPackage(pages: TextPage[]): Package {
   }
   const whole = sentences.map(({words}) => words).join('\n');
   // "İ" is the one letter that grows in lower case, which would shift every position after it.
-  return {sentences, text: whole.replaceAll('İ', 'i').toLowerCase()};
+  const text = whole.replaceAll('İ', 'i').toLowerCase();
+  return {sentences, text, wordStarts: findWordStarts(text)};
 }
 
 /** As much as can be quoted from the sentence at `at` on, and then from before it, without leaving its section. */

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {findQuote} from '@bidfinder/core/passages';
+import fc from 'fast-check';
+import {searchPackage} from '../../src/coach/search/package-search';
+import {toPackage} from '../../src/coach/search/passages';
+import {askAboutPackages, QUESTION_FILES, readPackage, scoreOf} from '../support/package-questions';
+import {NEEDS_SHARED_DATA} from '../support/scratch';
+
+const packageOf = texts =>
+  toPackage(
+    texts.map((text, index) => ({source: {documentId: 'a', name: 'a.pdf', page: index + 1}, text})),
+  );
+
+const JOB = packageOf([
+  'Contents\nWarranty .......... 2\nFencing .......... 3\nSignage .......... 9',
+  '1. WARRANTY\nAll work is covered against defects for two (2) years.',
+  '2. FENCING\n2.1 Materials\nFabric shall be galvanized.\n2.2 Posts\nSet each in concrete 36 inches deep.',
+  'The general contractor shall keep the mechanical room locked. Pavement follows MIL-STD-621.',
+  'Drain the anti-freeze first. Skylights stay in place.',
+  "Carry workers' compensation as state law requires.",
+  'Fire alarm outages are disruptive. Outages are listed by the facility.',
+  'Request each outage 14 days ahead.',
+]);
+
+function answerTo(question) {
+  const [best] = searchPackage(JOB, question);
+  return best?.answers ? best.source.page : null;
+}
+
+const CASES = [
+  ['a heading speaks for the text below it', 'how long is the warranty', 2],
+  ['so does an outer heading', 'how deep are the fence posts', 3],
+  ['slang finds the formal word', 'how long do we have to stand behind it', 2],
+  ['a typo is corrected', 'whats the warrenty', 2],
+  ['one word finds two', 'is there antifreeze', 5],
+  ['two words find one', 'what about the sky lights', 5],
+  ['a possessive does not break a phrase', 'do i need workers comp', 6],
+  ['either alternative answers', 'is the fabric vinyl or galvanized', 3],
+  ['the passage with a figure answers for one', 'how much notice for a shutdown', 8],
+  [
+    'the story before a question is left out',
+    'I run two rigs out of Pueblo, do I need workers comp',
+    6,
+  ],
+  [
+    'a known place does not answer for an unknown subject',
+    'is there asbestos in the mechanical room',
+    null,
+  ],
+  ['nor does the half of a question that refers back', 'say we find asbestos, who drains it', null],
+  ['a shared stem is not a shared word', 'is there a generator', null],
+  ['a contents page answers nothing', 'is there signage', null],
+  ['a measure is not answered without one', 'how thick is the pavement', null],
+];
+
+for (const [rule, question, page] of CASES) {
+  test(rule, () => assert.equal(answerTo(question), page));
+}
+
+test('every passage is a short, true quote of the page that it names', () => {
+  const piece = fc.oneof(
+    fc.constantFrom(
+      ' roof ',
+      'Roof',
+      '. ',
+      '\n',
+      '\n\n',
+      '\n1.2 ',
+      'SCOPE\n',
+      '\t',
+      'İ',
+      ' and so on'.repeat(30),
+    ),
+    fc.string({unit: 'grapheme'}),
+  );
+  const page = fc.array(piece, {maxLength: 60, size: 'max'}).map(pieces => pieces.join(''));
+  let checked = 0;
+  fc.assert(
+    fc.property(fc.array(page, {maxLength: 4}), fc.string(), (pages, more) => {
+      for (const {source, quote} of searchPackage(packageOf(pages), `roof ${more}`)) {
+        assert.ok(quote.length <= 450 && quote.isWellFormed());
+        assert.ok(findQuote(pages[source.page - 1], quote));
+        checked += 1;
+      }
+    }),
+    {seed: 5, numRuns: 200},
+  );
+  assert.ok(checked > 200);
+});
+
+test(
+  'on real packages, nine questions in ten find their passage and none gets an invented answer',
+  NEEDS_SHARED_DATA,
+  async t => {
+    const results = [];
+    for await (const result of askAboutPackages(QUESTION_FILES.map(readPackage))) {
+      results.push(result);
+    }
+    const {isMet, summary} = scoreOf(results);
+    t.diagnostic(summary);
+    assert.ok(
+      isMet,
+      [summary, ...results.flatMap(({passed, text}) => (passed ? [] : text))].join('\n'),
+    );
+  },
+);
