@@ -6,11 +6,11 @@ import {PUBLIC, type Api} from '../http/api';
 import {profileGone} from '../http/errors';
 import {limitByAddress} from '../limits/per-address';
 import {requireZip} from '../places/require-zip';
-import {timeZoneAt} from '../places/time-zone';
+import {timeZoneOfZip} from '../places/zip-table';
 import {releaseSlots} from '../scheduling/move-data';
 import type {Services} from '../services';
 import {lockProfile, toAccount, toProfile} from './profiles';
-import {openSession} from './sessions';
+import {startProfile} from './sessions';
 import {signInRoutes} from './sign-in-routes';
 import {profiles} from './tables';
 
@@ -29,11 +29,7 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
     {config: PUBLIC, schema: {summary: 'Start an anonymous profile', response: {200: Session}}},
     async request => {
       await limitByAddress(services, request, NEW_PROFILES);
-      const now = clock.now();
-      const {row, token} = await db.transaction(async tx => {
-        const [created] = await tx.insert(profiles).values({createdAt: now}).returning();
-        return {row: created!, token: await openSession(tx, created!.id, now)};
-      });
+      const {row, token} = await startProfile(db, clock.now());
       return {token, profile: await toProfile(services, toAccount(row, settings))};
     },
   );
@@ -49,7 +45,7 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
       const place = body.zip === undefined ? null : requireZip(body.zip, 422);
       const [row] = await db
         .update(profiles)
-        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneAt(place)})})
+        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
         .where(eq(profiles.id, account.id))
         .returning();
       if (!row) {

@@ -5,6 +5,7 @@ import type {Log} from '../log';
 import {shippedFile} from '../paths';
 import {StartupError} from '../settings';
 import {DRIZZLE_OPTIONS, type Database, type Db} from './database';
+import {PreparingClient} from './preparing-client';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const PROBE_AFTER_MS = 10_000;
@@ -36,6 +37,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   };
   const pool = new pg.Pool({
     ...options,
+    Client: PreparingClient,
     onConnect: client => client.query(NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE),
   });
   // With no listener, a connection that the database drops would end the process.

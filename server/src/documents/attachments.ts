@@ -1,10 +1,16 @@
 import {createHash} from 'node:crypto';
 import type {Job} from '@bidfinder/core/api/bids';
 import {eq, getTableColumns, sql} from 'drizzle-orm';
+import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import {documents} from './tables';
 
-const COLUMNS_WITHOUT_TEXT = {...getTableColumns(documents), pages: sql`null`};
+const documentsOfJob = builtOnce(db =>
+  db
+    .select({...getTableColumns(documents), pages: sql`null`})
+    .from(documents)
+    .where(eq(documents.jobId, sql.placeholder('jobId'))),
+);
 
 type Row = Omit<typeof documents.$inferSelect, 'pages'>;
 
@@ -34,10 +40,7 @@ export async function listAttachments(db: Db, job: Job): Promise<Attachment[]> {
   if (job.attachmentUrls.length === 0) {
     return [];
   }
-  const rows = await db
-    .select(COLUMNS_WITHOUT_TEXT)
-    .from(documents)
-    .where(eq(documents.jobId, job.jobId));
+  const rows = await documentsOfJob(db).execute({jobId: job.jobId});
   return [...new Set(job.attachmentUrls)].map((url, position) => {
     const id = documentId(job, url);
     const row = rows.find(stored => stored.id === id);

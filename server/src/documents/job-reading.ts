@@ -32,8 +32,8 @@ function toDocument(attachment: Attachment): BidDocument {
 }
 
 /** The job with its documents' states, and the facts of the notice and of every document read so far. */
-export async function bidDetail(db: Db, job: StoredJob): Promise<BidDetail> {
-  const attachments = await listAttachments(db, job);
+export async function bidDetail(db: Db, job: StoredJob, listed?: Attachment[]): Promise<BidDetail> {
+  const attachments = listed ?? (await listAttachments(db, job));
   const facts = jobFacts(job, attachments);
   return {
     ...job,

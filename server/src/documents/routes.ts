@@ -55,11 +55,13 @@ export async function documentRoutes(api: Api, services: Services): Promise<void
     },
     async request => {
       const job = await requireJob(db, request.params.noticeId);
-      const mayRead = job.attachmentUrls.length > 0 && (await findCaller(services, request));
-      if (mayRead && (await enqueue(services, job, await listAttachments(db, job)))) {
+      const files = await listAttachments(db, job);
+      const mayRead = files.length > 0 && (await findCaller(services, request));
+      const workWaits = mayRead && (await enqueue(services, job, files));
+      if (workWaits) {
         reader.start(job);
       }
-      const detail = await bidDetail(db, job);
+      const detail = await bidDetail(db, job, workWaits ? undefined : files);
       await updateCard(db, job, detail);
       return detail;
     },

@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@bidfinder/core/time';
 import {and, eq, gt, lte, sql} from 'drizzle-orm';
 import {repeatWhileServing} from '../background';
+import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import type {Api} from '../http/api';
 import type {Services} from '../services';
@@ -8,25 +9,25 @@ import {counters} from './tables';
 
 export type Quota = {key: string; limit: number; now: Date; resetsAt: Date};
 
-/** Takes one from a quota that all servers share, in one statement. False when it is used up. */
-export async function takeOne(db: Db, {key, limit, now, resetsAt}: Quota): Promise<boolean> {
-  if (limit < 1) {
-    return false;
-  }
-  const lapsed = lte(counters.resetsAt, now);
-  const taken = await db
+const countOneMore = builtOnce(db => {
+  const lapsed = lte(counters.resetsAt, sql.placeholder('now'));
+  return db
     .insert(counters)
-    .values({key, used: 1, resetsAt})
+    .values({key: sql.placeholder('key'), used: 1, resetsAt: sql.placeholder('resetsAt')})
     .onConflictDoUpdate({
       target: counters.key,
       set: {
         used: sql`case when ${lapsed} then 1 else ${counters.used} + 1 end`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${counters.resetsAt} end`,
       },
-      setWhere: sql`${lapsed} or ${counters.used} < ${limit}`,
+      setWhere: sql`${lapsed} or ${counters.used} < ${sql.placeholder('limit')}`,
     })
     .returning({used: counters.used});
-  return taken.length > 0;
+});
+
+/** Takes one from a quota that all servers share, in one statement. False when it is used up. */
+export async function takeOne(db: Db, quota: Quota): Promise<boolean> {
+  return quota.limit >= 1 && (await countOneMore(db).execute(quota)).length > 0;
 }
 
 export async function giveOneBack(db: Db, key: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type {Bid, Job} from '@bidfinder/core/api/bids';
 import type {UsdRange} from '@bidfinder/core/money';
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import {notFound} from '../http/errors';
 import type {JobDetail} from './build-job';
@@ -31,22 +32,24 @@ function bidOf(row: Pick<typeof jobs.$inferSelect, keyof typeof BID_COLUMNS>): S
   };
 }
 
-function prepareJobQuery(db: Db) {
-  return db
+const jobOfNotice = builtOnce(db =>
+  db
     .select({...BID_COLUMNS, detail: jobs.detail})
     .from(noticeIds)
     .innerJoin(jobs, eq(jobs.id, noticeIds.jobId))
-    .where(eq(noticeIds.id, sql.placeholder('noticeId')))
-    .prepare('job_of_notice');
-}
+    .where(eq(noticeIds.id, sql.placeholder('noticeId'))),
+);
 
-const jobQueries = new WeakMap<Db, ReturnType<typeof prepareJobQuery>>();
+const bidsOfJobs = builtOnce(db =>
+  db
+    .select(BID_COLUMNS)
+    .from(jobs)
+    .where(sql`${jobs.id} = any(${sql.placeholder('jobIds')})`),
+);
 
 /** The job that any version's id belongs to, open or closed. Throws the 404 when there is none. */
 export async function requireJob(db: Db, noticeId: string): Promise<StoredJob> {
-  const query = jobQueries.get(db) ?? prepareJobQuery(db);
-  jobQueries.set(db, query);
-  const [row] = isNoticeId(noticeId) ? await query.execute({noticeId}) : [];
+  const [row] = isNoticeId(noticeId) ? await jobOfNotice(db).execute({noticeId}) : [];
   if (!row) {
     throw notFound('bid');
   }
@@ -55,10 +58,7 @@ export async function requireJob(db: Db, noticeId: string): Promise<StoredJob> {
 
 /** The cards of these jobs, open or closed, by job id. */
 export async function findBids(db: Db, jobIds: string[]): Promise<Map<string, StoredBid>> {
-  const rows =
-    jobIds.length > 0
-      ? await db.select(BID_COLUMNS).from(jobs).where(inArray(jobs.id, jobIds))
-      : [];
+  const rows = jobIds.length > 0 ? await bidsOfJobs(db).execute({jobIds}) : [];
   return new Map(rows.map(bidOf).map(bid => [bid.jobId, bid]));
 }
 

@@ -11,5 +11,7 @@ export function findZip(zip: string): ZipPlace | undefined {
   return city && state ? {zip, lat: Number(lat), lon: Number(lon), city, state} : undefined;
 }
 
+export const timeZoneOfZip = ({zip}: ZipPlace): string => rowsFor(zipLines(), zip)[0]![5]!;
+
 /** Every row: ZIP, latitude, longitude, city, state and time zone. */
 export const zipRows = (): string[][] => zipLines().map(line => line.split('\t'));

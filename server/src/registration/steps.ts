@@ -1,5 +1,6 @@
 import type {RegistrationStep, StepChange} from '@bidfinder/core/api/registration';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
+import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import {registrationSteps} from './tables';
 
@@ -17,6 +18,28 @@ export async function findSteps(db: Db, profileId: string): Promise<Registration
   return rows.map(toStep);
 }
 
+const upsertStep = builtOnce(db => {
+  const [status, notes] = [sql.placeholder('status'), sql.placeholder('notes')];
+  return db
+    .insert(registrationSteps)
+    .values({
+      profileId: sql.placeholder('profileId'),
+      stepNo: sql.placeholder('stepNo'),
+      status: sql`coalesce(${status}, 'not_started')`,
+      notes: sql`coalesce(${notes}, '')`,
+      updatedAt: sql.placeholder('now'),
+    })
+    .onConflictDoUpdate({
+      target: [registrationSteps.profileId, registrationSteps.stepNo],
+      set: {
+        status: sql`coalesce(${status}, ${registrationSteps.status})`,
+        notes: sql`coalesce(${notes}, ${registrationSteps.notes})`,
+        updatedAt: sql`excluded.updated_at`,
+      },
+    })
+    .returning();
+});
+
 /** What is left out stays as it was. */
 export async function saveStep(
   db: Db,
@@ -24,13 +47,6 @@ export async function saveStep(
   change: Partial<StepChange>,
   now: Date,
 ): Promise<RegistrationStep> {
-  const [row] = await db
-    .insert(registrationSteps)
-    .values({...key, status: 'not_started', ...change, updatedAt: now})
-    .onConflictDoUpdate({
-      target: [registrationSteps.profileId, registrationSteps.stepNo],
-      set: {...change, updatedAt: now},
-    })
-    .returning();
+  const [row] = await upsertStep(db).execute({...key, status: null, notes: null, ...change, now});
   return toStep(row!);
 }

@@ -105,20 +105,16 @@ export async function publishSlot(
   });
 }
 
-export function withdrawSlot(db: Db, adviserId: string, slotId: string): Promise<void> {
-  const own = and(eq(slots.id, slotId), eq(slots.adviserId, adviserId));
-  return db.transaction(async tx => {
-    const [slot] = await tx.select().from(slots).where(own).for('update');
-    if (!slot) {
-      throw notFound('slot');
-    }
-    if (slot.status === 'booked') {
-      throw new HttpError(
-        409,
-        'booked',
-        'Someone has booked that time. Cancel the booking instead.',
-      );
-    }
-    await tx.update(slots).set({status: 'cancelled'}).where(own);
-  });
+export async function withdrawSlot(db: Db, adviserId: string, slotId: string): Promise<void> {
+  const [slot] = await db
+    .update(slots)
+    .set({status: sql`case ${slots.status} when 'booked' then 'booked' else 'cancelled' end`})
+    .where(and(eq(slots.id, slotId), eq(slots.adviserId, adviserId)))
+    .returning({status: slots.status});
+  if (!slot) {
+    throw notFound('slot');
+  }
+  if (slot.status === 'booked') {
+    throw new HttpError(409, 'booked', 'Someone has booked that time. Cancel the booking instead.');
+  }
 }

@@ -1,21 +1,28 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError} from '../http/errors';
 import type {OwnedTable} from './tables';
 
 export type RowLimit = {most: number; of: string};
 
-/** Adds a contractor's row unless it is there already, so a resend changes nothing, even at the limit. */
+/** Adds a contractor's row, and says whether it was new. A resend changes nothing, even at the limit. */
 export async function addOnce<Table extends OwnedTable>(
   db: Db,
   table: Table,
   row: Table['$inferInsert'],
   {most, of}: RowLimit,
-): Promise<void> {
-  await db.transaction(async tx => {
-    const added = await tx.insert<OwnedTable>(table).values(row).onConflictDoNothing().returning();
-    if (added.length > 0 && (await tx.$count(table, eq(table.profileId, row.profileId))) > most) {
-      throw new HttpError(409, 'too_many', `You can keep ${most} ${of}. Remove some first.`);
-    }
-  });
+): Promise<boolean> {
+  const [added] = await db
+    .insert<OwnedTable>(table)
+    .values(row)
+    .onConflictDoNothing()
+    .returning({place: sql`ctid`, others: db.$count(table, eq(table.profileId, row.profileId))});
+  // Taking the rare row back is cheaper than a transaction around every one.
+  if (added && added.others >= most) {
+    await db
+      .delete(table)
+      .where(sql`ctid = ${added.place} and ${eq(table.profileId, row.profileId)}`);
+    throw new HttpError(409, 'too_many', `You can keep ${most} ${of}. Remove some first.`);
+  }
+  return added !== undefined;
 }

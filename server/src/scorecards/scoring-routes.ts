@@ -17,13 +17,19 @@ const LIMIT: RowLimit = {most: 2000, of: 'Scorecards'};
 const isOwn = (profileId: string, id?: string): SQL | undefined =>
   and(eq(scorecards.profileId, profileId), id ? eq(scorecards.id, id) : undefined);
 
+const toScorecard = (row: typeof scorecards.$inferSelect): Scorecard => ({
+  ...row,
+  ...judge(row),
+  createdAt: row.createdAt.toISOString(),
+});
+
 async function findScorecards(db: Db, profileId: string, id?: string): Promise<Scorecard[]> {
   const rows = await db
     .select()
     .from(scorecards)
     .where(isOwn(profileId, id))
     .orderBy(desc(scorecards.createdAt));
-  return rows.map(row => ({...row, ...judge(row), createdAt: row.createdAt.toISOString()}));
+  return rows.map(toScorecard);
 }
 
 /** A phone whose clock runs fast must not pin its Scorecard above every later one. */
@@ -54,7 +60,10 @@ export function scoringRoutes(api: Api, {db, clock}: Services): void {
       const {jobId} = await requireJob(db, body.noticeId);
       const id = body.id ?? randomUUID();
       const createdAt = timeTaken(body.createdAt, clock.now());
-      await addOnce(db, scorecards, {...body, id, profileId: account.id, jobId, createdAt}, LIMIT);
+      const row = {...body, id, profileId: account.id, jobId, createdAt};
+      if (await addOnce(db, scorecards, row, LIMIT)) {
+        return toScorecard(row);
+      }
       const [stored] = await findScorecards(db, account.id, id);
       if (!stored) {
         throw notFound('Scorecard');

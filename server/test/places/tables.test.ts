@@ -5,8 +5,7 @@ import {readLines, readNameList} from '../../src/places/data-files';
 import {locate} from '../../src/places/locate';
 import {requireZip} from '../../src/places/require-zip';
 import {placeKey} from '../../src/places/spelling';
-import {timeZoneAt} from '../../src/places/time-zone';
-import {findZip, isMilitaryMail, zipRows} from '../../src/places/zip-table';
+import {findZip, isMilitaryMail, timeZoneOfZip, zipRows} from '../../src/places/zip-table';
 
 test('PO boxes, bases, territories and zone borders have the right town and time zone', () => {
   const known = [
@@ -29,7 +28,7 @@ test('PO boxes, bases, territories and zone borders have the right town and time
   ];
   for (const row of known) {
     const place = requireZip(row[0], 404);
-    assert.deepEqual([place.zip, place.city, place.state, timeZoneAt(place)], row);
+    assert.deepEqual([place.zip, place.city, place.state, timeZoneOfZip(place)], row);
   }
   assert.ok(milesBetween(findZip('80202'), {lat: 39.7525, lon: -104.9995}) < 0.5);
 });
