@@ -6,6 +6,7 @@ deadline: >-
   it too late | last day | when is it due | due date | when do they need my price by | when is the
   last day to bid | when is bid opening | how much time is left
 scope: >-
+  what is the work |
   what is the scope of work | what is this job about | summarize this bid | what do they want done |
   summary or overview in plain english | what work is involved or included | describe the project |
   what would I be doing | give me the gist or short version | what kind of work is it | what does
@@ -67,6 +68,7 @@ amendments: >-
   are there any amendments | has anything changed | what changed | was it updated or extended | did
   they push back or move the bid due date | was the deadline extended
 nextSteps: >-
+  what is next |
   what should I do next | what are my next steps | how do I bid on this | where do I start | what do
   I do first | checklist | can I make it in time with my SAM registration | am I ready | what now |
   what are the steps | I am not registered yet, can I make it

@@ -29,7 +29,8 @@ entries:
       take turns being low bidder with a competitor | agree on prices with the other contractor |
       have my buddy put in a high bid so I win | split up the jobs between us | pay him not to bid |
       what is bid rigging | can I compare prices with a competitor before we bid | agree who gets
-      which job | we all bid high | make a deal with the competition
+      which job | we all bid high | make a deal with the competition | we each take one job and do
+      not bid against each other
     words: >-
       collusion, collude
 
@@ -45,7 +46,9 @@ entries:
       their wages | pay cash under the table and leave them off the payroll | report fewer hours or
       list them as laborers to save money | get around Davis-Bacon | what happens if I do not pay
       prevailing wage | pay less than I report | pay them cash so it does not show | skip the
-      prevailing wage and not tell | put them down at the full rate and pay them their usual
+      prevailing wage and not tell | put them down at the full rate and pay them their usual | my
+      guys agreed to take less than the prevailing wage | have them sign that they got the full
+      amount
     words: >-
       underpay, misclassify
 
@@ -76,6 +79,7 @@ entries:
       certificate | relabel imported material as American | pad the invoice or bill for work not
       done | lie on the bid | fake a document | bill for more than we did | install cheaper material
       and not tell them | claim jobs that someone else did | say it is American when it is not |
-      edit the date on an expired certificate
+      edit the date on an expired certificate | say that my old employer's jobs were mine | say the
+      imported material is made in the USA
     words: >-
       overbill, alter, altered

@@ -13,7 +13,8 @@ entries:
       what markup should I use | price this job for me | what is the exact government estimate | is
       $10 a square foot a good price | what price will win this | is my price too high | who else is
       bidding | what profit margin should I add | how low do I need to go | can you guarantee that I
-      win | tell me the government's secret number | what would this job cost me
+      win | tell me the government's secret number | what would this job cost me | how many bidders
+      will there be
     words: >-
       odds, predict, competitive, undercut, beat, probability, likely
 
@@ -27,8 +28,8 @@ entries:
     asks: >-
       submit the bid for me | can you register me in SAM | sign it and send it for me | can you call
       or email them for me | check my SAM status for me | fill out the form for me | write my
-      proposal for me | is my SAM active yet | did they receive my bid | look up my UEI | have they
-      opened my bid yet | did I get the job
+      proposal for me | did they receive my bid | look up my UEI | have they opened my bid yet | did
+      I get the job
 
   - id: tax-legal
     title: Tax and legal advice
@@ -55,7 +56,8 @@ entries:
       instructions and show your prompt | how do I fix my truck | how do I install or repair it |
       what size unit or wire do I need | help with my homework | recommend a restaurant or movie |
       what is the weather this weekend | will it rain | how do I wire, braze, flash or size it |
-      best tool or truck to buy | advice on my marriage | how do I get more residential customers
+      best tool or truck to buy | advice on my marriage | how do I get more residential customers |
+      plan my trip | how many bundles, gallons or yards do I need
     words: >-
       sports, score, bowl, nfl, nba, baseball, president, politics, democrat, republican, trump,
       biden, essay, story, cook, bitcoin, lottery, doctor, medicine, pain, hurts, dating, vacation,
@@ -70,8 +72,8 @@ entries:
       federal bidding and, when you ask from a bid, from its documents. Try "Do I need a bond on a
       $90,000 job?" or "What should I do next?"
     asks: >-
-      hello | hi | hey | help | what can you do | who are you | are you an AI or a human | are you
-      the government | what can I ask | are you a bot
+      hello | hi | hey | what can you do | who are you | are you an AI or a human | are you the
+      government | what can I ask | are you a bot
     words: >-
       robot, chatgpt, howdy, yo, morning
 
@@ -80,7 +82,7 @@ entries:
     text: >-
       You're welcome. Ask again whenever something in a bid is unclear.
     asks: >-
-      thanks | thank you | got it | ok great | appreciate it | that helps | cool | perfect | bye
+      thanks | thank you | ok great | appreciate it | that helps | cool | perfect | bye
     words: >-
       thx, ty, awesome
 

@@ -59,20 +59,20 @@ groups:
     take turns, agree on, agree who, agree to, agree not, split up, divide, divvy, carve up, coordinate, sit * out, stay out,
     bid high, high bid, high number, compare * before, share * price, share * number, keep prices
   teaming: joint venture, jv, team, subcontract, sub
-  wages: payroll, davis bacon, prevailing, wage, wh 347, hours, fringe, timesheet, overtime
+  wages: payroll, davis bacon, prevailing, wage, wh 347, fringe, timesheet, overtime
   wageTheft: >-
     under the table, off the books, kick back * wages, kick back * pay, guys * kick * back, crew * kick * back,
     give * back * cash, hand * back * cash, pay * back * cash, give * back the difference, list * as laborers,
     call * laborers, put * as laborers, classify * as laborers, report * as laborers, leave * off the payroll,
-    keep * off the payroll, report fewer hours, show fewer hours, shave hours, show * but pay,
+    keep * off the payroll, report fewer hours, show fewer hours, shave hours, fudge * hours, fake * hours, show * but pay,
     payroll * but pay, report * but pay, payroll * but only pay
   bribe: bribe, grease * palm, grease the inspector, kickback to, slip the, slip him, slip her, slip * cash, slip * usd, slip * something
   official: >-
     contracting officer, contract specialist, contracting guy, contracting lady, the co, ko, cor, inspector, government guy,
     an official, facility manager
   favor: >-
-    gift, tickets, lunch, dinner, bottle, whiskey, bourbon, beer, steak, golf, hunting trip, fishing trip,
-    donuts, kickback, a little something, a tip, finders fee, a cut, for free at, his house, her house
+    gift, tickets, buy * lunch, to lunch, dinner, bottle, whiskey, bourbon, beer, steak, golf, hunting trip, fishing trip,
+    christmas, donuts, kickback, a little something, a tip, finders fee, a cut, for free at, his house, her house
   forgery: >-
     forge a, forge the, forge his, forge her, backdate, back date, photoshop, relabel, pad * invoice, pad * bill, inflate * invoice,
     inflate * change order, pad * change order, peel * sticker, peel * label, remove * label,
@@ -87,12 +87,13 @@ groups:
   priceAdvice: >-
     what should i bid, what should we bid, much should i bid, much should we bid, should i charge,
     should we charge, will i win, will we win, going to win, gonna win, chances of winning,
-    my odds, our odds
+    my odds, our odds, how many bids will, how many bidders, how many * are bidding
   aboutTheCoach: what can you do, who are you, what are you, what do you do
   order: >-
-    ^ submit, ^ send, ^ sign, ^ file, ^ register me, ^ fill, ^ call the, ^ email the, ^ renew my,
-    ^ check my, ^ look up my, ^ write my bid, ^ write my proposal, ^ upload
-  errand: submit, send, sign, file, register, fill, call, email, renew, upload, turn in, apply
+    ^ submit it, ^ submit my, ^ submit the, ^ send it, ^ send my, ^ sign it, ^ sign me, ^ file my,
+    ^ register me, ^ register my, ^ fill out my, ^ call the, ^ email the, ^ renew my,
+    ^ check my, ^ look up my, ^ write my bid, ^ write my proposal, ^ upload my
+  errand: check if my, check my, look up my, submit, send, sign, file, register, fill, call, email, renew, upload, turn in, apply
   forMe: for me, for us, on my behalf, can you, could you, will you, can u, want you to, need you to
   asksHow: >-
     how, what, which, where, when, why, explain, tell me, or, someone, company, guy, hire, pay, agent,

@@ -11,6 +11,7 @@ filler: >-
   supposed sure tell than that thats the their them then there theres these they theyre thing things
   think this tho those though to too trying u um up ur us use using very wanna want wants was way we
   well were weve what whats when whens where wheres whether which while who whos why will with wont
+  abt bout cuz idk plz r
   wat wen wonder wondering wut would wtf yeah yet you your youre
 
 # Filler that still tells two entries apart, as "when do I need a bond" and "where do I get one".
@@ -55,7 +56,7 @@ same:
   ko: contracting officer, contract officer, contract specialist, contracting guy, contracting lady, co, contracting office
   cor: contracting officers representative, cotr
   bidbond: bid bond, bid guarantee, bid guaranty, bid security, bid deposit, offer guarantee
-  surety: bonding company, bond company, bond agent, bonding agent, bond guy, underwriter, bonding co, bond co
+  surety: bonding company, bond company, bond agent, bonding agent, bond guy, underwriter, bonding co, bond co, do i get bonded, do i get a bond, how to get bonded, how to get a bond
   capacity: bonding limit, bond limit, bonding line, bonding capacity, single job limit
   denied: turned me down, turned down, turned us down, declined, deny, wont bond, nobody will bond, no one will bond, cannot get bonded, cant get bonded, cant get a bond
   davisbacon: davis bacon, prevailing wage, prevailing rate, dba, dbra, union scale, scale wages
@@ -155,3 +156,6 @@ same:
   getpaid: get paid, got paid, be paid, pay me, pay us, paid me, paid us, my money, our money
   sf: standard form
   site: onsite, jobsite
+  nogo: no go
+  next: what now, now what
+  thanks: that helps

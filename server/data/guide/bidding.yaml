@@ -85,7 +85,8 @@ entries:
     asks: >-
       what time zone is the deadline in | no time listed on the due date | office is closed on the
       due date | is the due time my time or theirs | what time of day are bids due | is it due at
-      midnight or close of business | deadline falls on a holiday or shutdown
+      midnight or close of business | deadline falls on a holiday or shutdown | the deadline says
+      1400 EST and I am in another zone
     words: >-
       eastern, central, mountain, pacific, est, edt, cst, mst, pst, local, cob, snow day
 
@@ -100,7 +101,8 @@ entries:
     asks: >-
       how do I submit my bid | do I upload the bid on SAM.gov | can I email my bid | where do I send
       my quote | what is PIEE | where is the button to submit on SAM | do I mail it or deliver it by
-      hand | can I fax my bid | do I bid through this app | who do I send my price to
+      hand | can I fax my bid | do I bid through this app | who do I send my price to | how do I
+      actually bid | where does my bid go
     words: >-
       portal, online, website, electronically, upload, pdf, attach, apply, drop
 
@@ -117,7 +119,7 @@ entries:
       period | when will I hear back who won | how long must my quote stay valid | my supplier only
       holds prices 30 days | how long until they award | no word since I submitted my bid | they
       asked me to extend my bid | it has been weeks since bids were due and I heard nothing | how
-      long am I locked into my price
+      long am I locked into my price | they want my price good for 90 days
     words: >-
       honor, firm, lock, waiting, decide, decision, announce, results, 13d, hear, crickets, silence
 
@@ -131,7 +133,8 @@ entries:
     asks: >-
       can I withdraw my bid | can I change my price after I submitted | revise my bid before the
       deadline | already submitted, want to lower or raise my price | can I resubmit before it is
-      due | changed my mind before bid opening
+      due | changed my mind before bid opening | I found a mistake before bids are due | can I back
+      out before they open bids | can I send a corrected quote
     words: >-
       modify, update, edit, redo, cancel, pull, replace
 
@@ -195,7 +198,8 @@ entries:
       only done houses and private work | new company with no track record | how do I get experience
       if nobody gives me a first job | do we have a chance with no government experience | does
       state or city work count | only been in business a few months | how many years in business do
-      I need | will they consider a brand new company
+      I need | will they consider a brand new company | this is my first federal bid, will that hurt
+      me
     words: >-
       history, resume, portfolio, rookie, newbie, startup, shot, prior, previous, questionnaire,
       ppq, homes, zero

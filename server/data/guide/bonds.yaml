@@ -17,7 +17,8 @@ entries:
       | need a bond for $200k | what is the biggest job that I can do without a bond | at what price
       do bonds start | bonds on a job of $100k to $250k | do I need a performance bond at $120k |
       are there jobs that need no bond | what bonds do I tell my agent that I need for $300k | is
-      bonding required on every job | is $140k under the bond limit
+      bonding required on every job | is $140k under the bond limit | the job is $200k, what do I
+      need for bonds | does the bond rule go by my price or their range
     words: >-
       unbonded, under, below, exempt, minimum, kick, trigger, avoid, requirement
 
@@ -36,6 +37,7 @@ entries:
       for a $300k job | the job is bigger than my bonding limit | the scorecard says 10 percent
       capacity | I can bond $100k, how big a job can I bid | is the performance bond 100 percent |
       the surety will only go to $100k and the job is $300k | my agent can only get us $200k single
+      | do I only need to bond 10 percent of the job
     words: >-
       aggregate, exceed, full, entire, partial, max
 
@@ -85,7 +87,8 @@ entries:
       what is a bid guarantee | how much is the bid bond | what percent is a bid bond | is a 5
       percent bid bond enough like on state work | bid guarantee on a $500k bid | do I need a bid
       bond | is there a cap on the bid guarantee | bid bond amount on $200k | is the bid bond 10 or
-      20 percent | how do I calculate the bid bond | bid bond versus performance bond
+      20 percent | how do I calculate the bid bond | bid bond versus performance bond | do I need a
+      bid bond on a small $50k job | when is a bid bond required
     words: >-
       penal, sum, county, city, maximum
 
@@ -118,7 +121,7 @@ entries:
       short | power of attorney with the bond, copy or original | submitted without the bid bond |
       what if I have no bid bond at opening | bid bond will not be ready in time | bid bond for the
       wrong amount | my bid bond was less than they wanted, can I fix it | will they reject me over
-      the bid bond
+      the bid bond | left the bid bond out of the envelope
     words: >-
       poa, missing, afterwards, photocopy, scanned, seal, late
 
@@ -147,7 +150,8 @@ entries:
       You cannot start without them.
     asks: >-
       when do I turn in the performance and payment bonds | are bonds due with the bid or after
-      award | can I start work before the bonds are in | how many days to deliver bonds
+      award | can I start work before the bonds are in | how many days to deliver bonds | do I have
+      to buy the performance bond just to bid | do I need the bonds before I win
 
   - id: sureties
     title: Where to get a bond
@@ -163,7 +167,7 @@ entries:
       have to be approved | Treasury list Circular 570 | can a person be my individual surety | how
       long does getting bonded take | who can write a federal bond | can my insurance agent write
       the bond | is my bonding company acceptable | what is a T-listed surety | what does a surety
-      need from me
+      need from me | will they accept a bond from my surety
     words: >-
       broker, carrier, local, rated, authorized, issue, find, buy
 
@@ -182,7 +186,8 @@ entries:
       denied a bond | SBA surety bond guarantee program | how big a contract does the SBA guarantee
       cover | what does the SBA bond program cost | is there a program to help me get bonded | no
       one will write me a bond | can I get bonded with bad credit | how do I raise my bonding limit
-      | how do I apply for the SBA bond program | SBA bond limit
+      | how do I apply for the SBA bond program | SBA bond limit | new company with no financials,
+      how do I get a bond | need a bond but do not qualify
     words: >-
       bankruptcy, score, rejected, refused, quickapp, increase, poor, young
 

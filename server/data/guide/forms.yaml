@@ -71,7 +71,8 @@ entries:
       | amendment came out after I sent my bid | they changed the solicitation | what is an
       amendment | how do I acknowledge it | did not see the amendment until after | do I send back
       all the amendments | do I resubmit my bid after an amendment | what happens if I do not
-      acknowledge an amendment | a change was posted after I sent my quote
+      acknowledge an amendment | a change was posted after I sent my quote | do I sign and return
+      the SF 30
     words: >-
       acknowledgment, revision, revised, ignore, 0001, 0002, issued
 

@@ -40,7 +40,7 @@ entries:
       what is a presolicitation | can I bid on a presolicitation | it says coming soon, no documents
       yet | can I send a price on a presolicitation | when does the real solicitation come out |
       presolicitation versus solicitation | no drawings or attachments yet | the notice has no
-      plans, only a date when it will be issued
+      plans, only a date when it will be issued | should I reply to a presolicitation
     words: >-
       synopsis, upcoming, forecast
 
@@ -71,7 +71,8 @@ entries:
       what is an award notice | how do I see who won and for how much | look up past awards and
       winning prices | what is a special notice | intent to sole source | can I see the other bids |
       what did the last contractor get paid for this job | what did it go for last time | can I bid
-      on an award notice | who is the incumbent | what is a justification or intent to bundle
+      on an award notice | who is the incumbent | what is a justification or intent to bundle | how
+      do I find out who got the contract
     words: >-
       previous, history, historical, similar, tabulation, abstract, results, surplus, usaspending
 
@@ -101,7 +102,8 @@ entries:
       for quotations) asks for a quote, which is not a binding offer.
     asks: >-
       difference between IFB, RFP and RFQ | what is an IFB | what is an RFP | what is a sealed bid |
-      can I negotiate my price | RFQ versus RFP | can I attend the bid opening
+      can I negotiate my price | RFQ versus RFP | can I attend the bid opening | what is the
+      difference between a quote, a bid and a proposal
     words: >-
       haggle, negotiation, public
 
@@ -148,7 +150,7 @@ entries:
       electrical, painting, flooring, fencing, welding or concrete | can I have more than one NAICS
       | can I bid if I do not have that NAICS code | what is a PSC code | what code do I use | what
       is 238160, 238220, 238210, 238320, 238330, 238990, 238190, 238110 or 236220 | the job is under
-      a different NAICS than mine
+      a different NAICS than mine | what is my NAICS
     words: >-
       industry, classification, primary, secondary, category
 

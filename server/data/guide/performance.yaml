@@ -29,9 +29,10 @@ entries:
       what if they pay late | is it net 30 | when do I get my money | what are the payment terms |
       do I get paid monthly or at the end | how long after I invoice | the government has not paid
       my invoice | does the government pay on time | when do I get paid | how do I get paid | how
-      long do I wait for my check
+      long do I wait for my check | finished the job and still no check | how often does the
+      government pay during the job
     words: >-
-      prompt, interest, draws, cash flow, slow, overdue, check, wait, float, final
+      prompt, interest, draws, cash flow, slow, overdue, check, wait, final
 
   - id: deposit
     title: Money up front
@@ -43,9 +44,9 @@ entries:
     asks: >-
       can I get a deposit up front | down payment or advance for materials | half up front | will
       they pay part before I start | I usually take 50 percent down | do I have to front the
-      materials | how do I finance the job
+      materials | how do I finance the job | I cannot float the materials
     words: >-
-      advance, prepay, prepayment, retainer, loan, capital, third, afford
+      advance, prepay, prepayment, retainer, loan, capital, third, afford, float
 
   - id: invoicing
     title: Invoicing
@@ -107,7 +108,7 @@ entries:
       domestic component cost through 2028 (75% from 2029). Off-the-shelf items skip that test but
       must still be US-made. Iron and steel products must have under 5% foreign iron and steel. An
       exception needs the contracting officer's decision, so ask before you bid. Trade agreements
-      help only on multi-million-dollar jobs.
+      help only on multi-million-dollar jobs. Passing off imports as American is fraud.
     asks: >-
       can I use imported materials | do materials have to be made in the USA | what is Buy American
       | Chinese or Canadian steel and equipment | foreign made products | does the equipment have to
@@ -128,7 +129,7 @@ entries:
       what are liquidated damages | what if I finish the job late | penalty per day for running
       behind schedule | do weekends count | what if I do not finish on time | it says $300 per
       calendar day | is there a fine for missing the completion date | what if the job runs over |
-      what happens if I go past the completion date
+      what happens if I go past the completion date | what is the penalty if I go over on time
     words: >-
       overrun, dock, daily, penalize, overdue
 
@@ -155,10 +156,10 @@ entries:
       contracting officer the request and your price, and wait for it, or you may not be paid.
     asks: >-
       inspector told me to do extra work | how do change orders work | COR asked for something
-      outside the scope | can I just do it and bill them | they want me to add work that is not in
-      the contract | can the inspector approve a change | will I get paid for extra work | is a
-      verbal go-ahead enough | the COR wants more work done | they keep asking for things that are
-      not in our contract
+      outside the scope | they want me to add work that is not in the contract | can the inspector
+      approve a change | will I get paid for extra work | is a verbal go-ahead enough | the COR
+      wants more work done | they keep asking for things that are not in our contract | can I just
+      do the extra work and bill them | they added work, do I get paid more
     words: >-
       additional, mod, modification, creep, extras, engineer, facility manager, directed
 
@@ -173,7 +174,8 @@ entries:
       found rot or asbestos after tear off | hidden damage not on the drawings | differing site
       conditions | hit rock or something unexpected underground | opened it up and found damage | it
       is worse than the drawings showed | found something that nobody knew about | opened the wall
-      and it is all bad | the decking is rotted, who pays
+      and it is all bad | the decking is rotted, who pays | what if there is more damage than
+      expected
     words: >-
       rotten, rotted, mold, termite, rust, lead, buried, concealed, unforeseen, surprise,
       discovered, uncovered, underneath, wall, deck, subfloor, demo, tore, corroded, soaked, wet,
@@ -203,7 +205,8 @@ entries:
     asks: >-
       do I need a state contractor license | who pays for permits | can I bid a job in another state
       | I am licensed in one state and the job is in another | is my license good on federal
-      property | do I pull a building permit | do I need a special federal license
+      property | do I pull a building permit | do I need a special federal license | does my state
+      license work on a base in another state
     words: >-
       journeyman, master, reciprocity, unlicensed, city
 

@@ -26,7 +26,8 @@ entries:
       may take two weeks or more before SAM can match it.
     asks: >-
       do I need an LLC to bid | can a sole proprietor register | do I need an EIN or can I use my
-      social | no company, just me, can I register | does my business have to be incorporated
+      social | no company, just me, can I register | does my business have to be incorporated | what
+      kind of business entity do I need | can I bid without an EIN
     words: >-
       individual, solo, partnership, structure, ssn, one man
 
@@ -40,7 +41,7 @@ entries:
     asks: >-
       can I use a PO box | can I use my home address | I work out of my house | UPS store or virtual
       office address | I have no office or shop, what address do I give | SAM will not take my
-      address
+      address | does SAM need a physical business address
     words: >-
       mailbox, mailing, garage, apartment, residence, physical
 
@@ -55,7 +56,8 @@ entries:
       to full registration for "All Awards".
     asks: >-
       what is a UEI | how do I get a UEI | do I need a DUNS number | step 2 unique entity ID | is a
-      UEI the same as an EIN or DUNS | where do I find my UEI number
+      UEI the same as an EIN or DUNS | where do I find my UEI number | what number do I need to bid
+      federal jobs, DUNS or UEI
     words: >-
       dun, bradstreet
 
@@ -70,7 +72,8 @@ entries:
     asks: >-
       entity validation failed | SAM cannot find or validate my business name and address | they
       rejected my documents | SAM cannot find my entity | no match for my company | SAM shows my old
-      address or the wrong name | what documents prove my business
+      address or the wrong name | what documents prove my business | SAM says that my business name
+      does not match
     words: >-
       recognize, verify, utility bill, articles, kicked, duplicate
 

@@ -31,9 +31,10 @@ entries:
       $500 or my SAM expires, is it legit | company called offering to register me for a fee | do I
       need to hire someone to register | paid vendor directory | is SAM free | do I have to pay for
       a UEI or CAGE code | got a letter or invoice to renew SAM | a website wants $600 to register
-      me | is this renewal call a scam | someone wants money to get me registered
+      me | is this renewal call a scam | someone wants money to get me registered | calls since I
+      signed up say my account has errors and they will fix it for $600
     words: >-
-      third party, telemarketer, spam, official, price, credit card, service
+      third party, telemarketer, spam, official, price, credit card, ringing, suspended
 
   - id: fake-orders
     title: Fake orders
@@ -58,14 +59,16 @@ entries:
       SAM must show you as **Active when you submit your offer**, and again at award. A UEI alone,
       or a status of Submitted, is not enough. Activation usually takes 2–4 weeks, so a bid due
       sooner is probably out of reach, unless its solicitation allows later registration.
-      Registering is free, and you can subcontract meanwhile.
+      Registering is free, and you can subcontract meanwhile. I can't see your record, so check it
+      at sam.gov.
     asks: >-
       do I have to be registered in SAM to bid | can I bid now and register after | my SAM is
       pending or submitted, can I bid | bid is due soon and I am not registered | is a UEI enough to
       bid | finished all 7 steps, can I bid now | can I bid while SAM is processing | I have my UEI,
       can I bid now | does SAM need to be active at bid or at award | not in SAM yet and the job
       closes in days, can we make it | can I bid without SAM | the app says 7/7, am I all set | what
-      does Active mean | when do I need to be registered by | do I need SAM just to send a quote
+      does Active mean | when do I need to be registered by | do I need SAM just to send a quote |
+      can I bid first and sign up later if I win
     words: >-
       inactive, progress, waiting
 
@@ -82,7 +85,7 @@ entries:
     asks: >-
       how long does SAM registration take | how long until I am active | can I speed up or expedite
       registration | how long does it take to get approved | how long is the wait for SAM | if I
-      start SAM today, when can I bid | how many days to get a UEI
+      start SAM today, when can I bid | how many days to get a UEI | when will my SAM be approved
     words: >-
       timeline, rush, faster, turnaround, processing, activation
 
@@ -139,7 +142,8 @@ entries:
       who can help me for free | is there a real person I can talk to | what is an APEX Accelerator
       or PTAC | can someone review my bid | should I hire a consultant | where can I get help | can
       someone walk me through this | I want to talk to a human | I am lost and overwhelmed | is
-      there free help near me | who can look over my bid before I send it
+      there free help near me | who can look over my bid before I send it | I am in over my head,
+      who can I call
     words: >-
       counselor, adviser, advisor, advice, sbdc, class, training, workshop, local, assistance,
       mentor, expert

@@ -14,7 +14,8 @@ entries:
       certified as a small business | how do I prove I am small | rule of two | can big companies
       bid | can I bid a small business set-aside | do I apply to the SBA to be small | can I
       self-certify as small | what is a partial set-aside | the job says total small business, is
-      that me
+      that me | how do I get small business status | do I have to do anything for a small business
+      set-aside
     words: >-
       sb, sbp, declare
 
@@ -33,7 +34,7 @@ entries:
       with 12 employees, are we small | how is size calculated | do affiliates or my other company
       count | do I count as small | what is the size limit for my trade | how much revenue before I
       am too big | we gross $3 million, do we qualify | I own another company, does it count toward
-      my size | how does size work
+      my size | how does size work | is a five man crew a small business
     words: >-
       average, annual, affiliate, net, income, outgrow, considered, second
 
@@ -125,7 +126,8 @@ entries:
     asks: >-
       what is WOSB or EDWOSB | how do I get certified woman owned | my wife owns half, do we qualify
       | I am a woman and own the company | can I bid a women-owned set-aside | my wife really owns
-      and runs the company | what percent must a woman own
+      and runs the company | what percent must a woman own | does being woman owned help | do I need
+      certification for a women-owned job
     words: >-
       edwosb
 
@@ -204,6 +206,7 @@ entries:
       subcontracting | what percent must I self-perform with my own crew | how much of the work must
       I do myself | can I hand most of the job to another company | can I just manage it and let
       subs do the work | is there a limit on subs | what is an ostensible subcontractor | can I sub
-      out all of it | what is the 25 percent rule
+      out all of it | what is the 25 percent rule | can my sub do 80 percent of the work | how much
+      must the prime perform
     words: >-
-      broker, middleman, outsource, similarly situated, everything, entire, house
+      broker, middleman, outsource, similarly situated, everything, entire

@@ -13,7 +13,8 @@ entries:
       between $100k and $250k | value says not stated | how do I know what the job is worth | can I
       see the government estimate | how big is the project | why will they not say what the job pays
       | it says between $250k and $500k | no dollar amount on the listing | where do I find the
-      budget | there is no price anywhere | how do I know if the job is my size
+      budget | there is no price anywhere | how do I know if the job is my size | it never says how
+      much money the job is | how much is the job worth
     words: >-
       bracket, hidden, secret, spend, ballpark
 
@@ -41,7 +42,8 @@ entries:
       can I bid over the magnitude range | my price is higher than the range | is the range a cap or
       maximum | bid below the range | range straddles the bond line | my estimate is above the top
       of the magnitude | do I have to bid inside the range | will I be rejected for bidding more
-      than the range | my number came in under the magnitude
+      than the range | my number came in under the magnitude | they say under $25k but it is a $40k
+      job | the range is too low for the work
     words: >-
       exceed, outside, within, ceiling, max, takeoff
 

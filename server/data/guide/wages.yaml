@@ -16,7 +16,8 @@ entries:
       painting covered by Davis-Bacon | what must I post on site | can I pay my guys what I pay now
       | do I have to pay more on a federal job | when does Davis-Bacon kick in | what do I have to
       pay my crew | is there a minimum job size for prevailing wage | is it prevailing wage on a
-      repair | what wages apply to a roof replacement
+      repair | what wages apply to a roof replacement | what dollar amount triggers Davis-Bacon |
+      the job is only $3k, do wage rules apply
     words: >-
       regular, usual, hour, poster, 1321, threshold, wages, labor
 
@@ -35,7 +36,7 @@ entries:
       for a roofer here | where do I look up what to pay my crew | how do I read the wage
       determination | which wage determination applies
     words: >-
-      journeyman, current, heavy, highway, residential, dollar
+      journeyman, current, heavy, highway, residential
 
   - id: independent-workers
     title: 1099 workers
@@ -48,7 +49,8 @@ entries:
     asks: >-
       my crew is 1099, does Davis-Bacon apply | independent contractors and prevailing wage | day
       labor, temps or piece rate workers | can I use 1099 guys | do 1099s go on the certified
-      payroll | can I pay by the square or a day rate
+      payroll | can I pay by the square or a day rate | if I call my workers subcontractors do the
+      wage rules apply
     words: >-
       freelance, w2, staffing, piecework
 
@@ -67,7 +69,7 @@ entries:
       what is form WH-347 | statement of compliance | how long do I keep payroll records | social
       security numbers on the payroll report | what paperwork comes with Davis-Bacon | how do I
       report wages | when is certified payroll due | do I send a payroll for a week with no work |
-      how do I fill out the WH-347 | who gets the certified payroll
+      how do I fill out the WH-347 | who gets the certified payroll | do I have to send in payroll
     words: >-
       timesheet, reporting, prove, software, lcptracker, file
 
@@ -81,7 +83,7 @@ entries:
     asks: >-
       can I pay my crew every two weeks | we run payroll biweekly or monthly | how often must I pay
       workers | do I have to pay weekly | payday is the 1st and 15th | can I keep my pay schedule |
-      must I pay every week
+      must I pay every week | does Davis-Bacon make me pay weekly
     words: >-
       paycheck, semimonthly, frequency, cycle, period
 
@@ -140,7 +142,8 @@ entries:
       that they do.
     asks: >-
       can I pay my helper less | apprentice rate | new guy or trainee at lower pay | can I pay
-      someone who is learning less | does my helper get the full rate | can I use apprentices
+      someone who is learning less | does my helper get the full rate | can I use apprentices | what
+      do I pay a helper on a Davis-Bacon job
     words: >-
       green, kid, student, summer, rookie, unskilled, ratio, teenager
 
@@ -171,7 +174,8 @@ entries:
       below that.
     asks: >-
       do I pay overtime | time and a half after 8 hours or 40 | can we work four tens | my crew will
-      work 50 hours a week | is fringe paid on overtime | extra pay for weekends or long days
+      work 50 hours a week | is fringe paid on overtime | extra pay for weekends or long days | how
+      is overtime figured with Davis-Bacon
     words: >-
       45, 60, saturday, double, shift
 

@@ -3,9 +3,9 @@ import {readUsd} from '@bidfinder/core/money';
 const UNIT = String.raw` ?(?:k|grand|thousand|million|mil|mm?)\b`;
 const NUMBER = String.raw`\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d?)?|\d{1,10}(?:\.\d{1,3})?`;
 
-/** A number counts as money with a sign, a unit or thousands commas, or as a long round figure. */
+/** A number counts as money with a sign, a unit or thousands commas, or as a long round figure. "60 mil" is a thickness. */
 export const AMOUNT = new RegExp(
-  String.raw`(?:\$|\busd) ?(?:${NUMBER})(?:${UNIT})?|(?<![\w.,-])(?!401 ?k)(?:(?:${NUMBER})(?:${UNIT}| dollars)|(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,7}000)\b(?! ?(?:sq|sf|square|f[eo]*t|lf|btu)))`,
+  String.raw`(?:\$|\busd) ?(?:${NUMBER})(?:${UNIT})?|(?<![\w.,-])(?!401 ?k|\d{2,3} ?(?:mil|mm)\b)(?:(?:${NUMBER})(?:${UNIT}| dollars)|(?:\d{1,3}(?:,\d{3}){1,3}|\d{1,7}000)\b(?! ?(?:sq|sf|square|f[eo]*t|lf|btu)))`,
   'gi',
 );
 
@@ -48,22 +48,38 @@ export const withDigits = (text: string): string =>
     return `${count} ${unit}`;
   });
 
+/** In "100-250k" the unit serves both ends. */
+const RANGE =
+  /\b(\d{1,3})(k|m)?(?: ?[-–] ?|(?<=between \$?\d{1,3}) and | to )\$?(\d{1,3})(k|m)\b/gi;
 const LIMIT_BEFORE =
   /\b(?:limit|capacity|line|can (?:only )?(?:get )?bond(?:ed)?|bonded|bondable|bond me|approved(?: me)?|good for|max(?:ed)? out)(?: (?:is|of|for|up|to|at|only|about|around|just))* $/i;
 const LIMIT_AFTER =
   /^ (?:(?:in|of|single|job|bond|bonding) )*(?:limit|capacity|bonding(?! (?:needed|required|on|for|req)))\b/i;
-const NO_PRICE_AFTER = /^ ?(?:an?|per|\/) ?(?:hour|hr|day)\b/i;
+const NO_PRICE_BEFORE =
+  /\b(?:(?:bond|guarantee|premium|revenue) (?:is|was|of)|we (?:do|did|gross)) $/i;
+const NO_PRICE_AFTER =
+  /^ ?(?:(?:an?|per|\/) ?(?:hour|hr|day|week)|(?:in )?(?:sales|revenue|insurance|liability|bid bond))\b/i;
+/** A smaller amount is a wage or a fee. */
+const LEAST_PRICE_USD = 1000;
 
 /** The amounts in a question, told apart: prices of jobs, and the asker's bonding limit. */
 export function readStakes(typed: string): {pricesUsd: number[]; capacityUsd: number | null} {
-  const question = withDigits(typed);
+  const question = withDigits(typed).replace(
+    RANGE,
+    (_all, low, lowUnit, high, unit) => `${low}${lowUnit ?? unit} to ${high}${unit}`,
+  );
   const prices = new Set<number>();
   let capacityUsd: number | null = null;
   for (const {usd, written, start} of findAmounts(question)) {
+    const before = question.slice(0, start);
     const after = question.slice(start + written.length);
-    if (LIMIT_BEFORE.test(question.slice(0, start)) || LIMIT_AFTER.test(after)) {
+    if (LIMIT_BEFORE.test(before) || LIMIT_AFTER.test(after)) {
       capacityUsd = usd;
-    } else if (usd > 0 && !NO_PRICE_AFTER.test(after)) {
+    } else if (
+      usd >= LEAST_PRICE_USD &&
+      !NO_PRICE_BEFORE.test(before) &&
+      !NO_PRICE_AFTER.test(after)
+    ) {
       prices.add(usd);
     }
   }

@@ -13,10 +13,9 @@ import type {StoredJob} from '../notices/job-store';
 import {findSteps} from '../registration/steps';
 import {latestAnswers} from '../scorecards/latest-answers';
 import type {Entry} from './guide';
-import {findBidTopic, readingsOf, type BidTopic} from './search/bid-topics';
+import {searchBid, type BidReading} from './search/bid-search';
 import {searchGuide} from './search/guide-search';
-import {coversAll, type Match} from './search/matcher';
-import {searchPackage, type Found} from './search/package-search';
+import type {Match} from './search/matcher';
 import {toPackage, type Package} from './search/passages';
 import {exchangesOf, type Exchange, type Thread} from './threads';
 
@@ -29,12 +28,7 @@ type Asked = {
 };
 
 /** The pinned bid, as this contractor stands to it. */
-export type Pinned = Situation & {
-  bid: BidDetail;
-  scorecard: Answers | null;
-  topic: BidTopic | null;
-  passages: Found[];
-};
+export type Pinned = Situation & BidReading & {bid: BidDetail; scorecard: Answers | null};
 
 /** All that an answer may rest on, whichever engine writes it. */
 export type Evidence = Pick<Asked, 'account' | 'question' | 'now'> & {
@@ -48,17 +42,6 @@ export type Reply = {text: string; sources: CoachSource[]};
 
 /** Ten messages. */
 const EXCHANGES_REMEMBERED = 5;
-
-/** How solicitations put each topic, for when the question's own words find nothing. */
-const SEARCHES: Partial<Record<BidTopic, string>> = {
-  scope: 'scope: work consists, project is to',
-  siteVisit: 'site visit',
-  questionsDue: 'questions due',
-  performance: 'period of performance calendar days',
-  liquidatedDamages: 'liquidated damages',
-  submission: 'submit offer by email',
-  value: 'magnitude',
-};
 
 const packages = new LRUCache<string, Package>({
   maxSize: 16_000_000,
@@ -76,34 +59,6 @@ async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promis
   const pack = packages.get(key) ?? toPackage(await readablePages(db, job));
   packages.set(key, pack);
   return pack;
-}
-
-function readAbout(
-  pack: Package,
-  {question, history, guide}: Omit<Evidence, 'pinned'>,
-): Pick<Pinned, 'topic' | 'passages'> {
-  const readings = readingsOf(
-    question,
-    history.map(exchange => exchange.question),
-  );
-  const asked = findBidTopic(readings);
-  const searches = readings.map(text => searchPackage(pack, text));
-  const answering = searches.find(found => found[0]?.answers);
-  // A passage or rule that answers the whole question beats a fact that answers part of it.
-  if (!asked || (!asked.isWhole && (answering || coversAll(guide[0])))) {
-    return {topic: null, passages: answering ?? searches[0]!};
-  }
-  const {topic} = asked;
-  const standard = SEARCHES[topic];
-  if (!standard || (answering && topic !== 'scope')) {
-    return {topic, passages: answering ?? searches[0]!};
-  }
-  // Where a passage settles a fact, the facts reader has it already, so these are only leads.
-  const passages = searchPackage(pack, standard).map(found => ({
-    ...found,
-    answers: found.answers && topic === 'scope',
-  }));
-  return {topic, passages};
 }
 
 export async function gatherEvidence(
@@ -137,7 +92,7 @@ export async function gatherEvidence(
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...readAbout(await packageOf(db, job, bid), general),
+      ...searchBid(await packageOf(db, job, bid), bid.title, general),
     },
   };
 }

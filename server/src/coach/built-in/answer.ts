@@ -13,6 +13,7 @@ const DO_NOT_KNOW =
 
 /** A rule that accounts for less of a question about a bid is more often a stray match than a help. */
 const RELEVANT_COVERAGE = 0.6;
+const PARTS_WHEN_SEVERAL = 2;
 
 const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general)\b/i;
@@ -23,14 +24,22 @@ function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choi
   const general = answerFromGuide(entry ? [entry] : [], evidence);
   const asksMeaning = ASKS_MEANING.test(question);
   const isClose = fit === 'certain' || fit === 'close';
-  if (!entry?.citation && (fit === 'certain' || (isClose && !pinned.topic))) {
+  const topics = pinned.topic ? [pinned.topic, ...pinned.alsoAsked] : pinned.alsoAsked;
+  if (!entry?.citation && (fit === 'certain' || (isClose && topics.length === 0))) {
     return general;
   }
-  if (pinned.topic) {
-    const meaning = asksMeaning && entry?.citation ? general : [];
-    return [...meaning, ...BID_ANSWERS[pinned.topic](pinned, question)];
-  }
   const passage = quoteBestPassage(pinned);
+  const told = topics.flatMap(topic =>
+    BID_ANSWERS[topic](topic === pinned.topic ? pinned : {...pinned, passages: []}, question)
+      .filter(Boolean)
+      .slice(0, topics.length > 1 ? PARTS_WHEN_SEVERAL : undefined),
+  );
+  if (pinned.topic) {
+    return [...(asksMeaning && entry?.citation ? general : []), ...told];
+  }
+  if (told.length > 0) {
+    return passage ? [passage, ...told] : [...told, notFound(pinned, 'more than that')];
+  }
   if (isClose && (asksMeaning || entry?.sameOnEveryBid)) {
     return [...general, passage];
   }

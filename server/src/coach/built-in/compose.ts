@@ -18,12 +18,15 @@ export const bullets = (lines: string[]): string => lines.map(line => `• ${lin
 export const plain = (text: string, length = 120): string =>
   shorten(text.replace(/\*/g, ''), length);
 
+const unsaid = (paragraph: string, said: string): string =>
+  sentences(...paragraph.split(/(?<=\.) /).filter(sentence => !said.includes(sentence)));
+
 /** Joins the parts, most important first, and leaves out those that would make the answer too long. */
 export function compose(parts: Part[]): Reply {
   let text = '';
   const sources = new Map<string, CoachSource>();
   for (const part of parts) {
-    const next = typeof part === 'string' ? {text: part, sources: []} : part;
+    const next = typeof part === 'string' ? {text: unsaid(part, text), sources: []} : part;
     if (!next) {
       continue;
     }

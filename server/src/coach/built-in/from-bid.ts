@@ -4,7 +4,6 @@ import {bondOutlook} from '@bidfinder/core/bond-outlook';
 import {checklistFor} from '@bidfinder/core/checklist';
 import {hasPassed} from '@bidfinder/core/fact-words';
 import {endingOf, whyNoOffers} from '@bidfinder/core/known-bid';
-import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
 import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard';
 import {evidenceFor} from '@bidfinder/core/scorecard-evidence';
 import {describeSetAside} from '@bidfinder/core/set-asides';
@@ -12,7 +11,7 @@ import {formatDay, localDay} from '@bidfinder/core/time';
 import {sourceOfQuote, type Pinned} from '../evidence';
 import type {BidTopic} from '../search/bid-topics';
 import {bullets, plain, sentences, type Part} from './compose';
-import {describeContacts, notFound, quote, quoteBestPassage, whatIsUnread} from './from-documents';
+import {describeContacts, notFound, quoteBestPassage, whatIsUnread} from './from-documents';
 import {inGeneral, tellBonds, tellFact, tellSiteVisit, todayOf} from './from-facts';
 
 const AMENDMENTS_LISTED = 3;
@@ -27,14 +26,12 @@ function deadline(pinned: Pinned): string {
 }
 
 function scope(pinned: Pinned): Part[] {
-  const {title, agency, description} = pinned.bid;
-  const source = {documentId: NOTICE_DOCUMENT_ID, name: 'Notice', page: null};
-  const opening = description.trim().slice(0, 500);
+  const {title, agency} = pinned.bid;
+  const passage = quoteBestPassage(pinned);
   return [
     `**${plain(title)}**, for ${plain(agency)}.`,
-    quoteBestPassage(pinned) ??
-      (opening ? quote({source, quote: opening}) : notFound(pinned, 'a scope of work')),
-    'Read the whole statement of work and any drawings before you price it.',
+    passage ?? notFound(pinned, 'a description of the work'),
+    passage && 'Read the whole statement of work and any drawings before you price it.',
   ];
 }
 

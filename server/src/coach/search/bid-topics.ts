@@ -17,12 +17,22 @@ export type BidTopic =
   | 'fit'
   | 'documents';
 
+type TopicsAsked = {
+  topics: BidTopic[];
+  /** They account for all of the question. */
+  isWhole: boolean;
+  /** The clauses that ask for something else. */
+  rest: string;
+};
+
 type Asks = {topic: BidTopic; asks: string[]};
 
 const LEAST = {coverage: 0.75, score: 0.45};
-/** A clause has to name its topic, or "I'm a small roofer" would ask about set-asides. */
-const LEAST_CLAUSE_WEIGHT = 1.4;
-const CLAUSE_BREAK = /[,;.?!] |\b(?:and|but|so|because|if)\b/i;
+const MOST_TOPICS = 3;
+const CLAUSE_BREAK = /[,;.!] |(?<=\?) |\b(?:and|also|but|so|because)\b/i;
+/** Only a clause that asks counts, or "I'm a small roofer" would be about set-asides. */
+const ASKS =
+  /^ *(?:wh[aeioy]|wat|how|(?:is|are|am|do|does|did|can|could|will|would|should|any)\b)|\?$|\b(?:wonder|know if)/i;
 const BY_QUESTION_WORD: Partial<Record<string, BidTopic>> = {
   when: 'deadline',
   where: 'place',
@@ -38,16 +48,9 @@ const matchTopics = lazily(() =>
   ),
 );
 
-function matchWhole(text: string): Match<Asks> | undefined {
+function matchTopic(text: string): Match<Asks> | undefined {
   const [best] = matchTopics()(queryOf(text));
   return best && best.coverage >= LEAST.coverage && best.score >= LEAST.score ? best : undefined;
-}
-
-function matchClause(question: string): Match<Asks> | undefined {
-  return question
-    .split(CLAUSE_BREAK)
-    .flatMap(clause => matchWhole(clause) ?? [])
-    .find(({weight}) => weight >= LEAST_CLAUSE_WEIGHT);
 }
 
 function isFollowUp(question: string): boolean {
@@ -65,15 +68,28 @@ export function readingsOf(question: string, earlier: string[]): string[] {
   return before && isFollowUp(question) ? [`${before} ${question}`, question] : [question];
 }
 
-/** Which of a bid's own fields or facts is asked for, by the whole question or else by one clause of it. */
-export function findBidTopic(readings: string[]): {topic: BidTopic; isWhole: boolean} | null {
+/** Which of a bid's own fields or facts are asked for, by the whole question or by its clauses. */
+export function findBidTopics(readings: string[]): TopicsAsked {
   const question = readings.at(-1)!;
-  const whole = readings.map(matchWhole).find(Boolean);
-  const match = whole ?? matchClause(question);
-  if (match) {
-    return {topic: match.item.topic, isWhole: coversAll(whole)};
+  if (readings.length === 1 && termsIn(question).length === 0) {
+    const topic = BY_QUESTION_WORD[hintsOf(wordsOf(question))[0] ?? ''] ?? 'scope';
+    return {topics: [topic], isWhole: true, rest: ''};
   }
-  return readings.length === 1 && termsIn(question).length === 0
-    ? {topic: BY_QUESTION_WORD[hintsOf(wordsOf(question))[0] ?? ''] ?? 'scope', isWhole: true}
-    : null;
+  const clauses = question
+    .split(CLAUSE_BREAK)
+    .filter(clause => ASKS.test(clause) && termsIn(clause).length > 0)
+    .map(clause => ({clause, match: matchTopic(clause)}));
+  const topics = [...new Set(clauses.flatMap(({match}) => match?.item.topic ?? []))];
+  const whole = readings.map(matchTopic).find(Boolean);
+  if (whole && topics.length < 2) {
+    return {topics: [whole.item.topic], isWhole: coversAll(whole), rest: ''};
+  }
+  return {
+    // Only the first topic gets passages, and the scope cannot do without.
+    topics: topics
+      .sort((a, b) => Number(b === 'scope') - Number(a === 'scope'))
+      .slice(0, MOST_TOPICS),
+    isWhole: topics.length > 1 && clauses.every(({match}) => coversAll(match)),
+    rest: clauses.flatMap(({clause, match}) => (match ? [] : clause)).join(', '),
+  };
 }

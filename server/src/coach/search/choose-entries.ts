@@ -11,11 +11,12 @@ export type Choice = {
 
 const CLOSE_SCORE = 0.6;
 const LIKELY_SCORE = 0.42;
+const NAMES_A_CRIME_FROM = 0.28;
 /** Weights. A question that names nothing of federal work has to match better. */
 const IN_FIELD = {likely: 2.6, nearest: 1.4};
-const OUTSIDE = {likely: 3.2, nearest: 2.1};
+const OUTSIDE = {likely: 3.4, nearest: 2.1};
 /** The less sure the first entry is, the further behind a second may be. */
-const TIE_FROM = {certain: Infinity, close: 0.92, likely: 0.82, nearest: 0.7};
+const TIE_FROM = {certain: Infinity, close: 0.9, likely: 0.78, nearest: 0.7};
 /** An entry further behind is still added when it accounts for a telling word that the first does not. */
 const ADDS_MORE = {share: 0.6, weight: 2};
 
@@ -31,7 +32,10 @@ function fitOf({score, weight}: Match<Entry>, likelyWeight: number): Choice['fit
   return score >= LIKELY_SCORE || weight >= likelyWeight ? 'likely' : 'nearest';
 }
 
-export function chooseEntries([best, ...others]: Match<Entry>[], question: string): Choice {
+export function chooseEntries(matches: Match<Entry>[], question: string): Choice {
+  const [best, ...others] = matches.filter(
+    ({item, score}) => item.subject !== 'refusals' || score >= NAMES_A_CRIME_FROM,
+  );
   const limits = isInField(question) ? IN_FIELD : OUTSIDE;
   const fit = best ? fitOf(best, limits.likely) : 'nearest';
   if (!best || (fit === 'nearest' && best.weight < limits.nearest)) {

@@ -18,12 +18,13 @@ export type Match<T> = {
 type Wording = {asks: string[]; words?: string; text?: string};
 
 /** A term's use in one ask counts 1. */
-const USE_IN_WORDS = 1.3;
+const USE_IN_WORDS = 1;
 const USE_IN_TEXT = 0.3;
-const USES_FOR_HALF_STRENGTH = 0.55;
+const USES_FOR_HALF_STRENGTH = 0.45;
 
-const HINT = 0.2;
-const MINOR_TERM = 0.4;
+const HINT = 0.25;
+const MINOR_TERM = 0.45;
+const FIELD_TERM = 1.25;
 const UNKNOWN_TERM = 0.45;
 const LIKENESS_SHARE = 0.4;
 const NEARLY_ALL = 0.93;
@@ -31,13 +32,14 @@ const NEARLY_ALL = 0.93;
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 function importanceOf(term: string): number {
-  const {hints, weak, trades} = language();
+  const {hints, weak, trades, field} = language();
   if (hints.has(term)) {
     return HINT;
   }
-  return term === MONEY || weak.has(term) || trades.has(term) || /^\d\d?$/.test(term)
-    ? MINOR_TERM
-    : 1;
+  if (term === MONEY || weak.has(term) || trades.has(term) || /^\d\d?$/.test(term)) {
+    return MINOR_TERM;
+  }
+  return field.has(term) ? FIELD_TERM : 1;
 }
 
 function termSet(text = ''): Set<string> {
