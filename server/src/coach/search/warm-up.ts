@@ -1,6 +1,6 @@
 import {lazily} from '../data-files';
 import {allEntries} from '../guide';
-import {findBidTopic} from './bid-topics';
+import {findBidTopics} from './bid-topics';
 import {searchGuide} from './guide-search';
 import {searchPackage} from './package-search';
 import {toPackage} from './passages';
@@ -10,6 +10,6 @@ export const warmUp = lazily(() => {
   const question = 'when do I submit a bond for the site visit';
   const source = {documentId: 'guide', name: 'Guide', page: null};
   searchGuide(question);
-  findBidTopic([question]);
+  findBidTopics([[question]]);
   return searchPackage(toPackage(allEntries().map(({text}) => ({source, text}))), question);
 });
