@@ -10,6 +10,6 @@ export const warmUp = lazily(() => {
   const question = 'when do I submit a bond for the site visit';
   const source = {documentId: 'guide', name: 'Guide', page: null};
   searchGuide(question);
-  findBidTopics([[question]]);
+  findBidTopics([question]);
   return searchPackage(toPackage(allEntries().map(({text}) => ({source, text}))), question);
 });
