@@ -29,6 +29,12 @@ body,
 #root {
   display: flex;
 }
+/* Under `display: none` the list's rows measure nothing, and it draws them all to fill itself. */
+#root [style*='display: none']:has(#bid-list) {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
 #bid-list div {
   reading-flow: source-order;
 }

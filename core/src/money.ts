@@ -30,9 +30,13 @@ export function readUsd(text: string): number | null {
   return usd <= MAX_USD ? usd : null;
 }
 
+/** `toLocaleString` does the same, far too slowly for a list. */
+export function withCommas(digits: string): string {
+  return digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+}
+
 export function formatUsd(usd: number): string {
-  const digits = usd.toFixed(Number.isInteger(usd) ? 0 : 2);
-  return `$${digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',')}`;
+  return `$${withCommas(usd.toFixed(Number.isInteger(usd) ? 0 : 2))}`;
 }
 
 /** Millions are shortened only where no digit is lost. */

@@ -1,4 +1,5 @@
 import type {Bid} from './api/bids';
+import {withCommas} from './money';
 
 type Placed = Pick<Bid, 'popCity' | 'popState' | 'popCountry' | 'placedBy'>;
 
@@ -15,5 +16,5 @@ export function describeMiles(miles: number, {placedBy}: Pick<Bid, 'placedBy'>):
   if (miles < 1) {
     return placedBy === 'text' ? 'nearby' : 'under 1 mi';
   }
-  return `${placedBy === 'text' ? 'about ' : ''}${Math.round(miles).toLocaleString('en-US')} mi`;
+  return `${placedBy === 'text' ? 'about ' : ''}${withCommas(miles.toFixed())} mi`;
 }

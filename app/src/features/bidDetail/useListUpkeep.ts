@@ -5,13 +5,11 @@ import {listSlice} from '../../store/listSlice';
 import {findCachedBid} from '../bids/bidsApi';
 import {queryClient} from '../cache/queryClient';
 
-/** Keeps the Bids list in step with an open bid. It waits for `ready`, since the list redraws. */
-export function useListUpkeep({jobId, noticeId, postedAt, valueUsd}: Bid, ready: boolean): void {
+/** Keeps the Bids list in step with an open bid. */
+export function useListUpkeep({jobId, noticeId, postedAt, valueUsd}: Bid): void {
   useEffect(() => {
-    if (ready) {
-      void remember(listSlice.actions.opened({jobId, postedAt}));
-    }
-  }, [ready, jobId, postedAt]);
+    void remember(listSlice.actions.opened({jobId, postedAt}));
+  }, [jobId, postedAt]);
 
   // On leaving, a value that was only just read from the documents goes on the card.
   useEffect(

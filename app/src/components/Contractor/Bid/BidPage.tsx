@@ -1,5 +1,5 @@
 import type {Situation} from '@bidfinder/core/known-bid';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useListUpkeep} from '../../../features/bidDetail/useListUpkeep';
 import type {ContractorRoutes} from '../../../types/routes';
@@ -22,27 +22,15 @@ type Props = {situation: Situation; state: BidState; params: ContractorRoutes['B
 
 const TASKS = {Scorecard: ScorecardFlow, ScorecardHistory, Checklist};
 
-/** false for the first frame, which then holds only the header and shows at once. */
-function usePainted(): boolean {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => setPainted(true));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return painted;
-}
-
 export function BidPage({situation, state, params}: Props): ReactElement {
-  const {detail, query} = state;
   const layout = useBidLayout();
-  const painted = usePainted();
+  // The first frame holds what the card knows, and the rest follows without holding it up.
+  const detail = useDeferredValue(state.detail ?? null, null);
   const {tab, setTab, task, passage, prefill, openPassage, moves} = usePanes(params);
-  useListUpkeep(situation.bid, painted);
+  useListUpkeep(situation.bid);
 
   const Task = task && TASKS[task];
-  const waiting = <Waiting query={query} />;
+  const waiting = <Waiting query={state.query} />;
   const hasRoomForTask = layout.columns > 1 && !layout.short;
   const hasFooter = layout.columns === 1 && tab === 'Overview' && !task;
   return (
@@ -57,21 +45,22 @@ export function BidPage({situation, state, params}: Props): ReactElement {
           tab={tab}
           onTab={setTab}
           overview={
-            painted && (
-              <Overview situation={situation} state={state} onOpen={openPassage} {...layout} />
-            )
+            <Overview
+              situation={situation}
+              state={state}
+              detail={detail}
+              onOpen={openPassage}
+              {...layout}
+            />
           }
           task={Task && <Task situation={situation} state={state} />}
-          documents={
-            painted && (detail ? <DocumentsPane bid={detail} passage={passage} /> : waiting)
-          }
+          documents={detail ? <DocumentsPane bid={detail} passage={passage} /> : waiting}
           coach={
-            painted &&
-            (detail ? (
+            detail ? (
               <BidCoach bid={detail} prefill={prefill} onOpenPassage={openPassage} />
             ) : (
               waiting
-            ))
+            )
           }
         />
       </BesideContext>

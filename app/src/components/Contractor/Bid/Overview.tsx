@@ -1,3 +1,4 @@
+import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Situation} from '@bidfinder/core/known-bid';
 import type {Passage} from '@bidfinder/core/passages';
 import type {ReactElement} from 'react';
@@ -19,12 +20,12 @@ import {QuotedFacts} from './QuotedFacts';
 type Props = BidLayout & {
   situation: Situation;
   state: BidState;
+  detail: BidDetail | null;
   onOpen: (passage: Passage) => void;
 };
 
-export function Overview({situation, state, columns, short, onOpen}: Props): ReactElement {
-  const {detail, query} = state;
-  const connected = useOnline() && !query.isError;
+export function Overview({situation, state, detail, columns, short, onOpen}: Props): ReactElement {
+  const connected = useOnline() && !state.query.isError;
   const scorecard = <ScorecardCard situation={situation} brief={columns === 1 || short} />;
   return (
     <>

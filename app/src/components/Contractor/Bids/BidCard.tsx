@@ -1,4 +1,4 @@
-import type {News} from '@bidfinder/core/bid-news';
+import {newsOf} from '@bidfinder/core/bid-news';
 import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/deadline';
 import {endingOf} from '@bidfinder/core/known-bid';
 import {formatRange} from '@bidfinder/core/money';
@@ -11,6 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {corners, palette} from '../../../constants/theme';
+import {useDeviceState} from '../../../store/deviceStore';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 import {colorOf, Txt} from '../../ui/Txt';
@@ -19,7 +20,7 @@ import type {CardEntry} from './listRows';
 
 type Props = {
   entry: CardEntry;
-  news: News | null;
+  lastLook: string | undefined;
   result: Verdict['result'] | undefined;
   sample: boolean;
   now: number;
@@ -28,13 +29,15 @@ type Props = {
 
 export const BidCard = memo(function Card({
   entry: {bid, miles},
-  news,
+  lastLook,
   result,
   sample,
   now,
   zone,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  // Read here, so that opening a bid redraws its card and not the list.
+  const news = useDeviceState(({list}) => newsOf(bid, lastLook, list.opened[bid.jobId]));
   const ending = endingOf(
     {status: 'active', sample, facts: null, amendments: [], ...bid},
     now,

@@ -1,5 +1,4 @@
 import {arrange, groupList, toEntries} from '@bidfinder/core/bid-list';
-import {newsOf} from '@bidfinder/core/bid-news';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -37,13 +36,14 @@ import {showSuccess} from '../../../utils/toasts';
 
 /** On a shorter screen, or with large text, the header scrolls away with the list. */
 const ROOM_FOR_FIXED_HEADER = 540;
+/** The phones' own default. A browser's is twice that, which slows each change of radius or sort. */
+const DRAW_DISTANCE = 250;
 const NO_ANCHORING = {disabled: true};
 
 export function BidsScreen(): ReactElement {
   const {trade, lat, lon, radiusMiles: radius} = useContractor();
   const sort = useDeviceState(state => state.list.sort);
   const hideReserved = useDeviceState(state => state.list.hideReserved);
-  const opened = useDeviceState(state => state.list.opened);
   const [search, setSearch] = useState('');
   const [savedOnly, setSavedOnly] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
@@ -90,11 +90,10 @@ export function BidsScreen(): ReactElement {
   function contentOf(row: ListRow): ReactElement {
     if ('bid' in row) {
       const {bid} = row;
-      const news = newsOf(bid, lastLook, opened[bid.jobId]);
       return (
         <BidCard
           entry={row}
-          news={news}
+          lastLook={lastLook}
           result={scorecards.get(bid.jobId)?.result}
           sample={bid.sample ?? list?.sample ?? false}
           now={now}
@@ -142,6 +141,7 @@ export function BidsScreen(): ReactElement {
         ref={scroller}
         CellRendererComponent={ListCell}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={({item}) => <View style={styles.row}>{contentOf(item)}</View>}
