@@ -1,6 +1,6 @@
 /* eslint-env jest */
-import {fireEvent, screen} from '@testing-library/react-native';
-import {ScrollView, TextInput} from 'react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, ScrollView, TextInput} from 'react-native';
 import {arriveAt, launchAsContractor, tap, type} from '../support/phone';
 
 test('a registration step keeps its notes above the keyboard, and is marked done', async () => {
@@ -20,6 +20,12 @@ test('a registration step keeps its notes above the keyboard, and is marked done
   const [{y}] = ScrollView.prototype.scrollTo.mock.lastCall;
   expect(y).toBeLessThanOrEqual(top);
   expect(y + roomLeft).toBeGreaterThan(top + height);
+
+  const sideways = {endCoordinates: {screenY: 181, height: 209}};
+  await act(async () => DeviceEventEmitter.emit('keyboardWillShow', sideways));
+  expect(screen.queryByText('Step 1 of 7')).toBeNull();
+  await act(async () => DeviceEventEmitter.emit('keyboardWillHide', sideways));
+  expect(screen.getByText('Step 1 of 7')).toBeVisible();
 
   await tap('Mark done');
   await arriveAt('Registration', '1/7');

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {column, PAGE_MARGIN, palette} from '../../constants/theme';
+import {useTypingSideways} from '../../hooks/useTypingSideways';
 
 type Props = {
   header?: ReactNode;
@@ -26,6 +27,7 @@ const ROOM_FOR_A_HINT = 48;
 /** Every screen's frame. It keeps content clear of the keyboard, the notch and the home bar. */
 export function Page({header, footer, fixed, children}: Props): ReactElement {
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const typingSideways = useTypingSideways();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
 
@@ -44,7 +46,7 @@ export function Page({header, footer, fixed, children}: Props): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {header}
+      {!typingSideways && header}
       <SafeAreaView
         edges={aboveTabs ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={styles.body}>

@@ -25,6 +25,11 @@ const CREDITS: Link[] = [
   },
   {title: 'US Census Bureau', detail: 'ZIP area coordinates', url: 'https://www.census.gov'},
   {
+    title: '© OpenStreetMap contributors',
+    detail: 'Time zone borders, under the ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
     title: 'Poppins',
     detail: 'The typeface, under the SIL Open Font License 1.1',
     url: 'https://github.com/itfoundry/Poppins',
