@@ -37,6 +37,15 @@ const AREAS: ((api: Api, services: Services) => Promise<void>)[] = [
   legalRoutes,
 ];
 
+function logEachReply(api: Api): void {
+  api.addHook('onResponse', async ({log, method, routeOptions}, {statusCode, elapsedTime}) => {
+    log.debug(
+      {method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime)},
+      'Answered',
+    );
+  });
+}
+
 export async function buildApp(services: Services): Promise<Api> {
   const {settings, clock} = services;
   const api = Fastify({
@@ -63,16 +72,9 @@ export async function buildApp(services: Services): Promise<Api> {
     }
     done();
   });
-  api.addHook('onResponse', (request, reply, done) => {
-    const line = {
-      method: request.method,
-      route: request.routeOptions.url,
-      status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    };
-    request.log.debug(line, 'Answered');
-    done();
-  });
+  if (settings.logLevel === 'debug') {
+    logEachReply(api);
+  }
   requireAccess(api, services);
   await publishOpenApi(api);
   for (const area of AREAS) {

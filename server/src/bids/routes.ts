@@ -20,26 +20,35 @@ function readArea({lat, lon, radius: text}: BidQuery): Omit<ListQuery, 'nowMs'> 
   return {from, radius};
 }
 
-function sendJson(reply: FastifyReply, body: Buffer, encoding: Encoding | null): void {
-  if (encoding) {
-    reply.header('content-encoding', encoding);
+/** Most bodies are at hand, and sending those without a promise is measurably quicker. */
+function sendJson(
+  reply: FastifyReply,
+  body: Buffer | Promise<Buffer>,
+  encoding: Encoding | null,
+): void {
+  const send = (bytes: Buffer): void => {
+    if (encoding) {
+      reply.header('content-encoding', encoding);
+    }
+    void reply.type('application/json; charset=utf-8').send(bytes);
+  };
+  if (body instanceof Promise) {
+    body.then(send, error => reply.send(error));
+  } else {
+    send(body);
   }
-  void reply.type('application/json; charset=utf-8').send(body);
 }
 
-async function sendWhole(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  list: WholeList,
-): Promise<void> {
+function sendWhole(request: FastifyRequest, reply: FastifyReply, list: WholeList): void {
   const {etag} = list;
   reply.headers({etag, 'cache-control': 'no-cache', vary: 'accept-encoding'});
   // A proxy may drop or add the W/ in front.
   if (request.headers['if-none-match']?.includes(etag.slice(2))) {
-    return reply.code(304).send();
+    void reply.code(304).send();
+    return;
   }
   const encoding = chooseEncoding(request.headers['accept-encoding'], ['br', 'gzip']);
-  sendJson(reply, await list.bodyIn(encoding), encoding);
+  sendJson(reply, list.bodyIn(encoding), encoding);
 }
 
 export async function bidRoutes(api: Api, services: Services): Promise<void> {
@@ -93,7 +102,7 @@ export async function bidRoutes(api: Api, services: Services): Promise<void> {
         done();
       },
     },
-    async (request, reply) => {
+    (request, reply) => {
       const {from, radius} = readArea(request.query);
       // An empty list would be taken, and cached, for "no bids".
       if (!served.ready && served.list.revision === 0) {
@@ -107,11 +116,10 @@ export async function bidRoutes(api: Api, services: Services): Promise<void> {
         const accepted =
           body.length < SMALLEST_WORTH_COMPRESSING ? undefined : request.headers['accept-encoding'];
         const encoding = chooseEncoding(accepted, ['gzip']);
-        sendJson(reply, encoding ? await gzipQuickly(body) : body, encoding);
+        sendJson(reply, encoding ? gzipQuickly(body) : body, encoding);
       } else {
-        await sendWhole(request, reply, wholeList(list, freshness(), nowMs));
+        sendWhole(request, reply, wholeList(list, freshness(), nowMs));
       }
-      return reply;
     },
   );
 }

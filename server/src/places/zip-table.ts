@@ -12,6 +12,3 @@ export function findZip(zip: string): ZipPlace | undefined {
 }
 
 export const timeZoneOfZip = ({zip}: ZipPlace): string => rowsFor(zipLines(), zip)[0]![5]!;
-
-/** Every row: ZIP, latitude, longitude, city, state and time zone. */
-export const zipRows = (): string[][] => zipLines().map(line => line.split('\t'));

@@ -5,7 +5,8 @@ import {readLines, readNameList} from '../../src/places/data-files';
 import {locate} from '../../src/places/locate';
 import {requireZip} from '../../src/places/require-zip';
 import {placeKey} from '../../src/places/spelling';
-import {findZip, isMilitaryMail, timeZoneOfZip, zipRows} from '../../src/places/zip-table';
+import {findZip, isMilitaryMail, timeZoneOfZip} from '../../src/places/zip-table';
+import {zipRows} from '../support/zips';
 
 test('PO boxes, bases, territories and zone borders have the right town and time zone', () => {
   const known = [
