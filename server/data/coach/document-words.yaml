@@ -58,7 +58,7 @@
 
 # The firm and its people
 - subcontractor, sub, subcontract, sub out, farm out
-- self perform, do myself, do ourselves, own forces, own crew, in house > own organization, limitations on subcontracting
+- self perform, do myself, do ourselves, own forces, own crew, in house > own organization, limitations on subcontracting, perform at least, own employees
 - joint venture, jv, teaming, team up, partner, mentor protege
 - crew, guy, worker, employee, personnel, staff, tech, technician, people
 - superintendent, foreman, supervisor, super
@@ -94,7 +94,7 @@
 - key, keycard, key card, door code
 - break room, lunch, cafeteria
 - escort, escorted, chaperone > accompanied
-- security clearance, secret clearance, clearance > classified
+- security clearance, secret clearance > classified
 - working hours, work hours, duty hours, business hours, start time > work schedule, hours of
 - hours, what time > work schedule
 - weekend, saturday, sunday > monday through friday, monday friday, monday thru friday, weekday
@@ -103,7 +103,8 @@
 - occupied, occupant, vacant, unoccupied, tenant, empty, in the building, in use, moved out, stay open > occupancy, remain open, remain operational
 - park, parking
 - truck, van, vehicle, car
-- store, storage, staging, stage, laydown, lay down, conex, stockpile
+- store, storage, staging, stage, laydown, lay down, stockpile
+- conex, job box, gang box > staging area, storage area, storage of materials, staged
 - trailer, field office, job shack, site office
 - toilet, restroom, bathroom, porta potty, porta john, portable toilet, latrine > sanitary facilities
 - power, electricity, electric, plug in > utility
@@ -141,7 +142,7 @@
 - measure, measurement, field verify, takeoff, take off > verify
 - furnish, supply, provide
 - government furnished, owner furnished, gfe, gfp, government supply, government provide, they supply, they furnish
-- equipment > property, tools
+- equipment, gear > property, tools
 - brand, manufacturer, make and model, oem, brand name > model, mfr, mfg
 - substitute, substitution, or equal, equivalent, different brand, another brand, other brand, aftermarket, alternative > other manufacturers, brand name
 - used parts, used equipment, refurbished, rebuilt, remanufactured, reconditioned, second hand, gray market
@@ -192,7 +193,7 @@
 - quantity, qty
 - invoice, bill, billing, payment request, get paid, pay app > wawf, ipp, payment
 - progress payment, draw, partial payment, monthly payment
-- retainage, retention, hold back, holdback, withhold > retain, no progress payments
+- retainage, retention, hold back, holdback, withhold > retain, progress payments
 - deposit, up front, upfront, down payment, advance payment
 - liquidated damages, lds, penalty, late fee, finish late
 - cancel, terminate, termination, fire me
@@ -234,13 +235,13 @@
 - drive, driving > vehicle
 
 # Forms of one word that have different stems
-- register, registration
+- register, registration, sign up, rsvp
 - comply, compliance, compliant
 - maintain, maintenance
 - qualify, qualification
 - describe, description
 - receive, receipt
-- respond, response
+- respond, response, answer
 - fail, failure
 - close, closure
 - enter, entry, entrance

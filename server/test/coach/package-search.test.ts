@@ -21,6 +21,7 @@ const JOB = packageOf([
   "Carry workers' compensation as state law requires.",
   'Fire alarm outages are disruptive. Outages are listed by the facility.',
   'Request each outage 14 days ahead.',
+  'Spare parts are important. Be registered to invoice.',
 ]);
 
 function answerTo(question) {
@@ -50,6 +51,8 @@ const CASES = [
   ],
   ['nor does the half of a question that refers back', 'say we find asbestos, who drains it', null],
   ['a shared stem is not a shared word', 'is there a generator', null],
+  ['nor is the stem of a synonym', 'can i use chinese parts', null],
+  ['a loosely related word is only a lead', 'do i need a license', null],
   ['a contents page answers nothing', 'is there signage', null],
   ['a measure is not answered without one', 'how thick is the pavement', null],
 ];

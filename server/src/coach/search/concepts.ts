@@ -1,11 +1,8 @@
 import {stemmer} from 'stemmer';
-import {isEveryday, placesOf, vocabulary} from './document-vocabulary';
+import {isEveryday, placesOf, vocabulary, wordingsOf, type Wording} from './document-vocabulary';
 import {correctSpelling} from './guide-search';
 import type {Package} from './passages';
 import {language, MONEY, readPhrases, wordsOf} from './words';
-
-/** `closeness` is 1 for the question's own words. */
-type Wording = {words: string[]; closeness: number};
 
 /** One thing that a question names. */
 export type Concept = {
@@ -60,19 +57,15 @@ function corrected(word: string, pack: Package): string {
 
 /** What a question names, to be looked for in a package. */
 export function conceptsOf(question: string, pack: Package): Concept[] {
-  const {synonyms} = vocabulary();
   const words = wordsOf(question)
     .filter(word => word !== MONEY)
     .map(word => corrected(word, pack));
   const typed = new Map(words.map(word => [stemmer(word), word]));
-  const phrases = new Map(readPhrases(words, synonyms).map(({stems, known}) => [stems, known]));
-  const named = [...phrases].map(([stems, others = []]): Concept => {
+  const phrases = new Set(readPhrases(words, vocabulary().phrases).map(({stems}) => stems));
+  const named = [...phrases].map((stems): Concept => {
     const own = stems.split(' ').map(stem => typed.get(stem)!);
     return {
-      wordings: [
-        {words: own, closeness: 1},
-        ...[...others].map(([other, closeness]) => ({words: wordsOf(other), closeness})),
-      ],
+      wordings: wordingsOf(own),
       weak: isEveryday(own) || /^(\d\d?|\w)$/.test(stems),
     };
   });

@@ -4,10 +4,14 @@ import type {Package} from './passages';
 import {createSpeller} from './spelling';
 import {language, stemsOf, wordsOf} from './words';
 
-type EverydayWords = {weak: string; weakPhrases: string; exact: string};
+type EverydayWords = Record<'weak' | 'weakPhrases' | 'exact' | 'spoken', string>;
+
+/** `closeness` is 1 for a question's own words. */
+export type Wording = {words: string[]; closeness: number};
 
 const SYNONYM = 0.85;
-const HINT = 0.65;
+const PHRASE_HINT = 0.75;
+const WORD_HINT = 0.6;
 
 /** Stems would take in too much here: "refer" is an everyday word, and "references" is not. */
 function inflectionsOf(word: string): string[] {
@@ -19,16 +23,37 @@ function inflectionsOf(word: string): string[] {
   ];
 }
 
-/** For each phrase, by its stems, the other wordings for it and how close each is. */
-function readSynonyms(lines: string[]): Map<string, Map<string, number>> {
+const everyday = lazily(() => {
+  const {weak, weakPhrases, exact, spoken} = readData<EverydayWords>('coach/everyday-words.yaml');
+  return {
+    words: wordsOf(weak),
+    weak: new Set([...wordsOf(weak).flatMap(inflectionsOf), ...weakPhrases.split(', ')]),
+    exact: new Set(wordsOf(exact)),
+    spoken: new Set(wordsOf(spoken)),
+  };
+});
+
+/** A stem, but for the words whose stem is that of another: "generator" is not "general". */
+function rootOf(word: string): string {
+  const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
+  const {exact} = everyday();
+  const stem = stemmer(word);
+  return [word, singular].find(form => exact.has(form)) ?? (exact.has(stem) ? word : stem);
+}
+
+const rootsOf = (words: string[]): string => words.map(rootOf).join(' ');
+
+function readSynonyms(groups: string[][][]): Map<string, Map<string, number>> {
   const synonyms = new Map<string, Map<string, number>>();
-  for (const line of lines) {
-    const [alike = [], hints = []] = line.split(' > ').map(side => side.split(', '));
+  for (const [alike = [], hints = []] of groups) {
+    const written = alike.filter(phrase => !everyday().spoken.has(phrase));
     for (const phrase of alike) {
-      const key = stemsOf(phrase).join(' ');
+      const key = rootsOf(wordsOf(phrase));
       const others = synonyms.get(key) ?? new Map<string, number>();
-      hints.forEach(hint => others.set(hint, others.get(hint) ?? HINT));
-      alike.forEach(other => others.set(other, SYNONYM));
+      hints.forEach(hint =>
+        others.set(hint, others.get(hint) ?? (hint.includes(' ') ? PHRASE_HINT : WORD_HINT)),
+      );
+      written.forEach(other => others.set(other, SYNONYM));
       others.delete(phrase);
       synonyms.set(key, others);
     }
@@ -37,28 +62,31 @@ function readSynonyms(lines: string[]): Map<string, Map<string, number>> {
 }
 
 export const vocabulary = lazily(() => {
-  const {weak, weakPhrases, exact} = readData<EverydayWords>('coach/everyday-words.yaml');
-  const lines = ['document', 'trade'].flatMap(kind =>
-    readData<string[]>(`coach/${kind}-words.yaml`),
-  );
-  const words = [...new Set(wordsOf([weak, ...language().filler, ...lines].join(' ')))];
+  const groups = ['document', 'trade']
+    .flatMap(kind => readData<string[]>(`coach/${kind}-words.yaml`))
+    .map(line => line.split(' > ').map(side => side.split(', ')));
+  const words = new Set([...everyday().words, ...language().filler, ...wordsOf(groups.join())]);
   return {
-    stems: new Set(words.map(stemmer)),
+    stems: new Set([...words].map(stemmer)),
     speller: createSpeller(words),
-    weak: new Set([...wordsOf(weak).flatMap(inflectionsOf), ...weakPhrases.split(', ')]),
-    exact: new Set(wordsOf(exact)),
-    synonyms: readSynonyms(lines),
+    phrases: new Map(
+      groups.flatMap(([alike = []]) => alike.map(phrase => [stemsOf(phrase).join(' '), phrase])),
+    ),
+    synonyms: readSynonyms(groups),
   };
 });
 
-/** A stem, but for the words whose stem is that of another: "generator" is not "general". */
-function rootOf(word: string): string {
-  const singular = word.replace(/ies$/, 'y').replace(/s$/, '');
-  return vocabulary().exact.has(singular) ? singular : stemmer(word);
-}
+/** These words, and then the others for the same thing. */
+export const wordingsOf = (words: string[]): Wording[] => [
+  {words, closeness: 1},
+  ...Array.from(vocabulary().synonyms.get(rootsOf(words)) ?? [], ([other, closeness]) => ({
+    words: wordsOf(other),
+    closeness,
+  })),
+];
 
 export const isEveryday = (words: string[]): boolean =>
-  vocabulary().weak.has(words.join(' ')) && !vocabulary().exact.has(rootOf(words.join(' ')));
+  everyday().weak.has(words.join(' ')) && !everyday().exact.has(rootsOf(words));
 
 /**
  * A root's last letter may not be the word's: "warranti" comes from "warranty". A long word may be written in two,

@@ -10,8 +10,14 @@ export type Found = Passage & {
   related: boolean;
 };
 
-/** A concept's `worth` in each sentence, and its `places` in those that name it. */
-type Located = {weak: boolean; weight: number; worth: Float32Array; places: Map<number, number[]>};
+/** For each sentence, what a concept is `worth` there and how `surely` it is meant; and its `places` in those that name it. */
+type Located = {
+  weak: boolean;
+  weight: number;
+  worth: Float32Array;
+  surely: Float32Array;
+  places: Map<number, number[]>;
+};
 type Scored = Span & {
   /** The position of the sentence that holds most of the question. */
   key: number;
@@ -54,19 +60,22 @@ function locate(pack: Package, {wordings, weak}: Concept): Located {
   const anywhere = found.reduce((sum, {length}) => sum + length, 0);
   const weight = rarity(Math.sqrt(anywhere * (found[0]!.length || 1)));
   const worth = new Float32Array(sentences.length);
+  const surely = new Float32Array(sentences.length);
   const places = new Map<number, number[]>();
   for (const [index, hits] of found.entries()) {
-    const value = wordings[index]!.closeness * Math.min(weight, rarity(hits.length));
+    const {closeness} = wordings[index]!;
+    const value = closeness * Math.min(weight, rarity(hits.length));
     let at = 0;
     for (const place of hits) {
       while (sentences[at]!.end < place) {
         at += 1;
       }
       worth[at] = Math.max(worth[at]!, value);
+      surely[at] = Math.max(surely[at]!, closeness < ANSWERS_FROM ? closeness : 1);
       places.set(at, [...(places.get(at) ?? []), place]);
     }
   }
-  return {weak, weight, worth, places};
+  return {weak, weight, worth, surely, places};
 }
 
 /** What each sentence holds, with more for concepts that stand side by side as they do in the question. */
@@ -95,17 +104,18 @@ function scoreSpan(
 ): Scored {
   const {first, last} = spanFrom(pack, anchor);
   const positions = Array.from({length: last - first + 1}, (_none, index) => first + index);
+  const {headings} = pack.sentences[anchor]!;
   const around = [first - 2, first - 1, last + 1].filter(at => at in scores);
   const key = positions.reduce((best, at) => (scores[at]! > scores[best]! ? at : best));
   let score = scores[key]!;
-  const presence = located.map(({worth}) => {
+  const presence = located.map(({worth, surely}) => {
     const inside = highest(worth, positions);
-    const above = highest(worth, pack.sentences[anchor]!.headings);
+    const above = highest(worth, headings);
     const nearby = highest(worth, around);
     const repeats = inside && Math.log(positions.filter(at => worth[at]).length);
     score += Math.max(inside, IN_HEADING * above, NEARBY * nearby);
     score += HEADING_BONUS * above + REPEAT_BONUS * repeats * inside;
-    return inside || above ? 1 : nearby && NEARBY;
+    return Math.max(highest(surely, [...positions, ...headings]), NEARBY * highest(surely, around));
   });
   return {first, last, key, score, presence};
 }
