@@ -11,6 +11,7 @@ filler: >-
   supposed sure tell than that thats the their them then there theres these they theyre thing things
   think this tho those though to too trying u um up ur us use using very wanna want wants was way we
   well were weve what whats when whens where wheres whether which while who whos why will with wont
+  approx approximately basically beforehand dude honestly remind roughly sorry specifically
   abt bout cuz idk plz r
   wat wen wonder wondering wut would wtf yeah yet you your youre
 
@@ -19,7 +20,7 @@ hints: when where why who not
 
 # Everyday words, which count for little however rare they are in the guide.
 weak: >-
-  able actual add after ago ahead allow always answer apply around ask away back bad basically before
+  able actual add after ago ahead allow always answer apply around ask away back bad before
   best better big biggest bring building business buy call cheap check company contract contractor
   count couple cover customer day different done down drop each early end enough every everyone
   everything exact fast few figure find fine first found friday full good government great guy half
@@ -57,9 +58,9 @@ same:
   cor: contracting officers representative, cotr
   bidbond: bid bond, bid guarantee, bid guaranty, bid security, bid deposit, offer guarantee
   surety: bonding company, bond company, bond agent, bonding agent, bond guy, underwriter, bonding co, bond co, do i get bonded, do i get a bond, how to get bonded, how to get a bond
-  capacity: bonding limit, bond limit, bonding line, bonding capacity, single job limit
+  capacity: bonding limit, bond limit, bonding line, bonding capacity, single job limit, my limit, our limit
   denied: turned me down, turned down, turned us down, declined, deny, wont bond, nobody will bond, no one will bond, cannot get bonded, cant get bonded, cant get a bond
-  davisbacon: davis bacon, prevailing wage, prevailing rate, dba, dbra, union scale, scale wages
+  davisbacon: davis bacon, prevailing wage, prevailing rate, dba, dbra, union scale, scale wages, pay scale
   determination: wage determination, wage decision, wage sheet, wd
   sca: service contract act, scls, service contract labor standards
   maintenance: upkeep, pm contract, pm work, preventive, preventative, tune up, janitorial, mowing
@@ -125,7 +126,7 @@ same:
   reps: representations
   certification: cert, certs, certified, certify, certificate
   difference: vs, versus, diff, differ
-  howlong: how long, how fast, how soon, how quick, how quickly, how many days, how many weeks
+  howlong: how long, how fast, how soon, how quick, how quickly, how many days, how many weeks, how much longer, how much time
   howmuch: how much
   percent: percentage, pct
   verbal: spoken, orally, over the phone, verbally
@@ -148,7 +149,7 @@ same:
   lowest: cheapest
   reject: thrown out, throw out, tossed, disqualify, kicked out, dq
   estimate: igce, ige
-  shouldbid: should i bid, should we bid, should i go for, should we go for, should i go after
+  shouldbid: should i bid, should we bid, should i go for, should we go for, should i go after, should go for it, should bid this, should bid on
   solo: just me, by myself, only me, one man
   big: bigger, large, larger
   threshold: kick in
@@ -157,5 +158,6 @@ same:
   sf: standard form
   site: onsite, jobsite
   nogo: no go
-  next: what now, now what
+  next: what now, now what, where do i start, where to start, where do i begin, to do to bid
   thanks: that helps
+  summary: sum it up, sum up

@@ -1,9 +1,9 @@
 import type {Evidence, Pinned, Reply} from '../evidence';
+import {nearestBidTopic} from '../search/bid-topics';
 import {chooseEntries, type Choice} from '../search/choose-entries';
 import {compose, type Part} from './compose';
 import {BID_ANSWERS} from './from-bid';
 import {notFound, quoteBestPassage} from './from-documents';
-import {relatedFact} from './from-facts';
 import {answerFromGuide, recite} from './from-guide';
 
 const NEAREST =
@@ -17,6 +17,13 @@ const PARTS_WHEN_SEVERAL = 2;
 
 const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general)\b/i;
+
+/** Keeps "not found" from being taken to deny what the bid does say on the subject. */
+function nearestFact(pinned: Pinned, question: string): Part {
+  const topic = nearestBidTopic(question);
+  const opening = topic && BID_ANSWERS[topic](pinned, question).find(Boolean);
+  return typeof opening === 'string' && topic !== 'scope' && `This may help. ${opening}`;
+}
 
 function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choice): Part[] {
   const {question, guide} = evidence;
@@ -48,7 +55,7 @@ function answerAboutBid(evidence: Evidence, pinned: Pinned, {entries, fit}: Choi
     return [passage, isClose && rule];
   }
   const isRelevant = (guide[0]?.coverage ?? 0) >= RELEVANT_COVERAGE;
-  return [notFound(pinned), relatedFact(pinned, entry?.id), isRelevant && rule];
+  return [notFound(pinned), nearestFact(pinned, question), isRelevant && rule];
 }
 
 /** Composes an answer from the evidence alone, with no model. */

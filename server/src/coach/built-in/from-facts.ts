@@ -32,12 +32,6 @@ export const inGeneral = (entryId: string): Part => recite(findEntry(entryId)!, 
 const inBrief = (pinned: Pinned, name: FactName): string =>
   `${FACT_LABELS[name]}: **${plain(describeFact(name, pinned.bid, todayOf(pinned))!)}**.`;
 
-/** The bid's fact on an entry's subject, so that "not found" is never taken to deny it. */
-export function relatedFact(pinned: Pinned, entryId?: string): Part {
-  const name = (Object.keys(RULES) as FactName[]).find(fact => RULES[fact] === entryId);
-  return name && pinned.bid.facts[name] && `${inBrief(pinned, name)} The Overview has its wording.`;
-}
-
 /** A fact in a few words and in the bid's own, or else the rule that holds when a bid is silent. */
 export function tellFact(pinned: Pinned, name: FactName, advice?: string | null): Part[] {
   const fact = pinned.bid.facts[name];
@@ -63,7 +57,7 @@ export function tellSiteVisit(pinned: Pinned): Part[] {
   const advice =
     visit?.offered && visit.mandatory === null
       ? 'I did not find whether it is mandatory, so ask.'
-      : siteVisitWarning(pinned)?.replace(/ \(.*\)/, '');
+      : siteVisitWarning(pinned)?.split('. ').at(-1);
   const [brief, words, ...more] = tellFact(pinned, 'siteVisit', advice);
   return [brief, words, visit?.attendance && quote(visit.attendance), ...more];
 }

@@ -28,6 +28,7 @@ type TopicsAsked = {
 type Asks = {topic: BidTopic; asks: string[]};
 
 const LEAST = {coverage: 0.75, score: 0.45};
+const NEAREST_COVERAGE = 0.5;
 const MOST_TOPICS = 3;
 const CLAUSE_BREAK = /[,;.!] |(?<=\?) |\b(?:and|also|but|so|because)\b/i;
 /** Only a clause that asks counts, or "I'm a small roofer" would be about set-asides. */
@@ -51,6 +52,12 @@ const matchTopics = lazily(() =>
 function matchTopic(text: string): Match<Asks> | undefined {
   const [best] = matchTopics()(queryOf(text));
   return best && best.coverage >= LEAST.coverage && best.score >= LEAST.score ? best : undefined;
+}
+
+/** The topic that a question may be about, though too little of it matches to be sure. */
+export function nearestBidTopic(question: string): BidTopic | null {
+  const [best] = matchTopics()(queryOf(question));
+  return best && best.coverage >= NEAREST_COVERAGE ? best.item.topic : null;
 }
 
 function isFollowUp(question: string): boolean {
