@@ -25,4 +25,8 @@ const asPlatform = platform => ({
   transformIgnorePatterns: [`node_modules/(?!(${SHIPPED_UNCOMPILED})/)`],
 });
 
-module.exports = {projects: ['ios', 'android'].map(asPlatform), testTimeout: 180_000};
+module.exports = {
+  projects: ['ios', 'android'].map(asPlatform),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};
