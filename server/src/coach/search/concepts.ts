@@ -75,8 +75,7 @@ export function conceptsOf(question: string, pack: Package): Concept[] {
     .flatMap(own => (own.length > 1 ? own : []))
     .filter(word => word.length > 1 && !language().filler.has(word))
     .map(word => ({wordings: [{words: [word], closeness: 1}], weak: true}));
-  const concepts = [...joinAlternatives(withCompounds(named), words), ...parts];
-  return concepts.length > MAX_CONCEPTS
-    ? concepts.filter(concept => !concept.weak).slice(-MAX_CONCEPTS)
-    : concepts;
+  const all = [...withCompounds(named), ...parts];
+  const kept = all.length > MAX_CONCEPTS ? all.filter(({weak}) => !weak).slice(-MAX_CONCEPTS) : all;
+  return joinAlternatives(kept, words);
 }
