@@ -43,6 +43,7 @@ export function BidPanes({
         <Pane shown={firstIsShown && !task} style={[first, !tabbed && styles.rounded]}>
           <ScrollView
             tabIndex={0}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.overview, tabbed && styles.margins]}>
             {overview}
           </ScrollView>

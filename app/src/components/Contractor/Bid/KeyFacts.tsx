@@ -10,6 +10,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SERVER_URL} from '../../../constants/buildSettings';
+import {TOUCH_TARGET} from '../../../constants/theme';
 import {useIsTicked} from '../../../features/checklist/checklistApi';
 import {openExternal} from '../../../utils/openExternal';
 import {Card} from '../../ui/Card';
@@ -22,15 +23,34 @@ type Props = {situation: Situation; onOpen: (passage: Passage) => void};
 
 const KEY_FACTS: FactName[] = ['value', 'siteVisit', 'questionsDue', 'bonds'];
 
+function NextSteps({situation: {bid, now, zone}}: Pick<Props, 'situation'>): ReactElement {
+  const {start} = useBidMoves(bid.noticeId);
+  const isTicked = useIsTicked(bid.jobId);
+  const steps = checklistFor(bid, now, zone);
+  const done = steps.filter(({id}) => isTicked(id)).length;
+  const calendarUrl = `${SERVER_URL}/bids/${encodeURIComponent(bid.noticeId)}/calendar.ics`;
+  return (
+    <>
+      <TextLink
+        icon={ListChecks}
+        label={`${checklistTitle(bid)}: ${done} of ${steps.length} done`}
+        onPress={() => start('Checklist')}
+      />
+      {!endingOf(bid, now) && (
+        <TextLink
+          icon={CalendarPlus}
+          label="Add dates to calendar"
+          onPress={() => openExternal(calendarUrl)}
+        />
+      )}
+    </>
+  );
+}
+
 /** The dates and figures that decide a bid, at a glance. */
 export function KeyFacts({situation, onOpen}: Props): ReactElement {
   const {bid, now, zone} = situation;
-  const {noticeId} = bid;
-  const {start} = useBidMoves(noticeId);
-  const isTicked = useIsTicked(bid.jobId);
   const ending = endingOf(bid, now);
-  const steps = checklistFor(bid, now, zone);
-  const done = steps.filter(({id}) => isTicked(id)).length;
   return (
     <Card style={styles.card}>
       <ListRow
@@ -42,29 +62,16 @@ export function KeyFacts({situation, onOpen}: Props): ReactElement {
       {KEY_FACTS.map(name => (
         <FactRow key={name} name={name} situation={situation} onOpen={onOpen} />
       ))}
-      {bid.facts && (
-        <View style={styles.links}>
-          <TextLink
-            icon={ListChecks}
-            label={`${checklistTitle(bid)}: ${done} of ${steps.length} done`}
-            onPress={() => start('Checklist')}
-          />
-          {!ending && (
-            <TextLink
-              icon={CalendarPlus}
-              label="Add dates to calendar"
-              onPress={() =>
-                openExternal(`${SERVER_URL}/bids/${encodeURIComponent(noticeId)}/calendar.ics`)
-              }
-            />
-          )}
-        </View>
-      )}
+      <View style={[styles.links, !bid.facts && styles.awaited]}>
+        {bid.facts && <NextSteps situation={situation} />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: 4, paddingVertical: 12},
-  links: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginBottom: -6},
+  links: {marginBottom: -6},
+  // The links' room is kept, so that the Scorecard does not move under the thumb when they come.
+  awaited: {height: 2 * TOUCH_TARGET},
 });

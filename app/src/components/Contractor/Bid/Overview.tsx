@@ -51,7 +51,9 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
           <Contacts detail={detail} />
         </>
       )}
-      <Particulars situation={situation} address={detail?.popAddress} />
+      {(detail || state.query.isError) && (
+        <Particulars situation={situation} address={detail?.popAddress} />
+      )}
     </>
   );
 }

@@ -27,6 +27,9 @@ type Props = {
   zone: string;
 };
 
+/** Made once, so that a card reused for another bid skips it. */
+const PIN = <MapPin size={15} color={palette.muted} />;
+
 export const BidCard = memo(function Card({
   entry: {bid, miles},
   lastLook,
@@ -75,7 +78,7 @@ export const BidCard = memo(function Card({
           {formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})}
         </Txt>
         <View style={styles.distance}>
-          <MapPin size={15} color={palette.muted} />
+          {PIN}
           <Txt kind="small" ink="muted" style={styles.shrinks}>
             {miles === null ? unplaced : describeMiles(miles, bid)}
           </Txt>

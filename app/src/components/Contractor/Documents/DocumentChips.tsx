@@ -46,6 +46,7 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
     <ScrollView
       ref={scroller}
       horizontal
+      keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.grown}
       onContentSizeChange={revealChosen}>

@@ -52,7 +52,7 @@ function ViewerPage({title, url, fragment, onFail, onLost}: PageProps): ReactEle
   return (
     <WebView<object>
       ref={view}
-      aria-label={title}
+      accessibilityLabel={title}
       source={source}
       // Otherwise the library itself hands unlisted schemes to other apps.
       originWhitelist={['*']}
