@@ -21,6 +21,8 @@ signs:
     - papers, deceit, no victim
   winning-price:
     - priceAdvice
+  bonds-when:
+    - price, needsBond, no otherBondMatter
   greeting:
     - aboutTheCoach
   do-it-for-me:
@@ -88,6 +90,12 @@ groups:
     what should i bid, what should we bid, much should i bid, much should we bid, should i charge,
     should we charge, will i win, will we win, going to win, gonna win, chances of winning,
     my odds, our odds, how many bids will, how many bidders, how many * are bidding
+  price: usd
+  needsBond: >-
+    i need * bond, we need * bond, have to * bond, gotta * bond, it need * bond, bond * required, bond * needed
+  otherBondMatter: >-
+    bid bond, guarantee, service, maintenance, supply, capacity, limit, sub, subcontractor, premium,
+    surety, sba, instead, form, when, where, how
   aboutTheCoach: what can you do, who are you, what are you, what do you do
   order: >-
     ^ submit it, ^ submit my, ^ submit the, ^ send it, ^ send my, ^ sign it, ^ sign me, ^ file my,

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Surface} from 'react-native-paper';
 import {corners, PAGE_MARGIN, palette} from '../../constants/theme';
 import {Button} from './Button';
 import {ErrorText} from './ErrorText';
+import {Overlay} from './Overlay';
 import {Txt} from './Txt';
 
 type Props = {
@@ -34,13 +35,7 @@ export function ConfirmDialog({
   children,
 }: Props): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      visible={visible}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onCancel}>
+    <Overlay label={title} visible={visible} onClose={onCancel}>
       <View style={styles.backdrop}>
         <Surface style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -60,7 +55,7 @@ export function ConfirmDialog({
           </ScrollView>
         </Surface>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

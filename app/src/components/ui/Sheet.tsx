@@ -1,11 +1,12 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column, corners, PAGE_MARGIN, palette} from '../../constants/theme';
 import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
 import {Txt} from './Txt';
 
 type Props = {title: string; visible: boolean; onClose: () => void; children: ReactNode};
@@ -14,13 +15,7 @@ type Props = {title: string; visible: boolean; onClose: () => void; children: Re
 export function Sheet({title, visible, onClose, children}: Props): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      visible={visible}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <Overlay label={title} visible={visible} onClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
@@ -45,7 +40,7 @@ export function Sheet({title, visible, onClose, children}: Props): ReactElement 
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,0 +1,19 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Modal} from 'react-native';
+
+type Props = {label: string; visible: boolean; onClose: () => void; children: ReactNode};
+
+/** A layer over the whole screen, which Android's back button and Escape close. */
+export function Overlay({label, visible, onClose, children}: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={label}
+      visible={visible}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
