@@ -13,6 +13,9 @@ import {spawnServer} from '../support/process';
 import {findProgram} from '../support/programs';
 import {eventually, scratchFolder} from '../support/scratch';
 
+const psql = (url, command) =>
+  execFileSync(findProgram('psql'), ['-Atc', command, url], {encoding: 'utf8'}).trim();
+
 describe('production mode on PostgreSQL', needsPostgres(), () => {
   const nextYear = new Date(Date.now() + 365 * 864e5).toISOString().replace(/\.\d+Z/, '+00:00');
   const row = noticeRow({ResponseDeadLine: nextYear});
@@ -28,7 +31,7 @@ describe('production mode on PostgreSQL', needsPostgres(), () => {
         SMTP_URL: 'smtp://127.0.0.1:1',
         MAIL_FROM: 'codes@example.com',
         OPERATOR_NAME: 'Example Operator',
-        OPERATOR_CONTACT: 'help@example.com',
+        OPERATOR_EMAIL: 'help@example.com',
         COACH_BASE_URL: 'none',
         SAM_API_KEY: 'none',
         SAM_EXTRACT_URL: sam.url,
@@ -36,10 +39,7 @@ describe('production mode on PostgreSQL', needsPostgres(), () => {
       },
     });
     running.push(server);
-    await Promise.race([
-      server.untilReady(),
-      server.exited.then(() => assert.fail(server.output())),
-    ]);
+    await server.untilReady();
     return server;
   }
 
@@ -127,11 +127,11 @@ describe('production mode on PostgreSQL', needsPostgres(), () => {
       Promise.allSettled(Array.from({length: 10}, () => db.transaction(async () => 'done')));
     await fillThePool();
     // While this process waits for psql, its pool cannot learn that the connections are gone.
-    execFileSync(findProgram('psql'), [
-      `--command=select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and pid <> pg_backend_pid()`,
+    psql(
       url,
-    ]);
+      `select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and pid <> pg_backend_pid()`,
+    );
     assert.ok((await fillThePool()).every(({status}) => status === 'rejected'));
     await eventually(
       async () => (await fillThePool()).every(({value}) => value === 'done'),
@@ -160,6 +160,13 @@ describe('production mode on PostgreSQL', needsPostgres(), () => {
     const {body} = await restored.get('/scorecards');
     assert.equal(body.scorecards.length, 1);
     assert.deepEqual(body, (await contractor.get('/scorecards')).body);
+  });
+
+  test('a migration that fails stops the start and changes nothing', async () => {
+    const url = await createDatabase(postgres.url);
+    psql(url, 'create table slots ()');
+    await assert.rejects(startCopy({DATABASE_URL: url}), /"slots" already exists/);
+    assert.equal(psql(url, "select tablename from pg_tables where schemaname = 'public'"), 'slots');
   });
 
   test('SIGTERM lets a request in progress finish', async () => {

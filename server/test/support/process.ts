@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {join} from 'node:path';
 import {createClient} from './client';
 import {freePort} from './loopback';
-import {ROOT} from './scratch';
+import {eventually, ROOT} from './scratch';
 import {TEST_ENV} from './server';
 
 /** The built command as a process of its own. Await `untilReady()` or `exited` next. */
@@ -21,8 +21,18 @@ export async function spawnServer({
     stream.on('data', text => (output += text));
   }
   const exited = once(child, 'close').then(([code]) => code);
+  const client = createClient(`http://127.0.0.1:${PORT}`);
+
+  async function isReady() {
+    if (child.exitCode !== null) {
+      throw new Error(`The server exited with ${await exited}: ${output}`);
+    }
+    return (await client.get('/health').catch(() => null))?.body.ready;
+  }
+
   return {
-    ...createClient(`http://127.0.0.1:${PORT}`),
+    ...client,
+    untilReady: (limitMs?) => eventually(isReady, limitMs),
     pid: child.pid,
     exited,
     output: () => output,
