@@ -1,7 +1,6 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {StatusBar, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {StatusBar} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -9,30 +8,27 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {CrashBoundary} from './src/components/ui/CrashBoundary';
 import {ToastHost} from './src/components/ui/ToastHost';
 import {paperTheme} from './src/constants/libraryThemes';
+import {recallFirstScreen} from './src/features/bids/recallFirstScreen';
 import {queryClient} from './src/features/cache/queryClient';
 import {RoleSwitch} from './src/screens/Navigation/RoleSwitch';
 import {persistor, store} from './src/store/deviceStore';
 
 export default function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Provider store={store}>
-        <PersistGate persistor={persistor}>
-          <QueryClientProvider client={queryClient}>
-            <SafeAreaProvider>
-              <PaperProvider theme={paperTheme}>
-                <StatusBar barStyle="dark-content" />
-                <CrashBoundary>
-                  <RoleSwitch />
-                </CrashBoundary>
-              </PaperProvider>
-              <ToastHost />
-            </SafeAreaProvider>
-          </QueryClientProvider>
-        </PersistGate>
-      </Provider>
-    </GestureHandlerRootView>
+    <Provider store={store}>
+      <PersistGate persistor={persistor} onBeforeLift={recallFirstScreen}>
+        <QueryClientProvider client={queryClient}>
+          <SafeAreaProvider>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar barStyle="dark-content" />
+              <CrashBoundary>
+                <RoleSwitch />
+              </CrashBoundary>
+            </PaperProvider>
+            <ToastHost />
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </PersistGate>
+    </Provider>
   );
 }
-
-const styles = StyleSheet.create({root: {flex: 1}});

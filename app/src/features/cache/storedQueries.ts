@@ -9,10 +9,20 @@ const PREFIX = 'query';
 // Each query has its own storage key, and only a successful fetch overwrites it.
 const options = {storage: cacheStorage, prefix: PREFIX, refetchOnRestore: 'always'} as const;
 const lasting = createPersister({...options, maxAge: Infinity});
+const daily = createPersister({...options, maxAge: DAY_MS});
 
 /** A query's `persister` option: its last reply shows at once, also offline, while a new one is fetched. */
 export const keptOnDevice = lasting.persisterFn;
-export const keptForADay = createPersister({...options, maxAge: DAY_MS}).persisterFn;
+export const keptForADay = daily.persisterFn;
+
+/** Puts a kept reply in memory, as stale, so that the first screen to show it also fetches a new one. */
+export async function recall<Data>(key: QueryKey, from = lasting): Promise<Data | undefined> {
+  return queryClient.setQueryData<Data>(key, await from.retrieveQuery<Data>(hashKey(key)), {
+    updatedAt: 0,
+  });
+}
+
+export const recallIfRecent = (key: QueryKey): Promise<unknown> => recall(key, daily);
 
 /** Changes a kept reply in memory and on disk. */
 export async function changeStored<Data>(

@@ -1,6 +1,7 @@
+import {useFocusEffect} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useContext, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useCallback, useContext, type ReactElement, type ReactNode} from 'react';
+import {BackHandler, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {corners, palette} from '../../../constants/theme';
 import {IconButton} from '../../ui/IconButton';
 import {Page} from '../../ui/Page';
@@ -18,7 +19,21 @@ type Props = {
 
 /** The frame of the Scorecard and the checklist: a screen, or a column beside the documents. */
 export function TaskPage({title, aside, footer, onBack, children}: Props): ReactElement {
-  if (!useContext(BesideContext)) {
+  const beside = useContext(BesideContext) !== null;
+  useFocusEffect(
+    useCallback(() => {
+      // Android's button would otherwise leave the whole bid.
+      if (beside && Platform.OS === 'android') {
+        const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+          onBack();
+          return true;
+        });
+        return () => listener.remove();
+      }
+    }, [beside, onBack]),
+  );
+
+  if (!beside) {
     return (
       <Page header={<TopBar title={title} aside={aside} onBack={onBack} />} footer={footer}>
         {children}

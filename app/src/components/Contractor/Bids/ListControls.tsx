@@ -4,7 +4,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactElement} from 'react';
+import {lazy, Suspense, useState, type ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {palette, TOUCH_TARGET, typeScale} from '../../../constants/theme';
 import {setPreference} from '../../../features/profile/profileApi';
@@ -14,10 +14,12 @@ import {textScale} from '../../../utils/textScale';
 import {CheckRow} from '../../ui/CheckRow';
 import {Chip} from '../../ui/Chip';
 import {IconButton} from '../../ui/IconButton';
-import {Sheet} from '../../ui/Sheet';
 import {TextLink} from '../../ui/TextLink';
 
 type Props = {choices: ListChoices; savedOnly: boolean; onSearch: (text: string) => void};
+
+// Loaded on demand: its gesture and animation libraries are a quarter of the app's code.
+const Sheet = lazy(async () => ({default: (await import('../../ui/Sheet')).Sheet}));
 
 const SORTS = {
   deadline: {label: 'Deadline first', next: 'distance'},
@@ -85,14 +87,18 @@ export function ListControls({
           />
         )}
       </View>
-      <Sheet title="Filters" visible={filtering} onClose={() => setFiltering(false)}>
-        <CheckRow
-          label="Hide jobs that need a certification"
-          detail="Such as 8(a), HUBZone, veteran-owned or women-owned. Jobs for any small business stay."
-          checked={hideReserved}
-          onChange={hide => remember(listSlice.actions.chose({hideReserved: hide}))}
-        />
-      </Sheet>
+      {filtering && (
+        <Suspense>
+          <Sheet title="Filters" visible onClose={() => setFiltering(false)}>
+            <CheckRow
+              label="Hide jobs that need a certification"
+              detail="Such as 8(a), HUBZone, veteran-owned or women-owned. Jobs for any small business stay."
+              checked={hideReserved}
+              onChange={hide => remember(listSlice.actions.chose({hideReserved: hide}))}
+            />
+          </Sheet>
+        </Suspense>
+      )}
     </View>
   );
 }
