@@ -3,6 +3,11 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Dimensions, Linking, Share} from 'react-native';
 import {arriveAt, goBack, launchAsContractor, onAndroid, see, tap} from '../support/phone';
 
+const PHONE = Dimensions.get('window');
+const TABLET = {...PHONE, width: 1280, height: 800};
+const resize = window => act(async () => Dimensions.set({window}));
+afterEach(() => resize(PHONE));
+
 async function openBid() {
   const contractor = await launchAsContractor();
   await tap(/Replace TPO roof/);
@@ -62,6 +67,16 @@ test('the Scorecard goes back one question at a time, and its result is shared',
   await arriveAt('Bids', 'Scored: No-go');
 });
 
+test('on a tablet the Scorecard runs beside the documents, and still goes back one question', async () => {
+  await resize(TABLET);
+  await openBid();
+  await tap('Score this bid');
+  await answer('Can your crew get to this job?', 'Yes');
+  await arriveAt('Bid', '2 of 4');
+  await goBack('Back a step');
+  await arriveAt('Bid', '1 of 4');
+});
+
 test("an attachment shows in a web view, which keeps to the server's viewer", async () => {
   const webView = () => screen.UNSAFE_getByType('WebView');
   await openBid();
@@ -75,10 +90,9 @@ test("an attachment shows in a web view, which keeps to the server's viewer", as
   expect(links.map(url => mayLoad({url}))).toEqual([true, false, false]);
   expect(Linking.openURL.mock.calls).toEqual([['https://example.com/plans']]);
 
-  const upright = Dimensions.get('window');
-  await act(async () => Dimensions.set({window: {...upright, width: 1280, height: 800}}));
+  await resize(TABLET);
   await arriveAt('Bid', 'Score this bid', /Answers come from this bid/);
-  await act(async () => Dimensions.set({window: upright}));
+  await resize(PHONE);
   expect(webView() === first).toBe(true);
 
   fireEvent(first, onAndroid ? 'renderProcessGone' : 'contentProcessDidTerminate');
