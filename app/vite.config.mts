@@ -72,6 +72,8 @@ export default defineConfig({
   resolve: {
     extensions,
     alias: [
+      // The same icons as plain SVG, which a browser draws much faster than through react-native-svg.
+      {find: /^lucide-react-native\/icons\//, replacement: 'lucide-react/icons/'},
       {find: /^react-native$/, replacement: `${webPackage}/dist/index.js`},
       {find: /^react-native-web\/dist\/cjs\//, replacement: `${webPackage}/dist/`},
     ],

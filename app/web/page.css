@@ -35,6 +35,9 @@ body,
   content-visibility: hidden;
   pointer-events: none;
 }
+.lucide {
+  flex: none;
+}
 #bid-list div {
   reading-flow: source-order;
 }
