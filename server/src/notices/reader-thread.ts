@@ -6,8 +6,8 @@ import type {Answer, Order} from './notices.worker';
 import type {Scan, ScanOrder} from './scan';
 import type {LoadInput} from './sources';
 
-/** Nearly all that a thread allocates dies with its row, so a small nursery is enough. */
-const YOUNG_HEAP_MB = 12;
+/** V8 collects garbage sooner in a smaller heap, and nearly all that a thread allocates dies with its row. */
+const HEAP = {maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024};
 
 export type ReaderThread = {
   scan(order: ScanOrder, onProgress: (rowsRead: number) => void): Promise<Scan>;
@@ -20,7 +20,7 @@ export function startReader(input: LoadInput, signal: AbortSignal): ReaderThread
   signal.throwIfAborted();
   const worker = new Worker(new URL('./notices.worker.js', import.meta.url), {
     workerData: input,
-    resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
+    resourceLimits: HEAP,
   });
   const answers = on(worker, 'message', {signal}) as AsyncIterableIterator<[Answer]>;
 
