@@ -19,8 +19,11 @@ export function toAccount(row: ProfileRow, {adviserEmails}: Settings): Account {
   };
 }
 
-export async function toProfile({db, clock}: Services, account: Account): Promise<Profile> {
-  const {premium} = await accessOf(db, account.id, clock.now());
+export async function isPremium({db, clock}: Services, profileId: string): Promise<boolean> {
+  return (await accessOf(db, profileId, clock.now())).premium;
+}
+
+export function toProfile(account: Account, premium: boolean): Profile {
   return {
     ...account,
     authUserId: account.email ?? account.id,

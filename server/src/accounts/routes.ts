@@ -9,7 +9,7 @@ import {requireZip} from '../places/require-zip';
 import {timeZoneOfZip} from '../places/zip-table';
 import {releaseSlots} from '../scheduling/move-data';
 import type {Services} from '../services';
-import {lockProfile, toAccount, toProfile} from './profiles';
+import {isPremium, lockProfile, toAccount, toProfile} from './profiles';
 import {startProfile} from './sessions';
 import {signInRoutes} from './sign-in-routes';
 import {profiles} from './tables';
@@ -30,12 +30,12 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
     async request => {
       await limitByAddress(services, request, NEW_PROFILES);
       const {row, token} = await startProfile(db, clock.now());
-      return {token, profile: await toProfile(services, toAccount(row, settings))};
+      return {token, profile: toProfile(toAccount(row, settings), false)};
     },
   );
 
-  api.get('/me', {schema: {summary: 'The profile', response: {200: Profile}}}, request =>
-    toProfile(services, request.account),
+  api.get('/me', {schema: {summary: 'The profile', response: {200: Profile}}}, async ({account}) =>
+    toProfile(account, await isPremium(services, account.id)),
   );
 
   api.patch(
@@ -43,15 +43,16 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
     {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
     async ({account, body}) => {
       const place = body.zip === undefined ? null : requireZip(body.zip, 422);
-      const [row] = await db
+      const update = db
         .update(profiles)
         .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
         .where(eq(profiles.id, account.id))
         .returning();
+      const [[row], premium] = await Promise.all([update, isPremium(services, account.id)]);
       if (!row) {
         throw profileGone();
       }
-      return toProfile(services, toAccount(row, settings));
+      return toProfile(toAccount(row, settings), premium);
     },
   );
 

@@ -14,7 +14,7 @@ import {limitByAddress} from '../limits/per-address';
 import type {Services} from '../services';
 import {checkCode, mailCode} from './codes';
 import {linkEmail} from './link-email';
-import {toAccount, toProfile} from './profiles';
+import {isPremium, toAccount, toProfile} from './profiles';
 import {closeSession, tokenOf} from './sessions';
 
 const CODES = {
@@ -55,7 +55,7 @@ export function signInRoutes(api: Api, services: Services): void {
       const {row, newToken} = await linkEmail(db, claim, clock.now());
       return {
         token: newToken ?? tokenOf(request),
-        profile: await toProfile(services, toAccount(row, settings)),
+        profile: toProfile(toAccount(row, settings), await isPremium(services, row.id)),
       };
     },
   );
