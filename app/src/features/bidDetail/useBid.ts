@@ -3,7 +3,7 @@ import type {KnownBid} from '@bidfinder/core/known-bid';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {findCachedBid} from '../bids/bidsApi';
-import {useThreads} from '../coach/coachApi';
+import {findLoadedThread} from '../coach/coachApi';
 import {useSavedBids, type SavedCard} from '../saved/savedApi';
 import {detailQuery, findLoadedVersion, isBehind} from './bidDetailApi';
 
@@ -24,11 +24,10 @@ function findListedCard(noticeId: string): SavedCard | undefined {
 /** The best that the phone has on a bid: its card at once, then its kept or fetched detail. */
 export function useBid(noticeId: string): BidState {
   const saved = useSavedBids();
-  const threads = useThreads().data;
   // Settled once, because a list that refreshes under the page may drop this version's id.
   const [{card, version}] = useState(() => {
     const known = findListedCard(noticeId) ?? saved.find(bid => bid.noticeId === noticeId);
-    const jobId = threads?.find(thread => thread.noticeId === noticeId)?.jobId ?? noticeId;
+    const jobId = findLoadedThread(noticeId)?.jobId ?? noticeId;
     return {card: known, version: known ?? findLoadedVersion(noticeId) ?? {jobId, noticeId}};
   });
   const query = useQuery(detailQuery(version));

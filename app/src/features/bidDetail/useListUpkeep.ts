@@ -8,7 +8,8 @@ import {queryClient} from '../cache/queryClient';
 /** Keeps the Bids list in step with an open bid. */
 export function useListUpkeep({jobId, noticeId, postedAt, valueUsd}: Bid): void {
   useEffect(() => {
-    void remember(listSlice.actions.opened({jobId, postedAt}));
+    // An effect that follows a tap runs before the first frame, and this can wait.
+    setTimeout(() => remember(listSlice.actions.opened({jobId, postedAt})));
   }, [jobId, postedAt]);
 
   // On leaving, a value that was only just read from the documents goes on the card.

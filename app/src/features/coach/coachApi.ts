@@ -40,6 +40,13 @@ export function useThreads(): UseQueryResult<CoachThread[]> {
   });
 }
 
+/** A thread about this notice, among those in memory. */
+export function findLoadedThread(noticeId: string): CoachThread | undefined {
+  return queryClient
+    .getQueryData<CoachThread[]>(THREADS_KEY)
+    ?.find(thread => thread.noticeId === noticeId);
+}
+
 export function useTranscript(threadId: string | undefined): UseQueryResult<Transcript> {
   return useQuery({
     queryKey: ['thread', threadId],

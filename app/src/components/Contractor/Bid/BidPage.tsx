@@ -32,7 +32,7 @@ export function BidPage({situation, state, params}: Props): ReactElement {
   const Task = task && TASKS[task];
   const waiting = <Waiting query={state.query} />;
   const hasRoomForTask = layout.columns > 1 && !layout.short;
-  const hasFooter = layout.columns === 1 && tab === 'Overview' && !task;
+  const hasFooter = layout.columns === 1 && !layout.short && tab === 'Overview' && !task;
   return (
     <Page
       fixed

@@ -41,7 +41,7 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
   const words =
     name === 'value' && bid.valueUsd !== null
       ? formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})
-      : describeFact(name, bid, localDay(now, zone));
+      : fact && describeFact(name, bid, localDay(now, zone));
   const [title, duty] = name === 'siteVisit' && words ? words.split(' · ') : [words];
   const showsUsualBonds = name === 'bonds' && bid.facts && !fact;
   return (

@@ -16,6 +16,7 @@ import {KeyFacts} from './KeyFacts';
 import {NoticeOpening} from './NoticeOpening';
 import {Particulars} from './Particulars';
 import {QuotedFacts} from './QuotedFacts';
+import {SolicitationButton} from './SolicitationButton';
 
 type Props = BidLayout & {
   situation: Situation;
@@ -32,6 +33,7 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
       {short && (
         <Card>
           <BidHeading situation={situation} />
+          {columns === 1 && <SolicitationButton url={situation.bid.solicitationUrl} />}
         </Card>
       )}
       <BidNotices situation={situation} state={state} />
