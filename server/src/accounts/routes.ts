@@ -43,16 +43,15 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
     {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
     async ({account, body}) => {
       const place = body.zip === undefined ? null : requireZip(body.zip, 422);
-      const update = db
+      const [row] = await db
         .update(profiles)
         .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
         .where(eq(profiles.id, account.id))
         .returning();
-      const [[row], premium] = await Promise.all([update, isPremium(services, account.id)]);
       if (!row) {
         throw profileGone();
       }
-      return toProfile(toAccount(row, settings), premium);
+      return toProfile(toAccount(row, settings), await isPremium(services, row.id));
     },
   );
 

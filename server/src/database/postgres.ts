@@ -10,9 +10,12 @@ import {PreparingClient} from './preparing-client';
 const CONNECT_TIMEOUT_MS = 5000;
 const PROBE_AFTER_MS = 10_000;
 
-/** By default PostgreSQL keeps the locks of a machine that has lost power for over two hours. */
-const NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE =
-  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
+const SESSION_SETTINGS = [
+  // By default PostgreSQL keeps the locks of a machine that has lost power for over two hours.
+  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3',
+  // The default suits spinning disks, and scans every past booking rather than use an index.
+  'set random_page_cost = 1.1',
+].join('; ');
 
 const drizzleOn = (client: pg.Pool | pg.PoolClient): Db =>
   drizzle({client, ...DRIZZLE_OPTIONS}) as unknown as Db;
@@ -38,7 +41,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   const pool = new pg.Pool({
     ...options,
     Client: PreparingClient,
-    onConnect: client => client.query(NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE),
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // With no listener, a connection that the database drops would end the process.
   pool.on('connect', client => client.on('error', () => {}));
@@ -53,7 +56,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     client.on('error', error => lost.abort(error));
     await client.connect();
     try {
-      await client.query(NOTICE_A_DEAD_SERVER_WITHIN_A_MINUTE);
+      await client.query(SESSION_SETTINGS);
       return await work(client, lost.signal);
     } finally {
       await client.end();
