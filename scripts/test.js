@@ -1,22 +1,13 @@
 // Lint, types and every test. Words on the command line choose stages: npm test -- server browser
-import {availableParallelism} from 'node:os';
 import {build} from './lib/build.js';
 import {install} from './lib/install.js';
-import {run, WITH_TYPESCRIPT} from './lib/run.js';
+import {run} from './lib/run.js';
+import {runTests} from './lib/run-tests.js';
 import {filesUnder} from './lib/stale.js';
 
 const testsUnder = folder => filesUnder(folder).filter(file => /\.test\.[jt]s$/.test(file));
 const isOperations = file => file.includes('/operations/');
 const apiTests = testsUnder('server/test').filter(file => !isOperations(file));
-
-function runTests(files, env) {
-  const options = [
-    '--test-reporter=spec',
-    '--test-timeout=600000',
-    `--test-concurrency=${Math.min(4, availableParallelism())}`,
-  ];
-  run('node', [...WITH_TYPESCRIPT, '--test', ...options, ...files], {env});
-}
 
 async function onPostgres() {
   const {tsImport} = await import('tsx/esm/api');

@@ -6,7 +6,12 @@ import {chromium} from 'playwright-core';
 import {findProgram, needs} from '../../server/test/support/programs';
 import {ROOT} from '../../server/test/support/scratch';
 
-const executablePath = findProgram('chromium', 'chromium-browser', 'google-chrome');
+const executablePath = findProgram(
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+);
 
 export const needsChromium = () =>
   needs(

@@ -54,7 +54,7 @@ export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
   quote,
 });
 
-async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promise<Package> {
+export async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promise<Package> {
   const key = JSON.stringify([job.description, documents.filter(({state}) => state === 'ready')]);
   const pack = packages.get(key) ?? toPackage(await readablePages(db, job));
   packages.set(key, pack);

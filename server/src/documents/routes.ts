@@ -4,6 +4,7 @@ import {HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
 import {Type} from '@sinclair/typebox';
 import {findCaller} from '../accounts/sessions';
 import {repeatWhileServing} from '../background';
+import {packageOf} from '../coach/evidence';
 import {PUBLIC, type Api} from '../http/api';
 import {notFound} from '../http/errors';
 import {limitByAddress} from '../limits/per-address';
@@ -63,6 +64,10 @@ export async function documentRoutes(api: Api, services: Services): Promise<void
       }
       const detail = await bidDetail(db, job, workWaits ? undefined : files);
       await updateCard(db, job, detail);
+      // The Coach is beside this page, and its first question should not wait for the split.
+      if (mayRead && detail.documents.every(({state}) => state !== 'reading')) {
+        await packageOf(db, job, detail);
+      }
       return detail;
     },
   );
