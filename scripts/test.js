@@ -1,4 +1,4 @@
-// Lint, types and every test. Words on the command line choose stages: npm test -- server browser
+// Lint, types and every test. Words on the command line choose stages, or test files and folders.
 import {build} from './lib/build.js';
 import {install} from './lib/install.js';
 import {run} from './lib/run.js';
@@ -41,8 +41,8 @@ const STAGES = {
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);
-if (!chosen.every(name => name in STAGES)) {
-  console.error(`Choose from: ${Object.keys(STAGES).join(', ')}`);
+if (!chosen.every(name => name in STAGES || testsUnder(name).length > 0)) {
+  console.error(`Name test files or folders, or choose from: ${Object.keys(STAGES).join(', ')}`);
   process.exit(2);
 }
 await install();
@@ -50,6 +50,6 @@ await build();
 for (const name of chosen) {
   const startedAt = Date.now();
   console.log(`\n== ${name}`);
-  await STAGES[name]();
+  await (name in STAGES ? STAGES[name]() : runTests(testsUnder(name)));
   console.log(`== ${name} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
 }

@@ -4,11 +4,7 @@ import {fileURLToPath} from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Lets node and its worker threads load TypeScript. */
-export const WITH_TYPESCRIPT = [
-  '--import',
-  new URL('../../server/test/support/register.js', import.meta.url).href,
-];
+export const WITH_TYPESCRIPT = ['--import', 'tsx'];
 
 /** Runs a command in the project's root, and ends this process if it fails. */
 export function run(command, args, {env, cwd = '.'} = {}) {

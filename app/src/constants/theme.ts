@@ -59,7 +59,7 @@ export const corners = {tile: 10, field: 12, button: 15, card: 20, header: 32, r
 export const PAGE_MARGIN = 20;
 export const TOUCH_TARGET = 44;
 /** Lines stay readable on tablets and in a desktop browser. */
-export const COLUMN_WIDTH = 680;
+const COLUMN_WIDTH = 680;
 
 export const column = {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'} as const;
 export const headerShadow = {boxShadow: '0 3px 8px rgba(0, 0, 0, 0.07)'} as const;

@@ -61,7 +61,7 @@ describe('the phone bundles', {concurrency: true}, () => {
             'hermesc',
             hermesBuild,
           );
-          await run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+          await run(hermesc, ['-Og', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
           assert.ok(statSync(`${bundle}.hbc`).size > 1e6);
         },
       );

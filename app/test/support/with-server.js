@@ -10,7 +10,7 @@ module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
     this.child = fork(require.resolve('./sample-server.mts'), {
-      execArgv: ['--import', serverSupport('register.js')],
+      execArgv: ['--import', 'tsx'],
     });
     const server = await new Promise((resolve, reject) =>
       this.child

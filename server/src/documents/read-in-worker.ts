@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {Worker} from 'node:worker_threads';
+import {startThread} from '../threads';
 import {READER_HEAP_MB} from './limits';
 import type {FileToRead, Reading} from './read-file';
 import {Unreadable} from './unreadable';
@@ -8,7 +8,7 @@ import {Unreadable} from './unreadable';
 export async function readInWorker(file: FileToRead, signal: AbortSignal): Promise<Reading> {
   signal.throwIfAborted();
   const bytes = new Uint8Array(file.bytes);
-  const worker = new Worker(new URL('./read-file.worker.js', import.meta.url), {
+  const worker = startThread('read-file', {
     workerData: {...file, bytes},
     transferList: [bytes.buffer],
     resourceLimits: {maxOldGenerationSizeMb: READER_HEAP_MB},

@@ -1,5 +1,5 @@
 import {on} from 'node:events';
-import {Worker} from 'node:worker_threads';
+import {startThread} from '../threads';
 import type {BuildOrder, BuiltRows} from './job-rows';
 import {FeedError} from './notice';
 import type {Answer, Order} from './notices.worker';
@@ -18,7 +18,7 @@ export type ReaderThread = {
 /** A worker thread that reads notices, one order at a time. */
 export function startReader(input: LoadInput, signal: AbortSignal): ReaderThread {
   signal.throwIfAborted();
-  const worker = new Worker(new URL('./notices.worker.js', import.meta.url), {
+  const worker = startThread('notices', {
     workerData: input,
     resourceLimits: HEAP,
   });
