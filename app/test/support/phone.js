@@ -63,7 +63,7 @@ export async function arriveAt(route, ...texts) {
 }
 
 /** Android hands its back button to the top dialog, and with none to JavaScript. */
-export async function pressAndroidBack() {
+async function pressAndroidBack() {
   const dialog = screen.UNSAFE_queryAllByType(Modal).findLast(({props}) => props.visible);
   await act(async () =>
     dialog ? dialog.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),

@@ -1,7 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '@bidfinder/core/time';
 import {listSetting, numberSetting, StartupError, type Settings} from '../settings';
 
-export const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
 
 export const MAX_UNPACKED_BYTES = 100 * MEGABYTE;
 export const MAX_TEXT_LENGTH = 10_000_000;

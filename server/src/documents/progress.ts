@@ -11,8 +11,7 @@ type Row = typeof documents.$inferInsert;
 
 const UNFINISHED = sql`${documents.state} in ('naming', 'reading')`;
 
-export const isUnfinished = ({state}: Attachment): boolean =>
-  state === 'naming' || state === 'reading';
+const isUnfinished = ({state}: Attachment): boolean => state === 'naming' || state === 'reading';
 
 /** Changes a document that is in one of the states `from`, so that a late writer undoes nothing. */
 export async function advance(

@@ -1,5 +1,5 @@
 import type {ComponentRef, ReactElement, Ref} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps} from 'react-native';
 import {palette, tones, typeScale, type Tone} from '../../constants/theme';
 
 export type Ink = Tone | 'ink' | 'muted' | 'onAccent' | 'onDark';
@@ -24,10 +24,11 @@ export const colorOf = (ink: Ink): string => INKS[ink];
 /** All text goes through here, for the typeface and the scale. */
 export function Txt({kind = 'body', ink = 'ink', style, ...rest}: Props): ReactElement {
   return (
-    <Text
-      maxFontSizeMultiplier={2}
-      style={[typeScale[kind], {color: INKS[ink]}, style]}
-      {...rest}
-    />
+    <Text maxFontSizeMultiplier={2} style={[kindStyles[kind], inkStyles[ink], style]} {...rest} />
   );
 }
+
+const kindStyles = StyleSheet.create(typeScale);
+const inkStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(INKS).map(([ink, color]) => [ink, {color}])),
+);

@@ -15,7 +15,7 @@ export const recite = (entry: Entry, opening = ''): Reply => ({
   sources: sourcesOfEntry(entry),
 });
 
-export function describeProgress({registration}: Pick<Evidence, 'registration'>): string {
+function describeProgress({registration}: Pick<Evidence, 'registration'>): string {
   const {label, nextStepNo} = registration;
   return nextStepNo === null
     ? `You are at **${label}** in the Registration tab. Check that SAM shows you as **Active** before you bid.`
