@@ -96,6 +96,7 @@ describe('the adviser console', needsChromium(), () => {
     await sees(page, 'Cancelled by the adviser');
     await show(page, 'Reports');
     await sees(page, 'What is a bid bond?');
+    assert.equal(await page.getByText('**').count(), 0);
     await checkScreen(page, 'adviser-reports');
     await page.close();
   });

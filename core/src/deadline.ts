@@ -1,5 +1,5 @@
 import type {Bid} from './api/bids';
-import {daysBetween, formatDay, formatHour, formatInstant, localDay, type Instant} from './time';
+import {daysBetween, dayInWords, formatHour, formatInstant, localDay, type Instant} from './time';
 
 export type Deadline = Pick<Bid, 'deadlineAt' | 'deadlineAsWritten'>;
 
@@ -41,6 +41,6 @@ export function describeDeadline(
   }
   const [day = '', time] = deadlineAsWritten.split('T');
   return time
-    ? `${formatDay(day, dayFormat)}, ${formatHour(time)} (zone not stated)`
-    : `${formatDay(day, dayFormat)} (hour not stated)`;
+    ? `${dayInWords(day, dayFormat)}, ${formatHour(time)} (zone not stated)`
+    : `${dayInWords(day, dayFormat)} (hour not stated)`;
 }

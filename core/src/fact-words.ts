@@ -3,7 +3,7 @@ import {bondOutlook} from './bond-outlook';
 import type {KnownBid} from './known-bid';
 import {formatRange, formatUsd} from './money';
 import type {Passage} from './passages';
-import {formatDay} from './time';
+import {dayInWords} from './time';
 
 export const NOT_FOUND = 'Not found in the notice';
 const IN_ITS_WORDS = 'See the wording';
@@ -35,7 +35,7 @@ function describeWhen(when: {date: string | null; time: string | null}, today: s
   if (when.date === null) {
     return 'Date not found';
   }
-  const day = formatDay(when.date);
+  const day = dayInWords(when.date);
   return `${when.time ? `${day}, ${when.time}` : day}${hasPassed(when.date, today) ? ' (passed)' : ''}`;
 }
 

@@ -32,7 +32,7 @@ export function daysBetween(from: string, to: string): number {
 }
 
 /** A YYYY-MM-DD day in words. It belongs to no zone, so it never shifts. */
-export function formatDay(day: string, format = 'MMM D'): string {
+export function dayInWords(day: string, format = 'MMM D'): string {
   return moment.utc(day).format(format);
 }
 

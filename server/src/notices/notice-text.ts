@@ -1,6 +1,6 @@
 import type {FactName, Facts} from '@bidfinder/core/api/facts';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/passages';
-import {formatDay} from '@bidfinder/core/time';
+import {dayInWords} from '@bidfinder/core/time';
 import {mergeFacts} from '../facts/merge-facts';
 import {readFacts} from '../facts/read-facts';
 import type {Notice} from './notice';
@@ -37,7 +37,7 @@ function joinTexts(texts: Notice[]): string {
     .map(({description, posted}, index) =>
       index === 0
         ? description
-        : `Earlier notice, posted ${formatDay(posted.slice(0, 10), 'MMM D, YYYY')}:\n${description}`,
+        : `Earlier notice, posted ${dayInWords(posted.slice(0, 10), 'MMM D, YYYY')}:\n${description}`,
     )
     .join('\n\n');
 }

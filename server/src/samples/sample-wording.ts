@@ -1,5 +1,5 @@
 import {formatUsd} from '@bidfinder/core/money';
-import {DAY_MS, formatDay, fromWallClock} from '@bidfinder/core/time';
+import {DAY_MS, dayInWords, fromWallClock} from '@bidfinder/core/time';
 import {takesOffers, type SampleJob} from './sample-jobs';
 
 // The notice and its documents share these sentences, so that they cannot disagree.
@@ -18,7 +18,7 @@ export function dayFromToday({today}: SampleJob, days: number): string {
 }
 
 const longDay = (job: SampleJob, days: number): string =>
-  formatDay(dayFromToday(job, days), 'MMMM D, YYYY');
+  dayInWords(dayFromToday(job, days), 'MMMM D, YYYY');
 
 export function dueInWords(job: SampleJob, days = job.dueInDays): string {
   const due = fromWallClock(`${dayFromToday(job, days)}T${DUE_HOUR}`, job.site.zone);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {Facts} from '@bidfinder/core/api/facts';
 import {formatUsd, readUsd} from '@bidfinder/core/money';
-import {formatDay} from '@bidfinder/core/time';
+import {dayInWords} from '@bidfinder/core/time';
 import {Ajv} from 'ajv';
 import fc from 'fast-check';
 import {readAmounts} from '../../src/facts/amounts';
@@ -58,7 +58,7 @@ test('a quote holds its figure, however long the sentence round it', () => {
   const filler = fc.nat(60).map(count => 'and so on '.repeat(count));
   fc.assert(
     fc.property(filler, filler, day, dayFormat, (head, tail, date, format) => {
-      const written = formatDay(date, format);
+      const written = dayInWords(date, format);
       const {questionsDue} = read(`${head}Questions are due by ${written} ${tail}`);
       assert.equal(questionsDue.date, date);
       assert.ok(questionsDue.quote.includes(`Questions are due by ${written}`));

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useAdviserList} from '../../features/adviser/adviserApi';
 import {useNow} from '../../hooks/useNow';
 import {Card} from '../ui/Card';
+import {MarkedText} from '../ui/MarkedText';
 import {Quote} from '../ui/Quote';
 import {Txt} from '../ui/Txt';
 import {ConsoleList} from './ConsoleList';
@@ -31,9 +32,7 @@ export function ReportList(): ReactElement {
           </Txt>
           <Txt kind="smallStrong">{question}</Txt>
           <Quote>
-            <Txt kind="small" selectable>
-              {answer}
-            </Txt>
+            <MarkedText text={answer} />
           </Quote>
         </Card>
       )}

@@ -7,7 +7,7 @@ import {endingOf, whyNoOffers} from '@bidfinder/core/known-bid';
 import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard';
 import {evidenceFor} from '@bidfinder/core/scorecard-evidence';
 import {describeSetAside} from '@bidfinder/core/set-asides';
-import {formatDay, localDay} from '@bidfinder/core/time';
+import {dayInWords, localDay} from '@bidfinder/core/time';
 import {sourceOfQuote, type Pinned} from '../evidence';
 import type {BidTopic} from '../search/bid-topics';
 import {bullets, plain, sentences, type Part} from './compose';
@@ -66,7 +66,7 @@ function amendments({bid, zone}: Pinned): Part[] {
     .slice(0, AMENDMENTS_LISTED)
     .map(change =>
       sentences(
-        `**${formatDay(localDay(change.postedAt, zone))}:**`,
+        `**${dayInWords(localDay(change.postedAt, zone))}:**`,
         ...describeAmendment(change, zone),
       ),
     );
@@ -140,7 +140,7 @@ function listing({bid, zone}: Pinned): Part[] {
     Agency: bid.agency,
     'Solicitation number': bid.solicitationNumber,
     'NAICS code': bid.naicsCode,
-    'First posted': formatDay(localDay(bid.firstPostedAt, zone)),
+    'First posted': dayInWords(localDay(bid.firstPostedAt, zone)),
   };
   const lines = Object.entries(fields).map(
     ([label, value]) => `${label}: **${plain(value) || 'Not stated'}**`,

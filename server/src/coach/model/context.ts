@@ -12,7 +12,7 @@ import {STEP_TITLES} from '@bidfinder/core/registration';
 import {FACTORS, judge, RESULT_LABELS} from '@bidfinder/core/scorecard';
 import {describeSetAside} from '@bidfinder/core/set-asides';
 import {STAGE_WORDS} from '@bidfinder/core/stages';
-import {formatDay, localDay} from '@bidfinder/core/time';
+import {dayInWords, localDay} from '@bidfinder/core/time';
 import {findAmounts} from '../amounts';
 import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
 import {sourcesOfEntry} from '../guide';
@@ -30,7 +30,7 @@ const MOST_ENTRIES = 3;
 export function contractorFields({account, registration, now}: Evidence): Fields {
   const {bondingCapacityUsd: capacity} = account;
   return {
-    Today: formatDay(localDay(now, account.timeZone), FULL_DAY),
+    Today: dayInWords(localDay(now, account.timeZone), FULL_DAY),
     Trade: account.trade,
     ZIP: account.zip,
     State: account.state,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {formatUsd} from '@bidfinder/core/money';
-import {DAY_MS, formatDay} from '@bidfinder/core/time';
+import {DAY_MS, dayInWords} from '@bidfinder/core/time';
 import fc from 'fast-check';
 import {takeCitations} from '../../../src/coach/model/citations';
 import {unsupportedFigures} from '../../../src/coach/model/figures';
@@ -86,8 +86,8 @@ test('a date is supported however it is written, and any other is flagged', () =
   const format = fc.constantFrom('MMMM D, YYYY', 'MMM Do', 'D MMM YYYY', 'M/D/YY', 'YYYY-MM-DD');
   fc.assert(
     fc.property(twoOf(day), format, format, ([a, b], ours, theirs) => {
-      const answer = `It is ${formatDay(a, theirs)}, not ${formatDay(b, theirs)}.`;
-      assert.deepEqual(flagged(answer, `Due ${formatDay(a, ours)}.`), [formatDay(b, theirs)]);
+      const answer = `It is ${dayInWords(a, theirs)}, not ${dayInWords(b, theirs)}.`;
+      assert.deepEqual(flagged(answer, `Due ${dayInWords(a, ours)}.`), [dayInWords(b, theirs)]);
     }),
   );
 });

@@ -10,7 +10,7 @@ import {isBeingRead} from '../../../features/bidDetail/bidDetailApi';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {statusOf} from '../../../features/http/RequestError';
 import {Banner} from '../../ui/Banner';
-import {withoutMarks} from '../Coach/MarkedText';
+import {withoutMarks} from '../../ui/MarkedText';
 
 type Props = {situation: Situation; state: BidState};
 

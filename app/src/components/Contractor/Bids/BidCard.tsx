@@ -5,7 +5,7 @@ import {formatRange} from '@bidfinder/core/money';
 import {describeMiles, describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
 import type {Verdict} from '@bidfinder/core/scorecard';
 import {STAGE_WORDS} from '@bidfinder/core/stages';
-import {formatDay} from '@bidfinder/core/time';
+import {dayInWords} from '@bidfinder/core/time';
 import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {memo, type ReactElement} from 'react';
@@ -58,10 +58,10 @@ export const BidCard = memo(function Card({
       <View style={styles.top}>
         <View aria-hidden style={[styles.tile, {borderColor: colorOf(ink)}]}>
           <Txt kind="subheading" ink={ink} maxFontSizeMultiplier={1.4} style={styles.day}>
-            {formatDay(day, 'DD')}
+            {dayInWords(day, 'DD')}
           </Txt>
           <Txt kind="caption" ink={ink} maxFontSizeMultiplier={1.4}>
-            {formatDay(day, 'MMM')}
+            {dayInWords(day, 'MMM')}
           </Txt>
         </View>
         <View style={styles.words}>

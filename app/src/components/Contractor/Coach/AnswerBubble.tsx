@@ -12,7 +12,7 @@ import {corners, palette} from '../../../constants/theme';
 import {copyText} from '../../../utils/copyText';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
-import {MarkedText, withoutMarks} from './MarkedText';
+import {MarkedText, withoutMarks} from '../../ui/MarkedText';
 
 type Props = {
   message: CoachMessage;

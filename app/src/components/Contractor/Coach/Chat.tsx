@@ -10,7 +10,7 @@ import {Txt} from '../../ui/Txt';
 import {Waiting} from '../../ui/Waiting';
 import {Composer} from './Composer';
 import {ConsentDialog} from './ConsentDialog';
-import {withoutMarks} from './MarkedText';
+import {withoutMarks} from '../../ui/MarkedText';
 import {Suggestions} from './Suggestions';
 import {Transcript} from './Transcript';
 

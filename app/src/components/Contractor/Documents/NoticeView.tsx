@@ -4,7 +4,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../ui/EmptyState';
 import {FindBar} from './FindBar';
-import {MarkedText} from './MarkedText';
+import {HighlightedText} from './HighlightedText';
 
 type Props = {text: string; passage: Passage | null};
 
@@ -44,7 +44,7 @@ export function NoticeView({text, passage}: Props): ReactElement {
           })
         }
       />
-      <MarkedText text={text} spans={spans} focus={spans[index]} stressFocus={searching} />
+      <HighlightedText text={text} spans={spans} focus={spans[index]} stressFocus={searching} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type {OpenSlot} from '@bidfinder/core/api/scheduling';
 import {groupByDay} from '@bidfinder/core/scheduling';
-import {DAY_MS, formatDay, inZone} from '@bidfinder/core/time';
+import {DAY_MS, dayInWords, inZone} from '@bidfinder/core/time';
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -68,7 +68,7 @@ export function OpenTimes(): ReactElement {
       {groupByDay(onePerTime(slots), zone).map(({day, slots: ofDay}) => (
         <Card
           key={day}
-          title={formatDay(day, 'dddd, MMM D')}
+          title={dayInWords(day, 'dddd, MMM D')}
           aside={
             <Txt kind="caption" ink="muted">
               {inZone(ofDay.at(-1)!.startAt, zone).format('z')}

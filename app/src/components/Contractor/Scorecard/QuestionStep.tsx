@@ -23,7 +23,7 @@ import {useBidLayout} from '../Bid/bidLayout';
 import {useBidMoves} from '../Bid/bidMoves';
 import {FactQuote} from '../Bid/FactQuote';
 import {TaskPage} from '../Bid/TaskPage';
-import {MarkedText} from '../Coach/MarkedText';
+import {MarkedText} from '../../ui/MarkedText';
 import {useFirmFigure} from './useFirmFigure';
 import {YesOrNo} from './YesOrNo';
 

@@ -24,7 +24,7 @@ import {Quote} from '../../ui/Quote';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
 import {useBidMoves} from '../Bid/bidMoves';
-import {MarkedText} from '../Coach/MarkedText';
+import {MarkedText} from '../../ui/MarkedText';
 import {AnswerRow} from './AnswerRow';
 
 type Props = {answers: Answers; situation: Situation};

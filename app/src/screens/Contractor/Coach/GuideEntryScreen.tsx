@@ -1,7 +1,7 @@
-import {formatDay} from '@bidfinder/core/time';
+import {dayInWords} from '@bidfinder/core/time';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type {ReactElement} from 'react';
-import {MarkedText} from '../../../components/Contractor/Coach/MarkedText';
+import {MarkedText} from '../../../components/ui/MarkedText';
 import {Card} from '../../../components/ui/Card';
 import {Page} from '../../../components/ui/Page';
 import {TopBar} from '../../../components/ui/TopBar';
@@ -19,7 +19,7 @@ export function GuideEntryScreen({route}: ScreenProps<'GuideEntry'>): ReactEleme
         <Card title={entry.title} icon={BookOpen}>
           <MarkedText text={entry.text} />
           <Txt kind="caption" ink="muted">
-            {`Source: ${entry.citation}. Checked ${formatDay(entry.checkedOn, 'MMMM D, YYYY')}. Rules change, and a solicitation's own terms come first.`}
+            {`Source: ${entry.citation}. Checked ${dayInWords(entry.checkedOn, 'MMMM D, YYYY')}. Rules change, and a solicitation's own terms come first.`}
           </Txt>
         </Card>
       ) : (

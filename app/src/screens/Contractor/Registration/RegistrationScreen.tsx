@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
-import {ProgressBar} from '../../../components/Contractor/Registration/ProgressBar';
+import {StepsDoneBar} from '../../../components/Contractor/Registration/StepsDoneBar';
 import {STATUS_LOOKS} from '../../../components/Contractor/Registration/statusLooks';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Button';
@@ -26,7 +26,7 @@ export function RegistrationScreen(): ReactElement {
     <Page
       header={
         <TabHeader title="Register in SAM">
-          <ProgressBar progress={progress} />
+          <StepsDoneBar progress={progress} />
         </TabHeader>
       }
       footer={

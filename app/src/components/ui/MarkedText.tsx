@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Txt} from '../../ui/Txt';
+import {Txt} from './Txt';
 
 type Props = {text: string};
 

@@ -15,7 +15,7 @@ type Props = {
 
 const ROOM_ABOVE_FOCUS = 90;
 
-export function MarkedText({text, spans, focus, stressFocus}: Props): ReactElement {
+export function HighlightedText({text, spans, focus, stressFocus}: Props): ReactElement {
   const paragraphs = useMemo(() => paragraphsOf(text), [text]);
   const focused = focus && paragraphs.find(({end}) => end > focus.start);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -9,7 +9,7 @@ type Props = {progress: RegistrationProgress};
 
 const HEIGHT = 10;
 
-export function ProgressBar({progress: {done, label}}: Props): ReactElement {
+export function StepsDoneBar({progress: {done, label}}: Props): ReactElement {
   return (
     <View
       accessible
