@@ -11,6 +11,7 @@ import {notFound, replyWithError} from './http/errors';
 import {publishOpenApi} from './http/openapi';
 import {HTTPS_ONLY_HEADERS, SECURITY_HEADERS} from './http/security-headers';
 import {serveFolder} from './http/static-files';
+import {dropUnusedConnectionsOnClose} from './http/unused-connections';
 import {compileValidator} from './http/validation';
 import {legalRoutes} from './legal/routes';
 import {sweepCounters} from './limits/counters';
@@ -75,6 +76,7 @@ export async function buildApp(services: Services): Promise<Api> {
   if (settings.logLevel === 'debug') {
     logEachReply(api);
   }
+  dropUnusedConnectionsOnClose(api);
   requireAccess(api, services);
   await publishOpenApi(api);
   for (const area of AREAS) {
