@@ -17,6 +17,14 @@ module.exports = {
   },
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],
+    'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        alphabetize: {order: 'asc', caseInsensitive: true},
+        groups: ['builtin', ['external', 'internal', 'unknown'], 'parent', ['sibling', 'index']],
+      },
+    ],
     'no-void': ['error', {allowAsStatement: true}],
     'react/react-in-jsx-scope': 'off',
     'react-native/no-inline-styles': 'error',
@@ -59,6 +67,10 @@ module.exports = {
       },
     },
     {files: ['server/**'], rules: forbid(notTheApp)},
+    {
+      files: ['server/src/**'],
+      rules: {'import/no-restricted-paths': ['error', {zones: require('./server/layers.cjs')}]},
+    },
     {
       files: ['app/src/**', 'app/App.tsx'],
       rules: {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, test} from 'node:test';
-import {DAY_MS} from '../core/src/time';
-import {profiles} from '../server/src/accounts/tables';
+import {DAY_MS} from '../core/src/units/time';
+import {profiles} from '../server/src/profiles/tables';
 import {mentionsOf} from '../server/test/accounts/everything';
 import {noticeRow} from '../server/test/support/extract';
 import {FAKE_ANSWER, startFakeModel} from '../server/test/support/fake-model';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import {eq} from 'drizzle-orm';
-import {DAY_MS} from '../core/src/time';
-import {sessions} from '../server/src/accounts/tables';
+import {DAY_MS} from '../core/src/units/time';
+import {sessions} from '../server/src/profiles/tables';
 import {noticeRow} from '../server/test/support/extract';
 import {startServer} from '../server/test/support/server';
 import {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdirSync, readFileSync} from 'node:fs';
 import {after, before, describe, test} from 'node:test';
-import {passageFragment} from '../core/src/passages';
+import {passageFragment} from '../core/src/documents/passages';
 import {noticeRow} from '../server/test/support/extract';
 import {docxOf, pdfOf, startServerWithFiles} from '../server/test/support/fake-files';
 import {eventually, NEEDS_SHARED_DATA, sharedData} from '../server/test/support/scratch';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {profiles} from '../server/src/accounts/tables';
+import {profiles} from '../server/src/profiles/tables';
 import {noticeRow} from '../server/test/support/extract';
 import {startServer} from '../server/test/support/server';
 import {

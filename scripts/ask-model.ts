@@ -1,7 +1,7 @@
 // Asks questions about bid packages through the Coach, with the model that the COACH_ settings name.
 import {parseArgs} from 'node:util';
-import {describeSource} from '@bidfinder/core/passages';
-import {textSetting} from '../server/src/settings';
+import {describeSource} from '@bidfinder/core/documents/passages';
+import {textSetting} from '../server/src/runtime/env';
 import {
   askAboutPackages,
   QUESTION_FILES,

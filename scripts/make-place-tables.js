@@ -5,7 +5,7 @@
 //   npx tsx scripts/make-place-tables.js
 import {readFileSync, writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {milesBetween} from '../core/src/distance';
+import {milesBetween} from '../core/src/places/distance';
 import {placeKey} from '../server/src/places/spelling';
 import {isMilitaryMail} from '../server/src/places/zip-table';
 

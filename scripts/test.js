@@ -1,8 +1,8 @@
 // Lint, types and every test. Words on the command line choose stages, or test files and folders.
 import {build} from './lib/build.js';
 import {install} from './lib/install.js';
-import {run} from './lib/run.js';
 import {runTests} from './lib/run-tests.js';
+import {run} from './lib/run.js';
 import {filesUnder} from './lib/stale.js';
 
 const testsUnder = folder => filesUnder(folder).filter(file => /\.test\.[jt]s$/.test(file));

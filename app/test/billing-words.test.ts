@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {accessFrom, PRODUCT_IDS} from '@bidfinder/core/products';
+import {accessFrom, PRODUCT_IDS} from '@bidfinder/core/billing/products';
 import {isOffered} from '../src/features/billing/offers';
 import {
   liveSubscriptions,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {beforeYouBid, scorecardAsText} from '../src/before-you-bid';
+import {beforeYouBid, scorecardAsText} from '../src/scorecard/caution-words';
 import {
   anyAnswers,
   anySituation,

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {arrange, groupList, matchesSearch} from '../src/bid-list';
-import {newsOf} from '../src/bid-news';
-import {milesBetween, RADIUS_CHOICES} from '../src/distance';
-import {DAY_MS} from '../src/time';
+import {arrange, groupList, matchesSearch} from '../src/bids/list';
+import {newsOf} from '../src/bids/news';
+import {milesBetween, RADIUS_CHOICES} from '../src/places/distance';
+import {DAY_MS} from '../src/units/time';
 
 const DENVER = {lat: 39.7515, lon: -104.9977};
 const NOW = Date.parse('2027-01-06T16:00:00Z');

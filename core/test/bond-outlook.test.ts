@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {bondOutlook} from '../src/bond-outlook';
+import {bondOutlook} from '../src/bonding/outlook';
+import {describeBonds} from '../src/bonding/words';
 import {anySituation, anyUsd, bidWith, HOLE, SEEDED} from './support/situation';
 
-const outlook = (bid, capacityUsd = 150_000) => bondOutlook(bidWith(bid), capacityUsd);
+const told = (bid, capacityUsd) => ({
+  ...describeBonds(bid, capacityUsd),
+  needsSurety: bondOutlook(bid, capacityUsd).needsSurety,
+});
+const outlook = (bid, capacityUsd = 150_000) => told(bidWith(bid), capacityUsd);
 const LARGE = [500_000, 900_000];
 
 test('where the notice is silent, the size of the job decides', () => {
@@ -86,7 +91,7 @@ test('capacity and shortfall add up to the price of a bonded job', () => {
 test('any bid gets whole sentences, and a shortfall only where a surety is needed', () => {
   fc.assert(
     fc.property(anySituation, ({bid, capacityUsd}) => {
-      const found = bondOutlook(bid, capacityUsd);
+      const found = told(bid, capacityUsd);
       assert.doesNotMatch(Object.values(found).join(' '), HOLE);
       return found.needsSurety || found.shortfall === null;
     }),

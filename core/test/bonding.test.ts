@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {bondsFor, bondShortfallUsd} from '../src/bonding';
+import {bondsFor, bondShortfallUsd} from '../src/bonding/needs';
 import {anyUsd, SEEDED} from './support/situation';
 
 test('each federal line is crossed only above its figure', () => {

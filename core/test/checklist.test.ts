@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
 import {Value} from '@sinclair/typebox/value';
+import fc from 'fast-check';
 import {ChecklistItemId} from '../src/api/scorecards';
-import {checklistFor} from '../src/checklist';
+import {checklistFor} from '../src/checklist/checklist';
 import {anySituation, bidWith, HOLE, NOW, SEEDED, ZONE} from './support/situation';
 
 const stepsOf = bid => checklistFor(bidWith(bid), NOW, ZONE);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {formatPhone, mailLink, phoneLink} from '../src/contact-links';
+import {formatPhone, mailLink, phoneLink} from '../src/bids/contact-links';
 import {SEEDED} from './support/situation';
 
 test('dials what can be dialled, and nothing that is in doubt', () => {

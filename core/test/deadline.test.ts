@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {daysLeft, describeDaysLeft, describeDeadline, isStillOpen, isUrgent} from '../src/deadline';
-import {DAY_MS} from '../src/time';
+import {
+  daysLeft,
+  describeDaysLeft,
+  describeDeadline,
+  isStillOpen,
+  isUrgent,
+} from '../src/bids/deadline';
+import {DAY_MS} from '../src/units/time';
 
 const DENVER = 'America/Denver';
 const ZONES = [

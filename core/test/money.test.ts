@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {formatRange, formatUsd, MAX_USD, readUsd} from '../src/money';
+import {formatRange, formatUsd, MAX_USD, readUsd} from '../src/units/money';
 
 test('reads amounts as people type them', () => {
   for (const typed of [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {findQuote, findWords, passageFragment, splitAtSpans} from '../src/passages';
+import {findQuote, findWords, passageFragment, splitAtSpans} from '../src/documents/passages';
 
 const cut = (text, span) => span && text.slice(span.start, span.end);
 

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {allowanceMonth, canCancel, groupByDay, hasEnded, readMeetingUrl} from '../src/scheduling';
+import {
+  allowanceMonth,
+  canCancel,
+  groupByDay,
+  hasEnded,
+  readMeetingUrl,
+} from '../src/scheduling/scheduling';
 
 test('a call can be cancelled at two hours exactly, and ends after thirty minutes', () => {
   const start = '2027-03-14T17:00:00Z';

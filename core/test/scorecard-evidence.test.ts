@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {FACTORS} from '../src/scorecard';
-import {evidenceFor, suggestAnswer} from '../src/scorecard-evidence';
+import {evidenceFor} from '../src/scorecard/evidence-words';
+import {FACTORS} from '../src/scorecard/scorecard';
+import {suggestAnswer} from '../src/scorecard/suggestions';
 import {anySituation, HOLE, REGISTERED, SEEDED, situationWith} from './support/situation';
 
 const suggested = (factor, bid, firm) => suggestAnswer(factor, situationWith(bid, firm));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {judge} from '../src/scorecard';
+import {judge} from '../src/scorecard/scorecard';
 import {anyAnswers, SEEDED} from './support/situation';
 
 test('Go means four yeses, and every No is named in the order asked', () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {readCode, readEmail} from '../src/sign-in';
+import {readCode, readEmail} from '../src/profile/sign-in';
 
 test('an address reads the same however it is pasted', () => {
   for (const typed of [

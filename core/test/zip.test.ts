@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {readZip} from '../src/zip';
+import {readZip} from '../src/places/zip';
 
 test('any ZIP reads the same however it is pasted', () => {
   const padding = fc.constantFrom('', ' ', '\t', '\n', '\u00a0', '\u200b', '\u202a');

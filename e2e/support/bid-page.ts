@@ -1,4 +1,4 @@
-import {FACT_LABELS} from '../../core/src/fact-words';
+import {FACT_LABELS} from '../../core/src/documents/fact-words';
 import {eventually} from '../../server/test/support/scratch';
 import {button, openAsContractor, sees, shown, tap} from './browser';
 

@@ -1,11 +1,6 @@
 import type {TypeBoxTypeProvider} from '@fastify/type-provider-typebox';
 import Fastify, {LogController, type FastifyBaseLogger} from 'fastify';
-import {accountRoutes} from './accounts/routes';
-import {bidRoutes} from './bids/routes';
-import {billingRoutes} from './billing/routes';
-import {coachRoutes} from './coach/routes';
-import {documentRoutes} from './documents/routes';
-import {requireAccess} from './http/access';
+import {addAreas} from './areas';
 import type {Api} from './http/api';
 import {notFound, replyWithError} from './http/errors';
 import {publishOpenApi} from './http/openapi';
@@ -13,30 +8,13 @@ import {HTTPS_ONLY_HEADERS, SECURITY_HEADERS} from './http/security-headers';
 import {serveFolder} from './http/static-files';
 import {dropUnusedConnectionsOnClose} from './http/unused-connections';
 import {compileValidator} from './http/validation';
-import {legalRoutes} from './legal/routes';
 import {sweepCounters} from './limits/counters';
-import {shippedFile} from './paths';
-import {placeRoutes} from './places/routes';
-import {registrationRoutes} from './registration/routes';
-import {schedulingRoutes} from './scheduling/routes';
-import {scorecardRoutes} from './scorecards/routes';
+import {requireAccess} from './profiles/access';
+import {shippedFile} from './runtime/paths';
 import type {Services} from './services';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
-
-const AREAS: ((api: Api, services: Services) => Promise<void>)[] = [
-  accountRoutes,
-  placeRoutes,
-  bidRoutes,
-  documentRoutes,
-  scorecardRoutes,
-  coachRoutes,
-  billingRoutes,
-  registrationRoutes,
-  schedulingRoutes,
-  legalRoutes,
-];
 
 function logEachReply(api: Api): void {
   api.addHook('onResponse', async ({log, method, routeOptions}, {statusCode, elapsedTime}) => {
@@ -79,9 +57,7 @@ export async function buildApp(services: Services): Promise<Api> {
   dropUnusedConnectionsOnClose(api);
   requireAccess(api, services);
   await publishOpenApi(api);
-  for (const area of AREAS) {
-    await api.register(scope => area(scope.withTypeProvider<TypeBoxTypeProvider>(), services));
-  }
+  await addAreas(api, services);
   sweepCounters(api, services);
   await serveFolder(api, '/', shippedFile('../app/dist'));
   return api;

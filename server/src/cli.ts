@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
+import {StartupError} from './runtime/env';
+import {readSettings, type Flags} from './runtime/settings';
 import {serve} from './server';
-import {readSettings, StartupError, type Flags} from './settings';
 
 const USAGE = `Usage: bidfinder [--live | --notices FILE... | --production] [--now ISO]
 

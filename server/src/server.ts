@@ -1,16 +1,17 @@
 import type {AddressInfo} from 'node:net';
-import {createMailer} from './accounts/mailer';
 import {buildApp} from './app';
 import {createStores} from './billing/stores';
-import {createClock} from './clock';
 import {createModel} from './coach/model/client';
 import type {Database} from './database/database';
+import {createFeed} from './feed/feed';
 import type {Api} from './http/api';
-import {createLog, type Log} from './log';
+import {createMailer} from './mail/mailer';
 import {vocabulary} from './matching/vocabulary';
-import {createFeed} from './notices/feed';
+import {createClock} from './runtime/clock';
+import {StartupError} from './runtime/env';
+import {createLog, type Log} from './runtime/log';
+import {type Settings} from './runtime/settings';
 import type {Services} from './services';
-import {StartupError, type Settings} from './settings';
 
 export type RunningServer = {url: string; api: Api; services: Services; close(): Promise<void>};
 

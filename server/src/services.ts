@@ -1,19 +1,8 @@
-import type {Mailer} from './accounts/mailer';
 import type {Stores} from './billing/stores';
-import type {Clock} from './clock';
 import type {Model} from './coach/model/client';
-import type {Database} from './database/database';
-import type {Log} from './log';
-import type {Feed} from './notices/feed';
-import type {Settings} from './settings';
+import type {Feed} from './feed/feed';
+import type {Mailer} from './mail/mailer';
+import type {Plumbing} from './needs';
 
-/** Everything outside the server's own logic, passed in where the app is built. */
-export type Services = Pick<Database, 'db' | 'exclusively'> & {
-  settings: Settings;
-  clock: Clock;
-  log: Log;
-  feed: Feed;
-  model: Model | null;
-  stores: Stores;
-  mailer: Mailer;
-};
+/** Everything outside the server's own logic. Only the files that assemble the server know all of it. */
+export type Services = Plumbing & {feed: Feed; model: Model | null; stores: Stores; mailer: Mailer};

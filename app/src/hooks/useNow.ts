@@ -1,4 +1,4 @@
-import {deviceZone, MINUTE_MS} from '@bidfinder/core/time';
+import {deviceZone, MINUTE_MS} from '@bidfinder/core/units/time';
 import {focusManager} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 import {serverNow} from '../features/http/serverClock';

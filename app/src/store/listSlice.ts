@@ -1,12 +1,12 @@
-import type {Sort} from '@bidfinder/core/bid-list';
+import type {Sort} from '@bidfinder/core/bids/list';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 type ListState = {
   sort: Sort;
   hideReserved: boolean;
-  /** By trade: the newest posting on the list when the user last looked at it. */
+  /** By trade: the newest event on the list when the user last looked at it. */
   lookedUpTo: Record<string, string>;
-  /** By job id: the posting time of the version that the user last opened. */
+  /** By job id: its newest event when the user last opened it. */
   opened: Record<string, string>;
 };
 
@@ -24,11 +24,11 @@ export const listSlice = createSlice({
     looked(state, {payload}: PayloadAction<{trade: string; upTo: string}>) {
       state.lookedUpTo[payload.trade] = payload.upTo;
     },
-    opened(state, {payload}: PayloadAction<{jobId: string; postedAt: string}>) {
+    opened(state, {payload}: PayloadAction<{jobId: string; upTo: string}>) {
       const others = Object.entries(state.opened).filter(([jobId]) => jobId !== payload.jobId);
       state.opened = Object.fromEntries([
         ...others.slice(1 - MOST_OPENED_KEPT),
-        [payload.jobId, payload.postedAt],
+        [payload.jobId, payload.upTo],
       ]);
     },
   },

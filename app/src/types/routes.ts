@@ -1,4 +1,4 @@
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 

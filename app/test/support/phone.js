@@ -16,6 +16,12 @@ assert.equal(SERVER_URL, server.url);
 
 export const onAndroid = Platform.OS === 'android';
 export const visitedRoutes = new Set();
+export const declaredRoutes = new Set();
+
+const routesIn = state => [
+  ...(state?.routeNames ?? []),
+  ...(state?.routes ?? []).flatMap(({state: inner}) => routesIn(inner)),
+];
 
 /** Opens the app as freshly installed. */
 export async function launch(session) {
@@ -60,6 +66,7 @@ export async function arriveAt(route, ...texts) {
   }
   expect(looseText()).toEqual([]);
   visitedRoutes.add(route);
+  routesIn(rootNavigation.getRootState()).forEach(name => declaredRoutes.add(name));
 }
 
 /** Android hands its back button to the top dialog, and with none to JavaScript. */

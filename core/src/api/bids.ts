@@ -1,6 +1,6 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {STAGES} from '../stages';
-import {TRADES} from '../trades';
+import {STAGES} from '../bids/stages';
+import {TRADES} from '../profile/trades';
 import {Nullable, OneOf, Timestamp} from './schema';
 
 const Text = Nullable(Type.String());
@@ -20,6 +20,8 @@ export const Bid = Type.Object({
   valueHighUsd: Figure,
   postedAt: Timestamp,
   firstPostedAt: Timestamp,
+  appearedAt: Type.Optional(Type.String({description: 'When the job first reached this server'})),
+  amendedAt: Type.Optional(Nullable(Type.String({description: 'When its last change did'}))),
   deadlineAt: Timestamp,
   deadlineAsWritten: Nullable(
     Type.String({

@@ -1,5 +1,5 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {PRODUCT_IDS, PURCHASE_STATES, STORE_SOURCES} from '../products';
+import {PRODUCT_IDS, PURCHASE_STATES, STORE_SOURCES} from '../billing/products';
 import {Nullable, OneOf, Timestamp} from './schema';
 
 const Receipt = Type.String({

@@ -1,5 +1,5 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_QUESTION_LENGTH} from '../coach';
+import {MAX_QUESTION_LENGTH} from '../coach/coach';
 import {FactSource} from './facts';
 import {Day, NoticeId, Nullable, OneOf, Timestamp, Uuid} from './schema';
 
@@ -66,6 +66,9 @@ export const CoachThread = Type.Object({
 });
 export type CoachThread = Static<typeof CoachThread>;
 
+export const CoachThreads = Type.Object({threads: Type.Array(CoachThread)});
+export type CoachThreads = Static<typeof CoachThreads>;
+
 export const CoachConversation = Type.Object({
   ...CoachThread.properties,
   messages: Type.Array(CoachMessage),
@@ -90,3 +93,6 @@ export const ReportedAnswer = Type.Object({
   reportedAt: Timestamp,
 });
 export type ReportedAnswer = Static<typeof ReportedAnswer>;
+
+export const ReportedAnswers = Type.Object({reports: Type.Array(ReportedAnswer)});
+export type ReportedAnswers = Static<typeof ReportedAnswers>;

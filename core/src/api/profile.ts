@@ -1,8 +1,8 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_USD} from '../money';
-import {MAX_CREW_SIZE, MAX_RADIUS_MILES} from '../profile';
-import {MAX_EMAIL_LENGTH} from '../sign-in';
-import {TRADES} from '../trades';
+import {MAX_CREW_SIZE, MAX_RADIUS_MILES} from '../profile/limits';
+import {MAX_EMAIL_LENGTH} from '../profile/sign-in';
+import {TRADES} from '../profile/trades';
+import {MAX_USD} from '../units/money';
 import {Nullable, OneOf, Timestamp, Uuid} from './schema';
 
 export const ZipText = Type.String({maxLength: 32});

@@ -1,5 +1,5 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_NOTES_LENGTH, STEP_COUNT, STEP_STATUSES} from '../registration';
+import {MAX_NOTES_LENGTH, STEP_COUNT, STEP_STATUSES} from '../profile/registration';
 import {OneOf, Timestamp} from './schema';
 
 export const StepNo = Type.Integer({minimum: 1, maximum: STEP_COUNT});
@@ -19,3 +19,6 @@ export const RegistrationStep = Type.Object({
   updatedAt: Timestamp,
 });
 export type RegistrationStep = Static<typeof RegistrationStep>;
+
+export const RegistrationSteps = Type.Object({steps: Type.Array(RegistrationStep)});
+export type RegistrationSteps = Static<typeof RegistrationSteps>;

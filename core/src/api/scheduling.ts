@@ -1,6 +1,6 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_MEETING_URL_LENGTH, MAX_NAME_LENGTH, MAX_TOPIC_LENGTH} from '../scheduling';
-import {TRADES} from '../trades';
+import {TRADES} from '../profile/trades';
+import {MAX_MEETING_URL_LENGTH, MAX_NAME_LENGTH, MAX_TOPIC_LENGTH} from '../scheduling/scheduling';
 import {Nullable, OneOf, Timestamp, Uuid} from './schema';
 
 export const OpenSlot = Type.Object({
@@ -10,6 +10,9 @@ export const OpenSlot = Type.Object({
   sample: Type.Boolean({description: 'Made up by local mode: no adviser joins'}),
 });
 export type OpenSlot = Static<typeof OpenSlot>;
+
+export const OpenSlots = Type.Object({slots: Type.Array(OpenSlot)});
+export type OpenSlots = Static<typeof OpenSlots>;
 
 export const NewSlot = Type.Object({
   startAt: Type.String({maxLength: 40, description: 'ISO 8601, with Z or an offset'}),
@@ -23,6 +26,9 @@ export const AdviserSlot = Type.Object({
   status: OneOf(['open', 'booked', 'cancelled']),
 });
 export type AdviserSlot = Static<typeof AdviserSlot>;
+
+export const AdviserSlots = Type.Object({slots: Type.Array(AdviserSlot)});
+export type AdviserSlots = Static<typeof AdviserSlots>;
 
 export const NewBooking = Type.Object({
   slotId: Uuid,
@@ -43,6 +49,9 @@ export const Booking = Type.Object({
 });
 export type Booking = Static<typeof Booking>;
 
+export const Bookings = Type.Object({bookings: Type.Array(Booking)});
+export type Bookings = Static<typeof Bookings>;
+
 export const AdviserBooking = Type.Object({
   ...Booking.properties,
   trade: Nullable(OneOf(TRADES)),
@@ -52,3 +61,6 @@ export const AdviserBooking = Type.Object({
   registration: Type.String({description: 'Steps done, such as "3/7"'}),
 });
 export type AdviserBooking = Static<typeof AdviserBooking>;
+
+export const AdviserBookings = Type.Object({bookings: Type.Array(AdviserBooking)});
+export type AdviserBookings = Static<typeof AdviserBookings>;

@@ -1,5 +1,5 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {FACTORS} from '../scorecard';
+import {FACTORS} from '../scorecard/scorecard';
 import {Bid, Job} from './bids';
 import {NoticeId, OneOf, Timestamp, Uuid} from './schema';
 
@@ -37,6 +37,9 @@ export const Scorecard = Type.Object({
 });
 export type Scorecard = Static<typeof Scorecard>;
 
+export const Scorecards = Type.Object({scorecards: Type.Array(Scorecard)});
+export type Scorecards = Static<typeof Scorecards>;
+
 /** A saved job's card, in its newest version. */
 export const SavedBid = Type.Object({
   ...Bid.properties,
@@ -46,7 +49,13 @@ export const SavedBid = Type.Object({
 });
 export type SavedBid = Static<typeof SavedBid>;
 
+export const SavedBids = Type.Object({bids: Type.Array(SavedBid)});
+export type SavedBids = Static<typeof SavedBids>;
+
 export const ChecklistItemId = Type.String({pattern: '^[a-z0-9-]{1,40}$'});
 
 export const ChecklistTick = Type.Object({jobId: Type.String(), itemId: ChecklistItemId});
 export type ChecklistTick = Static<typeof ChecklistTick>;
+
+export const ChecklistTicks = Type.Object({ticks: Type.Array(ChecklistTick)});
+export type ChecklistTicks = Static<typeof ChecklistTicks>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {FACT_LABELS} from '../../src/fact-words';
-import {STAGES} from '../../src/stages';
+import {STAGES} from '../../src/bids/stages';
+import {FACT_LABELS} from '../../src/documents/fact-words';
 
 export const SEEDED = {seed: 4, numRuns: 300};
 export const NOW = '2027-01-06T16:00:00Z';

@@ -1,13 +1,13 @@
 import {randomInt} from 'node:crypto';
-import {CODE_LIFE_MINUTES} from '@bidfinder/core/sign-in';
-import {DAY_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {CODE_LIFE_MINUTES} from '@bidfinder/core/profile/sign-in';
+import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError} from '../http/errors';
 import {giveOneBack, takeOne} from '../limits/counters';
-import type {Services} from '../services';
-import type {Mail} from './mailer';
-import {hashOf} from './sessions';
+import type {Mailer, Mail} from '../mail/mailer';
+import type {Needs} from '../needs';
+import {hashOf} from '../profiles/sessions';
 import {signInCodes} from './tables';
 
 /** A profile's claim to own an address. */
@@ -42,7 +42,7 @@ function codeMail(to: string, code: string): Mail {
 
 /** Never looks at who owns the address, so neither its reply nor its timing can tell. */
 export async function mailCode(
-  {db, clock, settings, mailer, log}: Services,
+  {db, clock, settings, mailer, log}: Needs<'db' | 'clock' | 'settings' | 'log'> & {mailer: Mailer},
   claim: Claim,
 ): Promise<void> {
   const now = clock.now();

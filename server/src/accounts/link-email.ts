@@ -1,11 +1,11 @@
 import {eq, or, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {profileGone} from '../http/errors';
+import type {ProfileRow} from '../profiles/profiles';
+import {openSession} from '../profiles/sessions';
+import {profiles} from '../profiles/tables';
 import {spendCode, type Claim} from './codes';
 import {mergeProfiles} from './merge';
-import type {ProfileRow} from './profiles';
-import {openSession} from './sessions';
-import {profiles} from './tables';
 
 /** `newToken` is set when the caller's own token stays with another profile. */
 type Linked = {row: ProfileRow; newToken?: string};

@@ -1,12 +1,15 @@
 import {eq} from 'drizzle-orm';
 import {movePurchases} from '../billing/move-data';
+import {checklistTicks} from '../checklist/tables';
 import {moveCoachData} from '../coach/move-data';
 import type {Db} from '../database/database';
+import {moveRowsOf} from '../profiles/owned-rows';
+import type {ProfileRow} from '../profiles/profiles';
+import {profiles, sessions} from '../profiles/tables';
 import {moveRegistration} from '../registration/move-data';
+import {savedBids} from '../saved/tables';
 import {moveBookings} from '../scheduling/move-data';
-import {moveScorecardData} from '../scorecards/move-data';
-import type {ProfileRow} from './profiles';
-import {profiles, sessions} from './tables';
+import {scorecards} from '../scorecards/tables';
 
 /** The device's token goes on working, so a lost reply or a request in flight cannot sign it out. */
 async function moveSessions(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {
@@ -19,7 +22,9 @@ async function moveSessions(tx: Db, fromProfileId: string, toProfileId: string):
 const MOVES = [
   moveSessions,
   moveRegistration,
-  moveScorecardData,
+  moveRowsOf(scorecards),
+  moveRowsOf(savedBids),
+  moveRowsOf(checklistTicks),
   moveCoachData,
   movePurchases,
   moveBookings,

@@ -1,57 +1,86 @@
-import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
+import {CodeSent, EmailProof, Session} from '@bidfinder/core/api/profile';
 import {NoContent} from '@bidfinder/core/api/schema';
-import {HOUR_MS} from '@bidfinder/core/time';
+import {
+  CODE_HINT,
+  CODE_LIFE_MINUTES,
+  EMAIL_HINT,
+  readCode,
+  readEmail,
+} from '@bidfinder/core/profile/sign-in';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {eq} from 'drizzle-orm';
-import {PUBLIC, type Api} from '../http/api';
-import {profileGone} from '../http/errors';
+import {isPremium} from '../billing/access';
+import type {Api} from '../http/api';
+import {HttpError} from '../http/errors';
 import {limitByAddress} from '../limits/per-address';
-import {requireZip} from '../places/require-zip';
-import {timeZoneOfZip} from '../places/zip-table';
+import type {Mailer} from '../mail/mailer';
+import type {Needs} from '../needs';
+import {lockProfile, toAccount, toProfile} from '../profiles/profiles';
+import {closeSession, tokenOf} from '../profiles/sessions';
+import {profiles} from '../profiles/tables';
 import {releaseSlots} from '../scheduling/move-data';
-import type {Services} from '../services';
-import {isPremium, lockProfile, toAccount, toProfile} from './profiles';
-import {startProfile} from './sessions';
-import {signInRoutes} from './sign-in-routes';
-import {profiles} from './tables';
+import {checkCode, mailCode} from './codes';
+import {linkEmail} from './link-email';
 
-const NEW_PROFILES = {
-  name: 'profiles',
-  limit: 60,
+const CODES = {
+  name: 'codes',
+  limit: 20,
   windowMs: HOUR_MS,
-  message: 'Too many new profiles from this network. Try again in an hour.',
+  message: 'Too many codes were asked for from this network. Try again in an hour.',
 };
 
-export async function accountRoutes(api: Api, services: Services): Promise<void> {
+export async function accountRoutes(
+  api: Api,
+  services: Needs<'db' | 'clock' | 'settings' | 'log'> & {mailer: Mailer},
+): Promise<void> {
   const {db, clock, settings} = services;
 
   api.post(
-    '/sessions',
-    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', response: {200: Session}}},
-    async request => {
-      await limitByAddress(services, request, NEW_PROFILES);
-      const {row, token} = await startProfile(db, clock.now());
-      return {token, profile: toProfile(toAccount(row, settings), false)};
+    '/sessions/link',
+    {
+      schema: {
+        summary: 'Mail a sign-in code, or confirm one',
+        body: EmailProof,
+        response: {200: Session, 202: CodeSent},
+      },
+    },
+    async (request, reply) => {
+      const email = readEmail(request.body.email);
+      if (!email) {
+        throw new HttpError(400, 'invalid', EMAIL_HINT);
+      }
+      const claim = {profileId: request.account.id, email};
+      if (request.body.code === undefined) {
+        await limitByAddress(services, request, CODES);
+        await mailCode(services, claim);
+        return reply.code(202).send({expiresInMinutes: CODE_LIFE_MINUTES});
+      }
+      const code = readCode(request.body.code);
+      if (!code) {
+        throw new HttpError(400, 'invalid', CODE_HINT);
+      }
+      await checkCode(db, claim, code, clock.now());
+      const {row, newToken} = await linkEmail(db, claim, clock.now());
+      return {
+        token: newToken ?? tokenOf(request),
+        profile: toProfile(toAccount(row, settings), await isPremium(services, row.id)),
+      };
     },
   );
 
-  api.get('/me', {schema: {summary: 'The profile', response: {200: Profile}}}, async ({account}) =>
-    toProfile(account, await isPremium(services, account.id)),
-  );
-
-  api.patch(
-    '/me',
-    {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
-    async ({account, body}) => {
-      const place = body.zip === undefined ? null : requireZip(body.zip, 422);
-      const [row] = await db
-        .update(profiles)
-        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
-        .where(eq(profiles.id, account.id))
-        .returning();
-      if (!row) {
-        throw profileGone();
+  api.delete(
+    '/sessions/current',
+    {schema: {summary: 'Sign this device out', response: {204: NoContent}}},
+    async (request, reply) => {
+      if (request.account.email === null) {
+        throw new HttpError(
+          409,
+          'not_linked',
+          'Link an email first, or there would be no way back to this profile.',
+        );
       }
-      return toProfile(toAccount(row, settings), await isPremium(services, row.id));
+      await closeSession(db, tokenOf(request));
+      return reply.code(204).send(null);
     },
   );
 
@@ -67,6 +96,4 @@ export async function accountRoutes(api: Api, services: Services): Promise<void>
       return reply.code(204).send(null);
     },
   );
-
-  signInRoutes(api, services);
 }

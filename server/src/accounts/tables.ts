@@ -1,37 +1,6 @@
-import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/distance';
-import type {Trade} from '@bidfinder/core/trades';
-import {doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {integer, pgTable, text} from 'drizzle-orm/pg-core';
 import {instant} from '../database/columns';
-
-export const profiles = pgTable('profiles', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** Set only once a mailed code has proved it. */
-  email: text().unique(),
-  trade: text().$type<Trade>(),
-  zip: text(),
-  lat: doublePrecision(),
-  lon: doublePrecision(),
-  city: text(),
-  state: text(),
-  /** The ZIP's zone, which decides the profile's midnight and month. */
-  timeZone: text().notNull().default('America/New_York'),
-  crewSize: integer(),
-  bondingCapacityUsd: integer(),
-  radiusMiles: integer().default(DEFAULT_RADIUS_MILES),
-  createdAt: instant().notNull(),
-});
-
-/** A row's owner. Deleting the profile deletes the row. */
-export const ownerColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => profiles.id, {onDelete: 'cascade'});
-
-export const sessions = pgTable(
-  'sessions',
-  {tokenHash: text().primaryKey(), profileId: ownerColumn(), createdAt: instant().notNull()},
-  table => [index().on(table.profileId)],
-);
+import {ownerColumn} from '../profiles/tables';
 
 /** A profile's newest sign-in code. The address is part of the hash, so an unproved one is never stored. */
 export const signInCodes = pgTable('sign_in_codes', {

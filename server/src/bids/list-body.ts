@@ -1,5 +1,5 @@
 import type {BidList} from '@bidfinder/core/api/bids';
-import {isWithinRadius, milesToBid, type Point, type Radius} from '@bidfinder/core/distance';
+import {isWithinRadius, milesToBid, type Point, type Radius} from '@bidfinder/core/places/distance';
 import type {Entry, Section, TradeList} from './open-list';
 
 /** A degree of latitude is 69.1 miles. Rounding down errs on the side of a wider box. */

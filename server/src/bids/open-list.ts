@@ -1,11 +1,11 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {Bid} from '@bidfinder/core/api/bids';
-import {TRADES, type Trade} from '@bidfinder/core/trades';
+import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import {eq, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
+import {withDocumentValue} from '../jobs/card-value';
+import {listings} from '../jobs/tables';
 import type {TradeMatch} from '../matching/match-trades';
-import {withDocumentValue} from '../notices/card-value';
-import {listings} from '../notices/tables';
 
 const CARDS_PER_TURN = 500;
 

@@ -1,9 +1,10 @@
 import {BidList, BidQuery, Health} from '@bidfinder/core/api/bids';
-import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/distance';
+import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/places/distance';
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import type {Feed} from '../feed/feed';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError} from '../http/errors';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {chooseEncoding, gzipQuickly, type Encoding} from './compression';
 import {listBody, type Freshness, type ListQuery} from './list-body';
 import {keepListCurrent} from './served-list';
@@ -51,7 +52,10 @@ function sendWhole(request: FastifyRequest, reply: FastifyReply, list: WholeList
   sendJson(reply, list.bodyIn(encoding), encoding);
 }
 
-export async function bidRoutes(api: Api, services: Services): Promise<void> {
+export async function bidRoutes(
+  api: Api,
+  services: Needs<'db' | 'exclusively' | 'clock' | 'log'> & {feed: Feed},
+): Promise<void> {
   const {feed, clock} = services;
   const served = keepListCurrent(api, services);
   const freshness = (): Freshness => ({

@@ -1,8 +1,9 @@
-import {repeatWhileServing} from '../background';
+import type {Feed} from '../feed/feed';
+import {createRefresher} from '../feed/refresher';
 import type {Api} from '../http/api';
-import {readFeedState, type FeedState} from '../notices/feed-state';
-import {createRefresher} from '../notices/refresher';
-import type {Services} from '../services';
+import {repeatWhileServing} from '../http/background';
+import {readFeedState, type FeedState} from '../jobs/feed-state';
+import type {Needs} from '../needs';
 import {emptyList, readOpenList, type OpenList} from './open-list';
 
 const LOOK_EVERY_MS = 500;
@@ -11,7 +12,10 @@ const LOOK_EVERY_MS = 500;
 export type ServedList = {list: OpenList; state: FeedState | undefined; ready: boolean};
 
 /** Follows the list that the servers share, and takes its turn at refreshing it. */
-export function keepListCurrent(api: Api, services: Services): Readonly<ServedList> {
+export function keepListCurrent(
+  api: Api,
+  services: Needs<'db' | 'exclusively' | 'clock' | 'log'> & {feed: Feed},
+): Readonly<ServedList> {
   const {db, feed} = services;
   const served: ServedList = {list: emptyList(), state: undefined, ready: false};
   const refreshIfDue = createRefresher(services);

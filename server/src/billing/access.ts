@@ -1,9 +1,10 @@
 import type {Entitlement, Plan} from '@bidfinder/core/api/billing';
-import {accessFrom, STORE_SOURCES, type Access} from '@bidfinder/core/products';
+import {accessFrom, STORE_SOURCES, type Access} from '@bidfinder/core/billing/products';
 import {desc, eq, getTableColumns} from 'drizzle-orm';
 import type {Db} from '../database/database';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {isInForce} from './lifetime';
+import type {Stores} from './stores';
 import {entitlements, purchases, type PurchaseRow} from './tables';
 
 export function purchasesOf(db: Db, profileId: string): Promise<PurchaseRow[]> {
@@ -39,7 +40,10 @@ export function toEntitlement(row: PurchaseRow, now: Date): Entitlement {
   };
 }
 
-export async function planOf({db, clock, stores}: Services, profileId: string): Promise<Plan> {
+export async function planOf(
+  {db, clock, stores}: Needs<'db' | 'clock'> & {stores: Stores},
+  profileId: string,
+): Promise<Plan> {
   const rows = await purchasesOf(db, profileId);
   const now = clock.now();
   return {
@@ -47,4 +51,11 @@ export async function planOf({db, clock, stores}: Services, profileId: string): 
     entitlements: rows.map(row => toEntitlement(row, now)),
     stores: STORE_SOURCES.filter(source => stores[source]),
   };
+}
+
+export async function isPremium(
+  {db, clock}: Needs<'db' | 'clock'>,
+  profileId: string,
+): Promise<boolean> {
+  return (await accessOf(db, profileId, clock.now())).premium;
 }

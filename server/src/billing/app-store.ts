@@ -9,7 +9,7 @@ import {
   VerificationStatus,
   type JWSTransactionDecodedPayload as Transaction,
 } from '@apple/app-store-server-library';
-import {isProductId, isSubscription, type PurchaseState} from '@bidfinder/core/products';
+import {isProductId, isSubscription, type PurchaseState} from '@bidfinder/core/billing/products';
 import {
   ReceiptRefused,
   requireProduct,

@@ -1,7 +1,7 @@
-import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/products';
+import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/billing/products';
 import {and, eq, inArray} from 'drizzle-orm';
-import {profiles} from '../accounts/tables';
 import type {Db} from '../database/database';
+import {profiles} from '../profiles/tables';
 import {entitlements} from './tables';
 
 // The callers' transactions hold the purchase's row lock, so the bound survives a race.

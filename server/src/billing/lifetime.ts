@@ -1,5 +1,5 @@
-import {isSubscription} from '@bidfinder/core/products';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {isSubscription} from '@bidfinder/core/billing/products';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import type {PurchaseRow} from './tables';
 
 type Standing = Pick<

@@ -1,6 +1,6 @@
-import {isSubscription} from '@bidfinder/core/products';
-import {inZone} from '@bidfinder/core/time';
-import type {Clock} from '../clock';
+import {isSubscription} from '@bidfinder/core/billing/products';
+import {inZone} from '@bidfinder/core/units/time';
+import type {Clock} from '../runtime/clock';
 import {isUuid} from './ids';
 import {ReceiptRefused, type Store} from './store';
 

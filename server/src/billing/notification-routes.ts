@@ -2,7 +2,7 @@ import {OneOf} from '@bidfinder/core/api/schema';
 import {Type} from '@sinclair/typebox';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError} from '../http/errors';
-import type {Services} from '../services';
+import type {BillingNeeds} from './needs';
 import {closePurchase, recordPurchase} from './record';
 import {ReceiptRefused, type Purchase} from './store';
 
@@ -12,7 +12,7 @@ const Received = {200: Type.Object({})};
  * A notification only says that something changed. Whatever its type, the purchase is read again, so
  * repeats and order do not matter. A store sends again until it gets a 200.
  */
-export function notificationRoutes(api: Api, services: Services): void {
+export function notificationRoutes(api: Api, services: BillingNeeds): void {
   const {db, clock, stores} = services;
   const {app_store: appStore, play_store: playStore} = stores;
 

@@ -1,4 +1,4 @@
-import type {ProductId} from '@bidfinder/core/products';
+import type {ProductId} from '@bidfinder/core/billing/products';
 import type {PlayStore, PurchasePointer} from './store';
 
 type About = {purchaseToken?: string; productType?: number; sku?: string};

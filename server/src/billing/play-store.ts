@@ -1,4 +1,4 @@
-import {isProductId, isSubscription, type PurchaseState} from '@bidfinder/core/products';
+import {isProductId, isSubscription, type PurchaseState} from '@bidfinder/core/billing/products';
 import type {androidpublisher_v3 as Play} from '@googleapis/androidpublisher';
 import {JWT} from 'google-auth-library';
 import {playPointer, readPlayNotification} from './play-notification';

@@ -1,11 +1,13 @@
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {and, eq, lte} from 'drizzle-orm';
-import {repeatWhileServing} from '../background';
 import type {Api} from '../http/api';
-import type {Services} from '../services';
+import {repeatWhileServing} from '../http/background';
+import type {Needs} from '../needs';
 import {isInForce, nextCheck, RETRY_MS} from './lifetime';
+import type {BillingNeeds} from './needs';
 import {closePurchase, recordPurchase} from './record';
 import {ReceiptRefused, StoreUnavailable} from './store';
+import type {Stores} from './stores';
 import {purchases, type PurchaseRow} from './tables';
 
 const REAL_SOURCES = ['app_store', 'play_store'] as const;
@@ -24,7 +26,7 @@ function nextTry(row: PurchaseRow, failure: unknown, now: Date): Date | null {
 
 /** Reads again each purchase that is due, which also retries its acknowledgement. */
 export async function recheckDue(
-  services: Services,
+  services: BillingNeeds,
   source: RealSource,
   stopping?: AbortSignal,
 ): Promise<void> {
@@ -54,7 +56,11 @@ export async function recheckDue(
   }
 }
 
-export async function closeVoidedUnlocks({db, clock, stores}: Services): Promise<void> {
+export async function closeVoidedUnlocks({
+  db,
+  clock,
+  stores,
+}: Needs<'db' | 'clock'> & {stores: Stores}): Promise<void> {
   const store = await stores.play_store?.();
   for (const pointer of (await store?.voidedUnlocks()) ?? []) {
     await closePurchase(db, pointer, {state: 'refunded'}, clock.now());
@@ -62,7 +68,7 @@ export async function closeVoidedUnlocks({db, clock, stores}: Services): Promise
 }
 
 /** Keeps access right even if no notification ever arrives. */
-export function keepPurchasesCurrent(api: Api, services: Services): void {
+export function keepPurchasesCurrent(api: Api, services: BillingNeeds): void {
   const {stores, exclusively} = services;
   const repeat = (name: string, pauseMs: number, work: (stopping: AbortSignal) => Promise<void>) =>
     repeatWhileServing(api, name, pauseMs, stopping => exclusively(name, () => work(stopping)));

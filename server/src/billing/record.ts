@@ -1,7 +1,7 @@
 import {and, eq, ne, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {profileGone} from '../http/errors';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {addHolder, addNamedBuyer, moveHolders} from './holders';
 import {isUuid} from './ids';
 import {nextCheck, RETRY_MS} from './lifetime';
@@ -110,7 +110,7 @@ async function savePurchase(
  * prompted it: ask, commit, and only then acknowledge.
  */
 export async function recordPurchase(
-  {db, clock, log}: Services,
+  {db, clock, log}: Needs<'db' | 'clock' | 'log'>,
   askStore: () => Promise<Purchase>,
   claimant?: string,
 ): Promise<PurchaseRow> {

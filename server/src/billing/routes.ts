@@ -1,9 +1,9 @@
 import {Claim, ClaimReply, Plan} from '@bidfinder/core/api/billing';
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import type {Api} from '../http/api';
 import {limitByAddress} from '../limits/per-address';
-import type {Services} from '../services';
 import {planOf, toEntitlement} from './access';
+import type {BillingNeeds} from './needs';
 import {notificationRoutes} from './notification-routes';
 import {keepPurchasesCurrent} from './recheck';
 import {recordPurchase} from './record';
@@ -18,7 +18,7 @@ const CLAIMS = {
   message: 'Too many purchase checks from this network. Try again in an hour.',
 };
 
-export async function billingRoutes(api: Api, services: Services): Promise<void> {
+export async function billingRoutes(api: Api, services: BillingNeeds): Promise<void> {
   const {clock, stores} = services;
 
   api.addHook('onError', async (request, _reply, error) => {

@@ -1,6 +1,6 @@
 import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {numberSetting, StartupError, textSetting, type Env} from '../settings';
+import {givenSettings, readEnv, StartupError, wholeSetting, type Env} from '../runtime/env';
 
 export type AppStoreSettings = {
   bundleId: string;
@@ -19,7 +19,8 @@ export type PlaySettings = {
 
 /** Half a store's settings is a mistake, and would otherwise show only when someone pays. */
 function allOrNone<Name extends string>(env: Env, names: Name[]): Record<Name, string> | undefined {
-  const missing = names.filter(name => !textSetting(env, name));
+  const given = givenSettings(env);
+  const missing = names.filter(name => !given[name]);
   if (missing.length === names.length) {
     return undefined;
   }
@@ -28,13 +29,12 @@ function allOrNone<Name extends string>(env: Env, names: Name[]): Record<Name, s
       `Set all of ${names.join(', ')} or none. Missing: ${missing.join(', ')}.`,
     );
   }
-  const pairs = names.map(name => [name, textSetting(env, name)]);
-  return Object.fromEntries(pairs) as Record<Name, string>;
+  return given as Record<Name, string>;
 }
 
 function fileSetting<T>(env: Env, name: string, holds: string, parse: (bytes: Buffer) => T): T {
   try {
-    return parse(readFileSync(textSetting(env, name)!));
+    return parse(readFileSync(givenSettings(env)[name]!));
   } catch {
     throw new StartupError(`${name} must be the path of a readable file that holds ${holds}.`);
   }
@@ -63,7 +63,7 @@ export function readAppStoreSettings(env: Env): AppStoreSettings | undefined {
   return (
     set && {
       bundleId: set.APP_STORE_BUNDLE_ID,
-      appId: numberSetting(env, 'APP_STORE_APP_ID', 0),
+      appId: readEnv(env, {APP_STORE_APP_ID: wholeSetting(0)}).APP_STORE_APP_ID,
       issuerId: set.APP_STORE_ISSUER_ID,
       keyId: set.APP_STORE_KEY_ID,
       key: fileSetting(env, 'APP_STORE_KEY_FILE', 'an In-App Purchase key (.p8)', privateKeyPem),

@@ -1,4 +1,4 @@
-import {isProductId, type ProductId} from '@bidfinder/core/products';
+import {isProductId, type ProductId} from '@bidfinder/core/billing/products';
 import {HttpError} from '../http/errors';
 import type {PurchaseRow} from './tables';
 

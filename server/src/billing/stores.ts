@@ -1,5 +1,5 @@
-import type {Clock} from '../clock';
-import type {Settings} from '../settings';
+import type {Clock} from '../runtime/clock';
+import type {Settings} from '../runtime/settings';
 import {createLocalStore} from './local-store';
 import type {AppStore, PlayStore, Store} from './store';
 import {REAL_NETWORK} from './store-network';

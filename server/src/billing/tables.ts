@@ -1,7 +1,7 @@
-import type {ProductId, PurchaseState, StoreSource} from '@bidfinder/core/products';
+import type {ProductId, PurchaseState, StoreSource} from '@bidfinder/core/billing/products';
 import {boolean, index, pgTable, primaryKey, text, unique, uuid} from 'drizzle-orm/pg-core';
-import {ownerColumn} from '../accounts/tables';
 import {instant} from '../database/columns';
+import {ownerColumn} from '../profiles/tables';
 
 /** What a store last said about a purchase. It names no profile, so it outlives "Delete all data". */
 export const purchases = pgTable(

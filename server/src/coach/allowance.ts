@@ -1,9 +1,9 @@
-import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/products';
-import {fromWallClock, localDay} from '@bidfinder/core/time';
+import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
+import {fromWallClock, localDay} from '@bidfinder/core/units/time';
 import {eq} from 'drizzle-orm';
-import type {Account} from '../accounts/profiles';
 import {accessOf} from '../billing/access';
 import type {Db} from '../database/database';
+import type {Account} from '../profiles/profiles';
 import {usageCounters} from './tables';
 
 export type Usage = typeof usageCounters.$inferSelect;

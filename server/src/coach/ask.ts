@@ -1,22 +1,22 @@
 import {createHash, randomUUID} from 'node:crypto';
 import type {CoachAnswer, CoachQuestion} from '@bidfinder/core/api/coach';
-import {withReminder} from '@bidfinder/core/coach';
+import {withReminder} from '@bidfinder/core/coach/coach';
 import {eq} from 'drizzle-orm';
-import {lockProfile, type Account} from '../accounts/profiles';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
-import {requireJob, type StoredJob} from '../notices/job-store';
-import type {Services} from '../services';
+import {requireJob, type StoredJob} from '../jobs/job-store';
+import {lockProfile, type Account} from '../profiles/profiles';
+import {shorten} from '../text/shorten';
 import {countQuestion, questionsLeft} from './allowance';
 import {answerBuiltIn} from './built-in/answer';
 import {hasConsent} from './consent';
 import {gatherEvidence} from './evidence';
-import {releaseHold, whileHolding} from './holds';
 import {answerWithModel} from './model/answer';
+import type {CoachNeeds} from './needs';
 import {stripPrivateNumbers} from './private-numbers';
+import {releaseHold, whileHolding} from './question-leases';
 import {coachExchanges, coachThreads} from './tables';
 import {requireThread, type Thread} from './threads';
-import {shorten} from './wording';
 
 const TITLE_LENGTH = 60;
 
@@ -54,7 +54,7 @@ async function saveThread(
 }
 
 export async function askCoach(
-  services: Services,
+  services: CoachNeeds,
   account: Account,
   sent: CoachQuestion,
 ): Promise<CoachAnswer> {
@@ -77,7 +77,12 @@ export async function askCoach(
     .digest('base64url');
 
   const exchange = await whileHolding(services, {account, askKey}, async () => {
-    const evidence = await gatherEvidence(db, {account, question, now: clock.now(), ...place});
+    const evidence = await gatherEvidence(services, {
+      account,
+      question,
+      now: clock.now(),
+      ...place,
+    });
     const {text, sources} = model
       ? await answerWithModel(services, model, evidence)
       : answerBuiltIn(evidence);

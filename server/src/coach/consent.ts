@@ -1,8 +1,12 @@
 import {eq} from 'drizzle-orm';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
+import type {Model} from './model/client';
 import {coachConsents} from './tables';
 
-export async function hasConsent({db, model}: Services, profileId: string): Promise<boolean> {
+export async function hasConsent(
+  {db, model}: Needs<'db'> & {model: Model | null},
+  profileId: string,
+): Promise<boolean> {
   const [given] = await db
     .select()
     .from(coachConsents)
@@ -11,7 +15,7 @@ export async function hasConsent({db, model}: Services, profileId: string): Prom
 }
 
 export async function setConsent(
-  {db, model, clock}: Services,
+  {db, model, clock}: Needs<'db' | 'clock'> & {model: Model | null},
   profileId: string,
   granted: boolean,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {load} from 'js-yaml';
-import {shippedFile} from '../paths';
+import {shippedFile} from '../runtime/paths';
 
 export const readData = <T>(path: string): T =>
   load(readFileSync(shippedFile(`data/${path}`), 'utf8')) as T;

@@ -1,15 +1,17 @@
 import type {CoachSource} from '@bidfinder/core/api/coach';
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {milesToBid} from '@bidfinder/core/distance';
-import type {Quoted} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
-import {progressOf, type RegistrationProgress} from '@bidfinder/core/registration';
-import type {Answers} from '@bidfinder/core/scorecard';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import type {Quoted} from '@bidfinder/core/documents/fact-words';
+import {milesToBid} from '@bidfinder/core/places/distance';
+import {progressOf, type RegistrationProgress} from '@bidfinder/core/profile/registration';
+import type {Answers} from '@bidfinder/core/scorecard/scorecard';
 import {LRUCache} from 'lru-cache';
-import type {Account} from '../accounts/profiles';
 import type {Db} from '../database/database';
-import {bidDetail, readablePages} from '../documents/job-reading';
-import type {StoredJob} from '../notices/job-store';
+import {readablePages, versionOfPages} from '../documents/job-reading';
+import type {Library} from '../documents/library';
+import type {StoredJob} from '../jobs/job-store';
+import type {Needs} from '../needs';
+import type {Account} from '../profiles/profiles';
 import {findSteps} from '../registration/steps';
 import {latestAnswers} from '../scorecards/latest-answers';
 import type {Entry} from './guide';
@@ -54,15 +56,15 @@ export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
   quote,
 });
 
-export async function packageOf(db: Db, job: StoredJob, {documents}: BidDetail): Promise<Package> {
-  const key = JSON.stringify([job.description, documents.filter(({state}) => state === 'ready')]);
+export async function packageOf(db: Db, job: StoredJob): Promise<Package> {
+  const key = await versionOfPages(db, job);
   const pack = packages.get(key) ?? toPackage(await readablePages(db, job));
   packages.set(key, pack);
   return pack;
 }
 
 export async function gatherEvidence(
-  db: Db,
+  {db, library}: Needs<'db'> & {library: Library},
   {account, question, now, thread, job}: Asked,
 ): Promise<Evidence> {
   const registration = progressOf(await findSteps(db, account.id));
@@ -78,7 +80,7 @@ export async function gatherEvidence(
   if (!job) {
     return {...general, pinned: null};
   }
-  const bid = await bidDetail(db, job);
+  const bid = await library.detailOf(job);
   const {lat, lon} = account;
   return {
     ...general,
@@ -92,7 +94,7 @@ export async function gatherEvidence(
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...searchBid(await packageOf(db, job, bid), bid.title, general),
+      ...searchBid(await packageOf(db, job), bid.title, general),
     },
   };
 }

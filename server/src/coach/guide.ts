@@ -1,8 +1,8 @@
 import {readdirSync} from 'node:fs';
 import type {CoachSource, GuideEntry} from '@bidfinder/core/api/coach';
-import {formatUsd} from '@bidfinder/core/money';
-import {BID_GUARANTEE_PERCENT, THRESHOLDS_USD} from '@bidfinder/core/thresholds';
-import {shippedFile} from '../paths';
+import {BID_GUARANTEE_PERCENT, THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
+import {formatUsd} from '@bidfinder/core/units/money';
+import {shippedFile} from '../runtime/paths';
 import {lazily, readData} from './data-files';
 
 /** An entry of the guide, a refusal, or one of the Coach's own replies, which cite nothing. */

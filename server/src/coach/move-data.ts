@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {eq, inArray, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {saveUsage} from './allowance';

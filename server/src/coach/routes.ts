@@ -1,23 +1,23 @@
 import {
+  ReportedAnswers,
+  CoachThreads,
   CoachAnswer,
   CoachConversation,
   CoachQuestion,
   CoachStatus,
-  CoachThread,
   GuideEntry,
-  ReportedAnswer,
 } from '@bidfinder/core/api/coach';
 import {ErrorReply, NoContent, Uuid} from '@bidfinder/core/api/schema';
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {Type} from '@sinclair/typebox';
 import {ADVISERS, PUBLIC, type Api} from '../http/api';
 import {notFound} from '../http/errors';
 import {limitByAddress} from '../limits/per-address';
-import type {Services} from '../services';
 import {questionsLeft} from './allowance';
 import {askCoach} from './ask';
 import {hasConsent, setConsent} from './consent';
 import {findEntry} from './guide';
+import type {CoachNeeds} from './needs';
 import {warmUp} from './search/warm-up';
 import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
 
@@ -31,7 +31,7 @@ const QUESTIONS_PER_ADDRESS = {
   message: 'Too many questions from this network. Try again in an hour.',
 };
 
-export async function coachRoutes(api: Api, services: Services): Promise<void> {
+export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void> {
   const {db, clock, model} = services;
   warmUp();
 
@@ -81,7 +81,7 @@ export async function coachRoutes(api: Api, services: Services): Promise<void> {
     {
       schema: {
         summary: 'Conversations, newest first',
-        response: {200: Type.Object({threads: Type.Array(CoachThread)})},
+        response: {200: CoachThreads},
       },
     },
     async ({account}) => ({threads: await listThreads(db, account.id)}),
@@ -142,7 +142,7 @@ export async function coachRoutes(api: Api, services: Services): Promise<void> {
       config: ADVISERS,
       schema: {
         summary: 'Reported answers, newest first',
-        response: {200: Type.Object({reports: Type.Array(ReportedAnswer)})},
+        response: {200: ReportedAnswers},
       },
     },
     async () => ({reports: await listReports(db)}),

@@ -11,9 +11,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {ownerColumn} from '../accounts/tables';
 import {instant} from '../database/columns';
-import {jobColumn} from '../notices/tables';
+import {jobColumn} from '../jobs/tables';
+import {ownerColumn} from '../profiles/tables';
 
 export const coachThreads = pgTable(
   'coach_threads',

@@ -4,11 +4,11 @@ import type {
   CoachThread,
   ReportedAnswer,
 } from '@bidfinder/core/api/coach';
-import {withReminder} from '@bidfinder/core/coach';
+import {withReminder} from '@bidfinder/core/coach/coach';
 import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {notFound} from '../http/errors';
-import {findBids} from '../notices/job-store';
+import {findBids} from '../jobs/job-store';
 import {coachExchanges, coachThreads} from './tables';
 
 export type Thread = typeof coachThreads.$inferSelect;

@@ -1,9 +1,9 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type {Log} from '../log';
-import {shippedFile} from '../paths';
-import {StartupError} from '../settings';
+import {StartupError} from '../runtime/env';
+import type {Log} from '../runtime/log';
+import {shippedFile} from '../runtime/paths';
 import {DRIZZLE_OPTIONS, type Database, type Db} from './database';
 import {PreparingClient} from './preparing-client';
 

@@ -1,28 +1,36 @@
 import {createHash} from 'node:crypto';
 import type {Job} from '@bidfinder/core/api/bids';
-import {eq, getTableColumns, sql} from 'drizzle-orm';
+import type {Facts} from '@bidfinder/core/api/facts';
+import {eq, sql} from 'drizzle-orm';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
+import {withEveryFact} from '../facts/read-facts';
 import {documents} from './tables';
 
 const documentsOfJob = builtOnce(db =>
   db
-    .select({...getTableColumns(documents), pages: sql`null`})
+    .select()
     .from(documents)
     .where(eq(documents.jobId, sql.placeholder('jobId'))),
 );
 
-type Row = Omit<typeof documents.$inferSelect, 'pages'>;
+type Row = typeof documents.$inferSelect;
 
 /** One of a job's links, with what is known of its file. `position` counts from 0, oldest first. */
-export type Attachment = Omit<Row, 'name' | 'changedAt' | 'jobId' | 'noticeId'> & {
+export type Attachment = Omit<Row, 'name' | 'facts' | 'changedAt' | 'jobId' | 'noticeId'> & {
   name: string;
+  facts: Facts | null;
   position: number;
   /** null until a contractor has opened the job. */
   changedAt: Date | null;
 };
 
 const UNOPENED = {
+  origin: 'sam',
+  parentId: null,
+  ownerId: null,
+  readerVersion: 0,
+  factsVersion: '',
   role: null,
   state: 'unread',
   attempts: 0,
@@ -30,7 +38,6 @@ const UNOPENED = {
   shownAs: null,
   pageCount: null,
   skippedPages: 0,
-  facts: null,
 } as const;
 
 const documentId = ({jobId}: Job, url: string): string =>
@@ -49,16 +56,8 @@ export async function listAttachments(db: Db, job: Job): Promise<Attachment[]> {
       id,
       url,
       position,
+      facts: row?.facts ? withEveryFact(row.facts) : null,
       name: row?.name ?? `Attachment ${position + 1}`,
     };
   });
-}
-
-/** The text of each page of a `ready` document. */
-export async function storedPages(db: Db, id: string): Promise<string[] | null> {
-  const [row] = await db
-    .select({pages: documents.pages})
-    .from(documents)
-    .where(eq(documents.id, id));
-  return row?.pages ?? null;
 }

@@ -1,7 +1,7 @@
 import type {Job} from '@bidfinder/core/api/bids';
 import type {FactName, Facts} from '@bidfinder/core/api/facts';
 import {mergeFacts} from '../facts/merge-facts';
-import type {StoredJob} from '../notices/job-store';
+import type {StoredJob} from '../jobs/job-store';
 import type {Attachment} from './attachments';
 import {amendmentNumber, inReadingOrder, setsTheTerms} from './roles';
 

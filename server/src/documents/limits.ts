@@ -1,7 +1,11 @@
-import {DAY_MS, MINUTE_MS} from '@bidfinder/core/time';
-import {listSetting, numberSetting, StartupError, type Settings} from '../settings';
+import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
+import {listSetting, readEnv, StartupError, wholeSetting} from '../runtime/env';
+import {type Settings} from '../runtime/settings';
 
 const MEGABYTE = 1024 * 1024;
+
+/** Raise it when the same bytes would give other pages. Stored files are then fetched and read again. */
+export const READER_VERSION = 1;
 
 export const MAX_UNPACKED_BYTES = 100 * MEGABYTE;
 export const MAX_TEXT_LENGTH = 10_000_000;
@@ -32,11 +36,18 @@ function toOrigin(entry: string): string {
 
 export function readDocumentSettings({env, source}: Settings): DocumentSettings {
   const byDefault = source === 'live' && !env.SAM_FILE_HOSTS?.trim();
+  const given = readEnv(env, {
+    SAM_FILE_HOSTS: listSetting,
+    DOCUMENT_MAX_MB: wholeSetting(64),
+    DOCUMENT_MAX_PAGES: wholeSetting(2000),
+    DOCUMENT_MAX_SECONDS: wholeSetting(120),
+    DOCUMENT_CACHE_MB: wholeSetting(2048),
+  });
   return {
-    origins: byDefault ? SAM_FILE_ORIGINS : listSetting(env, 'SAM_FILE_HOSTS').map(toOrigin),
-    maxBytes: numberSetting(env, 'DOCUMENT_MAX_MB', 64) * MEGABYTE,
-    maxPages: numberSetting(env, 'DOCUMENT_MAX_PAGES', 2000),
-    timeLimitMs: numberSetting(env, 'DOCUMENT_MAX_SECONDS', 120) * 1000,
-    cacheBytes: numberSetting(env, 'DOCUMENT_CACHE_MB', 2048) * MEGABYTE,
+    origins: byDefault ? SAM_FILE_ORIGINS : given.SAM_FILE_HOSTS.map(toOrigin),
+    maxBytes: given.DOCUMENT_MAX_MB * MEGABYTE,
+    maxPages: given.DOCUMENT_MAX_PAGES,
+    timeLimitMs: given.DOCUMENT_MAX_SECONDS * 1000,
+    cacheBytes: given.DOCUMENT_CACHE_MB * MEGABYTE,
   };
 }

@@ -1,22 +1,35 @@
 import type {DocumentState} from '@bidfinder/core/api/documents';
 import type {Facts} from '@bidfinder/core/api/facts';
 import {sql} from 'drizzle-orm';
-import {index, integer, jsonb, pgTable, text} from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import {instant} from '../database/columns';
-import {jobs} from '../notices/tables';
+import {partOfJob} from '../jobs/tables';
+import {profiles} from '../profiles/tables';
 import type {Role} from './roles';
 
-/** A row for each attachment of a job that a contractor has opened. It never keeps the job from being pruned. */
+/** A file of a job. It never keeps the job from being pruned. */
 export const documents = pgTable(
   'documents',
   {
     id: text().primaryKey(),
-    jobId: text()
-      .notNull()
-      .references(() => jobs.id, {onDelete: 'cascade'}),
+    jobId: partOfJob().notNull(),
     noticeId: text().notNull(),
-    /** As the notice gives it, never the signed address that it leads to. */
-    url: text().notNull(),
+    origin: text().$type<'sam' | 'inside' | 'contractor'>().notNull().default('sam'),
+    /** The file that it came out of. */
+    parentId: text().references((): AnyPgColumn => documents.id, {onDelete: 'cascade'}),
+    /** Set for a private file, and for all that is inside one. */
+    ownerId: uuid().references(() => profiles.id, {onDelete: 'cascade'}),
+    /** SAM.gov's link as the notice gives it, never the signed address that it leads to. */
+    url: text(),
     name: text(),
     role: text().$type<Role>(),
     /** `naming` comes before the choice between `reading` and `unread`. */
@@ -27,13 +40,36 @@ export const documents = pgTable(
     shownAs: text().$type<'pdf' | 'text'>(),
     pageCount: integer(),
     skippedPages: integer().notNull().default(0),
-    facts: jsonb().$type<Facts>(),
-    pages: jsonb().$type<string[]>(),
+    /** The READER_VERSION that gave its state and pages. */
+    readerVersion: integer().notNull().default(0),
+    facts: jsonb().$type<Partial<Facts>>(),
+    /** The version of our rules that read the facts from the pages. */
+    factsVersion: text().notNull().default(''),
   },
   table => [
     index().on(table.jobId),
+    index()
+      .on(table.parentId)
+      .where(sql`parent_id is not null`),
+    index()
+      .on(table.ownerId)
+      .where(sql`owner_id is not null`),
     index('documents_unfinished_index')
       .on(table.noticeId)
       .where(sql`state in ('naming', 'reading')`),
   ],
+);
+
+export const documentPages = pgTable(
+  'document_pages',
+  {
+    documentId: text()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
+    /** From 1. */
+    number: integer().notNull(),
+    /** JSON: PageContent */
+    content: text().notNull(),
+  },
+  table => [primaryKey({columns: [table.documentId, table.number]})],
 );

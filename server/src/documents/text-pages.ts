@@ -1,13 +1,14 @@
 import type {TextPage} from '../facts/read-facts';
+import {textOfPage, type PageContent} from '../text/pages';
 
-type PagedText = {id: string; name: string; pageCount: number | null; pages: string[]};
+export type PagedText = {id: string; name: string; pageCount: number | null; pages: PageContent[]};
 
 /** The pages that hold text, each with its source. Text without pages of its own cites none. */
 export function toTextPages({id, name, pageCount, pages}: PagedText): TextPage[] {
   return pages
-    .map((text, index) => ({
+    .map((page, index) => ({
       source: {documentId: id, name, page: pageCount === null ? null : index + 1},
-      text,
+      text: textOfPage(page),
     }))
     .filter(({text}) => text !== '');
 }

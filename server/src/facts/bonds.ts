@@ -1,5 +1,5 @@
 import type {Facts} from '@bidfinder/core/api/facts';
-import {readAmounts} from './amounts';
+import {readAmounts} from '../text/amount-ranges';
 import {isChange, strongest} from './changes';
 import {quoteOf, readMentions, sentenceOf, type Mention, type Page, type Quoted} from './mentions';
 

@@ -1,4 +1,5 @@
 import type {FactSource} from '@bidfinder/core/api/facts';
+import {REACH_BACK, sentenceEnd, sentenceStart} from '../text/sentences';
 
 export type TextPage = {source: FactSource; text: string};
 
@@ -19,53 +20,15 @@ export type Quoted = {quote: string; source: FactSource};
 
 const SHORTEST_QUOTE = 15;
 export const LONGEST_QUOTE = 400;
-const REACH_BACK = 220;
-const REACH_ON = 320;
 const LONGEST_HEADING = 45;
 
 // Some PDFs put control characters where spaces belong.
 // eslint-disable-next-line no-control-regex
 const UNTIDY_SPACE = /[\s\x00-\x1f]{2,}|[\x00-\x09\x0b-\x1f\xa0]/g;
 
-const ABBREVIATIONS =
-  'No|Nos|Bldgs?|Blg|BLDG|Mrs?|Ms|Dr|Lt|Sgt|St|Ft|Rd|Ave|Rm|Ste|Attn|[Aa]pprox|[Ee]st|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tues?|Wed|Thu|Thurs|Fri|REV|Rev';
-/** The extract drops paragraph breaks, so a full stop may touch the next capital. */
-const SENTENCE_END = new RegExp(
-  [
-    String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)`,
-    String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids) )`,
-    String.raw`[!?](?= [A-Z]|$)`,
-    String.raw`•|-{3,}|\*(?<!\b(?:due|by|on|than|is|are|for|be|to|a):? ?\*|\*\*)\*+`,
-  ].join('|'),
-  'g',
-);
-
 export function toPage({source, text}: TextPage): Page {
   const lined = text.replace(UNTIDY_SPACE, space => (space.includes('\n') ? '\n' : ' '));
   return {source, lined, text: lined.replaceAll('\n', ' ')};
-}
-
-function sentenceStart(text: string, at: number): number {
-  const from = Math.max(0, at - REACH_BACK);
-  // A few characters past the anchor show whether a full stop before it ends a sentence.
-  const near = text.slice(from, at + 4);
-  let start = from === 0 ? 0 : Math.min(at, from + near.indexOf(' ') + 1);
-  SENTENCE_END.lastIndex = 0;
-  for (let end; (end = SENTENCE_END.exec(near)) && from + end.index < at;) {
-    start = Math.min(at, from + SENTENCE_END.lastIndex);
-  }
-  return start;
-}
-
-export function sentenceEnd(text: string, at: number): number {
-  const from = Math.max(0, at - 8);
-  const near = text.slice(from, at + REACH_ON);
-  SENTENCE_END.lastIndex = at - from;
-  const end = SENTENCE_END.exec(near);
-  if (end) {
-    return from + end.index + ('.!?'.includes(end[0]) ? 1 : 0);
-  }
-  return at + REACH_ON >= text.length ? text.length : Math.max(at, from + near.lastIndexOf(' '));
 }
 
 /**

@@ -1,8 +1,9 @@
 import type {Facts} from '@bidfinder/core/api/facts';
+import {hourBeside} from '../text/hours';
+import {sentenceEnd} from '../text/sentences';
 import {isChange, standingDate} from './changes';
-import {statedDate} from './dates';
-import {hourBeside} from './hours';
-import {quoteOf, readMentions, sentenceEnd, type Mention, type Page} from './mentions';
+import {quoteOf, readMentions, type Mention, type Page} from './mentions';
+import {statedDate} from './stated-date';
 
 const QUESTIONS =
   /questions?\b|[ie]nquir(?:y|ies)|\brfi(?:['’]?s)?\b|requests? for (?:information|clarification)|clarifications?\b|\bq ?& ?a\b/gi;

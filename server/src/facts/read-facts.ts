@@ -1,4 +1,4 @@
-import type {Facts} from '@bidfinder/core/api/facts';
+import {Facts} from '@bidfinder/core/api/facts';
 import {readBonds} from './bonds';
 import {readForms} from './forms';
 import {readLiquidatedDamages} from './liquidated-damages';
@@ -32,3 +32,10 @@ export function readFacts(textPages: TextPage[], postedAt: Date): Facts {
     submission: ifQuotable(readSubmission(pages)),
   };
 }
+
+const NO_FACTS = Object.fromEntries(
+  Object.keys(Facts.properties).map(name => [name, null]),
+) as Facts;
+
+/** Facts that older code stored lack the newer ones, which are "not found" until the text is read again. */
+export const withEveryFact = (stored: Partial<Facts>): Facts => ({...NO_FACTS, ...stored});

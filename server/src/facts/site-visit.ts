@@ -1,15 +1,8 @@
 import type {Facts} from '@bidfinder/core/api/facts';
+import {findDates} from '../text/dates';
+import {sentenceEnd} from '../text/sentences';
 import {isChange, standingDate} from './changes';
-import {
-  quoteOf,
-  readMentions,
-  sentenceEnd,
-  sentenceOf,
-  type Mention,
-  type Page,
-  type Quoted,
-} from './mentions';
-import {findDates} from './dates';
+import {quoteOf, readMentions, sentenceOf, type Mention, type Page, type Quoted} from './mentions';
 import {visitDate} from './visit-date';
 
 type Visit = NonNullable<Facts['siteVisit']>;

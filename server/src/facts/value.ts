@@ -1,5 +1,5 @@
 import type {Facts} from '@bidfinder/core/api/facts';
-import {readAmounts} from './amounts';
+import {readAmounts} from '../text/amount-ranges';
 import {CHANGE, strongest} from './changes';
 import {afterLast, backward, quoteOf, readMentions, type Mention, type Page} from './mentions';
 

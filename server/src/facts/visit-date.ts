@@ -1,6 +1,8 @@
-import {findDates, statedDate, type WrittenDate} from './dates';
-import {hourBeside} from './hours';
-import {LONGEST_QUOTE, onward, sentenceEnd, type Mention} from './mentions';
+import {findDates, type WrittenDate} from '../text/dates';
+import {hourBeside} from '../text/hours';
+import {sentenceEnd} from '../text/sentences';
+import {LONGEST_QUOTE, onward, type Mention} from './mentions';
+import {statedDate} from './stated-date';
 
 /** `first` and `last` are the page offsets that a quote must cover. */
 export type VisitDate = {day: string; time: string | null; first: number; last: number};

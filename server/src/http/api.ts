@@ -1,7 +1,6 @@
 import type {IncomingMessage, Server, ServerResponse} from 'node:http';
 import type {TypeBoxTypeProvider} from '@fastify/type-provider-typebox';
 import type {FastifyBaseLogger, FastifyInstance} from 'fastify';
-import type {Account} from '../accounts/profiles';
 
 /** Fastify, with each route's types taken from its schema. */
 export type Api = FastifyInstance<
@@ -16,10 +15,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, a route needs a token. */
     access?: 'public' | 'adviser';
-  }
-  interface FastifyRequest {
-    /** The caller. Not set on public routes. */
-    account: Account;
   }
 }
 

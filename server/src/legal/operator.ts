@@ -1,13 +1,20 @@
-import {readEmail} from '@bidfinder/core/sign-in';
-import type {Services} from '../services';
-import {StartupError, textSetting} from '../settings';
+import {readEmail} from '@bidfinder/core/profile/sign-in';
+import type {Stores} from '../billing/stores';
+import type {Needs} from '../needs';
+import {readEnv, StartupError, textSetting} from '../runtime/env';
 
 type Operator = {name: string; email: string};
 
 /** Who runs this server. Only one that takes no money may leave it unsaid. */
-export function readOperator({settings, stores, log}: Services): Operator | undefined {
-  const name = textSetting(settings.env, 'OPERATOR_NAME');
-  const contact = textSetting(settings.env, 'OPERATOR_EMAIL');
+export function readOperator({
+  settings,
+  stores,
+  log,
+}: Needs<'settings' | 'log'> & {stores: Stores}): Operator | undefined {
+  const {OPERATOR_NAME: name, OPERATOR_EMAIL: contact} = readEnv(settings.env, {
+    OPERATOR_NAME: textSetting,
+    OPERATOR_EMAIL: textSetting,
+  });
   const email = readEmail(contact ?? '');
   if (name && email) {
     return {name, email};

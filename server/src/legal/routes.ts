@@ -3,12 +3,14 @@ import {
   FREE_BOOKINGS_PER_MONTH,
   FREE_QUESTIONS_PER_DAY,
   MAX_PROFILES_PER_PURCHASE,
-} from '@bidfinder/core/products';
-import {CANCEL_NOTICE_HOURS, SLOT_MINUTES} from '@bidfinder/core/scheduling';
+} from '@bidfinder/core/billing/products';
+import {CANCEL_NOTICE_HOURS, SLOT_MINUTES} from '@bidfinder/core/scheduling/scheduling';
 import mustache from 'mustache';
+import type {Stores} from '../billing/stores';
+import type {Model} from '../coach/model/client';
 import {PUBLIC, type Api} from '../http/api';
-import {shippedFile} from '../paths';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
+import {shippedFile} from '../runtime/paths';
 import {readOperator} from './operator';
 
 const PAGES = [
@@ -21,7 +23,10 @@ const readTemplate = (name: string): Promise<string> =>
   readFile(shippedFile(`data/legal/${name}.html`), 'utf8');
 
 /** The pages that the stores ask for. Their figures and names come from the rules and settings in force. */
-export async function legalRoutes(api: Api, services: Services): Promise<void> {
+export async function legalRoutes(
+  api: Api,
+  services: Needs<'settings' | 'log'> & {stores: Stores; model: Model | null},
+): Promise<void> {
   const facts = {
     pages: PAGES,
     operator: readOperator(services),

@@ -1,10 +1,10 @@
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {and, eq, gt, lte, sql} from 'drizzle-orm';
-import {repeatWhileServing} from '../background';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import type {Api} from '../http/api';
-import type {Services} from '../services';
+import {repeatWhileServing} from '../http/background';
+import type {Needs} from '../needs';
 import {counters} from './tables';
 
 export type Quota = {key: string; limit: number; now: Date; resetsAt: Date};
@@ -37,7 +37,7 @@ export async function giveOneBack(db: Db, key: string): Promise<void> {
     .where(and(eq(counters.key, key), gt(counters.used, 0)));
 }
 
-export function sweepCounters(api: Api, {db, clock}: Services): void {
+export function sweepCounters(api: Api, {db, clock}: Needs<'db' | 'clock'>): void {
   repeatWhileServing(api, 'sweep counters', HOUR_MS, async () =>
     db.delete(counters).where(lte(counters.resetsAt, clock.now())),
   );

@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import type {FastifyRequest} from 'fastify';
 import ipaddr from 'ipaddr.js';
 import {HttpError} from '../http/errors';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {takeOne} from './counters';
 
 export type AddressLimit = {name: string; limit: number; windowMs: number; message: string};
@@ -22,7 +22,7 @@ export function addressKey(request: FastifyRequest, name: string): string {
 
 /** Refuses with 429 once the caller's network address has used up `rule`. In a transaction, pass its handle as `db`. */
 export async function limitByAddress(
-  {db, clock, settings}: Pick<Services, 'db' | 'clock' | 'settings'>,
+  {db, clock, settings}: Needs<'db' | 'clock' | 'settings'>,
   request: FastifyRequest,
   {name, limit, windowMs, message}: AddressLimit,
 ): Promise<void> {

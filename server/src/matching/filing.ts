@@ -1,4 +1,4 @@
-import {TRADE_CODES, TRADES, type Trade} from '@bidfinder/core/trades';
+import {TRADE_CODES, TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import {vocabulary, type CodeSense, type Meaning} from './vocabulary';
 
 /** What a NAICS code or a product code says about a notice. */

@@ -1,5 +1,5 @@
 import type {TradeFit} from '@bidfinder/core/api/bids';
-import {tradeInSentence, TRADES, type Trade} from '@bidfinder/core/trades';
+import {tradeInSentence, TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import {readNaicsCode, readProductCode} from './filing';
 import {findMentions, type Mention} from './mentions';
 import {findNamedWork, type NamedWork} from './named-work';

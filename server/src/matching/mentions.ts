@@ -1,4 +1,4 @@
-import {findPhrases, type Found} from './phrases';
+import {findPhrases, type Found} from '../text/phrases';
 import {tradeWords, vocabulary, type Meaning, type Sense} from './vocabulary';
 
 /** A phrase of the vocabulary in a notice. */

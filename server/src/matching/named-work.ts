@@ -1,4 +1,4 @@
-import type {Trade} from '@bidfinder/core/trades';
+import type {Trade} from '@bidfinder/core/profile/trades';
 import {firstWith, type Mention} from './mentions';
 import type {Evidence} from './purchase';
 

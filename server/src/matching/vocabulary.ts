@@ -1,9 +1,10 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {TRADES, type Trade} from '@bidfinder/core/trades';
-import {shippedFile} from '../paths';
-import {StartupError} from '../settings';
-import {emptyPhraseBook, entryFor, splitWords, type PhraseBook, type Word} from './phrases';
+import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
+import {StartupError} from '../runtime/env';
+import {shippedFile} from '../runtime/paths';
+import {emptyPhraseBook, entryFor, type PhraseBook} from '../text/phrases';
+import {splitWords, type Word} from '../text/words';
 
 const TRADE_PHRASES = {
   Work: 'work',

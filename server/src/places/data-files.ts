@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {shippedFile} from '../paths';
+import {shippedFile} from '../runtime/paths';
 
 export function once<Value>(make: () => Value): () => Value {
   let value: Value | undefined;

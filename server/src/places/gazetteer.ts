@@ -1,4 +1,4 @@
-import {emptyPhraseBook, entryFor, findPhrases, type PhraseBook} from '../matching/phrases';
+import {emptyPhraseBook, entryFor, findPhrases, type PhraseBook} from '../text/phrases';
 import {once, readLines, readNameList} from './data-files';
 import {placeKey, placeWords} from './spelling';
 import {findTown, type Spot} from './towns';

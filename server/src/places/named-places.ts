@@ -1,4 +1,5 @@
-import {findPhrases, type Found, type Word} from '../matching/phrases';
+import {findPhrases, type Found} from '../text/phrases';
+import {type Word} from '../text/words';
 import {gazetteer, type Name} from './gazetteer';
 import {keyOfWords, placeWords} from './spelling';
 import {findTown, isCity, isSameArea, type Spot, type Town} from './towns';

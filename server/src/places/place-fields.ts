@@ -1,5 +1,5 @@
 import type {ZipPlace} from '@bidfinder/core/api/profile';
-import {readZip} from '@bidfinder/core/zip';
+import {readZip} from '@bidfinder/core/places/zip';
 import {gazetteer, meaningOf} from './gazetteer';
 import {ABROAD} from './work-site';
 import {findZip} from './zip-table';

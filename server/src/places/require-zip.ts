@@ -1,5 +1,5 @@
 import type {ZipPlace} from '@bidfinder/core/api/profile';
-import {readZip, ZIP_HINT} from '@bidfinder/core/zip';
+import {readZip, ZIP_HINT} from '@bidfinder/core/places/zip';
 import {HttpError} from '../http/errors';
 import {findZip, isMilitaryMail} from './zip-table';
 

@@ -1,4 +1,4 @@
-import {splitWords, type Word} from '../matching/phrases';
+import {splitWords, type Word} from '../text/words';
 
 const LONG_FORMS = new Map([
   ['ft', 'fort'],

@@ -1,4 +1,4 @@
-import {milesBetween, type Point} from '@bidfinder/core/distance';
+import {milesBetween, type Point} from '@bidfinder/core/places/distance';
 import {once, readLines, rowsFor} from './data-files';
 
 /** Somewhere that work can be. */

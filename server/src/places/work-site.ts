@@ -1,3 +1,4 @@
+import {sentenceStart} from '../text/sentences';
 import {gazetteer} from './gazetteer';
 import {findNamedPlaces, type NamedPlace} from './named-places';
 import {isSameArea, type Spot} from './towns';
@@ -20,7 +21,6 @@ const COMPANY_BEFORE =
   /\b(inc|l\.?l\.?c|ltd|corp|corporation|company|awardee|awarded|suite|ste)\b.{0,70}$/i;
 const OFFICE_FOLLOWS =
   /^[ ,)\d-]{0,14}(district|division|contracting|(is|will be) (seeking|issuing|conducting|soliciting|requesting)|intends|awarded|was awarded|anticipates|plans to|local time|time\b)/i;
-const SENTENCE_END = /[a-z\d)]{4}[.!?] +(?=[A-Z])/g;
 const VA_PROJECT = /(?<![\dA-Z])(\d{3}(?:A\d)?)-(?:[12]\d|CSI)-\d{3}(?!\d)/;
 const DIPLOMATIC_POST = /\b(embassy|consulate)\b/i;
 
@@ -32,7 +32,7 @@ function endOfLast(pattern: RegExp, text: string): number {
 /** The nearest cue in the sentence says whether a place is the work site or somebody's office. */
 function roleOf({start, end}: NamedPlace, text: string): 'work' | 'office' | 'unstated' {
   const leadIn = text.slice(Math.max(0, start - LEAD_IN), start);
-  const sentence = leadIn.slice(endOfLast(SENTENCE_END, leadIn));
+  const sentence = text.slice(Math.max(start - LEAD_IN, sentenceStart(text, start)), start);
   const [work, office] = [endOfLast(WORK_CUE, sentence), endOfLast(OFFICE_CUE, sentence)];
   const follows = text.slice(end, end + 48);
   if (office > work || OFFICE_FOLLOWS.test(follows) || COMPANY_BEFORE.test(leadIn)) {

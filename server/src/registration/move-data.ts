@@ -1,4 +1,4 @@
-import {STEP_STATUSES, type StepStatus} from '@bidfinder/core/registration';
+import {STEP_STATUSES, type StepStatus} from '@bidfinder/core/profile/registration';
 import {inArray} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {registrationSteps} from './tables';

@@ -1,18 +1,27 @@
-import {RegistrationStep, StepChange, StepNo, StepNotes} from '@bidfinder/core/api/registration';
+import {
+  RegistrationSteps,
+  RegistrationStep,
+  StepChange,
+  StepNo,
+  StepNotes,
+} from '@bidfinder/core/api/registration';
 import {Type} from '@sinclair/typebox';
 import type {Api} from '../http/api';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {findSteps, saveStep} from './steps';
 
 const StepAddress = Type.Object({stepNo: StepNo});
 
-export async function registrationRoutes(api: Api, {db, clock}: Services): Promise<void> {
+export async function registrationRoutes(
+  api: Api,
+  {db, clock}: Needs<'db' | 'clock'>,
+): Promise<void> {
   api.get(
     '/registration',
     {
       schema: {
         summary: 'The steps that have a status or notes',
-        response: {200: Type.Object({steps: Type.Array(RegistrationStep)})},
+        response: {200: RegistrationSteps},
       },
     },
     async ({account}) => ({steps: await findSteps(db, account.id)}),

@@ -1,7 +1,7 @@
-import type {StepStatus} from '@bidfinder/core/registration';
+import type {StepStatus} from '@bidfinder/core/profile/registration';
 import {integer, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
-import {ownerColumn} from '../accounts/tables';
 import {instant} from '../database/columns';
+import {ownerColumn} from '../profiles/tables';
 
 export const registrationSteps = pgTable(
   'registration_steps',

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {shippedFile} from '../paths';
+import {shippedFile} from '../runtime/paths';
 
 type Site = {city: string; state: string; zip: string; country: string; zone: string};
 type Agency = {department: string; subTier: string};

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {fromWallClock, localDay} from '@bidfinder/core/time';
+import {fromWallClock, localDay} from '@bidfinder/core/units/time';
 import {extractBytes, type ExtractRow} from './extract-format';
 import {filesOf, fileUrl} from './sample-files';
 import {sampleJobs, type SampleJob} from './sample-jobs';

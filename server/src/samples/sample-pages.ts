@@ -1,5 +1,5 @@
-import {describeSetAside} from '@bidfinder/core/set-asides';
-import {THRESHOLDS_USD} from '@bidfinder/core/thresholds';
+import {describeSetAside} from '@bidfinder/core/bids/set-asides';
+import {THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
 import type {SampleJob} from './sample-jobs';
 import {
   amendmentText,

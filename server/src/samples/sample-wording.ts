@@ -1,5 +1,5 @@
-import {formatUsd} from '@bidfinder/core/money';
-import {DAY_MS, dayInWords, fromWallClock} from '@bidfinder/core/time';
+import {formatUsd} from '@bidfinder/core/units/money';
+import {DAY_MS, dayInWords, fromWallClock} from '@bidfinder/core/units/time';
 import {takesOffers, type SampleJob} from './sample-jobs';
 
 // The notice and its documents share these sentences, so that they cannot disagree.

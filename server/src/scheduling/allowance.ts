@@ -1,4 +1,4 @@
-import {FREE_BOOKINGS_PER_MONTH} from '@bidfinder/core/products';
+import {FREE_BOOKINGS_PER_MONTH} from '@bidfinder/core/billing/products';
 import {and, eq, gte, isNotNull, lte, sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError} from '../http/errors';

@@ -1,11 +1,11 @@
 import type {AdviserBooking, Booking} from '@bidfinder/core/api/scheduling';
-import {STEP_COUNT} from '@bidfinder/core/registration';
-import {DAY_MS} from '@bidfinder/core/time';
+import {STEP_COUNT} from '@bidfinder/core/profile/registration';
+import {DAY_MS} from '@bidfinder/core/units/time';
 import {and, eq, gt, sql, type SQL} from 'drizzle-orm';
-import {profiles} from '../accounts/tables';
 import type {Db} from '../database/database';
+import {profiles} from '../profiles/tables';
 import {registrationSteps} from '../registration/tables';
-import type {Settings} from '../settings';
+import type {Settings} from '../runtime/settings';
 import {isStaffed, type SlotRow} from './slots';
 import {bookings, slots} from './tables';
 

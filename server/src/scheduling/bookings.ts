@@ -4,13 +4,13 @@ import {
   canCancel,
   CANCEL_NOTICE_HOURS,
   NAME_HINT,
-} from '@bidfinder/core/scheduling';
+} from '@bidfinder/core/scheduling/scheduling';
 import {and, eq, type SQL} from 'drizzle-orm';
-import {lockProfile} from '../accounts/profiles';
 import {accessOf} from '../billing/access';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
+import {lockProfile} from '../profiles/profiles';
 import {requireFreeBooking, requireRoomOnNetwork} from './allowance';
 import {toBooking} from './booking-lists';
 import {isBookable} from './slots';
@@ -23,7 +23,7 @@ type Canceller = NonNullable<Booking['cancelledBy']>;
 
 /** One transaction. Asking again for a slot that the caller holds gives that booking, with `isNew` false. */
 export async function bookSlot(
-  {db, clock, settings}: Services,
+  {db, clock, settings}: Needs<'db' | 'clock' | 'settings'>,
   {profileId, network}: Caller,
   wanted: NewBooking,
 ): Promise<{booking: Booking; isNew: boolean}> {
@@ -95,7 +95,7 @@ export const cancellation = (by: Canceller): Partial<typeof bookings.$inferInser
 
 /** A contractor's cancellation reopens the slot, and an adviser's closes it. Cancelling twice changes nothing. */
 export function cancelBooking(
-  {db, clock}: Services,
+  {db, clock}: Needs<'db' | 'clock'>,
   bookingId: string,
   {by, allowed}: {by: Canceller; allowed: SQL},
 ): Promise<Booking> {

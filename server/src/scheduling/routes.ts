@@ -1,19 +1,21 @@
 import {
-  AdviserBooking,
+  AdviserBookings,
+  AdviserSlots,
+  Bookings,
+  OpenSlots,
   AdviserSlot,
   Booking,
   NewBooking,
   NewSlot,
-  OpenSlot,
 } from '@bidfinder/core/api/scheduling';
 import {NoContent, Uuid} from '@bidfinder/core/api/schema';
-import {MINUTE_MS} from '@bidfinder/core/time';
+import {MINUTE_MS} from '@bidfinder/core/units/time';
 import {Type} from '@sinclair/typebox';
 import {eq} from 'drizzle-orm';
-import {repeatWhileServing} from '../background';
 import {ADVISERS, type Api} from '../http/api';
+import {repeatWhileServing} from '../http/background';
 import {addressKey} from '../limits/per-address';
-import type {Services} from '../services';
+import type {Needs} from '../needs';
 import {forgetPastNetworks} from './allowance';
 import {findBookings, isInCareOf} from './booking-lists';
 import {bookSlot, cancelBooking} from './bookings';
@@ -22,7 +24,7 @@ import {bookings} from './tables';
 
 const ById = Type.Object({id: Uuid});
 
-function contractorRoutes(api: Api, services: Services): void {
+function contractorRoutes(api: Api, services: Needs<'db' | 'clock' | 'settings'>): void {
   const {db, clock} = services;
 
   api.get(
@@ -30,7 +32,7 @@ function contractorRoutes(api: Api, services: Services): void {
     {
       schema: {
         summary: 'Open call times, soonest first',
-        response: {200: Type.Object({slots: Type.Array(OpenSlot)})},
+        response: {200: OpenSlots},
       },
     },
     async () => ({slots: await findOpenSlots(services)}),
@@ -57,7 +59,7 @@ function contractorRoutes(api: Api, services: Services): void {
     {
       schema: {
         summary: "The caller's calls to come, and those of the last day",
-        response: {200: Type.Object({bookings: Type.Array(Booking)})},
+        response: {200: Bookings},
       },
     },
     async ({account}) => ({
@@ -82,7 +84,7 @@ function contractorRoutes(api: Api, services: Services): void {
   );
 }
 
-function adviserRoutes(api: Api, services: Services): void {
+function adviserRoutes(api: Api, services: Needs<'db' | 'clock' | 'settings'>): void {
   const {db, clock, settings} = services;
 
   api.get(
@@ -91,7 +93,7 @@ function adviserRoutes(api: Api, services: Services): void {
       config: ADVISERS,
       schema: {
         summary: "The adviser's open and booked slots to come",
-        response: {200: Type.Object({slots: Type.Array(AdviserSlot)})},
+        response: {200: AdviserSlots},
       },
     },
     async ({account}) => ({slots: await findAdviserSlots(db, account.id, clock.now())}),
@@ -129,7 +131,7 @@ function adviserRoutes(api: Api, services: Services): void {
       config: ADVISERS,
       schema: {
         summary: "Bookings, each with the contractor's trade, ZIP and registration progress",
-        response: {200: Type.Object({bookings: Type.Array(AdviserBooking)})},
+        response: {200: AdviserBookings},
       },
     },
     async ({account}) => ({
@@ -155,7 +157,10 @@ function adviserRoutes(api: Api, services: Services): void {
   );
 }
 
-export async function schedulingRoutes(api: Api, services: Services): Promise<void> {
+export async function schedulingRoutes(
+  api: Api,
+  services: Needs<'db' | 'clock' | 'settings'>,
+): Promise<void> {
   contractorRoutes(api, services);
   adviserRoutes(api, services);
   repeatWhileServing(api, 'forget networks', 10 * MINUTE_MS, () =>

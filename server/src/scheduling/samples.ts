@@ -1,4 +1,4 @@
-import {inZone} from '@bidfinder/core/time';
+import {inZone} from '@bidfinder/core/units/time';
 import type {Db} from '../database/database';
 import {slots} from './tables';
 

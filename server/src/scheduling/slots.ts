@@ -1,13 +1,17 @@
 import type {AdviserSlot, NewSlot} from '@bidfinder/core/api/scheduling';
-import {MEETING_URL_HINT, readMeetingUrl, SLOT_MINUTES} from '@bidfinder/core/scheduling';
-import {fromWallClock, MINUTE_MS} from '@bidfinder/core/time';
+import {
+  MEETING_URL_HINT,
+  readMeetingUrl,
+  SLOT_MINUTES,
+} from '@bidfinder/core/scheduling/scheduling';
+import {fromWallClock, MINUTE_MS} from '@bidfinder/core/units/time';
 import {and, eq, gt, lt, ne, sql, type SQL} from 'drizzle-orm';
-import {lockProfile} from '../accounts/profiles';
-import {profiles} from '../accounts/tables';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
-import type {Services} from '../services';
-import type {Settings} from '../settings';
+import type {Needs} from '../needs';
+import {lockProfile} from '../profiles/profiles';
+import {profiles} from '../profiles/tables';
+import type {Settings} from '../runtime/settings';
 import {addSampleSlots} from './samples';
 import {slots} from './tables';
 
@@ -42,7 +46,11 @@ async function findSlots(db: Db, which: SQL | undefined): Promise<AdviserSlot[]>
   return rows.map(toSlot);
 }
 
-export async function findOpenSlots({db, clock, settings}: Services): Promise<AdviserSlot[]> {
+export async function findOpenSlots({
+  db,
+  clock,
+  settings,
+}: Needs<'db' | 'clock' | 'settings'>): Promise<AdviserSlot[]> {
   const now = clock.now();
   const open = await findSlots(db, isBookable(settings, now));
   if (open.length > 0 || settings.production) {

@@ -1,9 +1,9 @@
 import type {AdviserSlot, Booking} from '@bidfinder/core/api/scheduling';
-import {SLOT_MINUTES} from '@bidfinder/core/scheduling';
+import {SLOT_MINUTES} from '@bidfinder/core/scheduling/scheduling';
 import {sql} from 'drizzle-orm';
 import {boolean, index, integer, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
-import {ownerColumn, profiles} from '../accounts/tables';
 import {instant} from '../database/columns';
+import {ownerColumn, profiles} from '../profiles/tables';
 
 export const slots = pgTable(
   'slots',

@@ -1,4 +1,4 @@
-import type {Answers} from '@bidfinder/core/scorecard';
+import type {Answers} from '@bidfinder/core/scorecard/scorecard';
 import {and, desc, eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {scorecards} from './tables';

@@ -1,9 +1,6 @@
 import {boolean, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
-import {ownerColumn} from '../accounts/tables';
 import {instant} from '../database/columns';
-import {jobColumn} from '../notices/tables';
-
-const ownedJob = () => ({profileId: ownerColumn(), jobId: jobColumn().notNull()});
+import {ownedJob} from '../jobs/tables';
 
 export const scorecards = pgTable(
   'scorecards',
@@ -21,20 +18,3 @@ export const scorecards = pgTable(
   },
   table => [primaryKey({columns: [table.profileId, table.id]}), index().on(table.jobId)],
 );
-
-export const savedBids = pgTable(
-  'saved_bids',
-  {...ownedJob(), savedAt: instant().notNull()},
-  table => [primaryKey({columns: [table.profileId, table.jobId]}), index().on(table.jobId)],
-);
-
-export const checklistTicks = pgTable(
-  'checklist_ticks',
-  {...ownedJob(), itemId: text().notNull()},
-  table => [
-    primaryKey({columns: [table.profileId, table.jobId, table.itemId]}),
-    index().on(table.jobId),
-  ],
-);
-
-export type OwnedTable = typeof scorecards | typeof savedBids | typeof checklistTicks;

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {BidList} from '@bidfinder/core/api/bids';
-import {milesBetween} from '@bidfinder/core/distance';
+import {milesBetween} from '@bidfinder/core/places/distance';
 import {Ajv} from 'ajv';
 import fc from 'fast-check';
+import {ALL_ROOFING, idsOf, OTHER_WORK, versionOf} from '../feed/support';
 import {noticeRow, TEST_NOW} from '../support/extract';
 import {startServer} from '../support/server';
-import {ALL_ROOFING, idsOf, OTHER_WORK, versionOf} from '../notices/support';
 
 const DENVER = 'lat=39.7515&lon=-104.9977';
 const at = (PopZip, columns = {}) => noticeRow({PopZip, PopCity: '', PopState: '', ...columns});

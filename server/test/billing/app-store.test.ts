@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {RENEWAL_LEEWAY_MS} from '../../src/billing/lifetime';
 import {recheckDue} from '../../src/billing/recheck';
 import {encodePart, makeAppleChain} from './support/apple-chain';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/products';
+import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/billing/products';
 import fc from 'fast-check';
 import {createStores} from '../../src/billing/stores';
-import {readSettings} from '../../src/settings';
+import {readSettings} from '../../src/runtime/settings';
 import {mentionsOf} from '../accounts/everything';
 import {eventually} from '../support/scratch';
 import {signIn} from '../support/sign-in';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, test} from 'node:test';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {closeVoidedUnlocks, recheckDue} from '../../src/billing/recheck';
 import {eventually} from '../support/scratch';
 import {startFakePlay} from './support/fake-play';

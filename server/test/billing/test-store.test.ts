@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
-import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/products';
-import {DAY_MS} from '@bidfinder/core/time';
+import {MAX_PROFILES_PER_PURCHASE} from '@bidfinder/core/billing/products';
+import {DAY_MS} from '@bidfinder/core/units/time';
 import {createClient} from '../support/client';
 import {startServer} from '../support/server';
 import {isPremium, startShop} from './support/shop';

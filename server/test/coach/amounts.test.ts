@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {formatUsd} from '@bidfinder/core/money';
+import {formatUsd} from '@bidfinder/core/units/money';
 import fc from 'fast-check';
-import {findAmounts, readStakes} from '../../src/coach/amounts';
+import {readStakes} from '../../src/coach/stakes';
+import {findAmounts} from '../../src/text/amounts';
 
 const SEEDED = {seed: 5, numRuns: 300};
 const pricesIn = question => readStakes(question).pricesUsd;

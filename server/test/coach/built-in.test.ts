@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {MAX_ANSWER_LENGTH, VERIFY_REMINDER} from '@bidfinder/core/coach';
-import {REMEDIES} from '@bidfinder/core/scorecard';
+import {MAX_ANSWER_LENGTH, VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
+import {REMEDIES} from '@bidfinder/core/scorecard/scorecard';
 import {readData} from '../../src/coach/data-files';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';

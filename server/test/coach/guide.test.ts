@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {readdirSync, readFileSync} from 'node:fs';
 import {test} from 'node:test';
-import {formatUsd} from '@bidfinder/core/money';
-import {STEP_COUNT} from '@bidfinder/core/registration';
-import {THRESHOLDS_USD} from '@bidfinder/core/thresholds';
-import {TRADE_CODES} from '@bidfinder/core/trades';
+import {THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
+import {STEP_COUNT} from '@bidfinder/core/profile/registration';
+import {TRADE_CODES} from '@bidfinder/core/profile/trades';
+import {formatUsd} from '@bidfinder/core/units/money';
 import {readData} from '../../src/coach/data-files';
 import {allEntries, findEntry} from '../../src/coach/guide';
 import {chooseEntries} from '../../src/coach/search/choose-entries';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {findQuote} from '@bidfinder/core/passages';
+import {findQuote} from '@bidfinder/core/documents/passages';
 import fc from 'fast-check';
 import {searchPackage} from '../../src/coach/search/package-search';
 import {toPackage} from '../../src/coach/search/passages';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach';
+import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach/coach';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';
 

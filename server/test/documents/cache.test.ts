@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import {existsSync, readdirSync, rmSync, symlinkSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, before, test} from 'node:test';
-import {DAY_MS} from '@bidfinder/core/time';
-import {createFileCache} from '../../src/documents/file-cache';
+import {DAY_MS} from '@bidfinder/core/units/time';
+import {createFileCache} from '../../src/documents/fetching/file-cache';
 import {readDocumentSettings} from '../../src/documents/limits';
 import {documents} from '../../src/documents/tables';
-import {jobs} from '../../src/notices/tables';
-import {readSettings} from '../../src/settings';
+import {jobs} from '../../src/jobs/tables';
+import {readSettings} from '../../src/runtime/settings';
 import {pdfOf, startServerWithFiles} from '../support/fake-files';
 import {scratchFolder} from '../support/scratch';
 

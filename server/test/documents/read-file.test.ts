@@ -4,9 +4,10 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import {PDFHexString} from 'pdf-lib';
-import {tidyText} from '../../src/documents/legibility';
-import {readFile} from '../../src/documents/read-file';
-import {readInWorker} from '../../src/documents/read-in-worker';
+import {tidyText} from '../../src/documents/formats/legibility';
+import {readFile} from '../../src/documents/formats/read-file';
+import {readInWorker} from '../../src/documents/queue/read-in-worker';
+import {textOfPage} from '../../src/text/pages';
 import {TEST_NOW} from '../support/extract';
 import {docxOf, pdfOf} from '../support/fake-files';
 import {NEEDS_SHARED_DATA, sharedData} from '../support/scratch';
@@ -30,7 +31,7 @@ test('a PDF keeps its pages, its line breaks and what was typed into its form', 
       field.addToPage(pdf.getPage(2));
     }),
   );
-  assert.deepEqual(pages, [
+  assert.deepEqual(pages.map(textOfPage), [
     `${PROSE.trim()}\nSecond line`,
     '',
     `${PROSE.trim()}\nCalendar days to complete: 120`,

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {createFileSource} from '../../src/documents/file-source';
+import {createFileSource} from '../../src/documents/fetching/file-source';
 import {readablePages} from '../../src/documents/job-reading';
 import {readDocumentSettings} from '../../src/documents/limits';
 import {documents} from '../../src/documents/tables';
-import {requireJob} from '../../src/notices/job-store';
-import {readSettings} from '../../src/settings';
+import {requireJob} from '../../src/jobs/job-store';
+import {readSettings} from '../../src/runtime/settings';
 import {noticeRow} from '../support/extract';
 import {docxOf, noticeFilesWithLinks, pdfOf, startFileHost, untilRead} from '../support/fake-files';
 import {serveOnLoopback} from '../support/loopback';

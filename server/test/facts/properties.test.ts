@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {Facts} from '@bidfinder/core/api/facts';
-import {formatUsd, readUsd} from '@bidfinder/core/money';
-import {dayInWords} from '@bidfinder/core/time';
+import {formatUsd, readUsd} from '@bidfinder/core/units/money';
+import {dayInWords} from '@bidfinder/core/units/time';
 import {Ajv} from 'ajv';
 import fc from 'fast-check';
-import {readAmounts} from '../../src/facts/amounts';
-import {findDates} from '../../src/facts/dates';
 import {mergeFacts} from '../../src/facts/merge-facts';
+import {readAmounts} from '../../src/text/amount-ranges';
+import {findDates} from '../../src/text/dates';
 import {assertNoRunaway} from '../matching/hostile-text';
 import {assertTrueQuotes, POSTED_AT, read} from './reading';
 

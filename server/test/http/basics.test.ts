@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {sessions} from '../../src/accounts/tables';
+import {sessions} from '../../src/profiles/tables';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {HOUR_MS} from '@bidfinder/core/time';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {giveOneBack, takeOne} from '../../src/limits/counters';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {convert} from 'html-to-text';
 import {readOperator} from '../../src/legal/operator';
-import {readSettings} from '../../src/settings';
+import {readSettings} from '../../src/runtime/settings';
 import {startServer} from '../support/server';
 
 const OPERATOR = {OPERATOR_NAME: 'Roofs & <b>Sons</b>', OPERATOR_EMAIL: 'help@example.com'};

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {TRADE_CODES, TRADES} from '@bidfinder/core/trades';
+import {TRADE_CODES, TRADES} from '@bidfinder/core/profile/trades';
 import fc from 'fast-check';
 import {matchTrades} from '../../src/matching/match-trades';
 import {assertNoRunaway, SEEDED, textOf} from './hostile-text';

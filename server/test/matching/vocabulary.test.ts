@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import {appendFileSync, cpSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
-import {findPhrases} from '../../src/matching/phrases';
 import {readVocabulary, tradeWords} from '../../src/matching/vocabulary';
-import {shippedFile} from '../../src/paths';
-import {StartupError} from '../../src/settings';
+import {StartupError} from '../../src/runtime/env';
+import {shippedFile} from '../../src/runtime/paths';
+import {findPhrases} from '../../src/text/phrases';
 import {scratchFolder} from '../support/scratch';
 
 function editedCopy(file, added) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import pg from 'pg';
-import {recordDocumentValue} from '../../src/notices/job-store';
-import {idsOf, manyRows, OTHER_WORK, roofingIds, roofingList, startLive} from '../notices/support';
+import {recordDocumentValue} from '../../src/jobs/job-store';
+import {idsOf, manyRows, OTHER_WORK, roofingIds, roofingList, startLive} from '../feed/support';
 import {noticeRow, TEST_NOW} from '../support/extract';
 import {answering, apiRecord, FAKE_API_KEY, startFakeSam} from '../support/fake-sam';
 import {createDatabase, needsPostgres, startPostgres} from '../support/postgres';

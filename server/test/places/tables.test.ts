@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {milesBetween} from '@bidfinder/core/distance';
+import {milesBetween} from '@bidfinder/core/places/distance';
 import {readLines, readNameList} from '../../src/places/data-files';
 import {locate} from '../../src/places/locate';
 import {requireZip} from '../../src/places/require-zip';

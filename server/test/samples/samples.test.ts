@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {TRADE_CODES} from '@bidfinder/core/trades';
+import {TRADE_CODES} from '@bidfinder/core/profile/trades';
 import {parse} from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import {sampleDocument} from '../../src/samples/sample-documents';

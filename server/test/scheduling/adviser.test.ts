@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {DAY_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {findOpenSlots} from '../../src/scheduling/slots';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';

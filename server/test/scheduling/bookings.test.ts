@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, beforeEach, test} from 'node:test';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {forgetPastNetworks} from '../../src/scheduling/allowance';
 import {noticeRow} from '../support/extract';
 import {startServer} from '../support/server';

@@ -1,7 +1,7 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {basename, dirname, join, resolve} from 'node:path';
-import {DAY_MS, localDay} from '@bidfinder/core/time';
-import {TRADE_CODES} from '@bidfinder/core/trades';
+import {TRADE_CODES} from '@bidfinder/core/profile/trades';
+import {DAY_MS, localDay} from '@bidfinder/core/units/time';
 import {load} from 'js-yaml';
 import {noticeRow} from './extract';
 import {noticeFilesWithLinks, startFileHost, untilRead} from './fake-files';

@@ -11,10 +11,10 @@ import {
 } from 'node:fs';
 import {join} from 'node:path';
 import {openEmbedded} from '../../src/database/embedded';
-import {createLog} from '../../src/log';
-import {shippedFile} from '../../src/paths';
+import {createLog} from '../../src/runtime/log';
+import {shippedFile} from '../../src/runtime/paths';
+import {readSettings} from '../../src/runtime/settings';
 import {serve} from '../../src/server';
-import {readSettings} from '../../src/settings';
 import {createClient} from './client';
 import {extractBytes, TEST_NOW} from './extract';
 import {createDatabase} from './postgres';

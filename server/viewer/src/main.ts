@@ -1,5 +1,5 @@
 import type {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
-import {describeMatch} from '@bidfinder/core/passages';
+import {describeMatch} from '@bidfinder/core/documents/passages';
 import {onPinch} from './pinch';
 import {showText} from './text-view';
 import type {Stage, View} from './view';
@@ -57,17 +57,19 @@ function prefersText(): boolean {
 }
 
 async function openDocument(): Promise<View> {
-  const id = new URLSearchParams(location.search).get('document') ?? '';
-  const path = `../documents/${encodeURIComponent(id)}`;
-  const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(path);
+  const asked = new URLSearchParams(location.search);
+  const given = (name: string): string => encodeURIComponent(asked.get(name) ?? '');
+  const pathOf = (part: string): string =>
+    `../documents/${given('document')}${part}?key=${given('key')}`;
+  const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(pathOf(''));
   const asText = hasText && (!isPdf || prefersText());
   document.title = name;
   if (isPdf && hasText) {
     offerOtherForm(asText);
   }
   return asText
-    ? showText((await fetchJson<DocumentText>(`${path}/text`)).pages, stage)
-    : (await import('./pdf-view')).showPdf(`${path}/file`, stage);
+    ? showText((await fetchJson<DocumentText>(pathOf('/text'))).pages, stage)
+    : (await import('./pdf-view')).showPdf(pathOf('/file'), stage);
 }
 
 function connectToolbar(view: View): void {

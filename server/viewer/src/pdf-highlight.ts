@@ -1,6 +1,6 @@
-import {findQuote} from '@bidfinder/core/passages';
+import {findQuote} from '@bidfinder/core/documents/passages';
 import type {PDFPageView} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import {typedText, type Annotation} from '../../src/documents/form-fields';
+import {typedText, type Annotation} from '../../src/documents/formats/form-fields';
 import {textUnder} from './view';
 
 type Box = Pick<DOMRect, 'left' | 'top' | 'width' | 'height'>;

@@ -1,4 +1,4 @@
-import {findQuote, findWords, splitAtSpans, type Span} from '@bidfinder/core/passages';
+import {findQuote, findWords, splitAtSpans, type Span} from '@bidfinder/core/documents/passages';
 import {reveal, type Stage, type View} from './view';
 
 const SMALLEST_TYPE_REM = 0.6;

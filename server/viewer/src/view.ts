@@ -1,4 +1,4 @@
-import type {Passage, Span} from '@bidfinder/core/passages';
+import type {Passage, Span} from '@bidfinder/core/documents/passages';
 
 /** What the toolbar drives, whether the document is a PDF or text. */
 export type View = {

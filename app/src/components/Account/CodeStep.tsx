@@ -1,5 +1,5 @@
 import type {Profile} from '@bidfinder/core/api/profile';
-import {CODE_HINT, CODE_LIFE_MINUTES, readCode} from '@bidfinder/core/sign-in';
+import {CODE_HINT, CODE_LIFE_MINUTES, readCode} from '@bidfinder/core/profile/sign-in';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import KeyRound from 'lucide-react-native/icons/key-round';

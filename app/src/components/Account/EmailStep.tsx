@@ -1,4 +1,4 @@
-import {EMAIL_HINT, readEmail} from '@bidfinder/core/sign-in';
+import {EMAIL_HINT, readEmail} from '@bidfinder/core/profile/sign-in';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import Mail from 'lucide-react-native/icons/mail';

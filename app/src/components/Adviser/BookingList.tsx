@@ -1,5 +1,5 @@
 import type {AdviserBooking} from '@bidfinder/core/api/scheduling';
-import {TRADE_LABELS} from '@bidfinder/core/trades';
+import {TRADE_LABELS} from '@bidfinder/core/profile/trades';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';

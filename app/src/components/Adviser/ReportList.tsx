@@ -1,4 +1,4 @@
-import {formatInstant} from '@bidfinder/core/time';
+import {formatInstant} from '@bidfinder/core/units/time';
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
 import {useAdviserList} from '../../features/adviser/adviserApi';

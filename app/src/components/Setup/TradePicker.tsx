@@ -1,4 +1,4 @@
-import {TRADE_LABELS, TRADES, type Trade} from '@bidfinder/core/trades';
+import {TRADE_LABELS, TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import type {LucideIcon} from 'lucide-react-native';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Droplets from 'lucide-react-native/icons/droplets';

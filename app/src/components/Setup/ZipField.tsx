@@ -1,4 +1,4 @@
-import {readZip, ZIP_HINT} from '@bidfinder/core/zip';
+import {readZip, ZIP_HINT} from '@bidfinder/core/places/zip';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ComponentProps, ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';

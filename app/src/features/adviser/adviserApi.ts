@@ -1,6 +1,6 @@
-import type {ReportedAnswer} from '@bidfinder/core/api/coach';
-import type {AdviserBooking, AdviserSlot, NewSlot} from '@bidfinder/core/api/scheduling';
-import {MINUTE_MS} from '@bidfinder/core/time';
+import type {ReportedAnswers} from '@bidfinder/core/api/coach';
+import type {AdviserBookings, AdviserSlots, NewSlot} from '@bidfinder/core/api/scheduling';
+import {MINUTE_MS} from '@bidfinder/core/units/time';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {AxiosRequestConfig} from 'axios';
 import {queryClient} from '../cache/queryClient';
@@ -8,7 +8,7 @@ import {request} from '../http/request';
 import {statusOf} from '../http/RequestError';
 import {PROFILE_KEY} from '../profile/profileApi';
 
-type Lists = {bookings: AdviserBooking[]; slots: AdviserSlot[]; reports: ReportedAnswer[]};
+type Lists = AdviserBookings & AdviserSlots & ReportedAnswers;
 
 /** A 403 means that the role was taken away, and a fresh profile then closes the console. */
 function adviserRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {

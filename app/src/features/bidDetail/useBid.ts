@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import type {KnownBid} from '@bidfinder/core/known-bid';
+import type {KnownBid} from '@bidfinder/core/bids/known-bid';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {findCachedBid} from '../bids/bidsApi';

@@ -1,4 +1,5 @@
 import type {Bid} from '@bidfinder/core/api/bids';
+import {lastEventAt} from '@bidfinder/core/bids/news';
 import {useEffect} from 'react';
 import {remember} from '../../store/deviceStore';
 import {listSlice} from '../../store/listSlice';
@@ -6,11 +7,13 @@ import {findCachedBid} from '../bids/bidsApi';
 import {queryClient} from '../cache/queryClient';
 
 /** Keeps the Bids list in step with an open bid. */
-export function useListUpkeep({jobId, noticeId, postedAt, valueUsd}: Bid): void {
+export function useListUpkeep(bid: Bid): void {
+  const {jobId, noticeId, valueUsd} = bid;
+  const upTo = lastEventAt(bid);
   useEffect(() => {
     // An effect that follows a tap runs before the first frame, and this can wait.
-    setTimeout(() => remember(listSlice.actions.opened({jobId, postedAt})));
-  }, [jobId, postedAt]);
+    setTimeout(() => remember(listSlice.actions.opened({jobId, upTo})));
+  }, [jobId, upTo]);
 
   // On leaving, a value that was only just read from the documents goes on the card.
   useEffect(

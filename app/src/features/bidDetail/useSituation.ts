@@ -1,5 +1,5 @@
-import {milesToBid} from '@bidfinder/core/distance';
-import type {KnownBid, Situation} from '@bidfinder/core/known-bid';
+import type {KnownBid, Situation} from '@bidfinder/core/bids/known-bid';
+import {milesToBid} from '@bidfinder/core/places/distance';
 import {useNow} from '../../hooks/useNow';
 import {useContractor} from '../profile/contractor';
 import {useRegistration} from '../registration/registrationApi';

@@ -1,6 +1,6 @@
 import type {BidList, ListedBid} from '@bidfinder/core/api/bids';
-import {HOUR_MS} from '@bidfinder/core/time';
-import type {Trade} from '@bidfinder/core/trades';
+import type {Trade} from '@bidfinder/core/profile/trades';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
 import {keptForADay} from '../cache/storedQueries';

@@ -1,6 +1,7 @@
 import type {BidList} from '@bidfinder/core/api/bids';
-import {HOUR_MS} from '@bidfinder/core/time';
-import type {Trade} from '@bidfinder/core/trades';
+import {lastEventAt} from '@bidfinder/core/bids/news';
+import type {Trade} from '@bidfinder/core/profile/trades';
+import {HOUR_MS} from '@bidfinder/core/units/time';
 import {focusManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {remember, store} from '../../store/deviceStore';
@@ -8,7 +9,7 @@ import {listSlice} from '../../store/listSlice';
 
 const storedLooks = (): Record<string, string> => store.getState().list.lookedUpTo;
 
-/** The newest posting that the user saw on their last visit. It holds for this visit, so marks don't vanish mid-read. */
+/** The newest event that the user saw on their last visit. It holds for this visit, so marks don't vanish mid-read. */
 export function useLastLook(trade: Trade, list: BidList | undefined): string | undefined {
   const [looks, setLooks] = useState(storedLooks);
 
@@ -25,10 +26,9 @@ export function useLastLook(trade: Trade, list: BidList | undefined): string | u
   useEffect(() => {
     if (list) {
       const before = storedLooks()[trade] ?? '';
-      const upTo = [...list.bids, ...list.related].reduce(
-        (newest, {postedAt}) => (postedAt > newest ? postedAt : newest),
-        before,
-      );
+      const upTo = [...list.bids, ...list.related]
+        .map(lastEventAt)
+        .reduce((newest, at) => (at > newest ? at : newest), before);
       void remember(listSlice.actions.looked({trade, upTo}));
     }
   }, [trade, list]);

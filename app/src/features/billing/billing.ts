@@ -1,5 +1,5 @@
 import type {Plan} from '@bidfinder/core/api/billing';
-import {isSubscription, PRODUCT_IDS, type ProductId} from '@bidfinder/core/products';
+import {isSubscription, PRODUCT_IDS, type ProductId} from '@bidfinder/core/billing/products';
 import type {StorePrice} from '../../../modules/store-billing/src/NativeStoreBilling';
 import {reportHandledError} from '../crashReports/crashReports';
 import {RequestError} from '../http/RequestError';

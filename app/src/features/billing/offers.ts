@@ -1,5 +1,5 @@
 import type {Plan} from '@bidfinder/core/api/billing';
-import {isSubscription, type Access, type ProductId} from '@bidfinder/core/products';
+import {isSubscription, type Access, type ProductId} from '@bidfinder/core/billing/products';
 import type {ContractorRoutes} from '../../types/routes';
 import {STORE_SOURCE} from './storefront';
 

@@ -4,8 +4,8 @@ import {
   FREE_QUESTIONS_PER_DAY,
   isSubscription,
   type Access,
-} from '@bidfinder/core/products';
-import {inZone} from '@bidfinder/core/time';
+} from '@bidfinder/core/billing/products';
+import {inZone} from '@bidfinder/core/units/time';
 import {PRODUCT_NAMES, STORE_NAMES} from './productWords';
 
 const ANDROID_PACKAGE = 'com.federalbidfinder.app';

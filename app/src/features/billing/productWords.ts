@@ -1,4 +1,4 @@
-import {isSubscription, type ProductId, type StoreSource} from '@bidfinder/core/products';
+import {isSubscription, type ProductId, type StoreSource} from '@bidfinder/core/billing/products';
 import type {StorePrice} from '../../../modules/store-billing/src/NativeStoreBilling';
 
 export const PRODUCT_NAMES: Record<ProductId, string> = {

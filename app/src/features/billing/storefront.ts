@@ -1,4 +1,4 @@
-import type {StoreSource} from '@bidfinder/core/products';
+import type {StoreSource} from '@bidfinder/core/billing/products';
 import {Platform} from 'react-native';
 
 export {default as storefront} from '../../../modules/store-billing/src/NativeStoreBilling';

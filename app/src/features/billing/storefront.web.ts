@@ -1,4 +1,4 @@
-import type {StoreSource} from '@bidfinder/core/products';
+import type {StoreSource} from '@bidfinder/core/billing/products';
 
 export {testStore as storefront} from './testStore.web';
 

@@ -1,5 +1,5 @@
 import type {Plan} from '@bidfinder/core/api/billing';
-import {PRODUCT_IDS} from '@bidfinder/core/products';
+import {PRODUCT_IDS} from '@bidfinder/core/billing/products';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {covers} from './offers';
 import {usePlan} from './planApi';

@@ -1,4 +1,4 @@
-import type {ProductId} from '@bidfinder/core/products';
+import type {ProductId} from '@bidfinder/core/billing/products';
 import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useContractor} from '../profile/contractor';
 import {billingFor, type Outcome, type Product} from './billing';

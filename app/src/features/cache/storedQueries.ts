@@ -1,6 +1,6 @@
-import {DAY_MS} from '@bidfinder/core/time';
-import {hashKey, type QueryKey} from '@tanstack/react-query';
+import {DAY_MS} from '@bidfinder/core/units/time';
 import {experimental_createQueryPersister as createPersister} from '@tanstack/query-persist-client-core';
+import {hashKey, type QueryKey} from '@tanstack/react-query';
 import {cacheStorage} from './cacheStorage';
 import {queryClient} from './queryClient';
 

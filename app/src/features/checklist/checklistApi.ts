@@ -1,12 +1,12 @@
 import type {Bid} from '@bidfinder/core/api/bids';
-import type {ChecklistTick} from '@bidfinder/core/api/scorecards';
+import type {ChecklistTicks, ChecklistTick} from '@bidfinder/core/api/scorecards';
 import {request} from '../http/request';
 import {defineCollection} from '../outbox/collection';
 
 const keyOf = ({jobId, itemId}: ChecklistTick): string => `${jobId}/${itemId}`;
 
 const ticks = defineCollection<boolean>('checklist', async () => {
-  const reply = await request<{ticks: ChecklistTick[]}>({url: '/checklist'});
+  const reply = await request<ChecklistTicks>({url: '/checklist'});
   return Object.fromEntries(reply.ticks.map(tick => [keyOf(tick), true]));
 });
 

@@ -1,4 +1,5 @@
 import type {
+  CoachThreads,
   CoachAnswer,
   CoachConversation,
   CoachMessage,
@@ -35,7 +36,7 @@ export function refreshCoachStatus(): Promise<void> {
 export function useThreads(): UseQueryResult<CoachThread[]> {
   return useQuery({
     queryKey: THREADS_KEY,
-    queryFn: async () => (await request<{threads: CoachThread[]}>({url: '/coach/threads'})).threads,
+    queryFn: async () => (await request<CoachThreads>({url: '/coach/threads'})).threads,
     persister: keptOnDevice,
   });
 }

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {describeSetAside} from '@bidfinder/core/set-asides';
+import {describeSetAside} from '@bidfinder/core/bids/set-asides';
 
 const GENERAL = [
   'What should I do next?',

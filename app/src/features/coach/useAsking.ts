@@ -1,4 +1,4 @@
-import {COACH_UNAVAILABLE} from '@bidfinder/core/coach';
+import {COACH_UNAVAILABLE} from '@bidfinder/core/coach/coach';
 import {useNavigation} from '@react-navigation/native';
 import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {v4 as uuid} from 'uuid';

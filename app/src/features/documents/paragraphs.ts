@@ -1,4 +1,4 @@
-import type {Span} from '@bidfinder/core/passages';
+import type {Span} from '@bidfinder/core/documents/passages';
 
 const COMFORTABLE_LENGTH = 400;
 

@@ -1,4 +1,4 @@
-import {passageFragment, type Passage} from '@bidfinder/core/passages';
+import {passageFragment, type Passage} from '@bidfinder/core/documents/passages';
 import {useState} from 'react';
 
 /** The viewer's fragment for a passage. It differs for each new passage object, even one with the same words. */

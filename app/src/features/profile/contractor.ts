@@ -1,6 +1,6 @@
 import type {Profile} from '@bidfinder/core/api/profile';
-import type {Point} from '@bidfinder/core/distance';
-import type {Trade} from '@bidfinder/core/trades';
+import type {Point} from '@bidfinder/core/places/distance';
+import type {Trade} from '@bidfinder/core/profile/trades';
 import {createContext, useContext} from 'react';
 
 export type Contractor = Profile & Point & {trade: Trade; zip: string; city: string; state: string};

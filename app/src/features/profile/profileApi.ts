@@ -1,5 +1,5 @@
 import type {Profile, ProfileChange, Session, ZipPlace} from '@bidfinder/core/api/profile';
-import type {Trade} from '@bidfinder/core/trades';
+import type {Trade} from '@bidfinder/core/profile/trades';
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {remember, store} from '../../store/deviceStore';
 import {sessionSlice} from '../../store/sessionSlice';

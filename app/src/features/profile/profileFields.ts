@@ -1,7 +1,7 @@
-import {readUsd} from '@bidfinder/core/money';
-import {MAX_CREW_SIZE} from '@bidfinder/core/profile';
-import {TRADES} from '@bidfinder/core/trades';
-import {readZip, ZIP_HINT} from '@bidfinder/core/zip';
+import {readZip, ZIP_HINT} from '@bidfinder/core/places/zip';
+import {MAX_CREW_SIZE} from '@bidfinder/core/profile/limits';
+import {TRADES} from '@bidfinder/core/profile/trades';
+import {readUsd} from '@bidfinder/core/units/money';
 import {string} from 'yup';
 
 /** "5", " 12 " or "5 people" as a number; null for anything else. */

@@ -1,10 +1,10 @@
-import type {RegistrationStep} from '@bidfinder/core/api/registration';
+import type {RegistrationSteps, RegistrationStep} from '@bidfinder/core/api/registration';
 import {
   progressOf,
   STEP_TITLES,
   type RegistrationProgress,
   type StepStatus,
-} from '@bidfinder/core/registration';
+} from '@bidfinder/core/profile/registration';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {request} from '../http/request';
@@ -16,7 +16,7 @@ type Registration = {steps: Step[]; progress: RegistrationProgress; query: UseQu
 
 // A status and a note are separate records, so that ticking a step cannot undo another device's note.
 const fields = defineCollection<string>('registration', async () => {
-  const {steps} = await request<{steps: RegistrationStep[]}>({url: '/registration'});
+  const {steps} = await request<RegistrationSteps>({url: '/registration'});
   return Object.fromEntries(
     steps.flatMap(({stepNo, status, notes}) => [
       [`${stepNo}.status`, status],

@@ -1,4 +1,4 @@
-import {MAX_NOTES_LENGTH} from '@bidfinder/core/registration';
+import {MAX_NOTES_LENGTH} from '@bidfinder/core/profile/registration';
 import {useEffect} from 'react';
 import {useDraft} from '../../hooks/useDraft';
 import {remember, store} from '../../store/deviceStore';

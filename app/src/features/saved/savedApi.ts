@@ -1,14 +1,14 @@
-import type {Bid, Job} from '@bidfinder/core/api/bids';
+import type {SavedBid, SavedBids} from '@bidfinder/core/api/scorecards';
 import {useMemo} from 'react';
 import {request} from '../http/request';
 import {defineCollection} from '../outbox/collection';
 
-export type SavedCard = Bid & Pick<Job, 'status' | 'sample'>;
+export type SavedCard = Omit<SavedBid, 'savedAt'>;
 
 const DETAIL_FIELDS = ['description', 'facts', 'documents', 'amendments', 'attachmentUrls'];
 
 const saves = defineCollection<SavedCard>('saved', async () => {
-  const {bids} = await request<{bids: SavedCard[]}>({url: '/saved'});
+  const {bids} = await request<SavedBids>({url: '/saved'});
   return Object.fromEntries(bids.map(bid => [bid.jobId, bid]));
 });
 

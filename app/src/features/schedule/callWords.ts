@@ -1,6 +1,6 @@
 import type {Booking} from '@bidfinder/core/api/scheduling';
-import {hasEnded} from '@bidfinder/core/scheduling';
-import {formatInstant, type Instant} from '@bidfinder/core/time';
+import {hasEnded} from '@bidfinder/core/scheduling/scheduling';
+import {formatInstant, type Instant} from '@bidfinder/core/units/time';
 import type {Tone} from '../../constants/theme';
 
 export const SAMPLE_WARNING = 'Sample times, for trying the app. No adviser will join.';

@@ -1,4 +1,10 @@
-import type {Booking, NewBooking, OpenSlot} from '@bidfinder/core/api/scheduling';
+import type {
+  Bookings,
+  OpenSlots,
+  Booking,
+  NewBooking,
+  OpenSlot,
+} from '@bidfinder/core/api/scheduling';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
 import {changeStored, keptOnDevice} from '../cache/storedQueries';
@@ -11,7 +17,7 @@ const REFRESH_MS = 30_000;
 export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryResult<OpenSlot[]>} {
   const query = useQuery({
     queryKey: ['slots'],
-    queryFn: async () => (await request<{slots: OpenSlot[]}>({url: '/slots'})).slots,
+    queryFn: async () => (await request<OpenSlots>({url: '/slots'})).slots,
     staleTime: 0,
     refetchInterval: REFRESH_MS,
   });
@@ -24,7 +30,7 @@ export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryR
 export function useBookings(): UseQueryResult<Booking[]> {
   return useQuery({
     queryKey: BOOKINGS_KEY,
-    queryFn: async () => (await request<{bookings: Booking[]}>({url: '/bookings'})).bookings,
+    queryFn: async () => (await request<Bookings>({url: '/bookings'})).bookings,
     persister: keptOnDevice,
     staleTime: 0,
     refetchInterval: REFRESH_MS,

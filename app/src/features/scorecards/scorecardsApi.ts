@@ -1,6 +1,6 @@
 import type {Bid} from '@bidfinder/core/api/bids';
-import type {NewScorecard, Scorecard} from '@bidfinder/core/api/scorecards';
-import {judge, type Answers} from '@bidfinder/core/scorecard';
+import type {Scorecards, NewScorecard, Scorecard} from '@bidfinder/core/api/scorecards';
+import {judge, type Answers} from '@bidfinder/core/scorecard/scorecard';
 import {useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
 import {request} from '../http/request';
@@ -10,7 +10,7 @@ import {defineCollection} from '../outbox/collection';
 export type OwnScorecard = Omit<Scorecard, 'profileId'>;
 
 const scorecards = defineCollection<OwnScorecard>('scorecards', async () => {
-  const reply = await request<{scorecards: Scorecard[]}>({url: '/scorecards'});
+  const reply = await request<Scorecards>({url: '/scorecards'});
   return Object.fromEntries(reply.scorecards.map(scorecard => [scorecard.id, scorecard]));
 });
 

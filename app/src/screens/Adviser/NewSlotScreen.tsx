@@ -1,5 +1,9 @@
-import {MEETING_URL_HINT, readMeetingUrl, SLOT_MINUTES} from '@bidfinder/core/scheduling';
-import {inZone, MINUTE_MS} from '@bidfinder/core/time';
+import {
+  MEETING_URL_HINT,
+  readMeetingUrl,
+  SLOT_MINUTES,
+} from '@bidfinder/core/scheduling/scheduling';
+import {inZone, MINUTE_MS} from '@bidfinder/core/units/time';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import Link from 'lucide-react-native/icons/link';

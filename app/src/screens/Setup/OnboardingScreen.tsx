@@ -1,5 +1,5 @@
-import type {Trade} from '@bidfinder/core/trades';
-import {readZip} from '@bidfinder/core/zip';
+import {readZip} from '@bidfinder/core/places/zip';
+import type {Trade} from '@bidfinder/core/profile/trades';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';

@@ -1,7 +1,8 @@
 import type {CoachSource} from '@bidfinder/core/api/coach';
-import {MAX_ANSWER_LENGTH, withReminder} from '@bidfinder/core/coach';
+import {MAX_ANSWER_LENGTH, withReminder} from '@bidfinder/core/coach/coach';
+import {splitSentences} from '../../text/sentences';
+import {shorten} from '../../text/shorten';
 import type {Reply} from '../evidence';
-import {shorten} from '../wording';
 
 /** A paragraph, alone or with what it rests on. Empty ones are left out. */
 export type Part = Reply | string | null | undefined | false;
@@ -19,7 +20,7 @@ export const plain = (text: string, length = 120): string =>
   shorten(text.replace(/\*/g, ''), length);
 
 const unsaid = (paragraph: string, said: string): string =>
-  sentences(...paragraph.split(/(?<=\.) /).filter(sentence => !said.includes(sentence)));
+  sentences(...splitSentences(paragraph).filter(sentence => !said.includes(sentence)));
 
 /** Joins the parts, most important first, and leaves out those that would make the answer too long. */
 export function compose(parts: Part[]): Reply {

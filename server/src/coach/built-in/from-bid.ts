@@ -1,13 +1,12 @@
-import {describeAmendment} from '@bidfinder/core/amendment-words';
-import {beforeYouBid, type Caution} from '@bidfinder/core/before-you-bid';
-import {bondOutlook} from '@bidfinder/core/bond-outlook';
-import {checklistFor} from '@bidfinder/core/checklist';
-import {hasPassed} from '@bidfinder/core/fact-words';
-import {endingOf, whyNoOffers} from '@bidfinder/core/known-bid';
-import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard';
-import {evidenceFor} from '@bidfinder/core/scorecard-evidence';
-import {describeSetAside} from '@bidfinder/core/set-asides';
-import {dayInWords, localDay} from '@bidfinder/core/time';
+import {describeAmendment} from '@bidfinder/core/bids/amendment-words';
+import {endingOf, whyNoOffers} from '@bidfinder/core/bids/known-bid';
+import {describeSetAside} from '@bidfinder/core/bids/set-asides';
+import {describeBonds} from '@bidfinder/core/bonding/words';
+import {checklistFor} from '@bidfinder/core/checklist/checklist';
+import {beforeYouBid, type Caution} from '@bidfinder/core/scorecard/caution-words';
+import {evidenceFor} from '@bidfinder/core/scorecard/evidence-words';
+import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard/scorecard';
+import {hasPassed, dayInWords, localDay} from '@bidfinder/core/units/time';
 import {sourceOfQuote, type Pinned} from '../evidence';
 import type {BidTopic} from '../search/bid-topics';
 import {bullets, plain, sentences, type Part} from './compose';
@@ -38,7 +37,7 @@ function scope(pinned: Pinned): Part[] {
 function forms(pinned: Pinned): Part[] {
   const advice = sentences(
     'Sign it, price every line and acknowledge every amendment.',
-    bondOutlook(pinned.bid, null).guarantee,
+    describeBonds(pinned.bid, null).guarantee,
     "The solicitation's instructions may list more.",
   );
   return [whyNoOffers(pinned.bid, pinned.now), ...tellFact(pinned, 'forms', advice)];

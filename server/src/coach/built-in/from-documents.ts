@@ -1,6 +1,6 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import type {Quoted} from '@bidfinder/core/fact-words';
-import {describeSource} from '@bidfinder/core/passages';
+import type {Quoted} from '@bidfinder/core/documents/fact-words';
+import {describeSource} from '@bidfinder/core/documents/passages';
 import {sourceOfQuote, type Pinned, type Reply} from '../evidence';
 import {plain, sentences} from './compose';
 

@@ -1,12 +1,13 @@
 import type {FactName} from '@bidfinder/core/api/facts';
-import {bondOutlook} from '@bidfinder/core/bond-outlook';
-import {describeFact, FACT_LABELS} from '@bidfinder/core/fact-words';
-import {formatUsd} from '@bidfinder/core/money';
-import {siteVisitWarning} from '@bidfinder/core/scorecard-evidence';
-import {localDay} from '@bidfinder/core/time';
-import {readStakes} from '../amounts';
+import {describeBonds} from '@bidfinder/core/bonding/words';
+import {describeFact, FACT_LABELS} from '@bidfinder/core/documents/fact-words';
+import {mandatoryVisit} from '@bidfinder/core/scorecard/cautions';
+import {MANDATORY_VISIT_ADVICE} from '@bidfinder/core/scorecard/evidence-words';
+import {formatUsd} from '@bidfinder/core/units/money';
+import {localDay} from '@bidfinder/core/units/time';
 import {sourceOfQuote, type Pinned} from '../evidence';
 import {findEntry} from '../guide';
+import {readStakes} from '../stakes';
 import {plain, sentences, type Part} from './compose';
 import {notFound, quote, quoteBestPassage} from './from-documents';
 import {recite} from './from-guide';
@@ -54,10 +55,11 @@ export function tellFact(pinned: Pinned, name: FactName, advice?: string | null)
 
 export function tellSiteVisit(pinned: Pinned): Part[] {
   const visit = pinned.bid.facts.siteVisit;
+  const standing = mandatoryVisit(pinned);
   const advice =
     visit?.offered && visit.mandatory === null
       ? 'I did not find whether it is mandatory, so ask.'
-      : siteVisitWarning(pinned)?.split('. ').at(-1);
+      : standing && MANDATORY_VISIT_ADVICE[standing];
   const [brief, words, ...more] = tellFact(pinned, 'siteVisit', advice);
   return [brief, words, visit?.attendance && quote(visit.attendance), ...more];
 }
@@ -72,7 +74,7 @@ export function tellBonds(
   const [priceUsd] = stakes.pricesUsd;
   const capacityUsd = stakes.capacityUsd ?? pinned.capacityUsd;
   const priced = priceUsd && {valueUsd: priceUsd, valueLowUsd: priceUsd, valueHighUsd: priceUsd};
-  const {need, shortfall, guarantee} = bondOutlook({...bid, ...priced}, capacityUsd);
+  const {need, shortfall, guarantee} = describeBonds({...bid, ...priced}, capacityUsd);
   const fact = bid.facts[name] ?? bid.facts.bonds ?? bid.facts.bidGuarantee;
   const guaranteeLine =
     bid.facts.bidGuarantee?.required === false ? 'No bid guarantee is required.' : guarantee;

@@ -1,12 +1,12 @@
-import {formatUsd} from '@bidfinder/core/money';
-import {STEP_TITLES} from '@bidfinder/core/registration';
-import {THRESHOLDS_USD} from '@bidfinder/core/thresholds';
-import {TRADE_CODES, tradeInSentence} from '@bidfinder/core/trades';
-import {readStakes} from '../amounts';
+import {THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
+import {describeBondsAtPrice} from '@bidfinder/core/bonding/words';
+import {STEP_TITLES} from '@bidfinder/core/profile/registration';
+import {TRADE_CODES, tradeInSentence} from '@bidfinder/core/profile/trades';
+import {formatUsd} from '@bidfinder/core/units/money';
 import type {Evidence, Reply} from '../evidence';
 import {allEntries, sourcesOfEntry, type Entry} from '../guide';
+import {readStakes} from '../stakes';
 import type {Part} from './compose';
-import {workOutBonds} from './worked-bonds';
 
 const PRICES_WORKED_OUT = 2;
 
@@ -26,7 +26,10 @@ const FITTED: Record<NonNullable<Entry['fitTo']>, (rule: Reply, evidence: Eviden
   price(rule, {question, account}) {
     const {pricesUsd, capacityUsd} = readStakes(question);
     const limitUsd = capacityUsd ?? account.bondingCapacityUsd;
-    return [...pricesUsd.slice(0, PRICES_WORKED_OUT).map(usd => workOutBonds(usd, limitUsd)), rule];
+    return [
+      ...pricesUsd.slice(0, PRICES_WORKED_OUT).map(usd => describeBondsAtPrice(usd, limitUsd)),
+      rule,
+    ];
   },
   registration: (rule, evidence) => [rule, describeProgress(evidence)],
   nextStep(rule, evidence) {

@@ -1,9 +1,10 @@
-import {COACH_UNAVAILABLE, VERIFY_REMINDER} from '@bidfinder/core/coach';
-import {inZone} from '@bidfinder/core/time';
+import {COACH_UNAVAILABLE, VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
+import {inZone} from '@bidfinder/core/units/time';
 import {HttpError} from '../../http/errors';
 import {takeOne} from '../../limits/counters';
-import type {Services} from '../../services';
+import type {Needs} from '../../needs';
 import type {Evidence, Reply} from '../evidence';
+import type {CoachNeeds} from '../needs';
 import {hadPrivateNumbers} from '../private-numbers';
 import {takeCitations} from './citations';
 import {ModelFailure, type Model} from './client';
@@ -14,7 +15,7 @@ import {writePrompt} from './prompt';
 const REFUSAL = "I can't help with that. Ask me about a bid, bonds, forms or your registration.";
 
 /** A call that fails still counts, since it may still be billed. */
-async function countCall({db, clock}: Services, {callsPerDay}: Model): Promise<void> {
+async function countCall({db, clock}: Needs<'db' | 'clock'>, {callsPerDay}: Model): Promise<void> {
   const now = clock.now();
   const resetsAt = inZone(now, 'UTC').add(1, 'day').startOf('day').toDate();
   if (!(await takeOne(db, {key: 'model-calls', limit: callsPerDay, now, resetsAt}))) {
@@ -45,7 +46,7 @@ async function askAndCheck(model: Model, evidence: Evidence): Promise<Reply> {
 
 /** Every failure is a 503: passed on, the endpoint's 401 would sign the user out and its 402 show the paywall. */
 export async function answerWithModel(
-  services: Services,
+  services: CoachNeeds,
   model: Model,
   evidence: Evidence,
 ): Promise<Reply> {

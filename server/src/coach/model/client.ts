@@ -1,11 +1,5 @@
-import {
-  numberSetting,
-  StartupError,
-  textSetting,
-  urlSetting,
-  type Env,
-  type Settings,
-} from '../../settings';
+import {readEnv, StartupError, textSetting, urlSetting, wholeSetting} from '../../runtime/env';
+import {type Settings} from '../../runtime/settings';
 
 export type Prompt = {system: string; messages: {role: 'user' | 'assistant'; content: string}[]};
 
@@ -36,9 +30,9 @@ const HINTS_BY_STATUS: Record<number, string> = {
   404: 'Check COACH_MODEL, and that COACH_BASE_URL ends in /v1.',
 };
 
-function readExtraFields(env: Env): ExtraFields {
+function readExtraFields(json = '{}'): ExtraFields {
   try {
-    const fields: unknown = JSON.parse(textSetting(env, 'COACH_EXTRA_FIELDS') ?? '{}');
+    const fields: unknown = JSON.parse(json);
     if (fields?.constructor === Object) {
       return fields as ExtraFields;
     }
@@ -82,29 +76,35 @@ function toFailure(error: Error & {lastError?: Error}): ModelFailure {
 
 /** The operator's OpenAI-compatible endpoint, or null when none is set. */
 export function createModel({env}: Settings): Model | null {
-  const baseURL = urlSetting(env, 'COACH_BASE_URL');
+  const given = readEnv(env, {
+    COACH_BASE_URL: urlSetting(),
+    COACH_MODEL: textSetting,
+    COACH_API_KEY: textSetting,
+    COACH_PROVIDER: textSetting,
+    COACH_EXTRA_FIELDS: textSetting,
+    COACH_PROMPT_CHARS: wholeSetting(10_000, MIN_PROMPT_CHARS),
+    COACH_TIMEOUT_MS: wholeSetting(45_000),
+    COACH_MAX_TOKENS: wholeSetting(600),
+    COACH_CALLS_PER_DAY: wholeSetting(2000),
+  });
+  const {COACH_BASE_URL: baseURL, COACH_MODEL: modelName, COACH_PROMPT_CHARS: promptChars} = given;
   if (!baseURL) {
     return null;
   }
-  const modelName = textSetting(env, 'COACH_MODEL');
   if (!modelName) {
     throw new StartupError('COACH_BASE_URL is set, so COACH_MODEL must name the model.');
   }
-  const promptChars = numberSetting(env, 'COACH_PROMPT_CHARS', 10_000);
-  if (promptChars < MIN_PROMPT_CHARS) {
-    throw new StartupError(`COACH_PROMPT_CHARS must be at least ${MIN_PROMPT_CHARS}.`);
-  }
-  const timeoutMs = numberSetting(env, 'COACH_TIMEOUT_MS', 45_000);
+  const timeoutMs = given.COACH_TIMEOUT_MS;
   const request = {
-    maxOutputTokens: numberSetting(env, 'COACH_MAX_TOKENS', 600) || undefined,
-    providerOptions: {coach: readExtraFields(env)},
+    maxOutputTokens: given.COACH_MAX_TOKENS || undefined,
+    providerOptions: {coach: readExtraFields(given.COACH_EXTRA_FIELDS)},
     maxRetries: 1,
   };
-  const endpoint = {name: 'coach', baseURL, apiKey: textSetting(env, 'COACH_API_KEY')};
+  const endpoint = {name: 'coach', baseURL, apiKey: given.COACH_API_KEY};
 
   return {
-    provider: textSetting(env, 'COACH_PROVIDER') ?? new URL(baseURL).hostname,
-    callsPerDay: numberSetting(env, 'COACH_CALLS_PER_DAY', 2000),
+    provider: given.COACH_PROVIDER ?? new URL(baseURL).hostname,
+    callsPerDay: given.COACH_CALLS_PER_DAY,
     promptChars,
     async complete(prompt) {
       const [{generateText}, {createOpenAICompatible}] = await Promise.all([

@@ -1,21 +1,20 @@
 import type {CoachSource} from '@bidfinder/core/api/coach';
 import type {FactName} from '@bidfinder/core/api/facts';
-import {bondOutlook} from '@bidfinder/core/bond-outlook';
-import {bondsFor} from '@bidfinder/core/bonding';
-import {describeDaysLeft, describeDeadline} from '@bidfinder/core/deadline';
-import {describeFact, FACT_LABELS} from '@bidfinder/core/fact-words';
-import {whyNoOffers} from '@bidfinder/core/known-bid';
-import {formatRange, formatUsd} from '@bidfinder/core/money';
-import {describeSource} from '@bidfinder/core/passages';
-import {describeMiles, describePlace} from '@bidfinder/core/place-words';
-import {STEP_TITLES} from '@bidfinder/core/registration';
-import {FACTORS, judge, RESULT_LABELS} from '@bidfinder/core/scorecard';
-import {describeSetAside} from '@bidfinder/core/set-asides';
-import {STAGE_WORDS} from '@bidfinder/core/stages';
-import {dayInWords, localDay} from '@bidfinder/core/time';
-import {findAmounts} from '../amounts';
+import {describeDaysLeft, describeDeadline} from '@bidfinder/core/bids/deadline';
+import {whyNoOffers} from '@bidfinder/core/bids/known-bid';
+import {describeSetAside} from '@bidfinder/core/bids/set-asides';
+import {STAGE_WORDS} from '@bidfinder/core/bids/stages';
+import {describeBondsAtPrice, describeBonds} from '@bidfinder/core/bonding/words';
+import {describeFact, FACT_LABELS} from '@bidfinder/core/documents/fact-words';
+import {describeSource} from '@bidfinder/core/documents/passages';
+import {describeMiles, describePlace} from '@bidfinder/core/places/place-words';
+import {STEP_TITLES} from '@bidfinder/core/profile/registration';
+import {FACTORS, judge, RESULT_LABELS} from '@bidfinder/core/scorecard/scorecard';
+import {formatRange, formatUsd} from '@bidfinder/core/units/money';
+import {dayInWords, localDay} from '@bidfinder/core/units/time';
 import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
 import {sourcesOfEntry} from '../guide';
+import {readStakes} from '../stakes';
 
 /** Labelled values. One that is not known is left out of the prompt. */
 export type Fields = Record<string, string | number | null | undefined>;
@@ -43,22 +42,15 @@ export function contractorFields({account, registration, now}: Evidence): Fields
 
 /** Models are poor at sums, so the bonds for a price in the question are worked out for them. */
 export function workedBonds(question: string): Fields {
-  const prices = findAmounts(question).slice(0, 2);
-  return Object.fromEntries(
-    prices.map(({usd}) => {
-      const {kind, bidGuaranteeUsd} = bondsFor(usd);
-      const need = {
-        none: 'no bonds',
-        payment_protection: 'payment protection for the full price',
-        bonds: `performance and payment bonds for the full price, and a bid guarantee of ${formatUsd(bidGuaranteeUsd)}`,
-      };
-      return [`Construction priced at ${formatUsd(usd)} usually needs`, need[kind]];
-    }),
-  );
+  const prices = readStakes(question).pricesUsd.slice(0, 2);
+  return {
+    'Bonds by the usual rule':
+      prices.map(usd => describeBondsAtPrice(usd, null).replaceAll('**', '')).join(' ') || null,
+  };
 }
 
 export function bidFields({bid, miles, capacityUsd, scorecard, now, zone}: Pinned): Fields {
-  const bonds = bondOutlook(bid, capacityUsd);
+  const bonds = describeBonds(bid, capacityUsd);
   const [, ...files] = bid.documents;
   const read = files.filter(({state}) => state === 'ready');
   const [contact] = bid.contacts;

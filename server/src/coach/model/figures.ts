@@ -1,6 +1,6 @@
-import {readUsd} from '@bidfinder/core/money';
-import {findDates} from '../../facts/dates';
-import {AMOUNT} from '../amounts';
+import {readUsd} from '@bidfinder/core/units/money';
+import {AMOUNT} from '../../text/amounts';
+import {findDates} from '../../text/dates';
 
 /** `meaning` is the same for every way of writing one figure. */
 type Figure = {written: string; meaning: string};

@@ -1,7 +1,7 @@
 import type {CoachSource} from '@bidfinder/core/api/coach';
-import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach';
+import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach/coach';
+import {oneLine, shorten} from '../../text/shorten';
 import type {Evidence} from '../evidence';
-import {oneLine, shorten} from '../wording';
 import {citationLabel} from './citations';
 import type {Prompt} from './client';
 import {

@@ -1,8 +1,10 @@
+import {splitSentences} from '../../text/sentences';
+import {oneLine} from '../../text/shorten';
 import {lazily} from '../data-files';
 import {allEntries, findEntry, type Entry} from '../guide';
 import type {Exchange} from '../threads';
+import {entrySignalledBy} from './intent-patterns';
 import {createMatcher, toQuery, type Match, type Query} from './matcher';
-import {entrySignalledBy} from './signs';
 import {createSpeller} from './spelling';
 import {hintsOf, language, MONEY, termsOf, wordsOf} from './words';
 
@@ -52,8 +54,7 @@ export const isInField = (question: string): boolean =>
 
 /** In a story that ends in a question, the question counts most. */
 export function queryOf(question: string): Query {
-  const asked = question
-    .split(/(?<=[.?!])\s+/)
+  const asked = splitSentences(oneLine(question))
     .filter((sentence, at, all) => sentence.endsWith('?') || at === all.length - 1)
     .join(' ');
   return new Map([

@@ -1,5 +1,6 @@
 import type {FactSource} from '@bidfinder/core/api/facts';
 import type {TextPage} from '../../facts/read-facts';
+import {splitSentences} from '../../text/sentences';
 
 /** A sentence, a list item or a row of a table. It runs from `start` to `end` of its package's text. */
 type Sentence = {
@@ -39,7 +40,6 @@ const IS_TITLE = new RegExp(`^${TITLE}$`);
 const BLOCK_BREAK = new RegExp(
   String.raw`\n\s*\n|\n(?=[ \t]{0,20}(?:${ITEM_NUMBER}(?![a-z])|${CLAUSE_NUMBER})|[A-Z][A-Z &/-]{4,60}(?::?\n|[:(.])|(?<=\.\n)${TITLE}\n)`,
 );
-const SENTENCE_BREAK = / (?=[A-Z])(?<=(?:[a-z)]{2}[.?!]|[A-Z\d)]{3}\.) )/;
 const PIECE = /\S.{0,199}(?= |$)|\S{200}/gu;
 
 const squeeze = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
@@ -58,8 +58,7 @@ function sentencesOf(block: string): {words: string; opensSection?: boolean}[] {
   const line = block.split('\n', 1)[0]!.trim();
   const rest = block.slice(line.length).trim();
   const hasHeading = line.length <= LONGEST_HEADING && isHeading(line, rest);
-  const body = squeeze(hasHeading ? rest : block)
-    .split(SENTENCE_BREAK)
+  const body = splitSentences(squeeze(hasHeading ? rest : block))
     .flatMap(words => (words.length > LONGEST_PASSAGE ? words.match(PIECE)! : words || []))
     .map(words => ({words}));
   return hasHeading ? [{words: squeeze(line), opensSection: true}, ...body] : body;

@@ -1,5 +1,6 @@
 import {stemmer} from 'stemmer';
-import {AMOUNT, withDigits} from '../amounts';
+import {AMOUNT, withDigits} from '../../text/amounts';
+import {splitWords} from '../../text/words';
 import {lazily, readData} from '../data-files';
 
 type WordsFile = Record<'filler' | 'hints' | 'weak' | 'field' | 'trades', string> & {
@@ -13,15 +14,11 @@ const LONGEST_PHRASE = 5;
 
 /** Lower-case words. "SF-1442" and "sf1442" both give "sf", "1442". */
 export function wordsOf(text: string): string[] {
-  return (
-    withDigits(text)
-      .toLowerCase()
-      .replace(AMOUNT, ` ${MONEY} `)
-      .replace(/['’]/g, '')
-      .replace(/%/g, ' percent ')
-      .replace(/\b(sf|of|wh)(?=\d)/g, '$1 ')
-      .match(/[a-z\d]+/g) ?? []
-  );
+  const spoken = withDigits(text)
+    .replace(AMOUNT, ` ${MONEY} `)
+    .replace(/['’]/g, '')
+    .replace(/%/g, ' percent ');
+  return splitWords(spoken, word => word).map(({key}) => key);
 }
 
 export const stemsOf = (text: string): string[] => wordsOf(text).map(stemmer);

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@bidfinder/core/time';
+import {DAY_MS} from '@bidfinder/core/units/time';
 
 /** What can happen to a subscription: how each store then describes it, and what the user should then have. */
 export const EVENTS = {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {formatUsd} from '@bidfinder/core/money';
-import {DAY_MS, dayInWords} from '@bidfinder/core/time';
+import {formatUsd} from '@bidfinder/core/units/money';
+import {DAY_MS, dayInWords} from '@bidfinder/core/units/time';
 import fc from 'fast-check';
 import {takeCitations} from '../../../src/coach/model/citations';
 import {unsupportedFigures} from '../../../src/coach/model/figures';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {COACH_UNAVAILABLE, withReminder} from '@bidfinder/core/coach';
+import {COACH_UNAVAILABLE, withReminder} from '@bidfinder/core/coach/coach';
 import {createModel} from '../../../src/coach/model/client';
 import {TEST_NOW} from '../../support/extract';
 import {completion, consentingContractor, startFakeModel} from '../../support/fake-model';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {VERIFY_REMINDER} from '@bidfinder/core/coach';
+import {VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
 import {pdfOf, startServerWithFiles} from '../../support/fake-files';
 import {consentingContractor, startFakeModel, unlockCoach} from '../../support/fake-model';
 

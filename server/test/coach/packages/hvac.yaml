@@ -6,7 +6,6 @@ files:
   form: hvac-FA251726Q0024-sf1449.pdf
   evaluation: hvac-FA251726Q0024-evaluation.pdf
 answerable:
-  what brand is the existing air handler: form p4 Trane
   do they just go with the cheapest bid: evaluation p1 Lowest Price | evaluation p2 lowest price and
   will it hurt me that i have no past performance: evaluation p1 neutral
   are we replacing the bearings too: form p4 fan bearings

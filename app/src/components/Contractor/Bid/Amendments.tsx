@@ -1,6 +1,6 @@
-import {describeAmendment} from '@bidfinder/core/amendment-words';
 import type {Amendment} from '@bidfinder/core/api/bids';
-import {inZone} from '@bidfinder/core/time';
+import {describeAmendment} from '@bidfinder/core/bids/amendment-words';
+import {inZone} from '@bidfinder/core/units/time';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/passages';
+import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/documents/passages';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {DOCUMENT_STATE_WORDS} from '../../../features/documents/documentStates';

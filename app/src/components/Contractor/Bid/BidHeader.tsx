@@ -1,4 +1,4 @@
-import type {Situation} from '@bidfinder/core/known-bid';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';

@@ -1,5 +1,9 @@
-import {endingOf, type Situation} from '@bidfinder/core/known-bid';
-import {describeMiles, describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
+import {endingOf, type Situation} from '@bidfinder/core/bids/known-bid';
+import {
+  describeMiles,
+  describePlace,
+  LOCATION_NOT_STATED,
+} from '@bidfinder/core/places/place-words';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pill} from '../../ui/Pill';

@@ -1,5 +1,5 @@
-import {endingOf, whyNoOffers, type Situation} from '@bidfinder/core/known-bid';
-import {siteVisitWarning} from '@bidfinder/core/scorecard-evidence';
+import {endingOf, whyNoOffers, type Situation} from '@bidfinder/core/bids/known-bid';
+import {siteVisitWarning} from '@bidfinder/core/scorecard/evidence-words';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSearch from 'lucide-react-native/icons/file-search';

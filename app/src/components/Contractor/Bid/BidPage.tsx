@@ -1,4 +1,4 @@
-import type {Situation} from '@bidfinder/core/known-bid';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {useDeferredValue, type ReactElement} from 'react';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useListUpkeep} from '../../../features/bidDetail/useListUpkeep';

@@ -1,7 +1,7 @@
-import {checklistFor, checklistTitle} from '@bidfinder/core/checklist';
-import {passageOf} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
-import {describeSource} from '@bidfinder/core/passages';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {checklistFor, checklistTitle} from '@bidfinder/core/checklist/checklist';
+import {passageOf} from '@bidfinder/core/documents/fact-words';
+import {describeSource} from '@bidfinder/core/documents/passages';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {formatPhone, mailLink, phoneLink} from '@bidfinder/core/contact-links';
+import {formatPhone, mailLink, phoneLink} from '@bidfinder/core/bids/contact-links';
 import type {LucideIcon} from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';

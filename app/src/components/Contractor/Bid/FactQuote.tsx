@@ -1,5 +1,5 @@
-import {passageOf, type Quoted} from '@bidfinder/core/fact-words';
-import {describeSource, type Passage} from '@bidfinder/core/passages';
+import {passageOf, type Quoted} from '@bidfinder/core/documents/fact-words';
+import {describeSource, type Passage} from '@bidfinder/core/documents/passages';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Quote} from '../../ui/Quote';

@@ -1,10 +1,17 @@
 import type {FactName} from '@bidfinder/core/api/facts';
-import {bondOutlook} from '@bidfinder/core/bond-outlook';
-import {describeFact, FACT_LABELS, NOT_FOUND, passageOf} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
-import {formatRange} from '@bidfinder/core/money';
-import type {Passage} from '@bidfinder/core/passages';
-import {localDay} from '@bidfinder/core/time';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {describeBonds} from '@bidfinder/core/bonding/words';
+import {
+  describeAttendance,
+  describeFact,
+  describeWhen,
+  FACT_LABELS,
+  NOT_FOUND,
+  passageOf,
+} from '@bidfinder/core/documents/fact-words';
+import type {Passage} from '@bidfinder/core/documents/passages';
+import {formatRange} from '@bidfinder/core/units/money';
+import {localDay} from '@bidfinder/core/units/time';
 import type {LucideIcon} from 'lucide-react-native';
 import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -42,7 +49,9 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
     name === 'value' && bid.valueUsd !== null
       ? formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})
       : fact && describeFact(name, bid, localDay(now, zone));
-  const [title, duty] = name === 'siteVisit' && words ? words.split(' · ') : [words];
+  const visit = name === 'siteVisit' ? bid.facts?.siteVisit : null;
+  const duty = visit && describeAttendance(visit);
+  const title = visit?.offered ? describeWhen(visit, localDay(now, zone)) : words;
   const showsUsualBonds = name === 'bonds' && bid.facts && !fact;
   return (
     <ListRow
@@ -52,7 +61,7 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
       title={title ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
       detail={
         showsUsualBonds
-          ? `The federal rule: ${bondOutlook(bid, null).headline.toLowerCase()}`
+          ? `The federal rule: ${describeBonds(bid, null).headline.toLowerCase()}`
           : undefined
       }
       onPress={fact ? () => onOpen(passageOf(fact)) : undefined}

@@ -1,9 +1,9 @@
 import type {FactName} from '@bidfinder/core/api/facts';
-import {checklistFor, checklistTitle} from '@bidfinder/core/checklist';
-import {describeDaysLeft, describeDeadline, isUrgent} from '@bidfinder/core/deadline';
-import {endingOf, type Situation} from '@bidfinder/core/known-bid';
-import type {Passage} from '@bidfinder/core/passages';
-import {STAGE_WORDS} from '@bidfinder/core/stages';
+import {describeDaysLeft, describeDeadline, isUrgent} from '@bidfinder/core/bids/deadline';
+import {endingOf, type Situation} from '@bidfinder/core/bids/known-bid';
+import {STAGE_WORDS} from '@bidfinder/core/bids/stages';
+import {checklistFor, checklistTitle} from '@bidfinder/core/checklist/checklist';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';

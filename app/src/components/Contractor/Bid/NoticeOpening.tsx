@@ -1,4 +1,4 @@
-import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/passages';
+import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/documents/passages';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../ui/Card';

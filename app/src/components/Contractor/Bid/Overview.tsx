@@ -1,6 +1,6 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import type {Situation} from '@bidfinder/core/known-bid';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import type {ReactElement} from 'react';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useOnline} from '../../../hooks/useOnline';

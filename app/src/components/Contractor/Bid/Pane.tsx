@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {UNSEEN} from './unseen';
+import {HIDDEN_PANE} from './hiddenPaneStyle';
 
 type Props = {shown: boolean; style?: StyleProp<ViewStyle>; children: ReactNode};
 
@@ -14,7 +14,7 @@ export function Pane({shown, style, children}: Props): ReactElement {
     <View
       collapsable={false}
       aria-hidden={!shown}
-      style={[style, !shown && [StyleSheet.absoluteFill, UNSEEN]]}>
+      style={[style, !shown && [StyleSheet.absoluteFill, HIDDEN_PANE]]}>
       {used && children}
     </View>
   );

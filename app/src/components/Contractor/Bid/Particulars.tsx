@@ -1,6 +1,6 @@
-import type {Situation} from '@bidfinder/core/known-bid';
-import {describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
-import {inZone} from '@bidfinder/core/time';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/places/place-words';
+import {inZone} from '@bidfinder/core/units/time';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../ui/Card';

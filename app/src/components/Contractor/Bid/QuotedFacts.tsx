@@ -1,8 +1,8 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {FactName} from '@bidfinder/core/api/facts';
-import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/documents/fact-words';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {countOf} from '../../../utils/plural';

@@ -1,4 +1,4 @@
-import type {KnownBid, Situation} from '@bidfinder/core/known-bid';
+import type {KnownBid, Situation} from '@bidfinder/core/bids/known-bid';
 import type {ReactElement} from 'react';
 import {useBid, type BidState} from '../../../features/bidDetail/useBid';
 import {useSituation} from '../../../features/bidDetail/useSituation';

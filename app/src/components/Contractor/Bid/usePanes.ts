@@ -1,4 +1,4 @@
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import type {ContractorRoutes} from '../../../types/routes';
 import type {BidMoves, BidTask} from './bidMoves';

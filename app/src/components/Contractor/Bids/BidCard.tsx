@@ -1,11 +1,15 @@
-import {newsOf} from '@bidfinder/core/bid-news';
-import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/deadline';
-import {endingOf} from '@bidfinder/core/known-bid';
-import {formatRange} from '@bidfinder/core/money';
-import {describeMiles, describePlace, LOCATION_NOT_STATED} from '@bidfinder/core/place-words';
-import type {Verdict} from '@bidfinder/core/scorecard';
-import {STAGE_WORDS} from '@bidfinder/core/stages';
-import {dayInWords} from '@bidfinder/core/time';
+import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/bids/deadline';
+import {endingOf} from '@bidfinder/core/bids/known-bid';
+import {newsOf} from '@bidfinder/core/bids/news';
+import {STAGE_WORDS} from '@bidfinder/core/bids/stages';
+import {
+  describeMiles,
+  describePlace,
+  LOCATION_NOT_STATED,
+} from '@bidfinder/core/places/place-words';
+import type {Verdict} from '@bidfinder/core/scorecard/scorecard';
+import {formatRange} from '@bidfinder/core/units/money';
+import {dayInWords} from '@bidfinder/core/units/time';
 import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {memo, type ReactElement} from 'react';

@@ -1,6 +1,6 @@
-import {RESULT_LABELS, type Verdict} from '@bidfinder/core/scorecard';
-import {describeSetAside} from '@bidfinder/core/set-asides';
-import {STAGE_WORDS, type Stage} from '@bidfinder/core/stages';
+import {describeSetAside} from '@bidfinder/core/bids/set-asides';
+import {STAGE_WORDS, type Stage} from '@bidfinder/core/bids/stages';
+import {RESULT_LABELS, type Verdict} from '@bidfinder/core/scorecard/scorecard';
 import type {ReactElement} from 'react';
 import {Pill} from '../../ui/Pill';
 

@@ -1,5 +1,5 @@
-import type {ListChoices} from '@bidfinder/core/bid-list';
-import {RADIUS_CHOICES} from '@bidfinder/core/distance';
+import type {ListChoices} from '@bidfinder/core/bids/list';
+import {RADIUS_CHOICES} from '@bidfinder/core/places/distance';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';

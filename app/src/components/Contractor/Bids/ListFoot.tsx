@@ -1,4 +1,4 @@
-import type {Arrangement} from '@bidfinder/core/bid-list';
+import type {Arrangement} from '@bidfinder/core/bids/list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';

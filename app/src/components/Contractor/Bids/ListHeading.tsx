@@ -1,5 +1,5 @@
-import type {Arrangement} from '@bidfinder/core/bid-list';
-import {tradeInSentence} from '@bidfinder/core/trades';
+import type {Arrangement} from '@bidfinder/core/bids/list';
+import {tradeInSentence} from '@bidfinder/core/profile/trades';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactElement, ReactNode} from 'react';
 import {useContractor} from '../../../features/profile/contractor';

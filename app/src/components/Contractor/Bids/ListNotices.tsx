@@ -1,5 +1,5 @@
 import type {BidList} from '@bidfinder/core/api/bids';
-import {formatInstant} from '@bidfinder/core/time';
+import {formatInstant} from '@bidfinder/core/units/time';
 import type {UseQueryResult} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';

@@ -1,5 +1,5 @@
-import type {Arrangement, ListChoices} from '@bidfinder/core/bid-list';
-import {RADIUS_CHOICES} from '@bidfinder/core/distance';
+import type {Arrangement, ListChoices} from '@bidfinder/core/bids/list';
+import {RADIUS_CHOICES} from '@bidfinder/core/places/distance';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';

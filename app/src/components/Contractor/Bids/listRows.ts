@@ -4,8 +4,8 @@ import {
   type Arrangement,
   type Entry,
   type ListChoices,
-} from '@bidfinder/core/bid-list';
-import {tradeInSentence, type Trade} from '@bidfinder/core/trades';
+} from '@bidfinder/core/bids/list';
+import {tradeInSentence, type Trade} from '@bidfinder/core/profile/trades';
 import type {SavedCard} from '../../../features/saved/savedApi';
 
 export type CardEntry = Entry & {bid: Partial<Pick<SavedCard, 'status' | 'sample'>>};

@@ -1,4 +1,4 @@
-import {FREE_BOOKINGS_PER_MONTH, FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/products';
+import {FREE_BOOKINGS_PER_MONTH, FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Video from 'lucide-react-native/icons/video';
 import type {ReactElement} from 'react';

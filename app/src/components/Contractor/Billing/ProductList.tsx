@@ -1,4 +1,4 @@
-import type {ProductId} from '@bidfinder/core/products';
+import type {ProductId} from '@bidfinder/core/billing/products';
 import type {UseQueryResult} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement} from 'react';

@@ -1,6 +1,6 @@
 import type {CoachMessage, CoachSource} from '@bidfinder/core/api/coach';
-import {VERIFY_REMINDER} from '@bidfinder/core/coach';
-import {describeSource, type Passage} from '@bidfinder/core/passages';
+import {VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
+import {describeSource, type Passage} from '@bidfinder/core/documents/passages';
 import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,9 +10,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {corners, palette} from '../../../constants/theme';
 import {copyText} from '../../../utils/copyText';
+import {MarkedText, withoutMarks} from '../../ui/MarkedText';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
-import {MarkedText, withoutMarks} from '../../ui/MarkedText';
 
 type Props = {
   message: CoachMessage;

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import {useState, type ReactElement} from 'react';
 import {useThreads} from '../../../features/coach/coachApi';
 import {Chat} from './Chat';

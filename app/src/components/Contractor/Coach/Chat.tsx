@@ -1,16 +1,16 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useTranscript} from '../../../features/coach/coachApi';
 import {suggestQuestions} from '../../../features/coach/suggestions';
 import {useAsking} from '../../../features/coach/useAsking';
 import {statusOf} from '../../../features/http/RequestError';
+import {withoutMarks} from '../../ui/MarkedText';
 import {Txt} from '../../ui/Txt';
 import {Waiting} from '../../ui/Waiting';
 import {Composer} from './Composer';
 import {ConsentDialog} from './ConsentDialog';
-import {withoutMarks} from '../../ui/MarkedText';
 import {Suggestions} from './Suggestions';
 import {Transcript} from './Transcript';
 

@@ -1,5 +1,5 @@
-import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach';
-import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/products';
+import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
+import {MAX_QUESTION_LENGTH} from '@bidfinder/core/coach/coach';
 import {useNavigation} from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type {ReactElement} from 'react';

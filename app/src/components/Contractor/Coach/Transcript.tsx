@@ -1,5 +1,5 @@
 import type {CoachMessage} from '@bidfinder/core/api/coach';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import {useMutation} from '@tanstack/react-query';
 import {useRef, useState, type ComponentRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';

@@ -1,5 +1,5 @@
 import type {BidDocument} from '@bidfinder/core/api/documents';
-import type {Passage} from '@bidfinder/core/passages';
+import type {Passage} from '@bidfinder/core/documents/passages';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import {useState, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';

@@ -1,5 +1,5 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
-import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/passages';
+import {NOTICE_DOCUMENT_ID, type Passage} from '@bidfinder/core/documents/passages';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';

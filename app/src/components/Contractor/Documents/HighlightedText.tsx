@@ -1,4 +1,4 @@
-import {splitAtSpans, type Span} from '@bidfinder/core/passages';
+import {splitAtSpans, type Span} from '@bidfinder/core/documents/passages';
 import {useEffect, useMemo, useRef, type ComponentRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, Text, View} from 'react-native';
 import {corners, palette, tones} from '../../../constants/theme';

@@ -1,4 +1,9 @@
-import {describeMatch, findQuote, findWords, type Passage} from '@bidfinder/core/passages';
+import {
+  describeMatch,
+  findQuote,
+  findWords,
+  type Passage,
+} from '@bidfinder/core/documents/passages';
 import FileText from 'lucide-react-native/icons/file-text';
 import {useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';

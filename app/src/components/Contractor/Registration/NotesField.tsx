@@ -1,4 +1,4 @@
-import {MAX_NOTES_LENGTH} from '@bidfinder/core/registration';
+import {MAX_NOTES_LENGTH} from '@bidfinder/core/profile/registration';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Step} from '../../../features/registration/registrationApi';

@@ -1,4 +1,4 @@
-import {STEP_COUNT, type RegistrationProgress} from '@bidfinder/core/registration';
+import {STEP_COUNT, type RegistrationProgress} from '@bidfinder/core/profile/registration';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';

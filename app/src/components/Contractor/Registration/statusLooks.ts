@@ -1,4 +1,4 @@
-import type {StepStatus} from '@bidfinder/core/registration';
+import type {StepStatus} from '@bidfinder/core/profile/registration';
 import type {LucideIcon} from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';

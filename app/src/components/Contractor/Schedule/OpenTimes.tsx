@@ -1,6 +1,6 @@
 import type {OpenSlot} from '@bidfinder/core/api/scheduling';
-import {groupByDay} from '@bidfinder/core/scheduling';
-import {DAY_MS, dayInWords, inZone} from '@bidfinder/core/time';
+import {groupByDay} from '@bidfinder/core/scheduling/scheduling';
+import {DAY_MS, dayInWords, inZone} from '@bidfinder/core/units/time';
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

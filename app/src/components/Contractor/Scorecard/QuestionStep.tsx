@@ -1,7 +1,8 @@
-import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
-import {FACTORS, QUESTIONS, type Factor} from '@bidfinder/core/scorecard';
-import {evidenceFor, suggestAnswer} from '@bidfinder/core/scorecard-evidence';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/documents/fact-words';
+import {evidenceFor} from '@bidfinder/core/scorecard/evidence-words';
+import {FACTORS, QUESTIONS, type Factor} from '@bidfinder/core/scorecard/scorecard';
+import {suggestAnswer} from '@bidfinder/core/scorecard/suggestions';
 import type {LucideIcon} from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,6 +17,7 @@ import {corners, palette} from '../../../constants/theme';
 import {Announcement} from '../../ui/Announcement';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
+import {MarkedText} from '../../ui/MarkedText';
 import {TextField} from '../../ui/TextField';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
@@ -23,7 +25,6 @@ import {useBidLayout} from '../Bid/bidLayout';
 import {useBidMoves} from '../Bid/bidMoves';
 import {FactQuote} from '../Bid/FactQuote';
 import {TaskPage} from '../Bid/TaskPage';
-import {MarkedText} from '../../ui/MarkedText';
 import {useFirmFigure} from './useFirmFigure';
 import {YesOrNo} from './YesOrNo';
 

@@ -1,6 +1,7 @@
-import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/before-you-bid';
-import {passageOf} from '@bidfinder/core/fact-words';
-import type {Situation} from '@bidfinder/core/known-bid';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {passageOf} from '@bidfinder/core/documents/fact-words';
+import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/scorecard/caution-words';
+import {evidenceFor} from '@bidfinder/core/scorecard/evidence-words';
 import {
   FACTOR_LABELS,
   FACTORS,
@@ -9,8 +10,7 @@ import {
   RESULT_LABELS,
   type Answers,
   type Factor,
-} from '@bidfinder/core/scorecard';
-import {evidenceFor} from '@bidfinder/core/scorecard-evidence';
+} from '@bidfinder/core/scorecard/scorecard';
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -20,11 +20,11 @@ import {StyleSheet, View} from 'react-native';
 import {corners, tones} from '../../../constants/theme';
 import {Announcement} from '../../ui/Announcement';
 import {Card} from '../../ui/Card';
+import {MarkedText} from '../../ui/MarkedText';
 import {Quote} from '../../ui/Quote';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
 import {useBidMoves} from '../Bid/bidMoves';
-import {MarkedText} from '../../ui/MarkedText';
 import {AnswerRow} from './AnswerRow';
 
 type Props = {answers: Answers; situation: Situation};

@@ -1,6 +1,6 @@
-import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/before-you-bid';
-import type {Situation} from '@bidfinder/core/known-bid';
-import {FACTOR_LABELS, FACTORS} from '@bidfinder/core/scorecard';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/scorecard/caution-words';
+import {FACTOR_LABELS, FACTORS} from '@bidfinder/core/scorecard/scorecard';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useScorecardsOf} from '../../../features/scorecards/scorecardsApi';

@@ -1,5 +1,5 @@
-import type {Situation} from '@bidfinder/core/known-bid';
-import {FACTORS, type Answers} from '@bidfinder/core/scorecard';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {FACTORS, type Answers} from '@bidfinder/core/scorecard/scorecard';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {saveScorecard, useScorecardsOf} from '../../../features/scorecards/scorecardsApi';

@@ -1,6 +1,6 @@
-import type {Situation} from '@bidfinder/core/known-bid';
-import {FACTOR_LABELS, RESULT_LABELS} from '@bidfinder/core/scorecard';
-import {formatInstant} from '@bidfinder/core/time';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {FACTOR_LABELS, RESULT_LABELS} from '@bidfinder/core/scorecard/scorecard';
+import {formatInstant} from '@bidfinder/core/units/time';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';

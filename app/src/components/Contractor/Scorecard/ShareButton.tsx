@@ -1,6 +1,6 @@
-import {scorecardAsText} from '@bidfinder/core/before-you-bid';
-import type {Situation} from '@bidfinder/core/known-bid';
-import type {Answers} from '@bidfinder/core/scorecard';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {scorecardAsText} from '@bidfinder/core/scorecard/caution-words';
+import type {Answers} from '@bidfinder/core/scorecard/scorecard';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type {ReactElement} from 'react';
 import {shareText} from '../../../features/scorecards/shareText';

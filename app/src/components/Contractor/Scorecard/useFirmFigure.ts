@@ -1,6 +1,6 @@
-import type {Situation} from '@bidfinder/core/known-bid';
-import {formatUsd, readUsd} from '@bidfinder/core/money';
-import type {Factor} from '@bidfinder/core/scorecard';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import type {Factor} from '@bidfinder/core/scorecard/scorecard';
+import {formatUsd, readUsd} from '@bidfinder/core/units/money';
 import {useFormik} from 'formik';
 import {useState, type ComponentProps} from 'react';
 import {object} from 'yup';

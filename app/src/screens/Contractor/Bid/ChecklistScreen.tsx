@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {WithBid} from '../../../components/Contractor/Bid/WithBid';
 import {Checklist} from '../../../components/Contractor/Bid/Checklist';
+import {WithBid} from '../../../components/Contractor/Bid/WithBid';
 import type {ScreenProps} from '../../../types/routes';
 
 export function ChecklistScreen({route}: ScreenProps<'Checklist'>): ReactElement {

@@ -1,4 +1,4 @@
-import {arrange, groupList, toEntries} from '@bidfinder/core/bid-list';
+import {arrange, groupList, toEntries} from '@bidfinder/core/bids/list';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';

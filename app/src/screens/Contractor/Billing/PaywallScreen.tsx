@@ -1,4 +1,4 @@
-import {PRODUCT_IDS, type ProductId} from '@bidfinder/core/products';
+import {PRODUCT_IDS, type ProductId} from '@bidfinder/core/billing/products';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement} from 'react';

@@ -1,5 +1,5 @@
 import type {CoachThread} from '@bidfinder/core/api/coach';
-import {inZone} from '@bidfinder/core/time';
+import {inZone} from '@bidfinder/core/units/time';
 import {useMutation} from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pin from 'lucide-react-native/icons/pin';

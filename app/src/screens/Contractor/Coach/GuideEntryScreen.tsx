@@ -1,8 +1,8 @@
-import {dayInWords} from '@bidfinder/core/time';
+import {dayInWords} from '@bidfinder/core/units/time';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type {ReactElement} from 'react';
-import {MarkedText} from '../../../components/ui/MarkedText';
 import {Card} from '../../../components/ui/Card';
+import {MarkedText} from '../../../components/ui/MarkedText';
 import {Page} from '../../../components/ui/Page';
 import {TopBar} from '../../../components/ui/TopBar';
 import {Txt} from '../../../components/ui/Txt';

@@ -1,4 +1,4 @@
-import {STEP_COUNT} from '@bidfinder/core/registration';
+import {STEP_COUNT} from '@bidfinder/core/profile/registration';
 import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -5,7 +5,7 @@ import {
   MAX_TOPIC_LENGTH,
   NAME_HINT,
   SLOT_MINUTES,
-} from '@bidfinder/core/scheduling';
+} from '@bidfinder/core/scheduling/scheduling';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import Video from 'lucide-react-native/icons/video';

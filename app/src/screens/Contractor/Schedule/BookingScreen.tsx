@@ -1,5 +1,9 @@
 import type {Booking} from '@bidfinder/core/api/scheduling';
-import {canCancel, CANCEL_NOTICE_HOURS, lastCancelTime} from '@bidfinder/core/scheduling';
+import {
+  canCancel,
+  CANCEL_NOTICE_HOURS,
+  lastCancelTime,
+} from '@bidfinder/core/scheduling/scheduling';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';

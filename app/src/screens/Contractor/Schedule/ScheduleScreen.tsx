@@ -1,4 +1,4 @@
-import {SLOT_MINUTES} from '@bidfinder/core/scheduling';
+import {SLOT_MINUTES} from '@bidfinder/core/scheduling/scheduling';
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {OpenTimes} from '../../../components/Contractor/Schedule/OpenTimes';

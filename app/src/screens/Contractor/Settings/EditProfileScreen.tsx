@@ -1,7 +1,7 @@
 import type {ProfileChange} from '@bidfinder/core/api/profile';
-import {formatUsd, readUsd} from '@bidfinder/core/money';
-import type {Trade} from '@bidfinder/core/trades';
-import {readZip} from '@bidfinder/core/zip';
+import {readZip} from '@bidfinder/core/places/zip';
+import type {Trade} from '@bidfinder/core/profile/trades';
+import {formatUsd, readUsd} from '@bidfinder/core/units/money';
 import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';

@@ -1,5 +1,5 @@
-import {formatUsd} from '@bidfinder/core/money';
-import {TRADE_LABELS} from '@bidfinder/core/trades';
+import {TRADE_LABELS} from '@bidfinder/core/profile/trades';
+import {formatUsd} from '@bidfinder/core/units/money';
 import {useNavigation} from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Info from 'lucide-react-native/icons/info';

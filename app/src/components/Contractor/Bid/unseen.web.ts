@@ -1,4 +1,0 @@
-import type {ViewStyle} from 'react-native';
-
-/** Keeps a pane's size and scroll position, and takes it out of the tab order. */
-export const UNSEEN = {visibility: 'hidden'} as ViewStyle;

@@ -1,0 +1,91 @@
+import type {FactName, Facts, FactSource} from '../api/facts';
+import type {KnownBid} from '../bids/known-bid';
+import {describeBonds} from '../bonding/words';
+import {formatRange, formatUsd} from '../units/money';
+import {dayInWords, hasPassed} from '../units/time';
+import type {Passage} from './passages';
+
+export const NOT_FOUND = 'Not found in the notice';
+const IN_ITS_WORDS = 'See the wording';
+
+export const FACT_LABELS: Record<FactName, string> = {
+  value: 'Size of job',
+  siteVisit: 'Site visit',
+  questionsDue: 'Questions due',
+  bonds: 'Bonds',
+  bidGuarantee: 'Bid guarantee',
+  performance: 'Time to finish',
+  wages: 'Wage rules',
+  liquidatedDamages: 'Charge for finishing late',
+  forms: 'Forms to return',
+  submission: 'How to send it',
+};
+
+export type Quoted = {quote: string; source: FactSource};
+
+export function passageOf({quote, source}: Quoted): Passage {
+  return {documentId: source.documentId, page: source.page, quote};
+}
+
+export function describeWhen(
+  when: {date: string | null; time: string | null},
+  today: string,
+): string {
+  if (when.date === null) {
+    return 'Date not found';
+  }
+  const day = dayInWords(when.date);
+  return `${when.time ? `${day}, ${when.time}` : day}${hasPassed(when.date, today) ? ' (passed)' : ''}`;
+}
+
+export function describeAttendance({
+  offered,
+  mandatory,
+}: NonNullable<Facts['siteVisit']>): string | null {
+  return offered && mandatory !== null ? (mandatory ? 'Mandatory' : 'Optional') : null;
+}
+
+type Wording = {
+  [Name in FactName]: (fact: NonNullable<Facts[Name]>, today: string, bid: KnownBid) => string;
+};
+
+const WORDING: Wording = {
+  value: formatRange,
+  siteVisit(visit, today) {
+    if (!visit.offered) {
+      return 'None planned';
+    }
+    return [describeWhen(visit, today), describeAttendance(visit)].filter(Boolean).join(' · ');
+  },
+  questionsDue: describeWhen,
+  bonds: (_fact, _today, bid) => describeBonds(bid, null).headline,
+  bidGuarantee({required, percent, aboveUsd}) {
+    const line = aboveUsd ? `, if above ${formatUsd(aboveUsd)}` : '';
+    return required
+      ? `${percent ? `${percent}% of your price` : 'Required'}${line}`
+      : 'Not required';
+  },
+  performance: ({days}) =>
+    days === null ? IN_ITS_WORDS : `${days} ${days === 1 ? 'day' : 'days'}`,
+  wages: ({law}) =>
+    law === 'construction' ? 'Davis-Bacon wages, weekly payroll' : 'Service contract wages',
+  liquidatedDamages: ({perDayUsd}) =>
+    perDayUsd === null ? IN_ITS_WORDS : `${formatUsd(perDayUsd)} a day`,
+  forms: ({names}) => names.join(', ') || IN_ITS_WORDS,
+  submission: ({method, to}) =>
+    ({
+      email: to ? `By email to ${to}` : 'By email',
+      portal: `Through ${to ?? 'an online portal'}`,
+      paper: 'On paper',
+    })[method],
+};
+
+/** A fact in a few words, or null when it was not found. `today` is YYYY-MM-DD. */
+export function describeFact<Name extends FactName>(
+  name: Name,
+  bid: KnownBid,
+  today: string,
+): string | null {
+  const fact = bid.facts?.[name];
+  return fact ? WORDING[name](fact as NonNullable<Facts[Name]>, today, bid) : null;
+}

@@ -1,0 +1,51 @@
+import {accountRoutes} from './accounts/routes';
+import {bidDetailRoutes} from './bids/detail-routes';
+import {bidRoutes} from './bids/routes';
+import {isPremium} from './billing/access';
+import {billingRoutes} from './billing/routes';
+import {calendarRoutes} from './calendar/routes';
+import {checklistRoutes} from './checklist/routes';
+import {packageOf} from './coach/evidence';
+import {coachRoutes} from './coach/routes';
+import {openLibrary} from './documents/library';
+import type {Api} from './http/api';
+import type {StoredJob} from './jobs/job-store';
+import {legalRoutes} from './legal/routes';
+import {placeRoutes} from './places/routes';
+import {profileRoutes} from './profiles/routes';
+import {registrationRoutes} from './registration/routes';
+import {savedRoutes} from './saved/routes';
+import {schedulingRoutes} from './scheduling/routes';
+import {scorecardRoutes} from './scorecards/routes';
+import type {Services} from './services';
+
+const AREAS = [
+  placeRoutes,
+  profileRoutes,
+  bidRoutes,
+  bidDetailRoutes,
+  savedRoutes,
+  scorecardRoutes,
+  checklistRoutes,
+  registrationRoutes,
+  billingRoutes,
+  calendarRoutes,
+  coachRoutes,
+  schedulingRoutes,
+  legalRoutes,
+  accountRoutes,
+];
+
+/** Gives each area its own scope. What a lower area needs of a higher one is handed to it here. */
+export async function addAreas(api: Api, services: Services): Promise<void> {
+  const offered = {
+    ...services,
+    library: await openLibrary(api, services),
+    isPremium: (profileId: string) => isPremium(services, profileId),
+    // The Coach is beside the bid's page, and its first question should not wait for the split.
+    onRead: (job: StoredJob) => packageOf(services.db, job),
+  };
+  for (const area of AREAS) {
+    await api.register(scope => area(scope as Api, offered));
+  }
+}

@@ -1,0 +1,73 @@
+import {BidDetail} from '@bidfinder/core/api/documents';
+import {NoticeId} from '@bidfinder/core/api/schema';
+import {HOUR_MS} from '@bidfinder/core/units/time';
+import {Type} from '@sinclair/typebox';
+import type {Library} from '../documents/library';
+import {DocumentId} from '../documents/viewer/routes';
+import {PUBLIC, type Api} from '../http/api';
+import {requireJob, type StoredJob} from '../jobs/job-store';
+import {limitByAddress} from '../limits/per-address';
+import type {Needs} from '../needs';
+import {findCaller} from '../profiles/sessions';
+
+const BidParams = Type.Object({noticeId: NoticeId});
+
+const READ_REQUESTS = {
+  name: 'document reads',
+  limit: 300,
+  windowMs: HOUR_MS,
+  message: 'Many files have been asked for from your network. Try again in an hour.',
+};
+
+type DetailNeeds = Needs<'db' | 'clock' | 'settings'> & {
+  library: Library;
+  /** Told when a contractor has a job in front of them with all of it read. */
+  onRead(job: StoredJob): Promise<unknown>;
+};
+
+export async function bidDetailRoutes(api: Api, services: DetailNeeds): Promise<void> {
+  const {db, library, onRead} = services;
+
+  api.get(
+    '/bids/:noticeId',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'A bid with its text, facts and documents',
+        description:
+          'With a token, it starts reading the attachments. Poll while any is `reading`.',
+        params: BidParams,
+        response: {200: BidDetail},
+      },
+    },
+    async request => {
+      const job = await requireJob(db, request.params.noticeId);
+      if (job.attachmentUrls.length === 0 || !(await findCaller(services, request))) {
+        return library.detailOf(job);
+      }
+      const detail = await library.open(job);
+      if (detail.documents.every(({state}) => state !== 'reading')) {
+        await onRead(job);
+      }
+      return detail;
+    },
+  );
+
+  api.post(
+    '/bids/:noticeId/documents/:documentId/read',
+    {
+      schema: {
+        summary: 'Read an attachment that was left unread, or try one again',
+        params: Type.Object({noticeId: NoticeId, documentId: DocumentId}),
+        response: {200: BidDetail},
+      },
+    },
+    async request => {
+      const {noticeId, documentId} = request.params;
+      const job = await requireJob(db, noticeId);
+      await limitByAddress(services, request, READ_REQUESTS);
+      await library.read(job, documentId);
+      return library.detailOf(job);
+    },
+  );
+}

@@ -1,0 +1,4 @@
+import {pgTable, text} from 'drizzle-orm/pg-core';
+
+/** Keys that every copy of the server must share. */
+export const secrets = pgTable('secrets', {name: text().primaryKey(), value: text().notNull()});

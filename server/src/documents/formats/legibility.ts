@@ -1,0 +1,49 @@
+import type {PageContent} from '../../text/pages';
+
+export type Legibility = 'legible' | 'blank' | 'garbled';
+
+const FEWEST_LETTERS = 20;
+// Bullets and tick boxes come out as stray codes too, so a page with real words may hold more of them.
+const MOST_STRAY_SHARE = {withWords: 0.2, without: 0.05};
+// English is about 40% vowels. A font with a scrambled character map gives far fewer.
+const LEAST_VOWEL_SHARE = 0.3;
+const LETTERS_TO_JUDGE_VOWELS = 200;
+const SAMPLE_LENGTH = 20_000;
+const COMMON_WORD = /\b(?:the|and|for|with|shall|date|page)\b/i;
+
+const countOf = (text: string, pattern: RegExp): number =>
+  text.length - text.replace(pattern, '').length;
+
+/** Whether a page's extracted text can be trusted to be its words. */
+export function judgePage(page: string): Legibility {
+  const text = page.slice(0, SAMPLE_LENGTH).replace(/\s+/g, '');
+  const strays = countOf(text, /[\p{Cc}\p{Co}\ufffd]+/gu);
+  const hasWords = COMMON_WORD.test(page);
+  const mostStrays = text.length * MOST_STRAY_SHARE[hasWords ? 'withWords' : 'without'];
+  if (strays >= FEWEST_LETTERS && strays > mostStrays) {
+    return 'garbled';
+  }
+  if (countOf(text, /\p{L}+/gu) < FEWEST_LETTERS) {
+    return 'blank';
+  }
+  if (hasWords) {
+    return 'legible';
+  }
+  const latin = countOf(text, /[a-z]+/gi);
+  const fewVowels = countOf(text, /[aeiouy]+/gi) < latin * LEAST_VOWEL_SHARE;
+  return latin >= LETTERS_TO_JUDGE_VOWELS && fewVowels ? 'garbled' : 'legible';
+}
+
+/** Plain line breaks, and nothing that PostgreSQL cannot store. */
+export function tidyText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, ' ');
+}
+
+export const tidyPage = ({lines, fields}: PageContent): PageContent => ({
+  lines: lines.map(line => ({...line, text: tidyText(line.text)})),
+  fields: fields.map(({label, value, box}) => ({
+    label: tidyText(label),
+    value: typeof value === 'string' ? tidyText(value) : value,
+    box,
+  })),
+});

@@ -1,0 +1,78 @@
+import type {BidDetail} from '@bidfinder/core/api/documents';
+import {HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
+import type {Api} from '../http/api';
+import {repeatWhileServing} from '../http/background';
+import {notFound} from '../http/errors';
+import type {StoredJob} from '../jobs/job-store';
+import type {Plumbing} from '../needs';
+import {rulesVersion} from '../runtime/rules-version';
+import {listAttachments} from './attachments';
+import {createFileCache} from './fetching/file-cache';
+import {createFileSource} from './fetching/file-source';
+import {bidDetail, updateCard} from './job-reading';
+import {readDocumentSettings} from './limits';
+import {isOutdated, outdatedJobs} from './queue/outdated';
+import {askToRead, enqueue, unfinishedJobs} from './queue/progress';
+import {createReader} from './queue/reader';
+import {createViewerLinks} from './viewer/links';
+import {viewerRoutes} from './viewer/routes';
+
+/** What the areas above may do with a job's documents. */
+export type Library = {
+  /** The job with what has been read so far. */
+  detailOf(job: StoredJob): Promise<BidDetail>;
+  /** The same, once all that is read unasked has been put in line. */
+  open(job: StoredJob): Promise<BidDetail>;
+  /** Puts one file in line. Throws the 404 when the job has no such file. */
+  read(job: StoredJob, documentId: string): Promise<void>;
+};
+
+/** Starts the reading queue and serves the viewer. */
+export async function openLibrary(api: Api, plumbing: Plumbing): Promise<Library> {
+  const {db, clock} = plumbing;
+  const limits = readDocumentSettings(plumbing.settings);
+  const tools = {
+    limits,
+    source: createFileSource(limits, clock),
+    cache: createFileCache(plumbing, limits.cacheBytes),
+  };
+  const links = await createViewerLinks(plumbing);
+  const reader = createReader(plumbing, tools);
+
+  api.addHook('preClose', reader.close);
+  repeatWhileServing(api, 'resume reading', MINUTE_MS, async () =>
+    (await unfinishedJobs(db)).forEach(reader.start),
+  );
+  repeatWhileServing(api, 'renew readings', HOUR_MS, async stopping => {
+    for (const job of await outdatedJobs(plumbing)) {
+      stopping.throwIfAborted();
+      await reader.start(job);
+    }
+  });
+  repeatWhileServing(api, 'prune documents', HOUR_MS, tools.cache.prune);
+  await api.register(scope => viewerRoutes(scope as Api, plumbing, {...tools, links}));
+
+  return {
+    detailOf: job => bidDetail({db, links}, job),
+    async open(job) {
+      const files = await listAttachments(db, job);
+      const workWaits = await enqueue(plumbing, job, files);
+      const rules = await rulesVersion();
+      if (workWaits || files.some(file => isOutdated(file, rules))) {
+        void reader.start(job);
+      }
+      const detail = await bidDetail({db, links}, job, workWaits ? undefined : files);
+      await updateCard(db, job, detail.facts);
+      return detail;
+    },
+    async read(job, documentId) {
+      const files = await listAttachments(db, job);
+      if (!files.some(({id}) => id === documentId)) {
+        throw notFound('document');
+      }
+      await enqueue(plumbing, job, files);
+      await askToRead(plumbing, documentId);
+      void reader.start(job);
+    },
+  };
+}

@@ -1,0 +1,167 @@
+import {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
+import fastifyStatic from '@fastify/static';
+import {Type} from '@sinclair/typebox';
+import contentDisposition from 'content-disposition';
+import {and, eq, isNotNull} from 'drizzle-orm';
+import pLimit from 'p-limit';
+import {PUBLIC, type Api} from '../../http/api';
+import {HttpError, notFound} from '../../http/errors';
+import {serveFolder} from '../../http/static-files';
+import type {Needs} from '../../needs';
+import {shippedFile} from '../../runtime/paths';
+import {textOfPage} from '../../text/pages';
+import {storedPages} from '../page-store';
+import type {DocumentTools} from '../queue/reader';
+import {documents} from '../tables';
+import type {ViewerLinks} from './links';
+
+export const DocumentId = Type.String({pattern: '^[0-9a-f]{32}$'});
+const ONE_DOCUMENT = {
+  params: Type.Object({documentId: DocumentId}),
+  querystring: Type.Object({
+    key: Type.Optional(
+      Type.String({description: "From the document's viewerPath. A private file needs it."}),
+    ),
+  }),
+};
+
+type Asked = {params: {documentId: string}; query: {key?: string}};
+
+const REFETCHES_AT_ONCE = 4;
+
+const VIEWER_POLICY = [
+  "default-src 'none'",
+  // pdf.js decodes scanned pages with WebAssembly of its own. This does not allow eval.
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self'",
+  "connect-src 'self'",
+  "font-src 'self' data:",
+  "img-src 'self' data: blob:",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'self'",
+].join('; ');
+
+/** The viewer page and what it loads. SAM.gov's files are public here as they are there. */
+export async function viewerRoutes(
+  api: Api,
+  {db, log}: Needs<'db' | 'log'>,
+  {source, cache, links}: DocumentTools & {links: ViewerLinks},
+): Promise<void> {
+  const stopping = new AbortController();
+  const inTurn = pLimit(REFETCHES_AT_ONCE);
+  const refetches = new Map<string, Promise<Uint8Array>>();
+
+  async function requireShown({
+    params: {documentId: id},
+    query,
+  }: Asked): Promise<ViewedDocument & {url: string | null}> {
+    const [row] = await db
+      .select({
+        name: documents.name,
+        url: documents.url,
+        shownAs: documents.shownAs,
+        state: documents.state,
+        ownerId: documents.ownerId,
+      })
+      .from(documents)
+      .where(and(eq(documents.id, id), isNotNull(documents.shownAs)));
+    if (!row || (row.ownerId !== null && !links.admits(id, query.key))) {
+      throw notFound('document');
+    }
+    return {
+      name: row.name ?? '',
+      url: row.url,
+      isPdf: row.shownAs === 'pdf',
+      hasText: row.state === 'ready',
+    };
+  }
+
+  /** For a file that another server read, or that the cache has dropped. */
+  function refetch(id: string, url: string): Promise<Uint8Array> {
+    const bytes =
+      refetches.get(id) ??
+      inTurn(async () => {
+        const file = await source.file(url, stopping.signal).catch((err: unknown) => {
+          log.warn({err, documentId: id}, 'A document could not be fetched again');
+          throw new HttpError(
+            502,
+            'file_unavailable',
+            'SAM.gov did not send this file. Try again.',
+          );
+        });
+        await cache.keep(id, file.bytes);
+        return file.bytes;
+      }).finally(() => refetches.delete(id));
+    refetches.set(id, bytes);
+    return bytes;
+  }
+
+  api.addHook('preClose', async () => stopping.abort());
+  await api.register(fastifyStatic, {
+    root: cache.folder,
+    serve: false,
+    suppressWarning: true,
+    contentType: false,
+    cacheControl: false,
+    etag: false,
+    lastModified: false,
+  });
+
+  api.get(
+    '/documents/:documentId',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "A document's name, and how it can be shown",
+        ...ONE_DOCUMENT,
+        response: {200: ViewedDocument},
+      },
+    },
+    request => requireShown(request),
+  );
+
+  api.get(
+    '/documents/:documentId/text',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "A document's text, by page",
+        ...ONE_DOCUMENT,
+        response: {200: DocumentText},
+      },
+    },
+    async request => {
+      if (!(await requireShown(request)).hasText) {
+        throw notFound('text');
+      }
+      return {pages: (await storedPages(db, request.params.documentId)).map(textOfPage)};
+    },
+  );
+
+  api.get(
+    '/documents/:documentId/file',
+    {config: PUBLIC, schema: {summary: 'A PDF that has been read', ...ONE_DOCUMENT}},
+    async (request, reply) => {
+      const id = request.params.documentId;
+      const {name, url, isPdf} = await requireShown(request);
+      if (!isPdf || url === null) {
+        throw notFound('file');
+      }
+      const bytes = (await cache.has(id)) ? null : await refetch(id, url);
+      reply.type('application/pdf').headers({
+        'content-disposition': contentDisposition(name),
+        'content-security-policy': "default-src 'none'; sandbox",
+        'cache-control': 'private, max-age=86400',
+      });
+      return (await cache.has(id)) || !bytes ? reply.sendFile(id) : reply.send(bytes);
+    },
+  );
+
+  await api.register(async scope => {
+    scope.addHook('onRequest', async (_request, reply) => {
+      reply.header('content-security-policy', VIEWER_POLICY);
+    });
+    await serveFolder(scope as Api, '/viewer/', shippedFile('dist/viewer'));
+  });
+}

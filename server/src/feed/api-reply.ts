@@ -1,0 +1,96 @@
+import {contactsOf, jobIdOf, kindOf, type Notice} from '../jobs/notice';
+import {FeedError} from './feed-error';
+import {countFlaw, deadlineFlaw, fatalFlaw, refuseIfMostlyFlawed, type Flaws} from './row-checks';
+
+export type SearchPage = {total: number; notices: Notice[]; skipped: number};
+
+/** Any part of a record can be null, missing or of another type. */
+function partAt(value: unknown, path: string): unknown {
+  return path
+    .split('.')
+    .reduce((part, key) => (part as Record<string, unknown> | null | undefined)?.[key], value);
+}
+
+function textAt(value: unknown, path: string): string {
+  const part = partAt(value, path);
+  return typeof part === 'string' || typeof part === 'number'
+    ? String(part).replaceAll('\0', '').trim()
+    : '';
+}
+
+function listAt(value: unknown, path: string): unknown[] {
+  const part = partAt(value, path);
+  return Array.isArray(part) ? part : [];
+}
+
+function noticeOf(record: unknown): Notice {
+  const text = (path: string): string => textAt(record, path);
+  const place = (path: string): string => text(`placeOfPerformance.${path}`);
+  // Levels are joined by dots, which "U.S. AIR FORCE ACADEMY" also has.
+  const levels = text('fullParentPathName').split(/(?<!\b[A-Z])\.(?! )/);
+  // As in the extract, an office with no six-character code goes by its name.
+  const office = /\.(\w{6})$/.exec(text('fullParentPathCode'))?.[1] ?? levels.at(-1) ?? '';
+  return {
+    id: text('noticeId'),
+    jobId: jobIdOf(office, text('solicitationNumber'), text('noticeId')),
+    feed: 'api',
+    kind: kindOf(text('type'), text('baseType')),
+    title: text('title'),
+    naicsCode: text('naicsCode'),
+    productCode: text('classificationCode'),
+    // The API's description is a link that costs a call. The text comes with the extract.
+    description: '',
+    solicitationNumber: text('solicitationNumber'),
+    department: levels[0] ?? '',
+    subTier: levels[1] ?? '',
+    posted: text('postedDate'),
+    deadline: text('responseDeadLine'),
+    setAside: text('typeOfSetAside'),
+    street: `${place('streetAddress')} ${place('streetAddress2')}`.trim(),
+    city: place('city.name'),
+    state: place('state.code') || place('state.name'),
+    zip: place('zip'),
+    country: place('country.code') || place('country.name'),
+    active: text('active').toLowerCase() !== 'no',
+    link: text('uiLink'),
+    contacts: contactsOf(
+      listAt(record, 'pointOfContact').map(person => ({
+        name: textAt(person, 'fullName'),
+        title: textAt(person, 'title'),
+        email: textAt(person, 'email'),
+        phone: textAt(person, 'phone'),
+      })),
+    ),
+    attachmentUrls: listAt(record, 'resourceLinks')
+      .filter((url): url is string => typeof url === 'string' && /^https?:\/\/[^\0]+$/.test(url))
+      .map(url => url.replace(/\?api_key=null&token=$/, '')),
+  };
+}
+
+/** Reads a reply of the search API. Notices of SAM.gov's test system are skipped. */
+export function readSearchPage(json: string): SearchPage {
+  let reply: unknown;
+  try {
+    reply = JSON.parse(json);
+  } catch {
+    throw new FeedError('it is cut off, or is not valid JSON');
+  }
+  const records = partAt(reply, 'opportunitiesData');
+  if (!Array.isArray(records)) {
+    throw new FeedError('it is not a SAM.gov search reply, since it lacks opportunitiesData');
+  }
+  const all = records.map(noticeOf);
+  const flaws: Flaws = {};
+  all
+    .flatMap(({id, posted, deadline}) => fatalFlaw(id, posted) ?? deadlineFlaw(deadline) ?? [])
+    .forEach(flaw => countFlaw(flaws, flaw));
+  refuseIfMostlyFlawed(flaws, all.length);
+  const notices = all.filter(
+    ({id, posted, link}) => !fatalFlaw(id, posted) && !link.includes('alpha.sam.gov'),
+  );
+  return {
+    total: Number(partAt(reply, 'totalRecords')) || 0,
+    notices,
+    skipped: records.length - notices.length,
+  };
+}

@@ -1,0 +1,128 @@
+import {isUtf8} from 'node:buffer';
+import {readSync} from 'node:fs';
+import iconv from 'iconv-lite';
+import {inferSchema, initParser, type Parser} from 'udsv';
+import {FeedError} from './feed-error';
+
+const BLOCK_BYTES = 4 * 2 ** 20;
+const LONGEST_ROW_BYTES = 2 ** 20;
+const QUOTE = 0x22;
+const CR = 0x0d;
+const LF = 0x0a;
+/** Added to each row as one more cell. udsv pads short rows, so this shows that none is missing. */
+const END_OF_ROW = '|';
+
+/** `cells` is null for a row that does not fit the header. */
+type RowVisitor = (cells: string[] | null, bytes: Buffer, offset: number) => void;
+
+/** SAM.gov writes Windows-1252, and a spreadsheet may save it again as UTF-8. */
+const decode = (bytes: Buffer): string =>
+  isUtf8(bytes) ? bytes.toString() : iconv.decode(bytes, 'windows-1252');
+
+export function readBytes(fd: number, offset: number, length: number): Buffer {
+  const bytes = Buffer.allocUnsafe(length);
+  return bytes.subarray(0, readSync(fd, bytes, 0, length, offset));
+}
+
+/** A CSV file whose rows can be streamed once, and read again one by one from their offsets. */
+export class CsvFile {
+  readonly columns: string[];
+  readonly #fd: number;
+  readonly #lineEnd: number;
+  readonly #firstRowAt: number;
+  readonly #rowEnding: string;
+  readonly #parser: Parser;
+
+  /** The header is the first line that `headerWord` matches, since a title may stand above it. */
+  constructor(fd: number, headerWord = /\w/) {
+    const start = readBytes(fd, 0, 64 * 1024).toString('latin1');
+    const lines = [...start.matchAll(/[^\r\n]*(\r\n|\r|\n|$)/g)];
+    const {0: line, 1: ending, index} = lines.find(([text]) => headerWord.test(text)) ?? lines[0]!;
+    this.#fd = fd;
+    this.#lineEnd = ending === '\r' ? CR : LF;
+    this.#firstRowAt = index + line.length;
+    const header = decode(Buffer.from(line, 'latin1')).trim();
+    const col = [',', ';', '\t'].find(mark => header.includes(mark)) ?? ',';
+    this.#rowEnding = `${col}${END_OF_ROW}\n`;
+    const names = header.split(col).map(name => name.replaceAll('"', '').trim());
+    const blankRow = `x${col}`.repeat(names.length) + 'x\n';
+    this.columns = names;
+    this.#parser = initParser(inferSchema(blankRow, {col, encl: '"', header: () => []}));
+  }
+
+  /** The cells of one row's bytes, or null when they do not fit the header. */
+  parse(bytes: Buffer): string[] | null {
+    const row = bytes.at(-1) === CR ? bytes.subarray(0, -1) : bytes;
+    const rows = this.#parser.stringArrs<string[]>(decode(row) + this.#rowEnding);
+    const cells = rows[0];
+    const count = this.columns.length;
+    return rows.length === 1 && cells?.length === count + 1 && cells[count] === END_OF_ROW
+      ? cells
+      : null;
+  }
+
+  /** Throws when the file stops in the middle of a row. */
+  eachRow(visit: RowVisitor): void {
+    const space = Buffer.allocUnsafe(BLOCK_BYTES);
+    for (let offset = this.#firstRowAt, atEnd = false; !atEnd;) {
+      const block = space.subarray(0, readSync(this.#fd, space, 0, BLOCK_BYTES, offset));
+      atEnd = block.length < BLOCK_BYTES;
+      // A row is begun only where the longest one would fit.
+      const limit = atEnd ? block.length : BLOCK_BYTES - LONGEST_ROW_BYTES;
+      let start = 0;
+      while (start < limit) {
+        start = this.#visitRow(block, start, offset, visit) + 1;
+      }
+      offset += start;
+    }
+  }
+
+  /** Gives where the row ended. A broken row costs only its own line, whatever quote it left open. */
+  #visitRow(block: Buffer, start: number, blockOffset: number, visit: RowVisitor): number {
+    const lineEnd = this.#endOfLine(block, start);
+    if (lineEnd - start >= LONGEST_ROW_BYTES) {
+      throw new FeedError('it has a line longer than 1 MB');
+    }
+    const line = block.subarray(start, lineEnd);
+    if (line.length <= 1) {
+      return lineEnd;
+    }
+    let end = lineEnd;
+    let cells = this.parse(line);
+    if (!cells && !decode(line).trim()) {
+      return lineEnd;
+    }
+    if (!cells) {
+      end = this.#endOfQuotes(block, start);
+      cells = end > lineEnd ? this.parse(block.subarray(start, end)) : null;
+    }
+    if (!cells && lineEnd === block.length) {
+      throw new FeedError('it is cut off in the middle of a row');
+    }
+    end = cells ? end : lineEnd;
+    // A spreadsheet writes its emptied rows as bare separators.
+    if (!cells || cells.findIndex(Boolean) < this.columns.length) {
+      visit(cells, end === lineEnd ? line : block.subarray(start, end), blockOffset + start);
+    }
+    return end;
+  }
+
+  #endOfLine(block: Buffer, from: number): number {
+    const end = block.indexOf(this.#lineEnd, from);
+    return end < 0 ? block.length : end;
+  }
+
+  /** The first line end outside quotes, or -1. */
+  #endOfQuotes(block: Buffer, start: number): number {
+    const limit = Math.min(block.length, start + LONGEST_ROW_BYTES);
+    let quoted = false;
+    for (let at = start; at < limit; at++) {
+      if (block[at] === QUOTE) {
+        quoted = !quoted;
+      } else if (block[at] === this.#lineEnd && !quoted) {
+        return at;
+      }
+    }
+    return !quoted && limit === block.length ? limit : -1;
+  }
+}

@@ -1,0 +1,120 @@
+import {contactsOf, jobIdOf, kindOf, type Notice, type NoticeKind} from '../jobs/notice';
+import type {WorkClues} from '../matching/match-trades';
+import {CsvFile} from './csv-file';
+import {FeedError} from './feed-error';
+import {deadlineFlaw, fatalFlaw} from './row-checks';
+
+/** Without any of these the list would be wrong, not merely thinner. */
+const NEEDED_COLUMNS = [
+  'NoticeId',
+  'Title',
+  'Sol#',
+  'PostedDate',
+  'Type',
+  'ResponseDeadLine',
+  'NaicsCode',
+];
+
+const squeeze = (name: string): string => name.toLowerCase().replace(/[^a-z#]/g, '');
+
+const FORMATTED_NUMBER = /^(\d{1,3}[\s,.']\d{3}|\d+(?=[.,]))(?:[.,]00?)?$/;
+
+/** A spreadsheet may write a code as a quantity: 238,160 or 238160.0. */
+const asCode = (text: string): string =>
+  FORMATTED_NUMBER.exec(text)?.[1]?.replace(/\D/, '') ?? text;
+
+/** SAM.gov's daily extract, with its columns found by name. */
+export class Extract extends CsvFile {
+  readonly #positions = new Map<string, number>();
+
+  constructor(fd: number) {
+    super(fd, /notice.?id/i);
+    const missing = NEEDED_COLUMNS.filter(name => this.#position(name) < 0);
+    if (missing.length > 0) {
+      throw new FeedError(
+        `it is not a SAM.gov extract, since its header lacks ${missing.join(', ')}`,
+      );
+    }
+  }
+
+  #position(column: string): number {
+    let position = this.#positions.get(column);
+    if (position === undefined) {
+      position = this.columns.map(squeeze).indexOf(squeeze(column));
+      this.#positions.set(column, position);
+    }
+    return position;
+  }
+
+  #cell(cells: string[], column: string): string {
+    return cells[this.#position(column)]?.trim() ?? '';
+  }
+
+  fatalFlawOf(cells: string[]): string | null {
+    return fatalFlaw(this.idOf(cells), this.#cell(cells, 'PostedDate'));
+  }
+
+  idOf(cells: string[]): string {
+    return this.#cell(cells, 'NoticeId');
+  }
+
+  deadlineFlawOf(cells: string[]): string | null {
+    return deadlineFlaw(this.#cell(cells, 'ResponseDeadLine'));
+  }
+
+  jobIdOf(cells: string[]): string {
+    return jobIdOf(
+      this.#cell(cells, 'AAC Code') || this.#cell(cells, 'Office'),
+      this.#cell(cells, 'Sol#'),
+      this.#cell(cells, 'NoticeId'),
+    );
+  }
+
+  kindOf(cells: string[]): NoticeKind {
+    return kindOf(this.#cell(cells, 'Type'), this.#cell(cells, 'BaseType'));
+  }
+
+  workOf(cells: string[]): WorkClues {
+    return {
+      title: this.#cell(cells, 'Title'),
+      naicsCode: asCode(this.#cell(cells, 'NaicsCode')),
+      productCode: this.#cell(cells, 'ClassificationCode'),
+      description: this.#cell(cells, 'Description'),
+    };
+  }
+
+  noticeOf(row: string[]): Notice {
+    // PostgreSQL cannot store a NUL.
+    const cells = row.map(text => text.replaceAll('\0', ''));
+    const cell = (column: string): string => this.#cell(cells, column);
+    return {
+      id: cell('NoticeId'),
+      jobId: this.jobIdOf(row),
+      feed: 'extract',
+      kind: this.kindOf(cells),
+      ...this.workOf(cells),
+      solicitationNumber: cell('Sol#'),
+      department: cell('Department/Ind.Agency'),
+      subTier: cell('Sub-Tier'),
+      posted: cell('PostedDate'),
+      deadline: cell('ResponseDeadLine'),
+      setAside: cell('SetASideCode'),
+      street: cell('PopStreetAddress'),
+      city: cell('PopCity'),
+      state: cell('PopState'),
+      zip: asCode(cell('PopZip')),
+      country: cell('PopCountry'),
+      active: cell('Active').toLowerCase() !== 'no',
+      link: cell('Link'),
+      contacts: contactsOf(
+        ['PrimaryContact', 'SecondaryContact'].map(who => ({
+          name: cell(`${who}Fullname`),
+          title: cell(`${who}Title`),
+          email: cell(`${who}Email`),
+          phone: cell(`${who}Phone`),
+        })),
+      ),
+      attachmentUrls: null,
+    };
+  }
+}

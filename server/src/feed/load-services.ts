@@ -1,0 +1,3 @@
+import type {Needs} from '../needs';
+
+export type LoadServices = Needs<'db' | 'clock' | 'log'>;

@@ -1,0 +1,73 @@
+import {hash} from 'node:crypto';
+import type {Contact} from '@bidfinder/core/api/bids';
+import type {Stage} from '@bidfinder/core/bids/stages';
+import type {WorkClues} from '../matching/match-trades';
+import type {PlaceClues} from '../places/locate';
+
+/** One version of a job from either feed, in the feed's own words. Blank is "". */
+export type Notice = WorkClues &
+  PlaceClues & {
+    id: string;
+    jobId: string;
+    feed: 'extract' | 'api';
+    kind: NoticeKind;
+    solicitationNumber: string;
+    department: string;
+    subTier: string;
+    posted: string;
+    deadline: string;
+    setAside: string;
+    active: boolean;
+    link: string;
+    contacts: Contact[];
+    /** null until the API has been asked. */
+    attachmentUrls: string[] | null;
+  };
+
+export type NoticeKind = Stage | 'award' | 'other';
+
+const KINDS = new Map<string, NoticeKind>([
+  ['solicitation', 'open'],
+  ['combined synopsis/solicitation', 'open'],
+  ['presolicitation', 'upcoming'],
+  ['sources sought', 'research'],
+  ['award notice', 'award'],
+]);
+const NO_NUMBER = /^(|NA|NONE|NULL|TB[AD]|RF[IPQ]|SOURCESSOUGHT|NOTAPPLICABLE|PENDING|UNKNOWN)$/;
+const LONGEST_JOB_ID = 56;
+
+export const isNoticeId = (text: string): boolean => /^[\w-]{1,64}$/.test(text);
+
+export const isStage = (kind: NoticeKind): kind is Stage => kind !== 'award' && kind !== 'other';
+
+/** Old amendments have a type of their own, and keep the job's in `baseType`. */
+export function kindOf(type: string, baseType: string): NoticeKind {
+  const name = type.startsWith('Modification') ? baseType : type;
+  return KINDS.get(name.trim().toLowerCase()) ?? 'other';
+}
+
+/** Letters and digits alone, without the leading zeros that a spreadsheet drops from a numeric code. */
+const plain = (text: string): string =>
+  /^0|[^A-Z0-9]/.test(text) ? text.toUpperCase().replace(/^[^A-Z1-9]+|[^A-Z0-9]+/g, '') : text;
+
+/** Buying office plus solicitation number, however either is punctuated; else the notice's own id. */
+export function jobIdOf(office: string, solicitationNumber: string, noticeId: string): string {
+  // Veterans Affairs numbers a reposted solicitation 36C…_1, 36C…_2.
+  const number = plain(
+    /^\s*(36C\w{10})_\d\d?\s*$/.exec(solicitationNumber)?.[1] ?? solicitationNumber,
+  );
+  const id = NO_NUMBER.test(number) ? `notice-${noticeId}` : `${plain(office)}-${number}`;
+  return id.length > LONGEST_JOB_ID ? hash('sha1', id) : id;
+}
+
+/** Leaves out a contact that gives no way to reach anyone. */
+export function contactsOf(people: Record<keyof Contact, string>[]): Contact[] {
+  return people
+    .map(({name, title, email, phone}) => ({
+      name: name.trim() || null,
+      title: title.trim() || null,
+      email: email.trim() || null,
+      phone: phone.trim() || null,
+    }))
+    .filter(({name, email, phone}) => name ?? email ?? phone);
+}

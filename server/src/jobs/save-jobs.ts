@@ -1,0 +1,93 @@
+import {sql, type SQL} from 'drizzle-orm';
+import {isAmong} from '../database/among';
+import type {Db} from '../database/database';
+import {recordEvents} from './event-store';
+import type {JobEvent} from './events';
+import {nextRevision, saveFeedState, type FeedStateChange} from './feed-state';
+import {jobEvents, jobs, noticeIds} from './tables';
+
+export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'leftFeedAt'>;
+
+export type JobBatch = {rows: JobRow[]; notices: {id: string; jobId: string}[]; events: JobEvent[]};
+
+/** In an upsert, takes these fields from the row that was offered. */
+const offered = (fields: string[]): Record<string, SQL> =>
+  Object.fromEntries(
+    fields.map(field => [
+      field,
+      sql`excluded.${sql.identifier(field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`))}`,
+    ]),
+  );
+
+const noticeValueOf = (card: string): string =>
+  `(${card}::json->>'valueLowUsd', ${card}::json->>'valueHighUsd')`;
+
+/** An amendment that states a new value goes before whatever the older attachments said. */
+const DOCUMENT_VALUE_UNLESS_RESTATED = sql.raw(`case
+  when jobs.document_value is null then null
+  when excluded.card::json->>'noticeId' = jobs.card::json->>'noticeId'
+    or excluded.card::json->>'valueUsd' is null
+    or ${noticeValueOf('excluded.card')} is not distinct from ${noticeValueOf('jobs.card')}
+  then jobs.document_value end`);
+
+/** Stores a batch. The jobs open at once, and reach the list with `publish`. */
+export async function saveJobs(db: Db, {rows, notices, events}: JobBatch): Promise<void> {
+  if (!rows[0]) {
+    return;
+  }
+  const set = {...offered(Object.keys(rows[0])), documentValue: DOCUMENT_VALUE_UNLESS_RESTATED};
+  const owners = JSON.stringify(Object.fromEntries(notices.map(({id, jobId}) => [id, jobId])));
+  await db.transaction(async tx => {
+    await tx.insert(jobs).values(rows).onConflictDoUpdate({target: jobs.id, set});
+    await tx
+      .insert(noticeIds)
+      .select(sql`select key, value from json_each_text(${owners}::text::json) order by key`)
+      .onConflictDoUpdate({
+        target: noticeIds.id,
+        set: offered(['jobId']),
+        setWhere: sql`${noticeIds.jobId} <> excluded.job_id`,
+      });
+    // The samples are dated afresh at each start, and their events with them.
+    if (rows[0]?.sample) {
+      await tx.delete(jobEvents).where(
+        isAmong(
+          jobEvents.jobId,
+          rows.map(({id}) => id),
+        ),
+      );
+    }
+    await recordEvents(tx, events);
+  });
+}
+
+export type Publication = {
+  sample: boolean;
+  now: Date;
+  /** Stored jobs that are in the feed again. */
+  returned: string[];
+  /** Stored jobs that the feed no longer has. */
+  departed: string[];
+  state: FeedStateChange;
+};
+
+/** Swaps the list in whole: every server sees all of a load or none of it. */
+export async function publish(
+  db: Db,
+  {sample, now, returned, departed, state}: Publication,
+): Promise<void> {
+  await db.transaction(async tx => {
+    const revision = await nextRevision(tx, sample);
+    await tx.update(jobs).set({leftFeedAt: now}).where(isAmong(jobs.id, departed));
+    await tx.update(jobs).set({leftFeedAt: null}).where(isAmong(jobs.id, returned));
+    await tx.execute(sql`
+      delete from listings using jobs
+      where jobs.id = listings.job_id and listings.sample = ${sample}
+        and (jobs.fingerprint <> listings.fingerprint or jobs.left_feed_at is not null)`);
+    await tx.execute(sql`
+      insert into listings (job_id, sample, revision, fingerprint, card, matches, document_value)
+      select id, sample, ${revision}, fingerprint, card, matches, document_value from jobs
+      where sample = ${sample} and status = 'active' and left_feed_at is null
+        and not exists (select from listings where job_id = jobs.id)`);
+    await saveFeedState(tx, sample, state);
+  });
+}

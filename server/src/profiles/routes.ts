@@ -1,0 +1,58 @@
+import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
+import {HOUR_MS} from '@bidfinder/core/units/time';
+import {eq} from 'drizzle-orm';
+import {PUBLIC, type Api} from '../http/api';
+import {profileGone} from '../http/errors';
+import {limitByAddress} from '../limits/per-address';
+import type {Needs} from '../needs';
+import {requireZip} from '../places/require-zip';
+import {timeZoneOfZip} from '../places/zip-table';
+import {toAccount, toProfile} from './profiles';
+import {startProfile} from './sessions';
+import {profiles} from './tables';
+
+const NEW_PROFILES = {
+  name: 'profiles',
+  limit: 60,
+  windowMs: HOUR_MS,
+  message: 'Too many new profiles from this network. Try again in an hour.',
+};
+
+type ProfileNeeds = Needs<'db' | 'clock' | 'settings'> & {
+  isPremium(profileId: string): Promise<boolean>;
+};
+
+export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<void> {
+  const {db, clock, settings, isPremium} = services;
+
+  api.post(
+    '/sessions',
+    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', response: {200: Session}}},
+    async request => {
+      await limitByAddress(services, request, NEW_PROFILES);
+      const {row, token} = await startProfile(db, clock.now());
+      return {token, profile: toProfile(toAccount(row, settings), false)};
+    },
+  );
+
+  api.get('/me', {schema: {summary: 'The profile', response: {200: Profile}}}, async ({account}) =>
+    toProfile(account, await isPremium(account.id)),
+  );
+
+  api.patch(
+    '/me',
+    {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
+    async ({account, body}) => {
+      const place = body.zip === undefined ? null : requireZip(body.zip, 422);
+      const [row] = await db
+        .update(profiles)
+        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
+        .where(eq(profiles.id, account.id))
+        .returning();
+      if (!row) {
+        throw profileGone();
+      }
+      return toProfile(toAccount(row, settings), await isPremium(row.id));
+    },
+  );
+}

@@ -1,0 +1,34 @@
+import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/places/distance';
+import type {Trade} from '@bidfinder/core/profile/trades';
+import {doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns';
+
+export const profiles = pgTable('profiles', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Set only once a mailed code has proved it. */
+  email: text().unique(),
+  trade: text().$type<Trade>(),
+  zip: text(),
+  lat: doublePrecision(),
+  lon: doublePrecision(),
+  city: text(),
+  state: text(),
+  /** The ZIP's zone, which decides the profile's midnight and month. */
+  timeZone: text().notNull().default('America/New_York'),
+  crewSize: integer(),
+  bondingCapacityUsd: integer(),
+  radiusMiles: integer().default(DEFAULT_RADIUS_MILES),
+  createdAt: instant().notNull(),
+});
+
+/** A row's owner. Deleting the profile deletes the row. */
+export const ownerColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => profiles.id, {onDelete: 'cascade'});
+
+export const sessions = pgTable(
+  'sessions',
+  {tokenHash: text().primaryKey(), profileId: ownerColumn(), createdAt: instant().notNull()},
+  table => [index().on(table.profileId)],
+);

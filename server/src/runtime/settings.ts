@@ -1,0 +1,110 @@
+import {resolve} from 'node:path';
+import {OneOf} from '@bidfinder/core/api/schema';
+import {Type} from '@sinclair/typebox';
+import ipaddr from 'ipaddr.js';
+import {
+  givenSettings,
+  listSetting,
+  readEnv,
+  StartupError,
+  textSetting,
+  urlSetting,
+  wholeSetting,
+  type Env,
+} from './env';
+
+export type Flags = {live?: boolean; production?: boolean; notices?: string[]; now?: string};
+
+/** What every area needs. An area reads its own settings from `env`, with `readEnv`. */
+export type Settings = {
+  env: Env;
+  production: boolean;
+  source: 'samples' | 'files' | 'live';
+  noticeFiles: string[];
+  startAt: Date | undefined;
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  adviserEmails: string[];
+  rateLimits: boolean;
+  trustedProxies: string[];
+  logLevel: string;
+};
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+
+function checkProduction(flags: Flags, env: Env): void {
+  const problems = [
+    ...['DATABASE_URL', 'SMTP_URL']
+      .filter(name => !givenSettings(env)[name])
+      .map(name => `${name} is missing`),
+    ...['COACH_BASE_URL', 'SAM_API_KEY']
+      .filter(name => !env[name]?.trim())
+      .map(name => `${name} is missing (set it to "none" to go without)`),
+    ...(flags.now ? ['--now is for local mode only'] : []),
+    ...(flags.notices?.length ? ['--notices is for local mode only'] : []),
+  ];
+  if (problems.length > 0) {
+    throw new StartupError(`Cannot start in production mode: ${problems.join('; ')}.`);
+  }
+}
+
+function readStart(now: string | undefined): Date | undefined {
+  if (
+    now !== undefined &&
+    (!/^\d{4}-\d\d-\d\d(T.+(Z|[+-]\d\d:\d\d))?$/.test(now) || isNaN(Date.parse(now)))
+  ) {
+    throw new StartupError('--now must be an instant such as 2026-04-25T12:00:00Z.');
+  }
+  return now === undefined ? undefined : new Date(now);
+}
+
+function checkProxies(proxies: string[]): string[] {
+  const isAddress = (text: string) => /[.:]/.test(text) && ipaddr.isValid(text);
+  const isRange = (text: string) => ipaddr.isValidCIDR(text) && !text.endsWith('/0');
+  if (!proxies.every(proxy => isAddress(proxy) || isRange(proxy))) {
+    throw new StartupError('TRUSTED_PROXIES must list addresses or ranges, such as 10.0.0.0/8.');
+  }
+  return proxies;
+}
+
+export function readSettings(flags: Flags, env: Env): Settings {
+  const noticeFiles = flags.notices ?? [];
+  if (flags.production) {
+    checkProduction(flags, env);
+  }
+  if (flags.live && noticeFiles.length > 0) {
+    throw new StartupError('Choose --live or --notices, not both.');
+  }
+  const given = readEnv(env, {
+    HOST: Type.String({default: '127.0.0.1'}),
+    PORT: wholeSetting(4700),
+    DATA_DIR: Type.String({default: '.data'}),
+    DATABASE_URL: urlSetting(['postgres', 'postgresql']),
+    ADVISER_EMAILS: listSetting,
+    RATE_LIMITS: textSetting,
+    TRUSTED_PROXIES: listSetting,
+    LOG_LEVEL: Type.Unsafe<string>({
+      ...OneOf(LOG_LEVELS),
+      default: 'info',
+      description: `one of ${LOG_LEVELS.join(', ')}`,
+    }),
+  });
+  const localSource = noticeFiles.length > 0 ? 'files' : 'samples';
+  return {
+    env,
+    production: Boolean(flags.production),
+    source: flags.production || flags.live ? 'live' : localSource,
+    noticeFiles: noticeFiles.map(file => resolve(file)),
+    startAt: readStart(flags.now),
+    host: given.HOST,
+    port: given.PORT,
+    dataDir: resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    adviserEmails: given.ADVISER_EMAILS.map(email => email.toLowerCase()),
+    rateLimits: given.RATE_LIMITS !== 'off',
+    trustedProxies: checkProxies(given.TRUSTED_PROXIES),
+    logLevel: given.LOG_LEVEL,
+  };
+}

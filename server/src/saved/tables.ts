@@ -1,0 +1,9 @@
+import {index, pgTable, primaryKey} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns';
+import {ownedJob} from '../jobs/tables';
+
+export const savedBids = pgTable(
+  'saved_bids',
+  {...ownedJob(), savedAt: instant().notNull()},
+  table => [primaryKey({columns: [table.profileId, table.jobId]}), index().on(table.jobId)],
+);
