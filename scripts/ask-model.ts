@@ -1,7 +1,7 @@
 // Asks questions about bid packages through the Coach, with the model that the COACH_ settings name.
 import {parseArgs} from 'node:util';
 import {describeSource} from '@bidfinder/core/documents/passages';
-import {textSetting} from '../server/src/runtime/env';
+import {givenSettings} from '../server/src/runtime/env';
 import {
   askAboutPackages,
   QUESTION_FILES,
@@ -27,7 +27,7 @@ async function main() {
     allowPositionals: true,
     options: {'built-in': {type: 'boolean'}},
   });
-  if (!values['built-in'] && !textSetting(process.env, 'COACH_BASE_URL')) {
+  if (!values['built-in'] && !givenSettings(process.env).COACH_BASE_URL) {
     throw new Error('Set COACH_BASE_URL and COACH_MODEL, or pass --built-in.');
   }
   // Only the Coach's settings are taken, so the operator's database is never touched.
