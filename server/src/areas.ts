@@ -43,7 +43,7 @@ export async function addAreas(api: Api, services: Services): Promise<void> {
     library: await openLibrary(api, services),
     isPremium: (profileId: string) => isPremium(services, profileId),
     // The Coach is beside the bid's page, and its first question should not wait for the split.
-    onRead: (job: StoredJob) => packageOf(services.db, job),
+    onRead: (job: StoredJob, profileId: string) => packageOf(services.db, job, profileId),
   };
   for (const area of AREAS) {
     await api.register(scope => area(scope as Api, offered));

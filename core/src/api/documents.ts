@@ -18,6 +18,10 @@ export const DOCUMENT_STATES = [
 ] as const;
 export type DocumentState = (typeof DOCUMENT_STATES)[number];
 
+/** Linked by SAM.gov, inside another file, or added by a contractor. */
+export const DOCUMENT_ORIGINS = ['sam', 'inside', 'contractor'] as const;
+export type DocumentOrigin = (typeof DOCUMENT_ORIGINS)[number];
+
 export const BidDocument = Type.Object({
   id: Type.String(),
   name: Type.String(),
@@ -30,6 +34,17 @@ export const BidDocument = Type.Object({
     Type.String({description: 'The viewer page on this server, when it can show the file'}),
   ),
   sourceUrl: Nullable(Type.String({description: 'For "Open in browser"'})),
+  origin: Type.Optional(OneOf(DOCUMENT_ORIGINS)),
+  parentId: Type.Optional(
+    Nullable(
+      Type.String({description: 'The ZIP that it is in, which comes before it in the list'}),
+    ),
+  ),
+  own: Type.Optional(
+    Type.Boolean({
+      description: 'The caller added it, or the ZIP that it is in. Nobody else sees it.',
+    }),
+  ),
 });
 export type BidDocument = Static<typeof BidDocument>;
 

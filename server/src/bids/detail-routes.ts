@@ -22,7 +22,7 @@ const READ_REQUESTS = {
 type DetailNeeds = Needs<'db' | 'clock' | 'settings'> & {
   library: Library;
   /** Told when a contractor has a job in front of them with all of it read. */
-  onRead(job: StoredJob): Promise<unknown>;
+  onRead(job: StoredJob, profileId: string): Promise<unknown>;
 };
 
 export async function bidDetailRoutes(api: Api, services: DetailNeeds): Promise<void> {
@@ -42,12 +42,13 @@ export async function bidDetailRoutes(api: Api, services: DetailNeeds): Promise<
     },
     async request => {
       const job = await requireJob(db, request.params.noticeId);
-      if (job.attachmentUrls.length === 0 || !(await findCaller(services, request))) {
-        return library.detailOf(job);
+      const caller = await findCaller(services, request);
+      if (!caller) {
+        return library.detailOf(job, null);
       }
-      const detail = await library.open(job);
-      if (detail.documents.every(({state}) => state !== 'reading')) {
-        await onRead(job);
+      const detail = await library.open(job, caller.id);
+      if (detail.documents.length > 1 && detail.documents.every(({state}) => state !== 'reading')) {
+        await onRead(job, caller.id);
       }
       return detail;
     },
@@ -66,8 +67,8 @@ export async function bidDetailRoutes(api: Api, services: DetailNeeds): Promise<
       const {noticeId, documentId} = request.params;
       const job = await requireJob(db, noticeId);
       await limitByAddress(services, request, READ_REQUESTS);
-      await library.read(job, documentId);
-      return library.detailOf(job);
+      await library.read(job, request.account.id, documentId);
+      return library.detailOf(job, request.account.id);
     },
   );
 }

@@ -20,7 +20,7 @@ export async function calendarRoutes(
       },
     },
     async (request, reply) => {
-      const bid = await library.detailOf(await requireJob(db, request.params.noticeId));
+      const bid = await library.detailOf(await requireJob(db, request.params.noticeId), null);
       const calendar = await bidCalendar(bid, clock.now());
       return reply
         .type('text/calendar; charset=utf-8')

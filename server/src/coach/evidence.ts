@@ -56,9 +56,9 @@ export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
   quote,
 });
 
-export async function packageOf(db: Db, job: StoredJob): Promise<Package> {
-  const key = await versionOfPages(db, job);
-  const pack = packages.get(key) ?? toPackage(await readablePages(db, job));
+export async function packageOf(db: Db, job: StoredJob, profileId: string): Promise<Package> {
+  const key = await versionOfPages(db, job, profileId);
+  const pack = packages.get(key) ?? toPackage(await readablePages(db, job, profileId));
   packages.set(key, pack);
   return pack;
 }
@@ -80,7 +80,7 @@ export async function gatherEvidence(
   if (!job) {
     return {...general, pinned: null};
   }
-  const bid = await library.detailOf(job);
+  const bid = await library.detailOf(job, account.id);
   const {lat, lon} = account;
   return {
     ...general,
@@ -94,7 +94,7 @@ export async function gatherEvidence(
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...searchBid(await packageOf(db, job), bid.title, general),
+      ...searchBid(await packageOf(db, job, account.id), bid.title, general),
     },
   };
 }

@@ -11,7 +11,8 @@ const documentsOfJob = builtOnce(db =>
   db
     .select()
     .from(documents)
-    .where(eq(documents.jobId, sql.placeholder('jobId'))),
+    .where(eq(documents.jobId, sql.placeholder('jobId')))
+    .orderBy(documents.name, documents.id),
 );
 
 type Row = typeof documents.$inferSelect;
@@ -43,21 +44,47 @@ const UNOPENED = {
 const documentId = ({jobId}: Job, url: string): string =>
   createHash('sha256').update(`${jobId}\n${url}`).digest('hex').slice(0, 32);
 
-export async function listAttachments(db: Db, job: Job): Promise<Attachment[]> {
-  if (job.attachmentUrls.length === 0) {
-    return [];
-  }
+function toAttachment(row: Row, position: number): Attachment {
+  return {
+    ...row,
+    position,
+    facts: row.facts && withEveryFact(row.facts),
+    name: row.name ?? `Attachment ${position + 1}`,
+  };
+}
+
+/** A job's links, then the files that contractors added, each followed by what is inside it. Not for a reply: see `listAttachments`. */
+export async function everyonesAttachments(db: Db, job: Job): Promise<Attachment[]> {
   const rows = await documentsOfJob(db).execute({jobId: job.jobId});
-  return [...new Set(job.attachmentUrls)].map((url, position) => {
+  const withContents = (file: Attachment): Attachment[] => [
+    file,
+    ...rows
+      .filter(({parentId}) => parentId === file.id)
+      .flatMap(row => withContents(toAttachment(row, file.position))),
+  ];
+  const linked = [...new Set(job.attachmentUrls)].map((url, position): Attachment => {
     const id = documentId(job, url);
     const row = rows.find(stored => stored.id === id);
-    return {
-      ...(row ?? UNOPENED),
-      id,
-      url,
-      position,
-      facts: row?.facts ? withEveryFact(row.facts) : null,
-      name: row?.name ?? `Attachment ${position + 1}`,
-    };
+    return row
+      ? toAttachment(row, position)
+      : {...UNOPENED, id, url, position, facts: null, name: `Attachment ${position + 1}`};
   });
+  // Nothing dates an added file. An amendment is taken to be the newest, and any other the oldest.
+  const added = rows
+    .filter(({origin}) => origin === 'contractor')
+    .map(row => toAttachment(row, row.role === 'amendment' ? linked.length : -1));
+  return [...linked, ...added].flatMap(withContents);
 }
+
+/** Who is looking: a profile's id, or null for the public. */
+export type ViewerId = string | null;
+
+export const seenBy = (viewerId: ViewerId, files: Attachment[]): Attachment[] =>
+  files.filter(({ownerId}) => ownerId === null || ownerId === viewerId);
+
+/** SAM.gov's files, and those that the viewer added. */
+export const listAttachments = async (
+  db: Db,
+  job: Job,
+  viewerId: ViewerId,
+): Promise<Attachment[]> => seenBy(viewerId, await everyonesAttachments(db, job));

@@ -6,14 +6,12 @@ import type {Db} from '../database/database';
 import type {TextPage} from '../facts/read-facts';
 import {valueFields} from '../jobs/card-value';
 import {recordDocumentValue, type StoredJob} from '../jobs/job-store';
-import {listAttachments, type Attachment} from './attachments';
+import {listAttachments, type Attachment, type ViewerId} from './attachments';
 import {jobFacts} from './job-facts';
 import {storedPages} from './page-store';
 import {inReadingOrder} from './roles';
 import {toTextPages} from './text-pages';
 import type {ViewerLinks} from './viewer/links';
-
-export type Shelf = {db: Db; links: ViewerLinks};
 
 const NOTICE: BidDocument = {
   id: NOTICE_DOCUMENT_ID,
@@ -25,7 +23,8 @@ const NOTICE: BidDocument = {
 };
 
 function toDocument(attachment: Attachment, links: ViewerLinks): BidDocument {
-  const {id, name, state, pageCount, skippedPages, shownAs, url} = attachment;
+  const {id, name, state, pageCount, skippedPages, shownAs, url, origin, parentId, ownerId} =
+    attachment;
   return {
     id,
     name,
@@ -34,22 +33,29 @@ function toDocument(attachment: Attachment, links: ViewerLinks): BidDocument {
     skippedPages,
     viewerPath: shownAs && links.pathTo(id),
     sourceUrl: url && /^https?:\/\//i.test(url) ? url : null,
+    origin,
+    parentId,
+    own: ownerId !== null,
   };
 }
 
+function inListOrder(files: Attachment[], parentId: string | null = null): Attachment[] {
+  const level = inReadingOrder(files.filter(file => file.parentId === parentId));
+  return level.flatMap(file => [file, ...inListOrder(files, file.id)]);
+}
+
 /** The job with its documents' states, and the facts of the notice and of every document read so far. */
-export async function bidDetail(
-  {db, links}: Shelf,
+export function bidDetail(
   job: StoredJob,
-  listed?: Attachment[],
-): Promise<BidDetail> {
-  const attachments = listed ?? (await listAttachments(db, job));
+  attachments: Attachment[],
+  links: ViewerLinks,
+): BidDetail {
   const facts = jobFacts(job, attachments);
   return {
     ...job,
     facts,
     ...valueFields(facts.value),
-    documents: [NOTICE, ...inReadingOrder(attachments).map(file => toDocument(file, links))],
+    documents: [NOTICE, ...inListOrder(attachments).map(file => toDocument(file, links))],
   };
 }
 
@@ -62,9 +68,9 @@ export async function updateCard(db: Db, job: StoredJob, {value}: Facts): Promis
   }
 }
 
-/** Changes whenever `readablePages` would, so what is made from those can be kept under it. */
-export async function versionOfPages(db: Db, job: StoredJob): Promise<string> {
-  const ready = (await listAttachments(db, job)).filter(({state}) => state === 'ready');
+/** Changes whenever `readablePages` would, so what is made from those can be kept under it. Viewers with no files of their own share one. */
+export async function versionOfPages(db: Db, job: StoredJob, viewerId: ViewerId): Promise<string> {
+  const ready = (await listAttachments(db, job, viewerId)).filter(({state}) => state === 'ready');
   return hash(
     'sha1',
     JSON.stringify([
@@ -74,12 +80,16 @@ export async function versionOfPages(db: Db, job: StoredJob): Promise<string> {
   );
 }
 
-/** The text of the notice and of each `ready` document. */
-export async function readablePages(db: Db, job: StoredJob): Promise<TextPage[]> {
+/** The text of the notice and of each `ready` document that the viewer may see. */
+export async function readablePages(
+  db: Db,
+  job: StoredJob,
+  viewerId: ViewerId,
+): Promise<TextPage[]> {
   const pages: TextPage[] = [
     {source: {documentId: NOTICE.id, name: NOTICE.name, page: null}, text: job.description},
   ];
-  const ready = (await listAttachments(db, job)).filter(({state}) => state === 'ready');
+  const ready = (await listAttachments(db, job, viewerId)).filter(({state}) => state === 'ready');
   for (const attachment of inReadingOrder(ready)) {
     const stored = await storedPages(db, attachment.id);
     pages.push(...toTextPages({...attachment, pages: stored}));

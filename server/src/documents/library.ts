@@ -6,9 +6,10 @@ import {notFound} from '../http/errors';
 import type {StoredJob} from '../jobs/job-store';
 import type {Plumbing} from '../needs';
 import {rulesVersion} from '../runtime/rules-version';
-import {listAttachments} from './attachments';
+import {listAttachments, seenBy, type ViewerId} from './attachments';
 import {createFileCache} from './fetching/file-cache';
 import {createFileSource} from './fetching/file-source';
+import {jobFacts} from './job-facts';
 import {bidDetail, updateCard} from './job-reading';
 import {readDocumentSettings} from './limits';
 import {isOutdated, outdatedJobs} from './queue/outdated';
@@ -19,12 +20,12 @@ import {viewerRoutes} from './viewer/routes';
 
 /** What the areas above may do with a job's documents. */
 export type Library = {
-  /** The job with what has been read so far. */
-  detailOf(job: StoredJob): Promise<BidDetail>;
+  /** The job with what has been read so far. A file that a contractor added counts for that viewer alone. */
+  detailOf(job: StoredJob, viewerId: ViewerId): Promise<BidDetail>;
   /** The same, once all that is read unasked has been put in line. */
-  open(job: StoredJob): Promise<BidDetail>;
+  open(job: StoredJob, profileId: string): Promise<BidDetail>;
   /** Puts one file in line. Throws the 404 when the job has no such file. */
-  read(job: StoredJob, documentId: string): Promise<void>;
+  read(job: StoredJob, profileId: string, documentId: string): Promise<void>;
 };
 
 /** Starts the reading queue and serves the viewer. */
@@ -53,20 +54,21 @@ export async function openLibrary(api: Api, plumbing: Plumbing): Promise<Library
   await api.register(scope => viewerRoutes(scope as Api, plumbing, {...tools, links}));
 
   return {
-    detailOf: job => bidDetail({db, links}, job),
-    async open(job) {
-      const files = await listAttachments(db, job);
+    detailOf: async (job, viewerId) =>
+      bidDetail(job, await listAttachments(db, job, viewerId), links),
+    async open(job, profileId) {
+      const files = await listAttachments(db, job, profileId);
       const workWaits = await enqueue(plumbing, job, files);
       const rules = await rulesVersion();
       if (workWaits || files.some(file => isOutdated(file, rules))) {
         void reader.start(job);
       }
-      const detail = await bidDetail({db, links}, job, workWaits ? undefined : files);
-      await updateCard(db, job, detail.facts);
-      return detail;
+      const current = workWaits ? await listAttachments(db, job, profileId) : files;
+      await updateCard(db, job, jobFacts(job, seenBy(null, current)));
+      return bidDetail(job, current, links);
     },
-    async read(job, documentId) {
-      const files = await listAttachments(db, job);
+    async read(job, profileId, documentId) {
+      const files = await listAttachments(db, job, profileId);
       if (!files.some(({id}) => id === documentId)) {
         throw notFound('document');
       }

@@ -1,4 +1,4 @@
-import type {DocumentState} from '@bidfinder/core/api/documents';
+import type {DocumentOrigin, DocumentState} from '@bidfinder/core/api/documents';
 import type {Facts} from '@bidfinder/core/api/facts';
 import {sql} from 'drizzle-orm';
 import {
@@ -23,7 +23,7 @@ export const documents = pgTable(
     id: text().primaryKey(),
     jobId: partOfJob().notNull(),
     noticeId: text().notNull(),
-    origin: text().$type<'sam' | 'inside' | 'contractor'>().notNull().default('sam'),
+    origin: text().$type<DocumentOrigin>().notNull().default('sam'),
     /** The file that it came out of. */
     parentId: text().references((): AnyPgColumn => documents.id, {onDelete: 'cascade'}),
     /** Set for a private file, and for all that is inside one. */

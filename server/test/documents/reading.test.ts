@@ -105,7 +105,7 @@ test('PDF, Word and text files are read once, by their bytes, under the names of
     ],
   );
   assert.equal(host.downloads.length, 3);
-  const pages = await readablePages(server.db, await requireJob(server.db, ids.plain));
+  const pages = await readablePages(server.db, await requireJob(server.db, ids.plain), null);
   assert.deepEqual(
     pages.map(({source}) => source.page),
     [null, 1, 2, null, null],

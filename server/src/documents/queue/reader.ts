@@ -5,7 +5,7 @@ import type {Needs} from '../../needs';
 import {rulesVersion} from '../../runtime/rules-version';
 import {withinTime} from '../../runtime/time-limit';
 import {textOfPage, type PageContent} from '../../text/pages';
-import {listAttachments, type Attachment} from '../attachments';
+import {everyonesAttachments, listAttachments, type Attachment} from '../attachments';
 import type {FileCache} from '../fetching/file-cache';
 import type {FileSource} from '../fetching/file-source';
 import type {FileToRead, Reading, StoredPages} from '../formats/read-file';
@@ -61,7 +61,7 @@ export function createReader(
         await replacePages(tx, file.id, pages);
       }
       const current = await requireJob(tx, job.noticeId);
-      await updateCard(tx, current, jobFacts(current, await listAttachments(tx, current)));
+      await updateCard(tx, current, jobFacts(current, await listAttachments(tx, current, null)));
     });
   }
 
@@ -146,7 +146,7 @@ export function createReader(
     const inJob = pLimit(FILES_OF_A_JOB_AT_ONCE);
     while (!signal.aborted) {
       const job = await requireJob(db, noticeId);
-      const files = await listAttachments(db, job);
+      const files = await everyonesAttachments(db, job);
       const unnamed = files.filter(({state}) => state === 'naming');
       const waiting = inReadingOrder(files.filter(({state}) => state === 'reading'));
       if (unnamed.length > 0) {
