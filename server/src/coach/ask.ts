@@ -5,12 +5,13 @@ import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
 import {requireJob, type StoredJob} from '../jobs/job-store';
-import {lockProfile, type Account} from '../profiles/profiles';
+import {lockProfile} from '../profiles/profiles';
 import {shorten} from '../text/shorten';
 import {countQuestion, questionsLeft} from './allowance';
 import {answerBuiltIn} from './built-in/answer';
 import {hasConsent} from './consent';
 import {gatherEvidence} from './evidence';
+import {admitQuestion, type Asker} from './limits';
 import {answerWithModel} from './model/answer';
 import type {CoachNeeds} from './needs';
 import {stripPrivateNumbers} from './private-numbers';
@@ -55,10 +56,11 @@ async function saveThread(
 
 export async function askCoach(
   services: CoachNeeds,
-  account: Account,
+  asker: Asker,
   sent: CoachQuestion,
 ): Promise<CoachAnswer> {
   const {db, clock, model} = services;
+  const {account} = asker;
   const question = stripPrivateNumbers(sent.text.normalize('NFKC').replaceAll('\0', '').trim());
   if (question === '') {
     throw new HttpError(400, 'invalid', 'Type a question first.');
@@ -77,6 +79,7 @@ export async function askCoach(
     .digest('base64url');
 
   const exchange = await whileHolding(services, {account, askKey}, async () => {
+    await admitQuestion(services, asker);
     const evidence = await gatherEvidence(services, {
       account,
       question,

@@ -8,11 +8,9 @@ import {
   GuideEntry,
 } from '@bidfinder/core/api/coach';
 import {ErrorReply, NoContent, Uuid} from '@bidfinder/core/api/schema';
-import {HOUR_MS} from '@bidfinder/core/units/time';
 import {Type} from '@sinclair/typebox';
 import {ADVISERS, PUBLIC, type Api} from '../http/api';
 import {notFound} from '../http/errors';
-import {limitByAddress} from '../limits/per-address';
 import {questionsLeft} from './allowance';
 import {askCoach} from './ask';
 import {hasConsent, setConsent} from './consent';
@@ -22,14 +20,6 @@ import {warmUp} from './search/warm-up';
 import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
 
 const ById = Type.Object({id: Uuid});
-
-/** Keeps one machine from using up the model's daily cap through many new profiles. */
-const QUESTIONS_PER_ADDRESS = {
-  name: 'coach questions',
-  limit: 120,
-  windowMs: HOUR_MS,
-  message: 'Too many questions from this network. Try again in an hour.',
-};
 
 export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void> {
   const {db, clock, model} = services;
@@ -44,10 +34,7 @@ export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void>
         response: {200: CoachAnswer, 402: ErrorReply, 403: ErrorReply, 503: ErrorReply},
       },
     },
-    async request => {
-      await limitByAddress(services, request, QUESTIONS_PER_ADDRESS);
-      return askCoach(services, request.account, request.body);
-    },
+    request => askCoach(services, request, request.body),
   );
 
   api.get(

@@ -4,10 +4,13 @@ import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import type {Api} from '../http/api';
 import {repeatWhileServing} from '../http/background';
+import {HttpError} from '../http/errors';
 import type {Needs} from '../needs';
 import {counters} from './tables';
 
 export type Quota = {key: string; limit: number; now: Date; resetsAt: Date};
+export type Limit = {name: string; limit: number; windowMs: number; message: string};
+export type LimitNeeds = Needs<'db' | 'clock' | 'settings'>;
 
 const countOneMore = builtOnce(db => {
   const lapsed = lte(counters.resetsAt, sql.placeholder('now'));
@@ -28,6 +31,19 @@ const countOneMore = builtOnce(db => {
 /** Takes one from a quota that all servers share, in one statement. False when it is used up. */
 export async function takeOne(db: Db, quota: Quota): Promise<boolean> {
   return quota.limit >= 1 && (await countOneMore(db).execute(quota)).length > 0;
+}
+
+/** Refuses with 429 once `key` has used up the limit. */
+export async function enforce(
+  {db, clock, settings}: LimitNeeds,
+  key: string,
+  {limit, windowMs, message}: Limit,
+): Promise<void> {
+  const now = clock.now();
+  const resetsAt = new Date(now.getTime() + windowMs);
+  if (settings.rateLimits && !(await takeOne(db, {key, limit, now, resetsAt}))) {
+    throw new HttpError(429, 'too_many', message);
+  }
 }
 
 export async function giveOneBack(db: Db, key: string): Promise<void> {

@@ -1,8 +1,5 @@
 import {COACH_UNAVAILABLE, VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
-import {inZone} from '@bidfinder/core/units/time';
 import {HttpError} from '../../http/errors';
-import {takeOne} from '../../limits/counters';
-import type {Needs} from '../../needs';
 import type {Evidence, Reply} from '../evidence';
 import type {CoachNeeds} from '../needs';
 import {hadPrivateNumbers} from '../private-numbers';
@@ -13,15 +10,6 @@ import {withNotes} from './notes';
 import {writePrompt} from './prompt';
 
 const REFUSAL = "I can't help with that. Ask me about a bid, bonds, forms or your registration.";
-
-/** A call that fails still counts, since it may still be billed. */
-async function countCall({db, clock}: Needs<'db' | 'clock'>, {callsPerDay}: Model): Promise<void> {
-  const now = clock.now();
-  const resetsAt = inZone(now, 'UTC').add(1, 'day').startOf('day').toDate();
-  if (!(await takeOne(db, {key: 'model-calls', limit: callsPerDay, now, resetsAt}))) {
-    throw new ModelFailure(`Today's ${callsPerDay} calls are used up. See COACH_CALLS_PER_DAY.`);
-  }
-}
 
 async function askAndCheck(model: Model, evidence: Evidence): Promise<Reply> {
   const {prompt, supplied, grounds} = writePrompt(evidence, model.promptChars);
@@ -51,7 +39,6 @@ export async function answerWithModel(
   evidence: Evidence,
 ): Promise<Reply> {
   try {
-    await countCall(services, model);
     return await askAndCheck(model, evidence);
   } catch (error) {
     if (!(error instanceof ModelFailure)) {
