@@ -13,9 +13,9 @@ const FAILURES_IN_A_ROW = 3;
 
 function show({text, right, passed, answer, problem}) {
   const sources = (answer?.sources ?? []).map(source =>
-    source.kind === 'guide'
-      ? `- Guide: ${source.name}`
-      : `- ${describeSource(source)}: ${source.quote}`,
+    source.kind === 'document'
+      ? `- ${describeSource(source)}: ${source.quote}`
+      : `- ${source.name}`,
   );
   const lines = [...(answer?.text ?? problem).split(/\n+/), ...sources];
   console.log(`${passed ? 'PASS' : 'MISS'} ${text}${right ? '' : ' (unanswerable)'}`);

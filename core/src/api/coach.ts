@@ -1,14 +1,45 @@
 import {Type, type Static} from '@sinclair/typebox';
 import {MAX_QUESTION_LENGTH} from '../coach/coach';
+import {SUGGESTION_IDS} from '../coach/suggestions';
 import {FactSource} from './facts';
 import {Day, NoticeId, Nullable, OneOf, Timestamp, Uuid} from './schema';
+
+const APP_SCREENS = [
+  'bids',
+  'bid',
+  'scorecard',
+  'checklist',
+  'registration',
+  'registrationStep',
+  'schedule',
+  'profile',
+] as const;
+
+export const AppLink = Type.Object({
+  kind: Type.Literal('app'),
+  screen: OneOf(APP_SCREENS),
+  name: Type.String({description: "The link's label"}),
+  noticeId: Type.Optional(Type.String({description: 'With bid, scorecard and checklist'})),
+  stepNo: Type.Optional(Type.Integer({description: 'With registrationStep'})),
+});
+export type AppLink = Static<typeof AppLink>;
 
 export const CoachSource = Type.Union([
   Type.Object({kind: Type.Literal('document'), ...FactSource.properties, quote: Type.String()}),
   Type.Object({kind: Type.Literal('guide'), entryId: Type.String(), name: Type.String()}),
+  AppLink,
 ]);
 export type CoachSource = Static<typeof CoachSource>;
 
+const CoachOutcome = OneOf(['answered', 'unsure', 'not_found', 'refused']);
+export type CoachOutcome = Static<typeof CoachOutcome>;
+
+export const CoachChoice = Type.Object({id: Type.String(), label: Type.String()});
+export type CoachChoice = Static<typeof CoachChoice>;
+
+const Choices = Type.Array(CoachChoice, {
+  description: 'Up to three things that the built-in Coach could have been asked',
+});
 const Engine = OneOf(['model', 'built_in']);
 const QuestionsLeft = Nullable(Type.Integer({description: 'null when unlimited'}));
 
@@ -23,6 +54,14 @@ export const CoachQuestion = Type.Object({
       description: 'Made by the sender, so that a retry counts once',
     }),
   ),
+  choiceId: Type.Optional(
+    Type.String({
+      minLength: 1,
+      maxLength: 64,
+      description: "One of an answer's choices. It is free, and `text` is then ignored.",
+    }),
+  ),
+  suggestionId: Type.Optional(OneOf(SUGGESTION_IDS)),
 });
 export type CoachQuestion = Static<typeof CoachQuestion>;
 
@@ -32,6 +71,8 @@ export const CoachAnswer = Type.Object({
   threadId: Uuid,
   sources: Type.Array(CoachSource),
   engine: Engine,
+  outcome: CoachOutcome,
+  choices: Choices,
   questionsLeft: QuestionsLeft,
 });
 export type CoachAnswer = Static<typeof CoachAnswer>;
@@ -50,6 +91,8 @@ export const CoachMessage = Type.Object({
   text: Type.String(),
   sources: Type.Array(CoachSource),
   engine: Nullable(Engine),
+  outcome: Type.Optional(CoachOutcome),
+  choices: Type.Optional(Choices),
   reported: Type.Boolean(),
   createdAt: Timestamp,
 });

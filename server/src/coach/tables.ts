@@ -1,4 +1,5 @@
-import type {CoachAnswer, CoachSource} from '@bidfinder/core/api/coach';
+import type {CoachAnswer, CoachChoice, CoachOutcome, CoachSource} from '@bidfinder/core/api/coach';
+import type {Quoted} from '@bidfinder/core/documents/fact-words';
 import {
   bigserial,
   date,
@@ -14,6 +15,9 @@ import {
 import {instant} from '../database/columns';
 import {jobColumn} from '../jobs/tables';
 import {ownerColumn} from '../profiles/tables';
+
+/** `subject` and `passage` are what a pick is answered from. */
+export type Offer = CoachChoice & {subject: string; passage?: Quoted};
 
 export const coachThreads = pgTable(
   'coach_threads',
@@ -47,6 +51,10 @@ export const coachExchanges = pgTable(
     answer: text().notNull(),
     sources: jsonb().$type<CoachSource[]>().notNull(),
     engine: text().$type<CoachAnswer['engine']>().notNull(),
+    outcome: text().$type<CoachOutcome>().notNull().default('answered'),
+    choices: jsonb().$type<Offer[]>().notNull().default([]),
+    /** What the answer was about, which a follow-up keeps. */
+    subject: text(),
     createdAt: instant().notNull(),
     reportedAt: instant(),
   },

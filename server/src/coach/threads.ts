@@ -38,7 +38,8 @@ async function describeThreads(db: Db, threads: Thread[]): Promise<CoachThread[]
 }
 
 function messagesOf(exchange: Exchange): CoachMessage[] {
-  const {id, questionId, question, answer, sources, engine, reportedAt} = exchange;
+  const {id, questionId, question, answer, sources, engine, outcome, choices, reportedAt} =
+    exchange;
   const createdAt = exchange.createdAt.toISOString();
   const reported = reportedAt !== null;
   return [
@@ -51,7 +52,17 @@ function messagesOf(exchange: Exchange): CoachMessage[] {
       reported: false,
       createdAt,
     },
-    {id, role: 'assistant', text: withReminder(answer), sources, engine, reported, createdAt},
+    {
+      id,
+      role: 'assistant',
+      text: withReminder(answer),
+      sources,
+      engine,
+      outcome,
+      choices,
+      reported,
+      createdAt,
+    },
   ];
 }
 

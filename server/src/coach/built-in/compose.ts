@@ -35,7 +35,7 @@ export function compose(parts: Part[]): Reply {
     if (joined.length <= ROOM || text === '') {
       text = joined.length <= ROOM ? joined : shorten(joined, ROOM);
       for (const source of next.sources) {
-        const key = source.kind === 'guide' ? source.entryId : source.quote;
+        const key = source.kind === 'document' ? source.quote : source.name;
         sources.set(key, sources.get(key) ?? source);
       }
     }

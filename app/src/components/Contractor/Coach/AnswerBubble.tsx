@@ -29,7 +29,10 @@ export function AnswerBubble({
 }: Props): ReactElement {
   const navigation = useNavigation();
 
-  function linkTo(source: CoachSource, index: number): ReactElement {
+  function linkTo(source: CoachSource, index: number): ReactElement | null {
+    if (source.kind === 'app') {
+      return null;
+    }
     return source.kind === 'guide' ? (
       <TextLink
         key={index}
