@@ -39,7 +39,7 @@ function aboutBid(bid: BidDetail): SuggestionId[] {
   return (
     [
       !takesOffers && 'canBidYet',
-      describeSetAside(bid.setAside)?.needs && 'whoMayBid',
+      !!describeSetAside(bid.setAside)?.needs && 'whoMayBid',
       mustVisit && 'visitWhen',
       'bonds',
       takesOffers && 'forms',
