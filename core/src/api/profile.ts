@@ -1,5 +1,6 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_CREW_SIZE, MAX_RADIUS_MILES} from '../profile/limits';
+import {CERTIFICATIONS} from '../profile/certifications';
+import {MAX_CREW_SIZE, MAX_RADIUS_MILES, MAX_TRADES} from '../profile/limits';
 import {MAX_EMAIL_LENGTH} from '../profile/sign-in';
 import {TRADES} from '../profile/trades';
 import {MAX_USD} from '../units/money';
@@ -21,6 +22,10 @@ export const Profile = Type.Object({
   authUserId: Type.String({description: 'The linked email, else the profile id'}),
   email: Nullable(Type.String()),
   trade: Nullable(OneOf(TRADES)),
+  trades: Type.Array(OneOf(TRADES), {description: '`trade` is the first'}),
+  certifications: Nullable(
+    Type.Array(OneOf(CERTIFICATIONS), {description: 'null until the contractor has said'}),
+  ),
   zip: Nullable(Type.String()),
   lat: Nullable(Type.Number()),
   lon: Nullable(Type.Number()),
@@ -38,6 +43,8 @@ export type Profile = Static<typeof Profile>;
 export const ProfileChange = Type.Partial(
   Type.Object({
     trade: OneOf(TRADES),
+    trades: Type.Array(OneOf(TRADES), {minItems: 1, maxItems: MAX_TRADES, uniqueItems: true}),
+    certifications: Nullable(Type.Array(OneOf(CERTIFICATIONS), {uniqueItems: true})),
     zip: ZipText,
     crewSize: Nullable(Type.Integer({minimum: 0, maximum: MAX_CREW_SIZE})),
     bondingCapacityUsd: Nullable(Type.Integer({minimum: 0, maximum: MAX_USD})),

@@ -44,3 +44,11 @@ export const TRADE_CODES: Record<Trade, readonly string[]> = {
 export function tradeInSentence(trade: Trade): string {
   return trade === 'hvac' ? TRADE_LABELS.hvac : trade;
 }
+
+/** A profile's trades, the main one first. One that an earlier release stored has only `trade`. */
+export function tradesOf(profile: {
+  trade: Trade | null;
+  trades?: readonly Trade[];
+}): readonly Trade[] {
+  return profile.trades ?? (profile.trade ? [profile.trade] : []);
+}

@@ -4,7 +4,7 @@ import {checklistTicks} from '../checklist/tables';
 import {moveCoachData} from '../coach/move-data';
 import type {Db} from '../database/database';
 import {moveRowsOf} from '../profiles/owned-rows';
-import type {ProfileRow} from '../profiles/profiles';
+import {tradeColumns, tradesOfRow, type ProfileRow} from '../profiles/profiles';
 import {profiles, sessions} from '../profiles/tables';
 import {moveRegistration} from '../registration/move-data';
 import {savedBids} from '../saved/tables';
@@ -34,7 +34,8 @@ function fillBlanks(linked: ProfileRow, anonymous: ProfileRow): Partial<ProfileR
   const {zip, lat, lon, city, state, timeZone, radiusMiles} = linked.zip ? linked : anonymous;
   return {
     ...{zip, lat, lon, city, state, timeZone, radiusMiles},
-    trade: linked.trade ?? anonymous.trade,
+    ...tradeColumns(tradesOfRow(linked.trade ? linked : anonymous)),
+    certifications: linked.certifications ?? anonymous.certifications,
     crewSize: linked.crewSize ?? anonymous.crewSize,
     bondingCapacityUsd: linked.bondingCapacityUsd ?? anonymous.bondingCapacityUsd,
   };

@@ -2,12 +2,12 @@ import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import {eq} from 'drizzle-orm';
 import {PUBLIC, type Api} from '../http/api';
-import {profileGone} from '../http/errors';
+import {HttpError, profileGone} from '../http/errors';
 import {limitByAddress} from '../limits/per-address';
 import type {Needs} from '../needs';
 import {requireZip} from '../places/require-zip';
 import {timeZoneOfZip} from '../places/zip-table';
-import {toAccount, toProfile} from './profiles';
+import {toAccount, toProfile, tradeColumns, type ProfileRow} from './profiles';
 import {startProfile} from './sessions';
 import {profiles} from './tables';
 
@@ -21,6 +21,18 @@ const NEW_PROFILES = {
 type ProfileNeeds = Needs<'db' | 'clock' | 'settings'> & {
   isPremium(profileId: string): Promise<boolean>;
 };
+
+/** `trade` alone replaces the first trade, and leaves the others. */
+function changedTrades(
+  {otherTrades}: ProfileRow,
+  {trade, trades}: ProfileChange,
+): Partial<ProfileRow> {
+  if (trade && trades && trades[0] !== trade) {
+    throw new HttpError(400, 'invalid', '`trade` must be the first of `trades`.');
+  }
+  const chosen = trades ?? (trade && [trade, ...otherTrades]);
+  return chosen ? tradeColumns(chosen) : {};
+}
 
 export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<void> {
   const {db, clock, settings, isPremium} = services;
@@ -42,11 +54,16 @@ export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<v
   api.patch(
     '/me',
     {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
-    async ({account, body}) => {
+    async ({account, body: {trade, trades, ...body}}) => {
       const place = body.zip === undefined ? null : requireZip(body.zip, 422);
       const [row] = await db
         .update(profiles)
-        .set({id: account.id, ...body, ...(place && {...place, timeZone: timeZoneOfZip(place)})})
+        .set({
+          id: account.id,
+          ...body,
+          ...changedTrades(account, {trade, trades}),
+          ...(place && {...place, timeZone: timeZoneOfZip(place)}),
+        })
         .where(eq(profiles.id, account.id))
         .returning();
       if (!row) {

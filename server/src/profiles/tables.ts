@@ -1,4 +1,5 @@
 import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/places/distance';
+import type {Certification} from '@bidfinder/core/profile/certifications';
 import type {Trade} from '@bidfinder/core/profile/trades';
 import {doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../database/columns';
@@ -8,6 +9,10 @@ export const profiles = pgTable('profiles', {
   /** Set only once a mailed code has proved it. */
   email: text().unique(),
   trade: text().$type<Trade>(),
+  /** The second and third trades. */
+  otherTrades: text().array().$type<Trade[]>().notNull().default([]),
+  /** Null until the contractor has said. */
+  certifications: text().array().$type<Certification[]>(),
   zip: text(),
   lat: doublePrecision(),
   lon: doublePrecision(),
