@@ -1,7 +1,8 @@
 import {Type, type Static} from '@sinclair/typebox';
 import {STAGES} from '../bids/stages';
 import {TRADES} from '../profile/trades';
-import {Nullable, OneOf, Timestamp} from './schema';
+import {BIDDER_LIMITS} from './facts';
+import {Day, Nullable, OneOf, Timestamp} from './schema';
 
 const Text = Nullable(Type.String());
 const Figure = Nullable(Type.Number());
@@ -15,6 +16,11 @@ export const Bid = Type.Object({
   naicsCode: Type.String(),
   stage: OneOf(STAGES),
   setAside: Text,
+  whoMayBid: Type.Optional(Nullable(OneOf(BIDDER_LIMITS))),
+  mandatoryVisitOn: Type.Optional(Nullable(Day)),
+  deadlineWithdrawn: Type.Optional(
+    Type.Boolean({description: 'The text postpones the deadline, and gives no new one'}),
+  ),
   valueUsd: Figure,
   valueLowUsd: Figure,
   valueHighUsd: Figure,

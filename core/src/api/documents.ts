@@ -1,6 +1,6 @@
 import {Type, type Static} from '@sinclair/typebox';
 import {Job} from './bids';
-import {Facts} from './facts';
+import {Facts, Terms} from './facts';
 import {Nullable, OneOf} from './schema';
 
 export const DOCUMENT_STATES = [
@@ -51,6 +51,7 @@ export type BidDocument = Static<typeof BidDocument>;
 export const BidDetail = Type.Object({
   ...Job.properties,
   facts: Facts,
+  ...Terms.properties,
   documents: Type.Array(BidDocument, {description: "The notice's own text comes first"}),
 });
 export type BidDetail = Static<typeof BidDetail>;

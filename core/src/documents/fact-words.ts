@@ -10,7 +10,9 @@ const IN_ITS_WORDS = 'See the wording';
 
 export const FACT_LABELS: Record<FactName, string> = {
   value: 'Size of job',
+  whoMayBid: 'Who may bid',
   siteVisit: 'Site visit',
+  visitSignUp: 'Sign up for the visit by',
   questionsDue: 'Questions due',
   bonds: 'Bonds',
   bidGuarantee: 'Bid guarantee',
@@ -19,6 +21,7 @@ export const FACT_LABELS: Record<FactName, string> = {
   liquidatedDamages: 'Charge for finishing late',
   forms: 'Forms to return',
   submission: 'How to send it',
+  awardBasis: 'How it is awarded',
 };
 
 export type Quoted = {quote: string; source: FactSource};
@@ -57,6 +60,9 @@ const WORDING: Wording = {
     }
     return [describeWhen(visit, today), describeAttendance(visit)].filter(Boolean).join(' · ');
   },
+  whoMayBid: () => IN_ITS_WORDS,
+  visitSignUp: describeWhen,
+  awardBasis: ({basis}) => (basis === 'lowest_price' ? 'Lowest acceptable price' : 'Best value'),
   questionsDue: describeWhen,
   bonds: (_fact, _today, bid) => describeBonds(bid, null).headline,
   bidGuarantee({required, percent, aboveUsd}) {

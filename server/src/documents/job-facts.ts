@@ -1,12 +1,14 @@
 import type {Job} from '@bidfinder/core/api/bids';
-import type {FactName, Facts} from '@bidfinder/core/api/facts';
+import type {FactName} from '@bidfinder/core/api/facts';
+import {FACT_NAMES, type Findings} from '../facts/findings';
 import {mergeFacts} from '../facts/merge-facts';
+import {withEveryFact} from '../facts/read-facts';
 import type {StoredJob} from '../jobs/job-store';
 import type {Attachment} from './attachments';
 import {amendmentNumber, inReadingOrder, setsTheTerms} from './roles';
 
 type ReadFile = Pick<Attachment, 'name' | 'role' | 'position' | 'facts'>;
-type Statement = {facts: Facts; postedAt: string};
+type Statement = {facts: Findings; postedAt: string};
 
 /**
  * When a file joined its job. SAM.gov dates no attachment, so this comes from the count in each version.
@@ -38,13 +40,13 @@ export function attachedAt(
 
 /** The notice's facts, grouped by the version that first said them. Amended notices often repeat stale text. */
 function noticeStatements({facts, factsPostedAt, firstPostedAt}: StoredJob): Statement[] {
-  const names = Object.keys(facts) as FactName[];
+  const names = FACT_NAMES;
   const saidAt = (name: FactName): string => factsPostedAt[name] ?? firstPostedAt;
   return [...new Set(names.map(saidAt))].map(postedAt => ({
     postedAt,
-    facts: Object.fromEntries(
-      names.map(name => [name, saidAt(name) === postedAt ? facts[name] : null]),
-    ) as Facts,
+    facts: withEveryFact(
+      Object.fromEntries(names.map(name => [name, saidAt(name) === postedAt ? facts[name] : null])),
+    ),
   }));
 }
 
@@ -52,10 +54,10 @@ function noticeStatements({facts, factsPostedAt, firstPostedAt}: StoredJob): Sta
  * The solicitation, the notice and the amendments speak in the order of their dates, and on one date in that
  * order; the last word wins. Other files only fill gaps, since a specification is full of other dates and sums.
  */
-export function jobFacts(job: StoredJob, files: ReadFile[]): Facts {
+export function jobFacts(job: StoredJob, files: ReadFile[]): Findings {
   const statementsOf = (chosen: ReadFile[]): Statement[] =>
     chosen.flatMap(file =>
-      file.facts ? [{facts: file.facts, postedAt: attachedAt(job, file)}] : [],
+      file.facts ? [{facts: withEveryFact(file.facts), postedAt: attachedAt(job, file)}] : [],
     );
   const numberOf = ({name}: ReadFile): number => amendmentNumber(name, job.solicitationNumber) ?? 0;
   const amendments = files.filter(({role}) => role === 'amendment');

@@ -1,10 +1,11 @@
 import {hash} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import type {BidDetail, BidDocument} from '@bidfinder/core/api/documents';
-import type {Facts} from '@bidfinder/core/api/facts';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/documents/passages';
 import type {Db} from '../database/database';
+import {findingFields, type Findings} from '../facts/findings';
 import type {TextPage} from '../facts/read-facts';
-import {valueFields} from '../jobs/card-value';
+import {cardFields, documentValueOf} from '../jobs/card-value';
 import {recordDocumentValue, type StoredJob} from '../jobs/job-store';
 import {listAttachments, type Attachment, type ViewerId} from './attachments';
 import {jobFacts} from './job-facts';
@@ -53,18 +54,24 @@ export function bidDetail(
   const facts = jobFacts(job, attachments);
   return {
     ...job,
-    facts,
-    ...valueFields(facts.value),
+    ...findingFields(facts),
+    ...cardFields(facts, job.setAside),
     documents: [NOTICE, ...inListOrder(attachments).map(file => toDocument(file, links))],
   };
 }
 
-/** Brings the job's card into line with its page. */
-export async function updateCard(db: Db, job: StoredJob, {value}: Facts): Promise<void> {
-  const {valueLowUsd, valueHighUsd} = valueFields(value);
-  if (job.valueLowUsd !== valueLowUsd || job.valueHighUsd !== valueHighUsd) {
-    const fromFile = value && value.source.documentId !== NOTICE_DOCUMENT_ID;
-    await recordDocumentValue(db, job.jobId, fromFile ? value : null);
+/** Brings the job's card into line with its page. A contractor's own files never reach it. */
+export async function updateCard(db: Db, job: StoredJob, files: Attachment[]): Promise<void> {
+  const valueOf = (found: Findings) => documentValueOf(cardFields(found, job.setAside));
+  const value = valueOf(
+    jobFacts(
+      job,
+      files.filter(({ownerId}) => ownerId === null),
+    ),
+  );
+  if (!isDeepStrictEqual(value, documentValueOf(job))) {
+    const isFromFiles = !isDeepStrictEqual(value, valueOf(job.facts));
+    await recordDocumentValue(db, job.jobId, isFromFiles ? value : null);
   }
 }
 

@@ -6,10 +6,9 @@ import {notFound} from '../http/errors';
 import type {StoredJob} from '../jobs/job-store';
 import type {Plumbing} from '../needs';
 import {rulesVersion} from '../runtime/rules-version';
-import {listAttachments, seenBy, type ViewerId} from './attachments';
+import {listAttachments, type ViewerId} from './attachments';
 import {createFileCache} from './fetching/file-cache';
 import {createFileSource} from './fetching/file-source';
-import {jobFacts} from './job-facts';
 import {bidDetail, updateCard} from './job-reading';
 import {readDocumentSettings} from './limits';
 import {isOutdated, outdatedJobs} from './queue/outdated';
@@ -64,7 +63,7 @@ export async function openLibrary(api: Api, plumbing: Plumbing): Promise<Library
         void reader.start(job);
       }
       const current = workWaits ? await listAttachments(db, job, profileId) : files;
-      await updateCard(db, job, jobFacts(job, seenBy(null, current)));
+      await updateCard(db, job, current);
       return bidDetail(job, current, links);
     },
     async read(job, profileId, documentId) {

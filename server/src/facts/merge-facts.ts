@@ -1,5 +1,6 @@
 import type {Facts} from '@bidfinder/core/api/facts';
 import {CHANGE} from './changes';
+import type {Findings} from './findings';
 import {namesOfferForm} from './forms';
 import type {Quoted} from './mentions';
 
@@ -30,9 +31,10 @@ function newerVisit(earlier: Facts['siteVisit'], later: Facts['siteVisit']): Fac
 }
 
 /** `later` is from an amendment or a newer version, and wins wherever it speaks. */
-export function mergeFacts(earlier: Facts, later: Facts): Facts {
+export function mergeFacts(earlier: Findings, later: Findings): Findings {
   const keepsOfferForm = earlier.forms && !namesOfferForm(later.forms?.names ?? []);
   return {
+    ...later,
     value: newer(earlier.value, later.value),
     siteVisit: newerVisit(earlier.siteVisit, later.siteVisit),
     questionsDue: newer(earlier.questionsDue, later.questionsDue),

@@ -1,5 +1,5 @@
-import {Facts} from '@bidfinder/core/api/facts';
 import {readBonds} from './bonds';
+import {NOTHING_FOUND, type Findings} from './findings';
 import {readForms} from './forms';
 import {readLiquidatedDamages} from './liquidated-damages';
 import {isQuotable, toPage, type Quoted, type TextPage} from './mentions';
@@ -16,10 +16,11 @@ const ifQuotable = <T extends Quoted>(fact: T | null): T | null =>
   fact && isQuotable(fact) ? fact : null;
 
 /** The facts of one document. `postedAt` supplies the year for dates written without one. */
-export function readFacts(textPages: TextPage[], postedAt: Date): Facts {
+export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
   const pages = textPages.map(toPage);
   const {bonds, bidGuarantee} = readBonds(pages);
   return {
+    ...NOTHING_FOUND,
     value: ifQuotable(readValue(pages)),
     siteVisit: ifQuotable(readSiteVisit(pages, postedAt)),
     questionsDue: ifQuotable(readQuestionsDue(pages, postedAt)),
@@ -33,9 +34,8 @@ export function readFacts(textPages: TextPage[], postedAt: Date): Facts {
   };
 }
 
-const NO_FACTS = Object.fromEntries(
-  Object.keys(Facts.properties).map(name => [name, null]),
-) as Facts;
-
 /** Facts that older code stored lack the newer ones, which are "not found" until the text is read again. */
-export const withEveryFact = (stored: Partial<Facts>): Facts => ({...NO_FACTS, ...stored});
+export const withEveryFact = (stored: Partial<Findings>): Findings => ({
+  ...NOTHING_FOUND,
+  ...stored,
+});

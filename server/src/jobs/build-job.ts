@@ -3,7 +3,7 @@ import {matchTrades, type TradeMatch} from '../matching/match-trades';
 import {locate} from '../places/locate';
 import {namesTheWork} from './amendment-notes';
 import {saysCancelled} from './cancellation';
-import {valueFields} from './card-value';
+import {cardFields} from './card-value';
 import {readDeadline} from './dates';
 import {readableAgency, readableTitle} from './display-names';
 import {isStage, type Notice} from './notice';
@@ -82,7 +82,7 @@ export function buildJob(
       naicsCode,
       stage: newest.kind,
       setAside: setAsideOf(newest),
-      ...valueFields(facts.value),
+      ...cardFields(facts, setAsideOf(newest)),
       postedAt: postedAt(newest).toISOString(),
       firstPostedAt: postedAt(versions[0]!).toISOString(),
       ...deadline,

@@ -1,9 +1,33 @@
 import type {Bid} from '@bidfinder/core/api/bids';
+import {BIDDER_LIMITS, type BidderLimit} from '@bidfinder/core/api/facts';
 import {topOfRange, type UsdRange} from '@bidfinder/core/units/money';
+import type {Findings} from '../facts/findings';
 
-export function valueFields(
-  range: UsdRange | null,
-): Pick<Bid, 'valueUsd' | 'valueLowUsd' | 'valueHighUsd'> {
+type Marks = Pick<Bid, 'whoMayBid' | 'mandatoryVisitOn' | 'deadlineWithdrawn'>;
+type ValueFields = Pick<Bid, 'valueUsd' | 'valueLowUsd' | 'valueHighUsd'>;
+
+/** What a job's public attachments put on its card. A field that is left out follows the notice. */
+export type DocumentValue = Partial<UsdRange> & Marks;
+
+const LIMIT_OF_CODE: [RegExp, BidderLimit][] = [
+  [/^(?:8AN|HZS|SDVOSBS|VSS|(?:ED)?WOSBSS)$/, 'sole_source'],
+  [/^8A$/, '8a'],
+  [/^HZC$/, 'hubzone'],
+  [/^SDVOSBC$/, 'sdvosb'],
+  [/^VSA$/, 'vosb'],
+  [/^(?:ED)?WOSB$/, 'wosb'],
+  [/^(?:IEE|ISBEE|BICIV)$/, 'native'],
+  [/^SB[AP]$/, 'small'],
+];
+
+/** The narrower of what the text and the feed's code say. */
+function narrowerLimit(said: BidderLimit | undefined, setAside: string | null): BidderLimit | null {
+  const coded = LIMIT_OF_CODE.find(([code]) => code.test(setAside?.toUpperCase() ?? ''))?.[1];
+  const isBroad = !said || said === 'small' || said === 'anyone';
+  return isBroad ? (BIDDER_LIMITS.find(each => each === said || each === coded) ?? null) : said;
+}
+
+function valueFields(range: UsdRange | null): ValueFields {
   return {
     valueUsd: topOfRange(range),
     valueLowUsd: range?.lowUsd ?? null,
@@ -11,7 +35,33 @@ export function valueFields(
   };
 }
 
-/** A value read from a job's attachments goes before that of its notice. */
-export function withDocumentValue(card: Bid, value: UsdRange | null): Bid {
-  return value ? {...card, ...valueFields(value)} : card;
+/** The fields of a card that are read from text. */
+export function cardFields(found: Findings, setAside: string | null): ValueFields & Marks {
+  return {
+    ...valueFields(found.value),
+    whoMayBid: narrowerLimit(found.whoMayBid?.limit, setAside),
+    mandatoryVisitOn: (found.siteVisit?.mandatory && found.siteVisit.date) || null,
+    deadlineWithdrawn: found.deadlineNote !== null,
+  };
+}
+
+export function documentValueOf(card: ValueFields & Marks): DocumentValue {
+  const {valueLowUsd, valueHighUsd, whoMayBid, mandatoryVisitOn, deadlineWithdrawn} = card;
+  return {
+    lowUsd: valueLowUsd,
+    highUsd: valueHighUsd,
+    whoMayBid,
+    mandatoryVisitOn,
+    deadlineWithdrawn,
+  };
+}
+
+/** What was read with a job's attachments goes before what its notice alone says. */
+export function withDocumentValue(card: Bid, value: DocumentValue | null): Bid {
+  if (!value) {
+    return card;
+  }
+  const {lowUsd, highUsd, ...marks} = value;
+  const hasRange = lowUsd !== undefined && highUsd !== undefined;
+  return {...card, ...(hasRange && valueFields({lowUsd, highUsd})), ...marks};
 }

@@ -1,12 +1,11 @@
 import type {Bid, Job} from '@bidfinder/core/api/bids';
-import type {UsdRange} from '@bidfinder/core/units/money';
 import {and, eq, sql} from 'drizzle-orm';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import {withEveryFact} from '../facts/read-facts';
 import {notFound} from '../http/errors';
 import type {JobDetail} from './build-job';
-import {withDocumentValue} from './card-value';
+import {withDocumentValue, type DocumentValue} from './card-value';
 import {amendmentsOf, EVENTS_OF_JOB} from './event-store';
 import {nextRevision} from './feed-state';
 import {isNoticeId} from './notice';
@@ -70,13 +69,12 @@ export async function findBids(db: Db, jobIds: string[]): Promise<Map<string, St
   return new Map(rows.map(bidOf).map(bid => [bid.jobId, bid]));
 }
 
-/** Puts a value that was read from a job's attachments on its card, on every server. */
+/** Puts what was read from a job's attachments on its card, on every server. */
 export async function recordDocumentValue(
   db: Db,
   jobId: string,
-  value: UsdRange | null,
+  documentValue: DocumentValue | null,
 ): Promise<void> {
-  const documentValue = value && {lowUsd: value.lowUsd, highUsd: value.highUsd};
   const json = documentValue && JSON.stringify(documentValue);
   const [job] = await db
     .select({sample: jobs.sample})

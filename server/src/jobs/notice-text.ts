@@ -1,6 +1,7 @@
-import type {FactName, Facts} from '@bidfinder/core/api/facts';
+import type {FactName} from '@bidfinder/core/api/facts';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/documents/passages';
 import {dayInWords} from '@bidfinder/core/units/time';
+import {FACT_NAMES, type Findings} from '../facts/findings';
 import {mergeFacts} from '../facts/merge-facts';
 import {readFacts} from '../facts/read-facts';
 import {isOnlyANote, restates} from './amendment-notes';
@@ -10,14 +11,14 @@ import {postedAt} from './versions';
 export type NoticeText = {
   /** The text that stands, newest first. It holds every fact's quote. */
   description: string;
-  facts: Facts;
+  facts: Findings;
   /** When each fact was first said. An amendment often repeats old text. */
   factsPostedAt: Partial<Record<FactName, string>>;
 };
 
 const NOTICE_SOURCE = {documentId: NOTICE_DOCUMENT_ID, name: 'Notice', page: null};
 
-const factsOf = (notice: Notice): Facts =>
+const factsOf = (notice: Notice): Findings =>
   readFacts([{source: NOTICE_SOURCE, text: notice.description}], postedAt(notice));
 
 /** The versions whose text still stands, oldest first: the last full description and the notes since. */
@@ -43,7 +44,7 @@ function joinTexts(texts: Notice[]): string {
 }
 
 function datesOfFacts(
-  facts: Facts,
+  facts: Findings,
   versions: Notice[],
   texts: Notice[],
 ): NoticeText['factsPostedAt'] {
@@ -52,8 +53,8 @@ function datesOfFacts(
   const firstToSay = (quote: string): Notice =>
     versions[searched.findIndex(text => text.includes(bare(quote)))] ?? texts.at(-1)!;
   return Object.fromEntries(
-    Object.entries(facts).flatMap(([name, fact]) =>
-      fact ? [[name, postedAt(firstToSay(fact.quote)).toISOString()]] : [],
+    FACT_NAMES.flatMap(name =>
+      facts[name] ? [[name, postedAt(firstToSay(facts[name].quote)).toISOString()]] : [],
     ),
   );
 }

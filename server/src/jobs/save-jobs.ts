@@ -19,16 +19,30 @@ const offered = (fields: string[]): Record<string, SQL> =>
     ]),
   );
 
-const noticeValueOf = (card: string): string =>
-  `(${card}::json->>'valueLowUsd', ${card}::json->>'valueHighUsd')`;
+const CARD_FIELDS_FROM_TEXT = [
+  'valueLowUsd',
+  'valueHighUsd',
+  'whoMayBid',
+  'mandatoryVisitOn',
+  'deadlineWithdrawn',
+];
 
-/** An amendment that states a new value goes before whatever the older attachments said. */
+/** For each field that a new version states anew, the key to drop from what the attachments said. */
+const RESTATED_KEYS = CARD_FIELDS_FROM_TEXT.map(field => {
+  const [stated, known] = ['excluded', 'jobs'].map(row => `${row}.card::json->>'${field}'`);
+  const isNew =
+    field === 'deadlineWithdrawn'
+      ? `(${stated}, excluded.deadline_at) is distinct from (${known}, jobs.deadline_at)`
+      : `${stated} is not null and ${stated} is distinct from ${known}`;
+  const keys = field.startsWith('value') ? 'lowUsd,highUsd' : field;
+  return `(case when ${isNew} then '{${keys}}' else '{}' end)::text[]`;
+});
+
+/** What an amendment states anew goes before whatever the older attachments said. */
 const DOCUMENT_VALUE_UNLESS_RESTATED = sql.raw(`case
   when jobs.document_value is null then null
-  when excluded.card::json->>'noticeId' = jobs.card::json->>'noticeId'
-    or excluded.card::json->>'valueUsd' is null
-    or ${noticeValueOf('excluded.card')} is not distinct from ${noticeValueOf('jobs.card')}
-  then jobs.document_value end`);
+  when excluded.card::json->>'noticeId' = jobs.card::json->>'noticeId' then jobs.document_value
+  else jobs.document_value - ${RESTATED_KEYS.join(' - ')} end`);
 
 /** Stores a batch. The jobs open at once, and reach the list with `publish`. */
 export async function saveJobs(db: Db, {rows, notices, events}: JobBatch): Promise<void> {

@@ -1,5 +1,4 @@
 import type {Amendment, Job} from '@bidfinder/core/api/bids';
-import type {UsdRange} from '@bidfinder/core/units/money';
 import {
   bigserial,
   boolean,
@@ -12,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import {instant} from '../database/columns';
 import {ownerColumn} from '../profiles/tables';
+import type {DocumentValue} from './card-value';
 
 /** The JSON columns are text, because worker threads write them and the database never looks inside. */
 export const jobs = pgTable('jobs', {
@@ -31,7 +31,7 @@ export const jobs = pgTable('jobs', {
   versions: text().notNull(),
   /** The NAICS code under which to ask the API for attachment links that are still unknown. */
   linksWantedFor: text(),
-  documentValue: jsonb().$type<UsdRange>(),
+  documentValue: jsonb().$type<DocumentValue>(),
   /** A job that the API brought may be missing from the extract until then. */
   awaitedUntil: instant(),
   leftFeedAt: instant(),
@@ -82,7 +82,7 @@ export const listings = pgTable('listings', {
   fingerprint: text().notNull(),
   card: text().notNull(),
   matches: text().notNull(),
-  documentValue: jsonb().$type<UsdRange>(),
+  documentValue: jsonb().$type<DocumentValue>(),
 });
 
 /** One row for the samples and one for real notices. */

@@ -15,7 +15,10 @@ import {recite} from './from-guide';
 /** The guide's entry on each fact. */
 const RULES: Record<FactName, string> = {
   value: 'magnitude',
+  whoMayBid: 'small-business',
   siteVisit: 'site-visit',
+  visitSignUp: 'site-visit',
+  awardBasis: 'lpta',
   questionsDue: 'questions',
   bonds: 'bonds-when',
   bidGuarantee: 'bid-guarantee',

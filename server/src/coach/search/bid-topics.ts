@@ -5,7 +5,7 @@ import {coversAll, createMatcher, type Match} from './matcher';
 import {hintsOf, wordsOf} from './words';
 
 export type BidTopic =
-  | FactName
+  | Exclude<FactName, 'whoMayBid' | 'visitSignUp' | 'awardBasis'>
   | 'deadline'
   | 'scope'
   | 'place'

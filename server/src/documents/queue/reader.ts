@@ -9,7 +9,7 @@ import {everyonesAttachments, listAttachments, type Attachment} from '../attachm
 import type {FileCache} from '../fetching/file-cache';
 import type {FileSource} from '../fetching/file-source';
 import type {FileToRead, Reading, StoredPages} from '../formats/read-file';
-import {attachedAt, jobFacts} from '../job-facts';
+import {attachedAt} from '../job-facts';
 import {updateCard} from '../job-reading';
 import {MAX_ATTEMPTS, READER_VERSION, type DocumentSettings} from '../limits';
 import {replacePages, storedPages} from '../page-store';
@@ -61,7 +61,7 @@ export function createReader(
         await replacePages(tx, file.id, pages);
       }
       const current = await requireJob(tx, job.noticeId);
-      await updateCard(tx, current, jobFacts(current, await listAttachments(tx, current, null)));
+      await updateCard(tx, current, await listAttachments(tx, current, null));
     });
   }
 

@@ -32,6 +32,9 @@ type Props = {name: FactName; situation: Situation; onOpen: (passage: Passage) =
 const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
   value: {icon: Banknote, tone: 'green'},
   siteVisit: {icon: Footprints, tone: 'amber'},
+  whoMayBid: {icon: HardHat, tone: 'blue'},
+  visitSignUp: {icon: Footprints, tone: 'amber'},
+  awardBasis: {icon: Banknote, tone: 'green'},
   questionsDue: {icon: CircleQuestionMark, tone: 'blue'},
   bonds: {icon: ShieldCheck, tone: 'blue'},
   bidGuarantee: {icon: BadgeDollarSign, tone: 'blue'},
