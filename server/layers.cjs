@@ -5,7 +5,7 @@ const {join} = require('node:path');
 const AREAS = [
   ...['runtime', 'database', 'needs.ts', 'http', 'limits', 'mail'],
   ...['text', 'matching', 'places', 'facts', 'samples'],
-  ...['profiles', 'jobs'],
+  ...['profiles', 'jobs', 'awards'],
   ...['feed', 'documents'],
   ...['billing', 'registration', 'saved', 'scorecards', 'checklist', 'bids'],
   ...['scheduling', 'calendar', 'coach', 'legal'],

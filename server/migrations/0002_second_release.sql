@@ -1,5 +1,34 @@
+CREATE TABLE "award_archives" (
+	"id" text PRIMARY KEY NOT NULL,
+	"rules" text NOT NULL,
+	"etag" text,
+	"last_modified" text
+);
+--> statement-breakpoint
+CREATE TABLE "award_notices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sample" boolean NOT NULL,
+	"award_key" text NOT NULL,
+	"job_id" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"revision" integer NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"awarded_on" text NOT NULL,
+	"trades" text NOT NULL,
+	"terms" text NOT NULL,
+	"place" text NOT NULL,
+	"is_placed" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "award_states" (
+	"sample" boolean PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "outcome" text DEFAULT 'answered' NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "choices" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "subject" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "other_trades" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
-ALTER TABLE "profiles" ADD COLUMN "certifications" text[];
+ALTER TABLE "profiles" ADD COLUMN "certifications" text[];--> statement-breakpoint
+CREATE INDEX "award_notices_job_id_index" ON "award_notices" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");

@@ -4,13 +4,15 @@ import {StartupError} from './runtime/env';
 import {readSettings, type Flags} from './runtime/settings';
 import {serve} from './server';
 
-const USAGE = `Usage: bidfinder [--live | --notices FILE... | --production] [--now ISO]
+const USAGE = `Usage: bidfinder [--live | --production | --notices FILE [--notices FILE]]
+                 [--awards FILE_OR_URL [--awards FILE_OR_URL]] [--now ISO]
 
-  (no flag)       Labelled sample bids, with no outside connection
-  --live          Today's bids from SAM.gov's daily extract
-  --notices FILE  Bids from a saved extract (CSV) or API reply (JSON); may be repeated
-  --now ISO       Start the clock at this instant
-  --production    Live bids on PostgreSQL, with no samples or test store
+  (no flag)             Labelled sample bids, with no outside connection
+  --live                Today's bids from SAM.gov's daily extract
+  --production          Live bids on PostgreSQL, with no samples or test store
+  --notices FILE        Bids from a saved extract (CSV) or API reply (JSON); one flag for each file
+  --awards FILE_OR_URL  Also keep the awards of a yearly SAM.gov archive; one flag for each archive
+  --now ISO             Start the clock at this instant
 
 Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL and those in docs/operating.md.`;
 
@@ -23,6 +25,7 @@ function readFlags(): Flags & {help?: boolean} {
         live: {type: 'boolean'},
         production: {type: 'boolean'},
         notices: {type: 'string', multiple: true},
+        awards: {type: 'string', multiple: true},
         now: {type: 'string'},
         help: {type: 'boolean', short: 'h'},
       },

@@ -91,6 +91,8 @@ export const Health = Type.Object({
   checkedAt: Nullable(Type.String({description: 'When a refresh last ended, well or badly'})),
   problem: Nullable(Type.String({description: 'Why the last refresh failed'})),
   apiProblem: Nullable(Type.String({description: "Why SAM.gov's API is being left alone"})),
+  awardsLoading: Type.Boolean({description: 'true until every --awards archive has been tried'}),
+  awardsProblem: Nullable(Type.String({description: 'Why an archive could not be used'})),
 });
 
 export const Contact = Type.Object({name: Text, title: Text, email: Text, phone: Text});

@@ -1,6 +1,6 @@
 import type {BidList} from '@bidfinder/core/api/bids';
 import {isWithinRadius, milesToBid, type Point, type Radius} from '@bidfinder/core/places/distance';
-import type {Entry, Section, TradeList} from './open-list';
+import type {Section, TradeList} from './open-list';
 
 /** A degree of latitude is 69.1 miles. Rounding down errs on the side of a wider box. */
 const MILES_PER_DEGREE = 69;
@@ -9,15 +9,19 @@ const LONGEST_CARD_ENDING = '12345.6},'.length;
 export type Freshness = Omit<BidList, 'bids' | 'related'>;
 export type ListQuery = {from: Point | null; radius: Radius; nowMs: number};
 
-type Found = {json: Buffer; miles: number | null};
+export type Found = {json: Buffer; miles: number | null};
 
 /** The entries in a box around the circle. */
-function nearby({entries, lats, lons}: Section, from: Point, radius: number): Entry[] {
+export function nearby<T>(
+  {entries, lats, lons}: Omit<Section, 'entries'> & {entries: T[]},
+  from: Point,
+  radius: number,
+): T[] {
   const latReach = (radius + 1) / MILES_PER_DEGREE;
   // Degrees of longitude are narrowest at the box's edge nearest the pole.
   const lonReach =
     latReach / Math.cos((Math.min(90, Math.abs(from.lat) + latReach) * Math.PI) / 180);
-  const near: Entry[] = [];
+  const near: T[] = [];
   for (let index = 0; index < lats.length; index++) {
     if (Math.abs(lats[index]! - from.lat) <= latReach) {
       const apart = Math.abs(lons[index]! - from.lon);
@@ -36,14 +40,13 @@ function find(section: Section, {from, radius, nowMs}: ListQuery): Found[] {
     .filter(({miles}) => isWithinRadius(miles, radius));
 }
 
-/** The JSON of a BidList, copied together from cards that were serialised when the list changed. */
-export function listBody(list: TradeList, query: ListQuery, freshness: Freshness): Buffer {
-  const bids = find(list.bids, query);
-  const related = find(list.related, query);
-  const frame = ['{"bids":[', '],"related":[', `],${JSON.stringify(freshness).slice(1)}`] as const;
-  const room = (cards: Found[]): number =>
-    cards.reduce((sum, {json}) => sum + json.length + LONGEST_CARD_ENDING, 0);
-  const body = Buffer.allocUnsafe(frame.join('').length + room(bids) + room(related));
+/** Copies cards that are already JSON into one body, between pieces of ASCII. */
+export function joinCards(parts: (string | Found[])[]): Buffer {
+  const room = (part: string | Found[]): number =>
+    typeof part === 'string'
+      ? part.length
+      : part.reduce((sum, {json}) => sum + json.length + LONGEST_CARD_ENDING, 0);
+  const body = Buffer.allocUnsafe(parts.reduce((sum, part) => sum + room(part), 0));
   let at = 0;
 
   // For a few ASCII characters this loop is quicker than Buffer's write.
@@ -62,10 +65,18 @@ export function listBody(list: TradeList, query: ListQuery, freshness: Freshness
     });
   }
 
-  writeAscii(frame[0]);
-  writeCards(bids);
-  writeAscii(frame[1]);
-  writeCards(related);
-  writeAscii(frame[2]);
+  parts.forEach(part => (typeof part === 'string' ? writeAscii(part) : writeCards(part)));
   return body.subarray(0, at);
+}
+
+/** The JSON of a BidList, from cards that were serialised when the list changed. */
+export function listBody(list: TradeList, query: ListQuery, freshness: Freshness): Buffer {
+  const ending = `],${JSON.stringify(freshness).slice(1)}`;
+  return joinCards([
+    '{"bids":[',
+    find(list.bids, query),
+    '],"related":[',
+    find(list.related, query),
+    ending,
+  ]);
 }

@@ -9,7 +9,13 @@ import {emptyList, readOpenList, type OpenList} from './open-list';
 const LOOK_EVERY_MS = 500;
 
 /** What this server answers from. It outlasts a database outage. */
-export type ServedList = {list: OpenList; state: FeedState | undefined; ready: boolean};
+export type ServedList = {
+  list: OpenList;
+  state: FeedState | undefined;
+  ready: boolean;
+  /** Settles when `ready` turns true. */
+  loaded: Promise<void>;
+};
 
 /** Follows the list that the servers share, and takes its turn at refreshing it. */
 export function keepListCurrent(
@@ -17,7 +23,9 @@ export function keepListCurrent(
   services: Needs<'db' | 'exclusively' | 'clock' | 'log'> & {feed: Feed},
 ): Readonly<ServedList> {
   const {db, feed} = services;
-  const served: ServedList = {list: emptyList(), state: undefined, ready: false};
+  let announce = (): void => {};
+  const loaded = new Promise<void>(resolve => (announce = resolve));
+  const served: ServedList = {list: emptyList(), state: undefined, ready: false, loaded};
   const refreshIfDue = createRefresher(services);
   let following = Promise.resolve();
 
@@ -36,6 +44,7 @@ export function keepListCurrent(
     if ((await refreshIfDue(served.state, stopping)) && !served.ready) {
       await follow();
       served.ready = true;
+      announce();
     }
   });
   return served;

@@ -10,16 +10,23 @@ type Cached = WholeList & {freshness: string; fromMs: number; untilMs: number};
 
 const cache = new WeakMap<TradeList, Cached>();
 
-function build(list: TradeList, freshness: Freshness, nowMs: number): Cached {
-  const body = listBody(list, {from: null, radius: null, nowMs}, freshness);
+/** A body that is sent many times, and so is tagged and compressed once. */
+export function reusable(body: Buffer): WholeList {
   const compressed: Partial<Record<Encoding, Promise<Buffer>>> = {};
-  const nextDeadlines = [list.bids, list.related].map(
-    ({entries}) => entries.find(({deadlineMs}) => deadlineMs > nowMs)?.deadlineMs ?? Infinity,
-  );
   return {
     // From the content, so that every server gives the same tag.
     etag: `W/"${hash('sha1', body, 'base64url')}"`,
     bodyIn: encoding => (encoding ? (compressed[encoding] ??= compressWell(body, encoding)) : body),
+  };
+}
+
+function build(list: TradeList, freshness: Freshness, nowMs: number): Cached {
+  const body = listBody(list, {from: null, radius: null, nowMs}, freshness);
+  const nextDeadlines = [list.bids, list.related].map(
+    ({entries}) => entries.find(({deadlineMs}) => deadlineMs > nowMs)?.deadlineMs ?? Infinity,
+  );
+  return {
+    ...reusable(body),
     freshness: JSON.stringify(freshness),
     fromMs: nowMs,
     untilMs: Math.min(...nextDeadlines),

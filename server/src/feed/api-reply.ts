@@ -30,11 +30,12 @@ function noticeOf(record: unknown): Notice {
   const levels = text('fullParentPathName').split(/(?<!\b[A-Z])\.(?! )/);
   // As in the extract, an office with no six-character code goes by its name.
   const office = /\.(\w{6})$/.exec(text('fullParentPathCode'))?.[1] ?? levels.at(-1) ?? '';
+  const kind = kindOf(text('type'), text('baseType'));
   return {
     id: text('noticeId'),
     jobId: jobIdOf(office, text('solicitationNumber'), text('noticeId')),
     feed: 'api',
-    kind: kindOf(text('type'), text('baseType')),
+    kind,
     title: text('title'),
     naicsCode: text('naicsCode'),
     productCode: text('classificationCode'),
@@ -64,6 +65,14 @@ function noticeOf(record: unknown): Notice {
     attachmentUrls: listAt(record, 'resourceLinks')
       .filter((url): url is string => typeof url === 'string' && /^https?:\/\/[^\0]+$/.test(url))
       .map(url => url.replace(/\?api_key=null&token=$/, '')),
+    ...(kind === 'award' && {
+      award: {
+        number: text('award.number'),
+        date: text('award.date'),
+        amount: text('award.amount'),
+        awardee: text('award.awardee.name'),
+      },
+    }),
   };
 }
 

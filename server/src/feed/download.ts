@@ -11,6 +11,8 @@ export type Validators = {etag: string | null; lastModified: string | null};
 
 export type Download = {
   path: string;
+  /** How messages speak of it. */
+  name: string;
   /** Of the copy that is loaded. */
   known: Validators | null;
   onProgress(bytes: number): void;
@@ -27,9 +29,9 @@ function conditionOf(known: Validators | null): Record<string, string> {
 /** Saves the extract at `path`, or gives null when it is the one that is known. */
 export async function downloadExtract(
   {extractUrl, timeoutMs}: SamSettings,
-  {path, known, onProgress, signal}: Download,
+  {path, name, known, onProgress, signal}: Download,
 ): Promise<Validators | null> {
-  const failed = (cause: string) => new FeedError(`SAM.gov's extract was not fetched: ${cause}.`);
+  const failed = (cause: string) => new FeedError(`${name} was not fetched: ${cause}.`);
   const stopper = new AbortController();
   const giveUpAfter = (ms: number, cause: string) =>
     setTimeout(() => stopper.abort(failed(cause)), ms);

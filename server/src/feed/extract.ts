@@ -15,6 +15,8 @@ const NEEDED_COLUMNS = [
   'NaicsCode',
 ];
 
+const AWARD_COLUMNS = ['AwardNumber', 'AwardDate', 'Award$', 'Awardee'];
+
 const squeeze = (name: string): string => name.toLowerCase().replace(/[^a-z#]/g, '');
 
 const FORMATTED_NUMBER = /^(\d{1,3}[\s,.']\d{3}|\d+(?=[.,]))(?:[.,]00?)?$/;
@@ -29,7 +31,15 @@ export class Extract extends CsvFile {
 
   constructor(fd: number) {
     super(fd, /notice.?id/i);
-    const missing = NEEDED_COLUMNS.filter(name => this.#position(name) < 0);
+    this.#require(NEEDED_COLUMNS);
+  }
+
+  requireAwardColumns(): void {
+    this.#require(AWARD_COLUMNS);
+  }
+
+  #require(columns: string[]): void {
+    const missing = columns.filter(name => this.#position(name) < 0);
     if (missing.length > 0) {
       throw new FeedError(
         `it is not a SAM.gov extract, since its header lacks ${missing.join(', ')}`,
@@ -87,11 +97,12 @@ export class Extract extends CsvFile {
     // PostgreSQL cannot store a NUL.
     const cells = row.map(text => text.replaceAll('\0', ''));
     const cell = (column: string): string => this.#cell(cells, column);
+    const kind = this.kindOf(cells);
     return {
       id: cell('NoticeId'),
       jobId: this.jobIdOf(row),
       feed: 'extract',
-      kind: this.kindOf(cells),
+      kind,
       ...this.workOf(cells),
       solicitationNumber: cell('Sol#'),
       department: cell('Department/Ind.Agency'),
@@ -115,6 +126,14 @@ export class Extract extends CsvFile {
         })),
       ),
       attachmentUrls: null,
+      ...(kind === 'award' && {
+        award: {
+          number: cell('AwardNumber'),
+          date: cell('AwardDate'),
+          amount: cell('Award$'),
+          awardee: cell('Awardee'),
+        },
+      }),
     };
   }
 }

@@ -6,8 +6,9 @@ import {join} from 'node:path';
 export async function withIncomingFile(
   dataDir: string,
   work: (path: string) => Promise<void>,
+  folderName = 'incoming',
 ): Promise<void> {
-  const folder = join(dataDir, 'incoming');
+  const folder = join(dataDir, folderName);
   const path = join(folder, `${randomUUID()}.csv`);
   await rm(folder, {recursive: true, force: true});
   await mkdir(folder, {recursive: true});

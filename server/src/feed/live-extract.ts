@@ -60,6 +60,7 @@ export async function refreshFromExtract(
   await withIncomingFile(sam.dataDir, async path => {
     const validators = await downloadExtract(sam, {
       path,
+      name: "SAM.gov's extract",
       known: state?.download?.readWith === readWith ? state.download : null,
       onProgress: bytes => progress("Fetching SAM.gov's extract", {mb: Math.round(bytes / 1e6)}),
       signal,

@@ -8,6 +8,7 @@ import {rulesVersion} from '../runtime/rules-version';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
 import {startReader} from './reader-thread';
+import {saveChangedAwards} from './save-awards';
 import {saveChanged} from './save-changed';
 import type {Scan} from './scan';
 import type {LoadInput} from './sources';
@@ -56,6 +57,8 @@ export async function loadNotices(
     const accepted = accept?.(scan);
     const {changed, unchanged} = scan;
     const lastLoad = await readLastLoad(db, sample, rules);
+    // Before the jobs, so that whoever learns that one was awarded finds its winner.
+    await saveChangedAwards(services, {reader, found: scan.awards, sample, signal});
     const failed = await saveChanged(services, {reader, input, changed, stored, lastLoad, signal});
 
     const now = clock.now();

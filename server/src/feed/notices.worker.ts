@@ -1,5 +1,6 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import {createBirpc, type BirpcReturn} from 'birpc';
+import {buildAwardRows, type AwardOrder} from './award-rows';
 import {FeedError} from './feed-error';
 import {buildRows, type BuildOrder} from './job-rows';
 import {scan, type ScanOrder} from './scan';
@@ -20,6 +21,7 @@ const reading = {
   scan: (order: ScanOrder) =>
     withSources(sources => scan(sources, order, rows => parent.onProgress.asEvent(rows))),
   build: (order: BuildOrder) => withSources(sources => buildRows(sources, order)),
+  buildAwards: (order: AwardOrder) => withSources(sources => buildAwardRows(sources, order)),
 };
 
 export type NoticeReading = typeof reading;

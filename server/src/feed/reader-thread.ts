@@ -1,5 +1,6 @@
 import {createBirpc} from 'birpc';
 import {startThread} from '../runtime/threads';
+import type {AwardOrder, BuiltAwards} from './award-rows';
 import {FeedError} from './feed-error';
 import type {BuildOrder, BuiltRows} from './job-rows';
 import type {NoticeReading} from './notices.worker';
@@ -12,6 +13,7 @@ const HEAP = {maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024};
 export type ReaderThread = {
   scan(order: ScanOrder): Promise<Scan>;
   build(order: BuildOrder): Promise<BuiltRows>;
+  buildAwards(order: AwardOrder): Promise<BuiltAwards>;
   close(): Promise<unknown>;
 };
 
@@ -44,6 +46,7 @@ export function startReader(
   return {
     scan: order => thread.scan(order).catch(rethrow),
     build: order => thread.build(order).catch(rethrow),
+    buildAwards: order => thread.buildAwards(order).catch(rethrow),
     close() {
       signal.removeEventListener('abort', stop);
       return worker.terminate();

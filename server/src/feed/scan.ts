@@ -1,6 +1,7 @@
-import {createHash} from 'node:crypto';
+import {createHash, hash} from 'node:crypto';
 import {isStage, type Notice} from '../jobs/notice';
 import {isOnAnyList} from '../matching/match-trades';
+import type {FoundAward} from './award-rows';
 import {readBytes} from './csv-file';
 import type {Extract} from './extract';
 import {countFlaw, refuseIfMostlyFlawed, type Flaws} from './row-checks';
@@ -8,12 +9,16 @@ import {keyOfJob, RowIndex, type RowPlace} from './row-index';
 import type {Sources} from './sources';
 
 const PROGRESS_EVERY_ROWS = 10_000;
+/** Hundreds of awards can share one solicitation number. */
+const MOST_ROWS_BESIDE_AN_AWARD = 20;
 
 export type ScanOrder = {
   /** The fingerprint of each stored job, by id. */
   stored: Map<string, string>;
   /** Part of every fingerprint, so that new rules reach unchanged notices. */
   rules: string;
+  /** For an archive, whose jobs are long closed. */
+  awardsOnly?: boolean;
 };
 
 /** Where to find the notices of a job that is new or has changed. */
@@ -24,9 +29,14 @@ export type Scan = {
   flaws: Flaws;
   unchanged: string[];
   changed: ChangedJob[];
+  /** Those that some trade wants, or whose job is stored. */
+  awards: FoundAward[];
   /** Of every row that a trade wants. */
   digest: string;
 };
+
+/** A part of a row's text would otherwise keep the whole row alive. */
+const detached = (text: string): string => Buffer.from(text).toString();
 
 function groupByJob(notices: Notice[], jobIds: Map<string, string>): Map<string, Notice[]> {
   const byJob = new Map<string, Notice[]>();
@@ -56,12 +66,13 @@ function fingerprintOf(
  */
 export function scan(
   sources: Sources,
-  {stored, rules}: ScanOrder,
+  {stored, rules, awardsOnly = false}: ScanOrder,
   onProgress: (rowCount: number) => void,
 ): Scan {
-  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: [], digest: ''};
+  const result: Scan = {rowCount: 0, flaws: {}, unchanged: [], changed: [], awards: [], digest: ''};
   const index = new RowIndex();
   const wanted = new Set<string>();
+  const awards = new Map<string, Omit<FoundAward, 'ofJob'> & {jobId: string}>();
   const {notices, skipped} = sources.searchReplies();
   // The feeds may spell an office differently. The extract has the last word on which job a notice is.
   const jobsOfApiNotices = new Map(notices.map(({id, jobId}) => [id, jobId]));
@@ -84,15 +95,22 @@ export function scan(
         return;
       }
       const id = sources.idPrefix + extract.jobIdOf(cells);
-      index.add(keyOfJob(id), {file, offset, length: bytes.length});
+      const place = {file, offset, length: bytes.length};
+      index.add(keyOfJob(id), place);
       if (notices.length > 0 && jobsOfApiNotices.has(extract.idOf(cells))) {
         jobsOfApiNotices.set(extract.idOf(cells), id);
       }
-      const isWanted =
-        stored.has(id) || (isStage(extract.kindOf(cells)) && isOnAnyList(extract.workOf(cells)));
-      if (isWanted) {
-        // The id would otherwise keep its whole row alive.
-        wanted.add(Buffer.from(id).toString());
+      const kind = extract.kindOf(cells);
+      if (kind === 'award' && (stored.has(id) || isOnAnyList(extract.workOf(cells)))) {
+        const noticeId = detached(extract.idOf(cells));
+        const fingerprint = hash('sha1', rules + hash('sha1', bytes), 'base64url');
+        awards.set(noticeId, {id: noticeId, jobId: detached(id), fingerprint, at: place});
+      }
+      if (awardsOnly) {
+        return;
+      }
+      if (stored.has(id) || (isStage(kind) && isOnAnyList(extract.workOf(cells)))) {
+        wanted.add(detached(id));
       }
       const badDeadline = extract.deadlineFlawOf(cells);
       if (badDeadline) {
@@ -100,6 +118,9 @@ export function scan(
       }
     }
 
+    if (awardsOnly) {
+      extract.requireAwardColumns();
+    }
     extract.eachRow(readRow);
     refuseIfMostlyFlawed(flaws, result.rowCount - rowsBefore);
     Object.entries(flaws).forEach(([flaw, rows]) => countFlaw(result.flaws, flaw, rows));
@@ -112,13 +133,27 @@ export function scan(
   }
   const noticesByJob = groupByJob(notices, jobsOfApiNotices);
   for (const [id, versions] of noticesByJob) {
-    if (stored.has(id) || versions.some(notice => isStage(notice.kind) && isOnAnyList(notice))) {
+    const isWanted = (notice: Notice): boolean => stored.has(id) || isOnAnyList(notice);
+    if (
+      !awardsOnly &&
+      (stored.has(id) || versions.some(one => isStage(one.kind) && isWanted(one)))
+    ) {
       wanted.add(id);
+    }
+    for (const at of versions.filter(one => one.award && !awards.has(one.id) && isWanted(one))) {
+      const fingerprint = hash('sha1', rules + JSON.stringify(at), 'base64url');
+      awards.set(at.id, {id: at.id, jobId: id, fingerprint, at});
     }
   }
 
   const whole = createHash('sha1').update(String(result.rowCount));
-  const rowsByKey = index.rowsOf([...wanted].map(keyOfJob));
+  const awarded = [...awards.values()];
+  const rowsByKey = index.rowsOf([...wanted, ...awarded.map(({jobId}) => jobId)].map(keyOfJob));
+  result.awards = awarded.map(({jobId, ...award}) => {
+    const rows = rowsByKey.get(keyOfJob(jobId)) ?? [];
+    const ofJob = [...rows.slice(0, MOST_ROWS_BESIDE_AN_AWARD), ...(noticesByJob.get(jobId) ?? [])];
+    return {...award, ofJob};
+  });
   for (const id of wanted) {
     const job = {id, rows: rowsByKey.get(keyOfJob(id)) ?? [], notices: noticesByJob.get(id) ?? []};
     const fingerprint = fingerprintOf(sources, rules, job.rows, job.notices);

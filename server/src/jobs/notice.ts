@@ -22,6 +22,8 @@ export type Notice = WorkClues &
     contacts: Contact[];
     /** null until the API has been asked. */
     attachmentUrls: string[] | null;
+    /** Only on an award notice. */
+    award?: {number: string; date: string; amount: string; awardee: string};
   };
 
 export type NoticeKind = Stage | 'award' | 'other';

@@ -13,7 +13,13 @@ import {
   type Env,
 } from './env';
 
-export type Flags = {live?: boolean; production?: boolean; notices?: string[]; now?: string};
+export type Flags = {
+  live?: boolean;
+  production?: boolean;
+  notices?: string[];
+  awards?: string[];
+  now?: string;
+};
 
 /** What every area needs. An area reads its own settings from `env`, with `readEnv`. */
 export type Settings = {
@@ -21,6 +27,8 @@ export type Settings = {
   production: boolean;
   source: 'samples' | 'files' | 'live';
   noticeFiles: string[];
+  /** Paths and addresses of yearly archives. */
+  awardSources: (string | URL)[];
   startAt: Date | undefined;
   host: string;
   port: number;
@@ -60,6 +68,18 @@ function readStart(now: string | undefined): Date | undefined {
   return now === undefined ? undefined : new Date(now);
 }
 
+function readAwardSource(source: string): string | URL {
+  if (source.trim() && !/^[a-z]+:\/\//i.test(source)) {
+    return resolve(source);
+  }
+  if (!/^https?:/i.test(source) || !URL.canParse(source)) {
+    throw new StartupError(
+      '--awards must be a file, or an address that starts with http or https.',
+    );
+  }
+  return new URL(source);
+}
+
 function checkProxies(proxies: string[]): string[] {
   const isAddress = (text: string) => /[.:]/.test(text) && ipaddr.isValid(text);
   const isRange = (text: string) => ipaddr.isValidCIDR(text) && !text.endsWith('/0');
@@ -97,6 +117,7 @@ export function readSettings(flags: Flags, env: Env): Settings {
     production: Boolean(flags.production),
     source: flags.production || flags.live ? 'live' : localSource,
     noticeFiles: noticeFiles.map(file => resolve(file)),
+    awardSources: (flags.awards ?? []).map(readAwardSource),
     startAt: readStart(flags.now),
     host: given.HOST,
     port: given.PORT,

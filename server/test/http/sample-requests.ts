@@ -16,7 +16,12 @@ const PARAMETERS = {
   environment: 'production',
 };
 
-const QUERIES = {'GET /bids': 'trade=roofing&radius=any', 'GET /geocode': 'zip=80202'};
+const QUERIES = {
+  'GET /awards': 'trade=roofing&radius=any',
+  'GET /bids/{noticeId}/awards': 'trade=roofing',
+  'GET /bids': 'trade=roofing&radius=any',
+  'GET /geocode': 'zip=80202',
+};
 
 /** The bodies to send to each route that takes one, filled with what belongs to somebody. */
 const BODIES = {

@@ -1,0 +1,86 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
+import {and, eq, gt} from 'drizzle-orm';
+import type {Db} from '../database/database';
+import {awardOf, lastPostings, oldestDayKept} from './award-store';
+import type {AwardPlace, AwardTerms} from './read-award';
+import {awardNotices, awardStates} from './tables';
+
+/** The embedded database holds up requests while it reads. */
+const ROWS_PER_TURN = 1000;
+
+type Row = typeof awardNotices.$inferSelect;
+
+/** An award ready to send. Its JSON stops where the distance goes. */
+export type AwardEntry = Pick<Row, 'id' | 'awardKey' | 'jobId' | 'postedAt' | 'awardedOn'> &
+  Pick<AwardPlace, 'popLat' | 'popLon' | 'popCountry'> & {
+    trades: string[];
+    hasPrice: boolean;
+    json: Buffer;
+  };
+
+/** Newest first. */
+export type TradeAwards = {entries: AwardEntry[]; lats: Float64Array; lons: Float64Array};
+
+/** The kept awards at one revision and on one day. */
+export type AwardIndex = {
+  sample: boolean;
+  revision: number;
+  oldestDay: string;
+  byNotice: Map<string, AwardEntry>;
+  byTrade: Record<Trade, TradeAwards>;
+};
+
+function entryOf(row: Row): AwardEntry {
+  const {id, awardKey, jobId, postedAt, awardedOn} = row;
+  const {popLat, popLon, popCountry} = JSON.parse(row.place) as AwardPlace;
+  const award: AwardTerms = awardOf(row);
+  return {
+    ...{id, awardKey, jobId, postedAt, awardedOn, popLat, popLon, popCountry},
+    trades: row.trades.split(','),
+    hasPrice: award.amountUsd !== null && !award.isCeiling,
+    json: Buffer.from(`${JSON.stringify(award).slice(0, -1)},"distanceMiles":`),
+  };
+}
+
+function byTradeOf(notices: Iterable<AwardEntry>, oldestDay: string): AwardIndex['byTrade'] {
+  const kept = lastPostings(notices).filter(({awardedOn}) => awardedOn >= oldestDay);
+  const lists = TRADES.map((trade): [Trade, TradeAwards] => {
+    const entries = kept.filter(({trades}) => trades.includes(trade));
+    const lats = Float64Array.from(entries, ({popLat}) => popLat ?? NaN);
+    const lons = Float64Array.from(entries, ({popLon}) => popLon ?? NaN);
+    return [trade, {entries, lats, lons}];
+  });
+  return Object.fromEntries(lists) as AwardIndex['byTrade'];
+}
+
+export function emptyAwardIndex(sample: boolean): AwardIndex {
+  return {sample, revision: 0, oldestDay: '', byNotice: new Map(), byTrade: byTradeOf([], '')};
+}
+
+/** Gives `known` back while it is current, and otherwise reads only what has changed. */
+export async function readAwardIndex(db: Db, known: AwardIndex, now: Date): Promise<AwardIndex> {
+  const {sample} = known;
+  const [state] = await db.select().from(awardStates).where(eq(awardStates.sample, sample));
+  const revision = state?.revision ?? 0;
+  const oldestDay = oldestDayKept(now);
+  if (revision === known.revision && oldestDay === known.oldestDay) {
+    return known;
+  }
+  // A database that was restored from a backup has gone back in time.
+  const since = revision < known.revision ? 0 : known.revision;
+  const byNotice = new Map(since === 0 ? [] : known.byNotice);
+  const isFresh = and(eq(awardNotices.sample, sample), gt(awardNotices.revision, since));
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const rows: Row[] = await db
+      .select()
+      .from(awardNotices)
+      .where(and(isFresh, gt(awardNotices.id, after)))
+      .orderBy(awardNotices.id)
+      .limit(ROWS_PER_TURN);
+    rows.forEach(row => byNotice.set(row.id, entryOf(row)));
+    after = rows[ROWS_PER_TURN - 1]?.id;
+    await letRequestsIn();
+  }
+  return {sample, revision, oldestDay, byNotice, byTrade: byTradeOf(byNotice.values(), oldestDay)};
+}

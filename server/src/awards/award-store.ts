@@ -1,0 +1,110 @@
+import type {Award} from '@bidfinder/core/api/awards';
+import {and, eq, lt, sql} from 'drizzle-orm';
+import {isAmong} from '../database/among';
+import type {Db} from '../database/database';
+import {findBids} from '../jobs/job-store';
+import {
+  isPlaced,
+  placeOrJobs,
+  type AwardPlace,
+  type AwardTerms,
+  type ReadAward,
+} from './read-award';
+import {awardNotices, awardStates} from './tables';
+
+const YEARS_KEPT = 5;
+
+export type AwardRow = ReadAward & {fingerprint: string};
+type StoredAward = Pick<
+  ReadAward,
+  'id' | 'awardKey' | 'postedAt' | 'awardedOn' | 'terms' | 'place'
+>;
+
+/** The first day, as YYYY-MM-DD, whose awards are still kept. */
+export function oldestDayKept(now: Date): string {
+  return `${now.getUTCFullYear() - YEARS_KEPT}${now.toISOString().slice(4, 10)}`;
+}
+
+export function awardOf({id, awardedOn, terms, place}: StoredAward): Award {
+  const {popCity, popState, popCountry, placedBy} = JSON.parse(place) as AwardPlace;
+  const where = {popCity, popState, popCountry, placedBy};
+  return {noticeId: id, ...(JSON.parse(terms) as AwardTerms), awardedOn, ...where};
+}
+
+/** One for each award, as it was last posted. The newest award comes first. */
+export function lastPostings<T extends Omit<StoredAward, 'terms' | 'place'>>(
+  notices: Iterable<T>,
+): T[] {
+  const byKey = new Map<string, T>();
+  for (const notice of notices) {
+    const known = byKey.get(notice.awardKey);
+    const lead = known ? notice.postedAt.getTime() - known.postedAt.getTime() : 1;
+    if (lead > 0 || (lead === 0 && notice.id > known!.id)) {
+      byKey.set(notice.awardKey, notice);
+    }
+  }
+  return [...byKey.values()].sort((a, b) =>
+    (a.awardedOn === b.awardedOn ? a.id < b.id : a.awardedOn > b.awardedOn) ? -1 : 1,
+  );
+}
+
+/** Who won a job, newest first. Several may have, and none until SAM.gov says so. */
+export async function awardsOfJob(db: Db, jobId: string): Promise<Award[]> {
+  const rows = await db.select().from(awardNotices).where(eq(awardNotices.jobId, jobId));
+  return lastPostings(rows).map(awardOf);
+}
+
+export async function storedFingerprints(db: Db, ids: string[]): Promise<Map<string, string>> {
+  const {id, fingerprint} = awardNotices;
+  const rows = await db.select({id, fingerprint}).from(awardNotices).where(isAmong(id, ids));
+  return new Map(rows.map(row => [row.id, row.fingerprint]));
+}
+
+async function withJobsPlaces(db: Db, rows: AwardRow[]): Promise<AwardRow[]> {
+  const bids = await findBids(
+    db,
+    rows.flatMap(row => (row.isPlaced ? [] : row.jobId)),
+  );
+  return rows.map(row => {
+    const bid = bids.get(row.jobId);
+    const place = bid && placeOrJobs(JSON.parse(row.place), bid);
+    return place ? {...row, place: JSON.stringify(place), isPlaced: isPlaced(place)} : row;
+  });
+}
+
+/** Adds or renews a batch, each notice once. A place that came from a job outlasts the job. */
+export async function saveAwards(db: Db, sample: boolean, rows: AwardRow[]): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  // One JSON parameter is several times quicker to build and to send than a parameter for each cell.
+  const batch = JSON.stringify(await withJobsPlaces(db, rows));
+  await db.transaction(async tx => {
+    const [state] = await tx
+      .insert(awardStates)
+      .values({sample, revision: 1})
+      .onConflictDoUpdate({
+        target: awardStates.sample,
+        set: {revision: sql`${awardStates.revision} + 1`},
+      })
+      .returning();
+    await tx.execute(sql`
+      insert into award_notices as known (id, award_key, job_id, fingerprint, posted_at, awarded_on,
+        trades, terms, place, is_placed, sample, revision)
+      select *, ${sample}::boolean, ${state!.revision}::integer
+      from json_to_recordset(${batch}::text::json) as fresh(id text, "awardKey" text, "jobId" text,
+        fingerprint text, "postedAt" timestamptz, "awardedOn" text, trades text, terms text,
+        place text, "isPlaced" boolean)
+      on conflict (id) do update set award_key = excluded.award_key, job_id = excluded.job_id,
+        fingerprint = excluded.fingerprint, posted_at = excluded.posted_at,
+        awarded_on = excluded.awarded_on, trades = excluded.trades, terms = excluded.terms,
+        place = case when known.is_placed > excluded.is_placed then known.place else excluded.place end,
+        is_placed = known.is_placed or excluded.is_placed, revision = excluded.revision`);
+  });
+}
+
+export async function pruneAwards(db: Db, sample: boolean, now: Date): Promise<void> {
+  await db
+    .delete(awardNotices)
+    .where(and(eq(awardNotices.sample, sample), lt(awardNotices.awardedOn, oldestDayKept(now))));
+}
