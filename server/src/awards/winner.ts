@@ -63,7 +63,8 @@ function withoutAddress(field: string): string {
   }
   const ending = FOREIGN_ENDING.exec(field);
   const hasTown = ending && (ending[1] !== 'USA' || legalFormEnds(field).length > 0);
-  const foreign = hasTown && (ending[1] === 'USA' || gazetteer().countries.has(ending[1]!)) ? ending : null;
+  const foreign =
+    hasTown && (ending[1] === 'USA' || gazetteer().countries.has(ending[1]!)) ? ending : null;
   const rest = field.slice(0, foreign?.index);
   return beforeStreet(rest) ?? (foreign ? beforeUnknownTown(rest) : rest);
 }

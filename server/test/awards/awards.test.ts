@@ -20,10 +20,24 @@ describe('the awards in a feed', () => {
     open,
     first,
     again: {...first, NoticeId: 'again', PostedDate: '2027-01-05 10:00:00', Award$: '$185,000.50'},
-    ofJob: awardRow({'Sol#': job['Sol#'], PostedDate: '2027-01-05', AwardDate: '2027-01-02', ...NO_PLACE}),
+    ofJob: awardRow({
+      'Sol#': job['Sol#'],
+      PostedDate: '2027-01-05',
+      AwardDate: '2027-01-02',
+      ...NO_PLACE,
+    }),
     ceiling: awardRow({AwardNumber: 'TEST0127D0001', AwardDate: '2026-11-01', Award$: '9000000'}),
-    orderA: awardRow({AwardNumber: 'TEST0122D0009', 'Sol#': 'TEST0126R0001', AwardDate: '2026-05-02'}),
-    orderB: awardRow({AwardNumber: 'TEST0122D0009', 'Sol#': 'TEST0126R0002', AwardDate: '2026-05-01', Award$: '0'}),
+    orderA: awardRow({
+      AwardNumber: 'TEST0122D0009',
+      'Sol#': 'TEST0126R0001',
+      AwardDate: '2026-05-02',
+    }),
+    orderB: awardRow({
+      AwardNumber: 'TEST0122D0009',
+      'Sol#': 'TEST0126R0002',
+      AwardDate: '2026-05-01',
+      Award$: '0',
+    }),
     old: awardRow({AwardDate: '2022-01-05'}),
     other: awardRow(OTHER_WORK),
   };
@@ -54,7 +68,8 @@ describe('the awards in a feed', () => {
   });
 
   test('name the winner of a job, and come nearest first beside another', async () => {
-    const of = async ({NoticeId}) => (await server.get(`/bids/${NoticeId}/awards?trade=roofing`)).body;
+    const of = async ({NoticeId}) =>
+      (await server.get(`/bids/${NoticeId}/awards?trade=roofing`)).body;
     const awarded = await of(job);
     assert.deepEqual([awarded.won.map(({amountUsd}) => amountUsd), awarded.total], [[184_000], 4]);
     const {won, similar} = await of(open);
@@ -73,7 +88,9 @@ test('an archive adds awards alone, can be repeated, and a cut or bad one loses 
   const statuses = [];
   const sam = await serveOnLoopback((request, reply) => {
     if (request.url === '/cut.csv') {
-      reply.writeHead(200, {'content-length': 1e6}).write(extractBytes([awardRow()]), () => reply.destroy());
+      reply
+        .writeHead(200, {'content-length': 1e6})
+        .write(extractBytes([awardRow()]), () => reply.destroy());
       return;
     }
     statuses.push(request.headers['if-none-match'] ? 304 : 200);
@@ -93,12 +110,17 @@ test('an archive adds awards alone, can be repeated, and a cut or bad one loses 
     storage = server.storage;
     try {
       await eventually(async () => !(await server.get('/health')).body.awardsLoading);
-      assert.deepEqual((await awardsOf(server)).map(({popCity}) => popCity), ['Pueblo', 'Lakewood']);
+      assert.deepEqual(
+        (await awardsOf(server)).map(({popCity}) => popCity),
+        ['Pueblo', 'Lakewood'],
+      );
       const {bids, stale} = (await server.get(ALL_ROOFING)).body;
       assert.deepEqual([bids.map(({noticeId}) => noticeId), stale], [[rows[0].NoticeId], false]);
       assert.match(
         (await server.get('/health')).body.awardsProblem ?? 'none',
-        awards === good ? /^none$/ : /cut\.csv .*cut off.* short\.csv .*cut off.* page\.csv .*web page/,
+        awards === good
+          ? /^none$/
+          : /cut\.csv .*cut off.* short\.csv .*cut off.* page\.csv .*web page/,
       );
     } finally {
       await server.close();
@@ -109,7 +131,10 @@ test('an archive adds awards alone, can be repeated, and a cut or bad one loses 
 
 test('real awards reach the right trades, and outlast the feed', NEEDS_SHARED_DATA, async () => {
   const starts = [
-    {flags: {notices: [sharedData('notices/extract-construction.csv')]}, now: '2026-04-25T12:00:00Z'},
+    {
+      flags: {notices: [sharedData('notices/extract-construction.csv')]},
+      now: '2026-04-25T12:00:00Z',
+    },
     {rows: [noticeRow()], now: '2027-04-25T12:00:00Z'},
   ];
   let storage;
@@ -123,7 +148,10 @@ test('real awards reach the right trades, and outlast the feed', NEEDS_SHARED_DA
     };
     try {
       const [roofs] = await near('roofing', 71301, /Oakdale/);
-      assert.deepEqual([roofs.amountUsd, roofs.winner, roofs.isCeiling], [11_859_000, 'Penns Contracting Inc', false]);
+      assert.deepEqual(
+        [roofs.amountUsd, roofs.winner, roofs.isCeiling],
+        [11_859_000, 'Penns Contracting Inc', false],
+      );
       assert.equal((await near('roofing', 22060, /Belvoir/))[0].isCeiling, true);
       assert.equal((await near('fencing', 78520, /Game Fence/)).length, 1);
       assert.deepEqual(await near('fencing', 54449, /Parking/), []);

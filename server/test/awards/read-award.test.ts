@@ -28,7 +28,10 @@ test("parts the winner's name from each form of address", () => {
 
 test('a winner is never more than the field held', () => {
   const piece = fc.constantFrom(...'ACME LLC CO 80401 USA Golden 12 ST , THE DEU'.split(' '));
-  const field = fc.oneof(fc.string(), fc.array(piece).map(words => words.join(' ')));
+  const field = fc.oneof(
+    fc.string(),
+    fc.array(piece).map(words => words.join(' ')),
+  );
   fc.assert(
     fc.property(field, text => (readWinner(text) ?? '').length <= text.length),
     {seed: 18, numRuns: 500},
@@ -46,7 +49,10 @@ test('tells a standing contract from an order under one and from a single job', 
       ...clues,
     });
   assert.equal(kind('TEST0126C0001'), 'single');
-  assert.equal(kind('TEST0126C0001', {title: 'Replace ceiling', description: 'The ceiling grid'}), 'single');
+  assert.equal(
+    kind('TEST0126C0001', {title: 'Replace ceiling', description: 'The ceiling grid'}),
+    'single',
+  );
   assert.equal(kind('TEST0126D0001'), 'standing');
   assert.equal(kind('TEST0127D0001', {awardedOn: '2026-11-01'}), 'standing');
   assert.equal(kind('TEST0125D0001', {title: 'Roofing IDIQ'}), 'standing');
