@@ -5,7 +5,7 @@ import {type Settings} from '../runtime/settings';
 const MEGABYTE = 1024 * 1024;
 
 /** Raise it when the same bytes would give other pages. Stored files are then fetched and read again. */
-export const READER_VERSION = 1;
+export const READER_VERSION = 2;
 
 export const MAX_UNPACKED_BYTES = 100 * MEGABYTE;
 export const MAX_TEXT_LENGTH = 10_000_000;

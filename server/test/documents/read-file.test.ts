@@ -34,7 +34,7 @@ test('a PDF keeps its pages, its line breaks and what was typed into its form', 
   assert.deepEqual(pages.map(textOfPage), [
     `${PROSE.trim()}\nSecond line`,
     '',
-    `${PROSE.trim()}\nCalendar days to complete: 120`,
+    `${PROSE.trim()}\n\n120`,
   ]);
   assert.deepEqual([pageCount, skippedPages], [3, 1]);
 });

@@ -7,6 +7,13 @@ export type Annotation = {
   fieldName?: string;
   alternativeText?: string;
   fieldValue?: string | string[] | null;
+  multiLine?: boolean;
+  /** 0 for left, 1 for centred and 2 for right. */
+  textAlignment?: number | null;
+  checkBox?: boolean;
+  exportValue?: string;
+  radioButton?: boolean;
+  buttonValue?: string | null;
   contentsObj?: {str: string};
 };
 

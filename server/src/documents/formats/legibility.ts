@@ -1,4 +1,5 @@
 import type {PageContent} from '../../text/pages';
+import {withPlainTicks} from './symbols';
 
 export type Legibility = 'legible' | 'blank' | 'garbled';
 
@@ -39,11 +40,7 @@ export function tidyText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, ' ');
 }
 
-export const tidyPage = ({lines, fields}: PageContent): PageContent => ({
-  lines: lines.map(line => ({...line, text: tidyText(line.text)})),
-  fields: fields.map(({label, value, box}) => ({
-    label: tidyText(label),
-    value: typeof value === 'string' ? tidyText(value) : value,
-    box,
-  })),
+export const tidyPage = (page: PageContent): PageContent => ({
+  ...page,
+  lines: page.lines.map(line => ({...line, text: withPlainTicks(tidyText(line.text))})),
 });

@@ -7,6 +7,7 @@ import {MAX_TEXT_LENGTH} from '../limits';
 import {toTextPages, type PagedText} from '../text-pages';
 import {Unreadable} from '../unreadable';
 import {judgePage, tidyPage} from './legibility';
+import {withoutRunningHeads} from './running-heads';
 
 export type FileToRead = {
   id: string;
@@ -37,7 +38,7 @@ async function extract({bytes, maxPages}: FileToRead): Promise<Extracted> {
   }
   const type = (await fileTypeFromBuffer(bytes))?.ext;
   if (type === 'pdf') {
-    const {readPdf} = await import('./pdf-text');
+    const {readPdf} = await import('./pdf/read-pdf');
     return {shownAs: 'pdf', ...(await readPdf(bytes, maxPages))};
   }
   if (type === 'docx') {
@@ -80,8 +81,8 @@ function interpret(file: FileToRead, {shownAs, pageCount, pages: raw}: Extracted
   if (!verdicts.includes('legible')) {
     return withoutText(verdicts.includes('garbled') ? 'garbled' : 'scanned');
   }
-  const pages = raw.map((page, index) =>
-    verdicts[index] === 'garbled' ? pageOfText('') : tidyPage(page),
+  const pages = withoutRunningHeads(
+    raw.map((page, index) => (verdicts[index] === 'garbled' ? pageOfText('') : tidyPage(page))),
   );
   return {
     state: 'ready',

@@ -1,0 +1,152 @@
+import {AnnotationMode, OPS, type PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  heightOf,
+  holdsMiddleOf,
+  isTickSized,
+  widthOf,
+  type Drawing,
+  type Rect,
+} from '../layout/shapes';
+import {createTypesetter, type Font, type Glyph, type Pen} from './glyphs';
+import {IDENTITY, moved, placed, times, type Matrix} from './matrix';
+import {addPath} from './paths';
+import {tickIn, type Picture} from './tick-pictures';
+
+type State = Pen & {line: Matrix; leading: number; fill: string; stroke: string};
+
+const WHITE = '#ffffff';
+const FILLS = new Set([OPS.fill, OPS.eoFill]);
+const PAINTS_NOTHING = OPS.endPath;
+
+/** Fonts and pictures arrive apart from the list that uses them. Those that pages share start with "g_". */
+const objectOf = <T>(page: PDFPageProxy, id: string): Promise<T | null> =>
+  new Promise(resolve => (id.startsWith('g_') ? page.commonObjs : page.objs).get(id, resolve));
+
+/**
+ * The words, lines and tick boxes that a page paints, and the share of it that pictures cover. pdf.js's own text
+ * has no lines or boxes, and no place for single words, so this follows the page's list of operators.
+ */
+export async function drawingOf(page: PDFPageProxy): Promise<Drawing & {pictured: number}> {
+  const {fnArray, argsArray} = await page.getOperatorList({annotationMode: AnnotationMode.DISABLE});
+  const {transform, width, height} = page.getViewport({scale: 1});
+  const {words, show} = createTypesetter();
+  const drawing: Drawing = {words, rules: [], marks: [], ticks: []};
+  const pictures: {rect: Rect; picture: string | Picture}[] = [];
+  const saved: State[] = [];
+  let pictured = 0;
+  let state: State = {
+    page: transform as Matrix,
+    text: IDENTITY,
+    line: IDENTITY,
+    font: {},
+    size: 0,
+    charSpacing: 0,
+    wordSpacing: 0,
+    stretch: 1,
+    rise: 0,
+    leading: 0,
+    fill: '',
+    stroke: '',
+  };
+  const startLine = (line: Matrix): void => {
+    state.text = state.line = line;
+  };
+  const addPicture = (picture?: string | Picture): void => {
+    const rect = placed(state.page, 0, 0, 1, 1);
+    pictured += (widthOf(rect) * heightOf(rect)) / (width * height);
+    if (picture && isTickSized(rect)) {
+      pictures.push({rect, picture});
+    }
+  };
+
+  for (let index = 0; index < fnArray.length; index++) {
+    const args = argsArray[index];
+    switch (fnArray[index]) {
+      case OPS.showText:
+        show(args[0] as (Glyph | number)[], state);
+        break;
+      case OPS.save:
+        saved.push({...state});
+        break;
+      case OPS.paintFormXObjectBegin:
+        saved.push({...state});
+        state.page = times(state.page, args[0] ?? IDENTITY);
+        break;
+      case OPS.restore:
+      case OPS.paintFormXObjectEnd:
+        state = saved.pop() ?? state;
+        break;
+      case OPS.transform:
+        state.page = times(state.page, args);
+        // pdf.js leaves out a large picture, which it was told not to decode, but still moves to its place.
+        if (fnArray[index + 1] === OPS.restore) {
+          addPicture();
+        }
+        break;
+      case OPS.beginText:
+        startLine(IDENTITY);
+        break;
+      case OPS.setTextMatrix:
+        startLine(times(IDENTITY, args[0]));
+        break;
+      case OPS.setLeadingMoveText:
+        state.leading = -args[1];
+        startLine(moved(state.line, args[0], args[1]));
+        break;
+      case OPS.moveText:
+        startLine(moved(state.line, args[0], args[1]));
+        break;
+      case OPS.nextLine:
+        startLine(moved(state.line, 0, -state.leading));
+        break;
+      case OPS.setLeading:
+        state.leading = args[0];
+        break;
+      case OPS.setFont:
+        state.font = (await objectOf<Font>(page, args[0])) ?? {};
+        state.size = args[1];
+        break;
+      case OPS.setCharSpacing:
+        state.charSpacing = args[0];
+        break;
+      case OPS.setWordSpacing:
+        state.wordSpacing = args[0];
+        break;
+      case OPS.setHScale:
+        state.stretch = args[0] / 100;
+        break;
+      case OPS.setTextRise:
+        state.rise = args[0];
+        break;
+      case OPS.setFillRGBColor:
+        state.fill = args[0];
+        break;
+      case OPS.setStrokeRGBColor:
+        state.stroke = args[0];
+        break;
+      case OPS.constructPath: {
+        const paint = FILLS.has(args[0]) ? 'fill' : 'stroke';
+        if (args[0] !== PAINTS_NOTHING && state[paint] !== WHITE && args[1][0]) {
+          addPath(drawing, args[1][0], state.page, paint);
+        }
+        break;
+      }
+      case OPS.paintImageXObject:
+      case OPS.paintInlineImageXObject:
+        addPicture(args[0]);
+        break;
+      case OPS.paintImageMaskXObject:
+        addPicture(args[0].data);
+        break;
+    }
+  }
+
+  for (const {rect, picture} of pictures) {
+    const decoded = typeof picture === 'string' ? await objectOf<Picture>(page, picture) : picture;
+    const ticked = decoded && tickIn(decoded);
+    drawing.ticks.push(...(ticked === null ? [] : [{...rect, ticked}]));
+  }
+  const sheet = {left: 0, top: 0, right: width, bottom: height};
+  const shown = words.filter(word => holdsMiddleOf(sheet, word) && heightOf(word) > 0);
+  return {...drawing, words: shown, pictured};
+}

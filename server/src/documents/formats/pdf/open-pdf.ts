@@ -1,0 +1,39 @@
+import {fileURLToPath} from 'node:url';
+import {getDocument, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {Unreadable} from '../../unreadable';
+
+type Options = Partial<
+  Exclude<
+    Parameters<typeof getDocument>[0],
+    string | URL | ArrayBuffer | ArrayBufferView | undefined
+  >
+>;
+
+const pdfjsFolder = (name: string): string =>
+  `${fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')))}/`;
+
+/** Opens a PDF for the time that `use` takes. */
+export async function withPdf<T>(
+  bytes: Uint8Array,
+  options: Options,
+  use: (pdf: PDFDocumentProxy) => Promise<T>,
+): Promise<T> {
+  const loading = getDocument({
+    data: new Uint8Array(bytes),
+    isEvalSupported: false,
+    verbosity: 0,
+    cMapUrl: pdfjsFolder('cmaps'),
+    standardFontDataUrl: pdfjsFolder('standard_fonts'),
+    wasmUrl: pdfjsFolder('wasm'),
+    ...options,
+  });
+  try {
+    return await use(
+      await loading.promise.catch((error: Error) => {
+        throw new Unreadable(error.name === 'PasswordException' ? 'locked' : 'garbled');
+      }),
+    );
+  } finally {
+    await loading.destroy();
+  }
+}
