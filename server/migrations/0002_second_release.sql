@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."moments" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "award_archives" (
 	"id" text PRIMARY KEY NOT NULL,
 	"rules" text NOT NULL,
@@ -28,7 +29,18 @@ CREATE TABLE "award_states" (
 ALTER TABLE "coach_exchanges" ADD COLUMN "outcome" text DEFAULT 'answered' NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "choices" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "subject" text;--> statement-breakpoint
+ALTER TABLE "job_events" ADD COLUMN "added_urls" jsonb;--> statement-breakpoint
+ALTER TABLE "job_events" ADD COLUMN "published" bigint;--> statement-breakpoint
+ALTER TABLE "job_events" ADD COLUMN "is_told" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "other_trades" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "certifications" text[];--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "watching_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "email_updates" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "digest_sent_on" date;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "digest_failures" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "sam_active_on" date;--> statement-breakpoint
+ALTER TABLE "saved_bids" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
+ALTER TABLE "scorecards" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
 CREATE INDEX "award_notices_job_id_index" ON "award_notices" USING btree ("job_id");--> statement-breakpoint
-CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");
+CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "job_events_untold_index" ON "job_events" USING btree ("published") WHERE is_news and not is_told;

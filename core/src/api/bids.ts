@@ -104,13 +104,21 @@ export const Amendment = Type.Object({
   postedAt: Timestamp,
   changes: Type.Array(
     Type.Object({
-      what: OneOf(['deadline', 'stage', 'setAside', 'documents', 'description', 'cancelled']),
+      what: OneOf([
+        'deadline',
+        'stage',
+        'setAside',
+        'siteVisit',
+        'documents',
+        'description',
+        'cancelled',
+      ]),
       from: Text,
       to: Text,
     }),
     {
       description:
-        'A deadline is an instant ending in Z or as written; a stage or set-aside, its code; documents, a count.',
+        'A deadline is an instant ending in Z or as written; a stage or set-aside, its code; documents, a count; a site visit, `none` or its day and any hour as written.',
     },
   ),
 });

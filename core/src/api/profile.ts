@@ -4,7 +4,7 @@ import {MAX_CREW_SIZE, MAX_RADIUS_MILES, MAX_TRADES} from '../profile/limits';
 import {MAX_EMAIL_LENGTH} from '../profile/sign-in';
 import {TRADES} from '../profile/trades';
 import {MAX_USD} from '../units/money';
-import {Nullable, OneOf, Timestamp, Uuid} from './schema';
+import {Day, Nullable, OneOf, Timestamp, Uuid} from './schema';
 
 export const ZipText = Type.String({maxLength: 32});
 
@@ -34,6 +34,8 @@ export const Profile = Type.Object({
   crewSize: Nullable(Type.Integer()),
   bondingCapacityUsd: Nullable(Type.Integer()),
   radiusMiles: Nullable(Type.Integer({description: 'null means any distance'})),
+  emailUpdates: Type.Boolean({description: 'A daily digest is wanted. It needs `email` too.'}),
+  samActiveOn: Nullable(Day),
   premium: Type.Boolean(),
   role: OneOf(['contractor', 'adviser']),
   createdAt: Timestamp,
@@ -49,6 +51,13 @@ export const ProfileChange = Type.Partial(
     crewSize: Nullable(Type.Integer({minimum: 0, maximum: MAX_CREW_SIZE})),
     bondingCapacityUsd: Nullable(Type.Integer({minimum: 0, maximum: MAX_USD})),
     radiusMiles: Nullable(Type.Integer({minimum: 1, maximum: MAX_RADIUS_MILES})),
+    emailUpdates: Type.Boolean(),
+    samActiveOn: Nullable(
+      Type.String({
+        pattern: '^20[0-9]{2}-[0-9]{2}-[0-9]{2}$',
+        description: 'YYYY-MM-DD: when the SAM registration became active or was last renewed',
+      }),
+    ),
   }),
 );
 export type ProfileChange = Static<typeof ProfileChange>;

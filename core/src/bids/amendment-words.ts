@@ -1,7 +1,9 @@
 import type {Amendment} from '../api/bids';
+import {dayInWords} from '../units/time';
 import {describeDeadline} from './deadline';
 import {describeSetAside} from './set-asides';
 import {STAGE_WORDS, STAGES} from './stages';
+import {NO_VISIT, readVisit} from './visit-change';
 
 type Change = Amendment['changes'][number];
 
@@ -12,11 +14,18 @@ function describeDue(due: string, zone: string): string {
   );
 }
 
-function describeChange({what, from, to}: Change, zone: string): string {
+function describeVisit(visit: string): string {
+  const {day, time} = readVisit(visit);
+  return time ? `${dayInWords(day)}, ${time}` : dayInWords(day);
+}
+
+export function describeChange({what, from, to}: Change, zone: string): string {
   switch (what) {
     case 'deadline':
       if (to === null) {
-        return 'It gives no deadline.';
+        return from === null
+          ? 'It gives no deadline.'
+          : `The deadline of ${describeDue(from, zone)} was taken off.`;
       }
       return from === null
         ? `The deadline was set to ${describeDue(to, zone)}.`
@@ -30,9 +39,16 @@ function describeChange({what, from, to}: Change, zone: string): string {
           : 'The kind of notice changed.';
     }
     case 'setAside': {
-      const setAside = describeSetAside(to);
-      return setAside ? `The set-aside became "${setAside.label}".` : 'It names no set-aside.';
+      const [was, is] = [from, to].map(code => describeSetAside(code)?.label);
+      return `The set-aside changed from ${was ? `"${was}"` : 'none'} to ${is ? `"${is}"` : 'none'}.`;
     }
+    case 'siteVisit':
+      if (to === null || to === NO_VISIT) {
+        return `The site visit${from ? ` of ${describeVisit(from)}` : ''} was called off.`;
+      }
+      return from === null || from === NO_VISIT
+        ? `A site visit was set for ${describeVisit(to)}.`
+        : `The site visit moved from ${describeVisit(from)} to ${describeVisit(to)}.`;
     case 'documents':
       return from === to
         ? 'Attachments were replaced.'

@@ -36,6 +36,8 @@ function fillBlanks(linked: ProfileRow, anonymous: ProfileRow): Partial<ProfileR
     ...{zip, lat, lon, city, state, timeZone, radiusMiles},
     ...tradeColumns(tradesOfRow(linked.trade ? linked : anonymous)),
     certifications: linked.certifications ?? anonymous.certifications,
+    emailUpdates: linked.emailUpdates || anonymous.emailUpdates,
+    samActiveOn: [linked.samActiveOn, anonymous.samActiveOn].filter(Boolean).sort().at(-1) ?? null,
     crewSize: linked.crewSize ?? anonymous.crewSize,
     bondingCapacityUsd: linked.bondingCapacityUsd ?? anonymous.bondingCapacityUsd,
   };

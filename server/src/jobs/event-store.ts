@@ -1,18 +1,33 @@
 import type {Amendment} from '@bidfinder/core/api/bids';
-import {eq, max, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, isNull, max, ne, not, or, sql} from 'drizzle-orm';
+import {THIS_MOMENT} from '../database/columns';
 import type {Db} from '../database/database';
 import type {JobEvent, LastLoad} from './events';
 import {readFeedState} from './feed-state';
 import {jobEvents, jobs} from './tables';
 
-/** Call it in the transaction that stores the jobs. An event that is there already is left alone. */
+/** Call it in the transaction that stores the jobs. A version that the feed dropped and brought back is news again. */
 export async function recordEvents(tx: Db, events: JobEvent[]): Promise<void> {
   await tx.execute(sql`
-    insert into job_events (job_id, key, notice_id, kind, what, "from", "to", posted_at, recorded_at, is_news)
+    insert into job_events (job_id, key, notice_id, kind, what, "from", "to", posted_at, recorded_at, is_news, added_urls)
     select * from json_to_recordset(${JSON.stringify(events)}::text::json) as event(
       "jobId" text, key text, "noticeId" text, kind text, what text, "from" text, "to" text,
-      "postedAt" timestamptz, "recordedAt" timestamptz, "isNews" boolean)
-    on conflict do nothing`);
+      "postedAt" timestamptz, "recordedAt" timestamptz, "isNews" boolean, "addedUrls" jsonb)
+    on conflict (job_id, key) do update set
+      id = excluded.id, notice_id = excluded.notice_id, "from" = excluded."from", "to" = excluded."to",
+      posted_at = excluded.recorded_at, recorded_at = excluded.recorded_at, added_urls = excluded.added_urls,
+      is_news = true, published = null, is_told = false
+    where excluded.is_news`);
+}
+
+export const IS_UNTOLD = sql`(${jobEvents.isNews} and not ${jobEvents.isTold})`;
+
+/** Call it in the transaction that publishes the list. Until then nobody hears of a load's events. */
+export async function publishEvents(tx: Db): Promise<void> {
+  await tx
+    .update(jobEvents)
+    .set({published: sql`(select ${THIS_MOMENT})`})
+    .where(and(IS_UNTOLD, isNull(jobEvents.published)));
 }
 
 /** null before the first whole load, and for the samples, which are never news. */
@@ -28,11 +43,18 @@ export async function readLastLoad(
   if (state.rules === rules) {
     return {knownUpTo: null};
   }
+  const {isNews, published, postedAt, recordedAt} = jobEvents;
   const [newest] = await db
-    .select({postedAt: max(jobEvents.postedAt)})
+    .select({postedAt: max(postedAt)})
     .from(jobEvents)
     .innerJoin(jobs, eq(jobs.id, jobEvents.jobId))
-    .where(eq(jobs.sample, false));
+    .where(
+      and(
+        eq(jobs.sample, false),
+        // An edit bears our own time, and a load that was cut short must not move the mark for its second try.
+        or(not(isNews), and(isNotNull(published), ne(postedAt, recordedAt))),
+      ),
+    );
   return {knownUpTo: newest?.postedAt ?? state.updatedAt};
 }
 

@@ -1,44 +1,20 @@
-import type {Amendment, Bid} from '@bidfinder/core/api/bids';
+import type {Bid} from '@bidfinder/core/api/bids';
 import {newsTimesOf} from '@bidfinder/core/bids/news';
 import {saysCancelled} from './cancellation';
-import {readDeadline} from './dates';
+import {changesBetween, netChanges, type Change} from './changes';
 import {isStage, type Notice} from './notice';
 import type {jobEvents} from './tables';
-import {postedAt, setAsideOf, toldVersions} from './versions';
+import {postedAt, toldVersions} from './versions';
 
-export type JobEvent = Omit<typeof jobEvents.$inferSelect, 'id'>;
+export type JobEvent = Omit<typeof jobEvents.$inferInsert, 'id' | 'published' | 'isTold'> &
+  Pick<typeof jobEvents.$inferSelect, 'what' | 'from' | 'to'>;
 
 /** The load before this one. `knownUpTo` is set when it ran under other rules, and is the newest posting that it saw. */
 export type LastLoad = {knownUpTo: Date | null};
 
-type Change = Amendment['changes'][number];
-type Happening = Pick<JobEvent, 'kind' | 'what' | 'from' | 'to'> & {notice: Notice};
+type Happening = Pick<JobEvent, 'kind' | 'what' | 'from' | 'to' | 'addedUrls'> & {notice: Notice};
 
 const NO_DETAIL = {what: null, from: null, to: null};
-
-function deadlineText(notice: Notice): string | null {
-  const deadline = readDeadline(notice.deadline);
-  return deadline && (deadline.deadlineAsWritten ?? deadline.deadlineAt);
-}
-
-function changesOf(notice: Notice, earlier: Notice[]): Change[] {
-  const before = earlier.at(-1)!;
-  const changes: Change[] = [
-    {what: 'deadline' as const, from: deadlineText(before), to: deadlineText(notice)},
-    {what: 'stage' as const, from: before.kind, to: notice.kind},
-    {what: 'setAside' as const, from: setAsideOf(before), to: setAsideOf(notice)},
-  ].filter(({from, to}) => from !== to);
-  const links = notice.attachmentUrls;
-  const oldLinks = earlier.findLast(version => version.attachmentUrls)?.attachmentUrls;
-  if (links && oldLinks && links.toSorted().join() !== oldLinks.toSorted().join()) {
-    changes.push({what: 'documents', from: String(oldLinks.length), to: String(links.length)});
-  }
-  const oldText = earlier.findLast(version => version.description)?.description ?? '';
-  if (notice.description && notice.description !== oldText) {
-    changes.push({what: 'description', from: null, to: null});
-  }
-  return changes;
-}
 
 /** A version that differs in nothing that we can see is still a change, with no `what`. */
 function happeningsOf(notice: Notice, earlier: Notice[]): Happening[] {
@@ -46,7 +22,7 @@ function happeningsOf(notice: Notice, earlier: Notice[]): Happening[] {
   if (saysCancelled(notice) && !(before && saysCancelled(before))) {
     return [{notice, kind: 'cancelled', ...NO_DETAIL}];
   }
-  const changes = before ? changesOf(notice, earlier) : [];
+  const changes = before ? changesBetween(earlier, [notice]) : [];
   const details = before && changes.length === 0 ? [NO_DETAIL] : changes;
   return details.map(detail => ({notice, kind: 'changed', ...detail}));
 }
@@ -66,20 +42,16 @@ function historyOf(notices: Notice[]): Happening[] {
 const keyOf = ({notice, kind, what}: Happening): string =>
   kind === 'appeared' || kind === 'awarded' ? kind : `${notice.id} ${what ?? kind}`;
 
-/** The feed edited the newest version under its old id, or withdrew it. The API's copy has no text to compare. */
-function editsOf(stored: Notice[], notices: Notice[]): Happening[] {
-  const [was, notice] = [stored, notices].map(all => all.findLast(({kind}) => isStage(kind)));
-  if (!was || !notice || !stored.some(({id}) => id === notice.id)) {
-    return [];
-  }
-  return changesOf(notice, [was])
-    .filter(({what}) => what !== 'description' || was.description !== '')
-    .map(change => ({notice, kind: 'changed', ...change}));
+/** The steps of a change, if they lead all the way from its old value to its new one. */
+function stepsOf({what, from, to}: Change, happenings: Happening[]): Happening[] {
+  const steps = happenings.filter(happening => happening.what === what);
+  return steps[0]?.from === from && steps.at(-1)?.to === to ? steps : [];
 }
 
 /**
  * The events that took a job from its stored notices to these. Both are read under today's rules, so new rules
  * alone make none. What came with a first load, with the job itself or behind a newer version is old news.
+ * For each thing that changed, the news leads from its stored value to its new one.
  */
 export function eventsBetween(
   stored: Notice[],
@@ -87,21 +59,25 @@ export function eventsBetween(
   {lastLoad, now}: {lastLoad: LastLoad | null; now: Date},
 ): JobEvent[] {
   const known = new Set(historyOf(stored).map(keyOf));
-  const edits = editsOf(stored, notices);
-  const isEdit = ({notice, what}: Happening): boolean =>
-    edits.some(edit => edit.notice === notice && edit.what === what);
+  const happenings = historyOf(notices).filter(happening => !known.has(keyOf(happening)));
   const newestStored = toldVersions(stored).at(-1);
   const firstOfNews = notices.findIndex(({id}) => id === newestStored?.id);
+  const storedCopyOf = (notice: Notice) => stored.find(({id}) => id === notice.id);
   // Only a version that is new, or newly filled in by the other feed, can bring a change.
-  const isFresh = (notice: Notice): boolean =>
+  const isFresh = ({notice}: Happening): boolean =>
+    stored.length > 0 &&
     notices.indexOf(notice) >= firstOfNews &&
-    JSON.stringify(notice) !== JSON.stringify(stored.find(({id}) => id === notice.id));
+    JSON.stringify(notice) !== JSON.stringify(storedCopyOf(notice));
+  const fresh = happenings.filter(isFresh);
+  const isCancelling = fresh.some(({kind}) => kind === 'cancelled');
+  const changes = isCancelling ? [] : netChanges(stored, notices, now);
+  const steps = changes.flatMap(change => stepsOf(change, fresh));
 
-  function isNews({kind, notice}: Happening): boolean {
-    if (kind === 'appeared') {
-      return lastLoad !== null && postedAt(notice) > (lastLoad.knownUpTo ?? new Date(0));
+  function isNews(happening: Happening): boolean {
+    if (happening.kind === 'appeared') {
+      return lastLoad !== null && postedAt(happening.notice) > (lastLoad.knownUpTo ?? new Date(0));
     }
-    return stored.length > 0 && isFresh(notice);
+    return (happening.what ? steps : fresh).includes(happening);
   }
 
   function toEvent(happening: Happening, key: string, at: Date, news: boolean): JobEvent {
@@ -110,13 +86,21 @@ export function eventsBetween(
     return {jobId: notice.jobId, key, noticeId: notice.id, ...detail, ...when, isNews: news};
   }
 
+  // What no new version explains: an edit under an old id, a withdrawn version, or a visit read from the text.
+  const newest = notices.findLast(({kind}) => isStage(kind))!;
+  const edits = changes
+    .filter(({what}) => !steps.some(step => step.what === what))
+    .map((change): Happening => ({notice: newest, kind: 'changed', ...change}));
+  const editedAt = storedCopyOf(newest)?.feed === newest.feed ? now : postedAt(newest);
+  const editKeys = edits.map(keyOf);
+
   return [
-    ...historyOf(notices)
-      .filter(happening => !known.has(keyOf(happening)) && !isEdit(happening))
+    ...happenings
+      .filter(happening => !editKeys.includes(keyOf(happening)))
       .map(happening =>
         toEvent(happening, keyOf(happening), postedAt(happening.notice), isNews(happening)),
       ),
-    ...edits.map(edit => toEvent(edit, `${keyOf(edit)} ${now.getTime()}`, now, true)),
+    ...edits.map(edit => toEvent(edit, `${keyOf(edit)} ${now.getTime()}`, editedAt, true)),
   ];
 }
 

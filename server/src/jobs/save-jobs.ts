@@ -1,7 +1,7 @@
 import {sql, type SQL} from 'drizzle-orm';
 import {isAmong} from '../database/among';
 import type {Db} from '../database/database';
-import {recordEvents} from './event-store';
+import {publishEvents, recordEvents} from './event-store';
 import type {JobEvent} from './events';
 import {nextRevision, saveFeedState, type FeedStateChange} from './feed-state';
 import {jobEvents, jobs, noticeIds} from './tables';
@@ -102,6 +102,7 @@ export async function publish(
       select id, sample, ${revision}, fingerprint, card, matches, document_value from jobs
       where sample = ${sample} and status = 'active' and left_feed_at is null
         and not exists (select from listings where job_id = jobs.id)`);
+    await publishEvents(tx);
     await saveFeedState(tx, sample, state);
   });
 }

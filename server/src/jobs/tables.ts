@@ -1,4 +1,5 @@
 import type {Amendment, Job} from '@bidfinder/core/api/bids';
+import {sql} from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -9,7 +10,7 @@ import {
   text,
   unique,
 } from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns';
+import {instant, moment} from '../database/columns';
 import {ownerColumn} from '../profiles/tables';
 import type {DocumentValue} from './card-value';
 
@@ -51,7 +52,7 @@ export const noticeIds = pgTable(
   table => [index().on(table.jobId)],
 );
 
-/** What has happened to a job. Rows are only added. */
+/** What has happened to a job. It is also the queue from which updates are made. */
 export const jobEvents = pgTable(
   'job_events',
   {
@@ -70,8 +71,19 @@ export const jobEvents = pgTable(
     recordedAt: instant().notNull(),
     /** false for what came with a first load, an upgrade or the job itself. */
     isNews: boolean().notNull(),
+    /** For news of documents, the links that it brought. */
+    addedUrls: jsonb().$type<string[]>(),
+    /** For news, when the list first showed it. Neither ids nor clocks give that order. */
+    published: moment(),
+    /** Set once news has been taken up for updates. */
+    isTold: boolean().notNull().default(false),
   },
-  table => [unique().on(table.jobId, table.key)],
+  table => [
+    unique().on(table.jobId, table.key),
+    index('job_events_untold_index')
+      .on(table.published)
+      .where(sql`is_news and not is_told`),
+  ],
 );
 
 /** The open list. Jobs are written in batches, and copied here in one transaction when a load is whole. */

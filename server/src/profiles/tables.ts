@@ -1,8 +1,17 @@
 import {DEFAULT_RADIUS_MILES} from '@bidfinder/core/places/distance';
 import type {Certification} from '@bidfinder/core/profile/certifications';
 import type {Trade} from '@bidfinder/core/profile/trades';
-import {doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {instant, momentOfInsert} from '../database/columns';
 
 export const profiles = pgTable('profiles', {
   id: uuid().primaryKey().defaultRandom(),
@@ -23,6 +32,15 @@ export const profiles = pgTable('profiles', {
   crewSize: integer(),
   bondingCapacityUsd: integer(),
   radiusMiles: integer().default(DEFAULT_RADIUS_MILES),
+  /** When the trades, place, radius or certifications last changed. A job that was listed by then is no news. */
+  watchingSince: momentOfInsert(),
+  /** A wish only: mail also needs `email`. */
+  emailUpdates: boolean().notNull().default(false),
+  /** The local day on which the last digest went. */
+  digestSentOn: date(),
+  /** Failed tries since then. */
+  digestFailures: integer().notNull().default(0),
+  samActiveOn: date(),
   createdAt: instant().notNull(),
 });
 

@@ -34,6 +34,8 @@ export type Settings = {
   port: number;
   dataDir: string;
   databaseUrl: string | undefined;
+  /** With no closing slash. */
+  publicUrl: string | undefined;
   adviserEmails: string[];
   rateLimits: boolean;
   trustedProxies: string[];
@@ -89,6 +91,17 @@ function checkProxies(proxies: string[]): string[] {
   return proxies;
 }
 
+function checkPublicUrl({href, origin, pathname}: URL): string {
+  if (href !== origin + pathname) {
+    throw new StartupError('PUBLIC_URL must be a plain address, such as https://bids.example.com.');
+  }
+  return href.replace(/\/+$/, '');
+}
+
+/** Mail and calendars need an address to link to. Local mode falls back on the one that it listens at. */
+export const hasPublicUrl = ({production, publicUrl}: Settings): boolean =>
+  !production || publicUrl !== undefined;
+
 export function readSettings(flags: Flags, env: Env): Settings {
   const noticeFiles = flags.notices ?? [];
   if (flags.production) {
@@ -102,6 +115,7 @@ export function readSettings(flags: Flags, env: Env): Settings {
     PORT: wholeSetting(4700),
     DATA_DIR: Type.String({default: '.data'}),
     DATABASE_URL: urlSetting(['postgres', 'postgresql']),
+    PUBLIC_URL: urlSetting(),
     ADVISER_EMAILS: listSetting,
     RATE_LIMITS: textSetting,
     TRUSTED_PROXIES: listSetting,
@@ -123,6 +137,7 @@ export function readSettings(flags: Flags, env: Env): Settings {
     port: given.PORT,
     dataDir: resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
+    publicUrl: given.PUBLIC_URL && checkPublicUrl(new URL(given.PUBLIC_URL)),
     adviserEmails: given.ADVISER_EMAILS.map(email => email.toLowerCase()),
     rateLimits: given.RATE_LIMITS !== 'off',
     trustedProxies: checkProxies(given.TRUSTED_PROXIES),

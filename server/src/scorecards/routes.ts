@@ -17,7 +17,7 @@ const LIMIT: RowLimit = {most: 2000, of: 'Scorecards'};
 const isOwn = (profileId: string, id?: string): SQL | undefined =>
   and(eq(scorecards.profileId, profileId), id ? eq(scorecards.id, id) : undefined);
 
-const toScorecard = (row: typeof scorecards.$inferSelect): Scorecard => ({
+const toScorecard = (row: Omit<typeof scorecards.$inferSelect, 'keptSince'>): Scorecard => ({
   ...row,
   ...judge(row),
   createdAt: row.createdAt.toISOString(),

@@ -1,5 +1,5 @@
 import {boolean, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
-import {instant} from '../database/columns';
+import {instant, momentOfInsert} from '../database/columns';
 import {ownedJob} from '../jobs/tables';
 
 export const scorecards = pgTable(
@@ -15,6 +15,7 @@ export const scorecards = pgTable(
     bonding: boolean().notNull(),
     timeline: boolean().notNull(),
     createdAt: instant().notNull(),
+    keptSince: momentOfInsert(),
   },
   table => [primaryKey({columns: [table.profileId, table.id]}), index().on(table.jobId)],
 );

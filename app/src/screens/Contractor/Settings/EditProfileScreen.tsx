@@ -25,7 +25,7 @@ import type {ScreenProps} from '../../../types/routes';
 import {showSuccess} from '../../../utils/toasts';
 
 type Typed = Record<keyof typeof profileFields, string>;
-type Details = Required<Omit<ProfileChange, 'radiusMiles' | 'trades' | 'certifications'>>;
+type Details = Required<Pick<ProfileChange, 'trade' | 'zip' | 'crewSize' | 'bondingCapacityUsd'>>;
 
 const RULES = object(profileFields);
 
