@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, test} from 'node:test';
-import {startFakeModel} from '../server/test/support/fake-model';
+import {DAY_MS} from '../core/src/units/time';
+import {startFakeModel, streamTo} from '../server/test/support/fake-model';
+import {eventually} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
 import {
   ask,
@@ -149,7 +151,7 @@ describe('the Coach with a model', needsChromium(), () => {
     assert.equal(model.requests.length, 1);
   });
 
-  test('a failure keeps the draft through a force-quit, and a lost reply counts once', async () => {
+  test('a failure keeps the draft through a force-quit, and a lost reply is found and counts once', async () => {
     const {page, contractor} = await openCoach(server);
     await contractor.post('/coach/consent', {granted: true});
     model.fail();
@@ -163,12 +165,56 @@ describe('the Coach with a model', needsChromium(), () => {
     model.reset();
     await page.route('**/coach', route => route.fetch().then(() => route.abort()), {times: 1});
     await tap(page, 'Send');
-    await sees(page, 'Coach unavailable, try again');
-    await tap(page, 'Send');
     await sees(page, '4 of 5 free questions left today');
     await sees(page, REMINDER);
+    await seesNo(page, 'Coach unavailable');
+    assert.equal(await box(page).inputValue(), '');
     assert.equal(await shown(page, REMINDER).count(), 1);
     assert.equal(model.requests.length, 1);
+  });
+
+  test('an answer shows as it is written, as lists and bold, and a long one opens at its start', async () => {
+    const {page, contractor} = await openCoach(server);
+    await contractor.post('/coach/consent', {granted: true});
+    await ask(page, 'what is a set-aside');
+    await sees(page, REMINDER);
+    let writing;
+    model.answerWith((_body, response) =>
+      (writing = streamTo(response)).write('**First** things first. Then'),
+    );
+    await ask(page, 'what is a bid bond');
+    await sees(page, 'First things first.');
+    assert.ok(await button(page, 'New conversation').isDisabled());
+    await checkScreen(page, 'coach-streaming');
+
+    writing.end(
+      ` these:\n${'- Sign <i>every</i> page, and see [the form](https://example.com)\n'.repeat(25)}`,
+    );
+    await sees(page, '3 of 5 free questions left today');
+    await sees(page, /^Sign <i>every<\/i> page, and see the form \(https/);
+    assert.equal(await page.locator('a[href*="example.com"]').count(), 0);
+    await eventually(async () => {
+      const {y} = await shown(page, 'First things first.').boundingBox();
+      return y > 100 && y < 300;
+    });
+    await checkScreen(page, 'coach-long-answer');
+
+    await tap(page, 'New conversation');
+    await page.reload();
+    await openTab(page, 'Coach');
+    await sees(page, 'To ask about one job');
+  });
+
+  test('the free questions come back at midnight, with the chat left open', async t => {
+    const {page, contractor} = await openCoach(server);
+    await contractor.post('/coach/consent', {granted: true});
+    await page.clock.install();
+    await ask(page, 'what is a bid bond');
+    await sees(page, '4 of 5 free questions left today');
+    server.clock.advance(DAY_MS);
+    t.after(() => server.clock.advance(-DAY_MS));
+    await page.clock.fastForward(61_000);
+    await sees(page, '5 of 5 free questions left today');
   });
 
   test('says that it is still working at 10 seconds, and gives up at 55', async () => {

@@ -5,19 +5,20 @@ import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
 import {requireJob, type StoredJob} from '../jobs/job-store';
-import {lockProfile} from '../profiles/profiles';
+import type {Needs} from '../needs';
+import {lockProfile, type Account} from '../profiles/profiles';
 import {shorten} from '../text/shorten';
 import {countQuestion, questionsLeft} from './allowance';
 import {answerBuiltIn} from './built-in/answer';
 import {hasConsent} from './consent';
 import {gatherEvidence} from './evidence';
 import {admitQuestion, type Asker} from './limits';
-import {answerWithModel} from './model/answer';
+import {answerWithModel, type OnPartial} from './model/answer';
 import type {CoachNeeds} from './needs';
 import {stripPrivateNumbers} from './private-numbers';
 import {releaseHold, whileHolding} from './question-leases';
 import {coachExchanges, coachThreads} from './tables';
-import {requireThread, type Thread} from './threads';
+import {findExchange, requireThread, type Exchange, type Thread} from './threads';
 
 const TITLE_LENGTH = 60;
 
@@ -54,14 +55,49 @@ async function saveThread(
   return saved.id;
 }
 
+const questionOf = ({text}: CoachQuestion): string =>
+  stripPrivateNumbers(text.normalize('NFKC').replaceAll('\0', '').trim());
+
+/** A draft that was edited before the retry is a new question, whatever its id. */
+const askKeyOf = (sent: CoachQuestion): string =>
+  createHash('sha256')
+    .update(JSON.stringify([sent.messageId ?? randomUUID(), questionOf(sent)]))
+    .digest('base64url');
+
+async function toAnswer(
+  {db, clock}: Needs<'db' | 'clock'>,
+  account: Account,
+  exchange: Exchange,
+): Promise<CoachAnswer> {
+  return {
+    ...exchange,
+    text: withReminder(exchange.answer),
+    questionsLeft: await questionsLeft(db, account, clock.now()),
+  };
+}
+
+/** The answer to a question whose reply was lost, if it was answered. Nothing is asked or counted. */
+export async function findAnswer(
+  services: Needs<'db' | 'clock'>,
+  account: Account,
+  sent: CoachQuestion,
+): Promise<CoachAnswer> {
+  const exchange = await findExchange(services.db, account.id, askKeyOf(sent));
+  if (!exchange) {
+    throw notFound('answer');
+  }
+  return toAnswer(services, account, exchange);
+}
+
 export async function askCoach(
   services: CoachNeeds,
   asker: Asker,
   sent: CoachQuestion,
+  onPartial?: OnPartial,
 ): Promise<CoachAnswer> {
   const {db, clock, model} = services;
   const {account} = asker;
-  const question = stripPrivateNumbers(sent.text.normalize('NFKC').replaceAll('\0', '').trim());
+  const question = questionOf(sent);
   if (question === '') {
     throw new HttpError(400, 'invalid', 'Type a question first.');
   }
@@ -73,10 +109,7 @@ export async function askCoach(
       `Allow sending your questions to ${model.provider} first.`,
     );
   }
-  // A draft that was edited before the retry is a new question, whatever its id.
-  const askKey = createHash('sha256')
-    .update(JSON.stringify([sent.messageId ?? randomUUID(), question]))
-    .digest('base64url');
+  const askKey = askKeyOf(sent);
 
   const exchange = await whileHolding(services, {account, askKey}, async () => {
     await admitQuestion(services, asker);
@@ -87,7 +120,7 @@ export async function askCoach(
       ...place,
     });
     const {text, sources} = model
-      ? await answerWithModel(services, model, evidence)
+      ? await answerWithModel(services, model, evidence, onPartial)
       : answerBuiltIn(evidence);
     return db.transaction(async tx => {
       const now = clock.now();
@@ -111,9 +144,5 @@ export async function askCoach(
       return saved!;
     });
   });
-  return {
-    ...exchange,
-    text: withReminder(exchange.answer),
-    questionsLeft: await questionsLeft(db, account, clock.now()),
-  };
+  return toAnswer(services, account, exchange);
 }

@@ -12,11 +12,12 @@ import {Type} from '@sinclair/typebox';
 import {ADVISERS, PUBLIC, type Api} from '../http/api';
 import {notFound} from '../http/errors';
 import {questionsLeft} from './allowance';
-import {askCoach} from './ask';
+import {askCoach, findAnswer} from './ask';
 import {hasConsent, setConsent} from './consent';
 import {findEntry} from './guide';
 import type {CoachNeeds} from './needs';
 import {warmUp} from './search/warm-up';
+import {sendAnswer} from './stream';
 import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
 
 const ById = Type.Object({id: Uuid});
@@ -30,11 +31,26 @@ export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void>
     {
       schema: {
         summary: 'Ask the Coach, in general or about a bid',
+        description:
+          "With `Accept: application/x-ndjson`, a model's answer comes as it is written.",
         body: CoachQuestion,
         response: {200: CoachAnswer, 402: ErrorReply, 403: ErrorReply, 503: ErrorReply},
       },
     },
-    request => askCoach(services, request, request.body),
+    (request, reply) =>
+      sendAnswer(reply, onPartial => askCoach(services, request, request.body, onPartial)),
+  );
+
+  api.post(
+    '/coach/lost-answer',
+    {
+      schema: {
+        summary: 'The stored answer to a question with this messageId and text, without asking it',
+        body: CoachQuestion,
+        response: {200: CoachAnswer},
+      },
+    },
+    ({account, body}) => findAnswer(services, account, body),
   );
 
   api.get(

@@ -15,6 +15,21 @@ export const completion = (content, finishReason = 'stop', message = {}) => ({
   usage: {prompt_tokens: 10, completion_tokens: 5, total_tokens: 15},
 });
 
+/** Starts a streamed completion. */
+export function streamTo(response) {
+  response.writeHead(200, {'content-type': 'text/event-stream'});
+  const event = (content, finish_reason = null, usage?) =>
+    `data: ${JSON.stringify({id: 'chatcmpl-1', choices: [{index: 0, delta: {content}, finish_reason}], usage})}\n\n`;
+  return {
+    write(content) {
+      response.write(event(content));
+    },
+    end(content = '', reason = 'stop', usage?) {
+      response.end(`${event(content, reason, usage)}data: [DONE]\n\n`);
+    },
+  };
+}
+
 /**
  * An OpenAI-compatible endpoint on loopback. Give its `env` to the server; `requests` records each call.
  * `answerWith` takes the answer's text, a whole reply `{status, headers, body}`, or a function of
@@ -36,6 +51,10 @@ export async function startFakeModel() {
       headers,
       body: sent,
     } = typeof reply === 'string' ? {body: completion(reply)} : reply;
+    if (body.stream && sent.choices?.[0]) {
+      const [{message, finish_reason}] = sent.choices;
+      return streamTo(response).end(message.content, finish_reason, sent.usage);
+    }
     response.writeHead(status, {'content-type': 'application/json', ...headers});
     response.end(typeof sent === 'string' ? sent : JSON.stringify(sent));
   });

@@ -1,22 +1,21 @@
 import type {
   CoachThreads,
-  CoachAnswer,
   CoachConversation,
   CoachMessage,
-  CoachQuestion,
   CoachStatus,
   CoachThread,
   GuideEntry,
 } from '@bidfinder/core/api/coach';
+import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
+import {MINUTE_MS} from '@bidfinder/core/units/time';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
 import {changeStored, forgetStored, keptOnDevice} from '../cache/storedQueries';
 import {request} from '../http/request';
 import {statusOf} from '../http/RequestError';
 
-const ANSWER_WAIT_MS = 55_000;
 const STATUS_KEY = ['coachStatus'];
-const THREADS_KEY = ['coachThreads'];
+export const THREADS_KEY = ['coachThreads'];
 
 export type Transcript = Pick<CoachConversation, 'messages'> & Partial<CoachThread>;
 
@@ -24,6 +23,9 @@ export function useCoachStatus(): UseQueryResult<CoachStatus> {
   return useQuery({
     queryKey: STATUS_KEY,
     queryFn: () => request<CoachStatus>({url: '/coach/status'}),
+    // The questions come back at the ZIP's midnight, which only the server knows.
+    refetchInterval: ({state}) =>
+      (state.data?.questionsLeft ?? Infinity) < FREE_QUESTIONS_PER_DAY && MINUTE_MS,
     persister: keptOnDevice,
   });
 }
@@ -65,7 +67,7 @@ export function useGuideEntry(entryId: string): UseQueryResult<GuideEntry> {
   });
 }
 
-function changeMessages(
+export function changeMessages(
   threadId: string,
   change: (messages: CoachMessage[]) => CoachMessage[],
 ): Promise<void> {
@@ -75,46 +77,11 @@ function changeMessages(
   }));
 }
 
-async function changeStatus(change: Partial<CoachStatus>): Promise<void> {
+export async function changeStatus(change: Partial<CoachStatus>): Promise<void> {
   const status = queryClient.getQueryData<CoachStatus>(STATUS_KEY);
   if (status) {
     await changeStored(STATUS_KEY, () => ({...status, ...change}));
   }
-}
-
-/** The answer is on the device by the time this resolves, so the draft can then go. */
-export async function askCoach(question: CoachQuestion, createdAt: string): Promise<CoachAnswer> {
-  const answer = await request<CoachAnswer>({
-    method: 'post',
-    url: '/coach',
-    data: question,
-    timeout: ANSWER_WAIT_MS,
-  }).catch(async error => {
-    if (statusOf(error) === 402) {
-      await changeStatus({questionsLeft: 0});
-    }
-    throw error;
-  });
-  const {id, text, sources, engine, threadId, questionsLeft} = answer;
-  const pair: CoachMessage[] = [
-    {
-      id: `question of ${id}`,
-      role: 'user',
-      text: question.text,
-      sources: [],
-      engine: null,
-      reported: false,
-      createdAt,
-    },
-    {id, role: 'assistant', text, sources, engine, reported: false, createdAt},
-  ];
-  await changeMessages(threadId, messages =>
-    messages.some(message => message.id === id) ? messages : [...messages, ...pair],
-  );
-  await changeStatus({questionsLeft});
-  void queryClient.invalidateQueries({queryKey: THREADS_KEY});
-  void queryClient.invalidateQueries({queryKey: ['thread', threadId]});
-  return answer;
 }
 
 export async function setConsent(granted: boolean): Promise<void> {

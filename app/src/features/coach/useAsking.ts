@@ -1,16 +1,20 @@
+import type {CoachAnswer, CoachChoice, CoachQuestion} from '@bidfinder/core/api/coach';
 import {COACH_UNAVAILABLE} from '@bidfinder/core/coach/coach';
+import {SUGGESTION_IDS, SUGGESTIONS} from '@bidfinder/core/coach/suggestions';
 import {useNavigation} from '@react-navigation/native';
-import {useIsMutating, useMutation} from '@tanstack/react-query';
+import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {useDraft} from '../../hooks/useDraft';
 import {messageOf, RequestError, statusOf} from '../http/RequestError';
-import {serverNow} from '../http/serverClock';
-import {askCoach, useCoachStatus} from './coachApi';
+import {askCoach, findLostAnswer} from './askApi';
+import {useCoachStatus} from './coachApi';
 
 type Where = {
   draftKey: string;
   threadId: string | undefined;
   noticeId: string | undefined;
+  messageCount: number;
   onThread: (threadId: string) => void;
 };
 
@@ -18,15 +22,28 @@ export type Asking = {
   draft: string;
   setDraft: (text: string) => void;
   ask: (text: string) => void;
+  pick: (choice: CoachChoice) => void;
   waiting: boolean;
+  /** The question, until its answer is among the messages. */
+  pending: string | null;
+  partial: string;
   needsConsent: boolean;
   /** Forgets the last failure. */
   dismiss: () => void;
   failure: string | null;
 };
 
+type Turn = {text: string; choiceId?: string; messagesBefore: number};
+
 const CONSENT_NEEDED = 'consent_needed';
 const ID_LENGTH = 36;
+/** The server may still be writing when the app gives up. */
+const LOST_ANSWER_LOOKS = {count: 6, everyMs: 10_000};
+
+export const askingKey = (draftKey: string): string[] => ['ask', draftKey];
+
+/** Holds the id and text of a try whose outcome is unknown. Sent again under the same id, it counts once. */
+export const lastTryKey = (draftKey: string): string => `${draftKey}:try`;
 
 function describeFailure(error: Error): string | null {
   const status = statusOf(error);
@@ -37,43 +54,84 @@ function describeFailure(error: Error): string | null {
 }
 
 /** Sends a question. The draft stays on the device until its answer is there too. */
-export function useAsking({draftKey, threadId, noticeId, onThread}: Where): Asking {
+export function useAsking({draftKey, threadId, noticeId, messageCount, onThread}: Where): Asking {
   const navigation = useNavigation();
   const {refetch: refetchStatus} = useCoachStatus();
   const [draft, setDraft] = useDraft(draftKey);
-  // The id and text of the last try. Sent again under the same id, a question whose reply was lost counts once.
-  const [lastTry, setLastTry] = useDraft(`${draftKey}:try`);
-  const mutationKey = ['ask', draftKey];
+  const [lastTry, setLastTry] = useDraft(lastTryKey(draftKey));
+  const [partial, setPartial] = useState('');
+  const tried = {messageId: lastTry.slice(0, ID_LENGTH), text: lastTry.slice(ID_LENGTH)};
+  const mutationKey = askingKey(draftKey);
+
+  function typed(text: string): CoachQuestion {
+    const messageId = tried.text === text ? tried.messageId : uuid();
+    setDraft(text);
+    setLastTry(messageId + text);
+    return {text, messageId, suggestionId: SUGGESTION_IDS.find(id => SUGGESTIONS[id] === text)};
+  }
 
   const asking = useMutation({
     mutationKey,
-    async mutationFn(text: string) {
-      const messageId = lastTry.slice(ID_LENGTH) === text ? lastTry.slice(0, ID_LENGTH) : uuid();
-      setDraft(text);
-      setLastTry(messageId + text);
-      const answer = await askCoach(
-        {text, messageId, threadId, noticeId},
-        new Date(serverNow()).toISOString(),
-      );
-      onThread(answer.threadId);
-      setDraft('');
-      setLastTry('');
+    async mutationFn({text, choiceId}: Turn) {
+      setPartial('');
+      const question = choiceId ? {text, choiceId} : typed(text);
+      onThread((await askCoach({...question, threadId, noticeId}, setPartial)).threadId);
+      if (!choiceId) {
+        setDraft('');
+        setLastTry('');
+      }
     },
-    onError(error) {
-      if (statusOf(error) === 402) {
+    onError(error, {choiceId}) {
+      const status = statusOf(error);
+      if (status !== null && !choiceId) {
+        setLastTry('');
+      }
+      if (status === 402) {
         navigation.navigate('Paywall', {reason: 'questions'});
-      } else if (statusOf(error) === 403) {
+      } else if (status === 403) {
         void refetchStatus();
       }
     },
   });
-  const waiting = useIsMutating({mutationKey}) > 0;
+  const [turn] = useMutationState({
+    filters: {mutationKey, status: 'pending'},
+    select: ({state}) => state.variables as Turn,
+  });
+  const waiting = turn !== undefined;
 
+  const {data: found} = useQuery({
+    queryKey: ['lostAnswer', lastTry],
+    queryFn: () => findLostAnswer(tried),
+    staleTime: 0,
+    enabled: lastTry !== '' && !waiting,
+    refetchInterval: ({state}) =>
+      state.dataUpdateCount < LOST_ANSWER_LOOKS.count && LOST_ANSWER_LOOKS.everyMs,
+  });
+  const showFound = useEffectEvent((answer: CoachAnswer) => {
+    onThread(answer.threadId);
+    setDraft(draft.trim() === tried.text ? '' : draft);
+    setLastTry('');
+    asking.reset();
+  });
+  useEffect(() => {
+    if (found) {
+      showFound(found);
+    }
+  }, [found]);
+
+  const send = (text: string, choiceId?: string): void => {
+    if (!waiting && text !== '') {
+      asking.mutate({text, choiceId, messagesBefore: messageCount});
+    }
+  };
   return {
     draft,
     setDraft,
     waiting,
-    ask: text => !waiting && text.trim() !== '' && asking.mutate(text.trim()),
+    pending: turn && turn.messagesBefore >= messageCount ? turn.text : null,
+    partial,
+    ask: text => send(text.trim()),
+    pick: ({id, label}) => send(label, id),
     needsConsent: asking.error instanceof RequestError && asking.error.code === CONSENT_NEEDED,
     dismiss: asking.reset,
     failure: asking.error && describeFailure(asking.error),

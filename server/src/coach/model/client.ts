@@ -1,34 +1,34 @@
+import {DAY_MS} from '@bidfinder/core/units/time';
 import {readEnv, StartupError, textSetting, urlSetting, wholeSetting} from '../../runtime/env';
 import {type Settings} from '../../runtime/settings';
-
-export type Prompt = {system: string; messages: {role: 'user' | 'assistant'; content: string}[]};
-
-export type Completion = {text: string; ending: 'done' | 'cut_short' | 'refused'};
+import {
+  ModelFailure,
+  toCompletion,
+  toFailure,
+  withoutReasoning,
+  type Completion,
+} from './completion';
+import {callEndpoint, type Call, type Prompt, type RawReply} from './endpoint';
+import {MIN_PROMPT_CHARS, remedyFor, sizeThatFits} from './endpoint-limits';
 
 export type Model = {
   /** Who runs it, as the consent screen names them. */
   provider: string;
   callsPerDay: number;
-  promptChars: number;
-  complete(prompt: Prompt): Promise<Completion>;
+  /** `write` gives the prompt for a budget of characters, and is called again when the endpoint needs a shorter one. */
+  complete(
+    write: (budget: number) => Prompt,
+    onText?: (soFar: string) => void,
+  ): Promise<Completion>;
 };
 
-/** Its message is our own and safe to log. The library's errors hold the whole prompt. */
-export class ModelFailure extends Error {}
+type ExtraFields = Call['fields'];
 
-type ExtraFields = Record<string, import('ai').JSONValue>;
+/** After this the full size is tried again, in case the endpoint has been given more room. */
+const SIZE_REMEMBERED_MS = DAY_MS;
 
-const MIN_PROMPT_CHARS = 6000;
-/** For an endpoint that ignores the output limit. */
-const LONGEST_ANSWER = 6000;
-
-const HINTS_BY_STATUS: Record<number, string> = {
-  200: 'That was no chat completion. Check COACH_BASE_URL.',
-  400: 'If the prompt was too long, lower COACH_PROMPT_CHARS.',
-  401: 'Check COACH_API_KEY.',
-  403: 'Check COACH_API_KEY.',
-  404: 'Check COACH_MODEL, and that COACH_BASE_URL ends in /v1.',
-};
+const lengthOf = ({system, messages}: Prompt): number =>
+  messages.reduce((sum, {content}) => sum + content.length, system.length);
 
 function readExtraFields(json = '{}'): ExtraFields {
   try {
@@ -42,38 +42,6 @@ function readExtraFields(json = '{}'): ExtraFields {
   throw new StartupError('COACH_EXTRA_FIELDS must be a JSON object, such as {"temperature":0.2}.');
 }
 
-/** Some templates leave out the opening tag. Reasoning that never closes leaves no answer. */
-const withoutReasoning = (text: string): string =>
-  text.split('</think>').at(-1)!.split('<think>')[0]!.trim();
-
-function toCompletion(raw: string, finishReason: string): Completion {
-  const text = withoutReasoning(raw.replaceAll('\0', ''));
-  if (finishReason === 'content-filter') {
-    return {text: '', ending: 'refused'};
-  }
-  if (text === '') {
-    throw new ModelFailure(
-      finishReason === 'length'
-        ? 'Its output limit ran out before any answer. Raise COACH_MAX_TOKENS or turn reasoning off.'
-        : 'Its answer was empty.',
-    );
-  }
-  const isCut = finishReason === 'length' || text.length > LONGEST_ANSWER;
-  return {text: text.slice(0, LONGEST_ANSWER), ending: isCut ? 'cut_short' : 'done'};
-}
-
-function toFailure(error: Error & {lastError?: Error}): ModelFailure {
-  const {name, statusCode}: Error & {statusCode?: number} = error.lastError ?? error;
-  if (name === 'TimeoutError' || name === 'AbortError') {
-    return new ModelFailure('It took longer than COACH_TIMEOUT_MS.');
-  }
-  return new ModelFailure(
-    statusCode
-      ? `It answered ${statusCode} (${name}). ${HINTS_BY_STATUS[statusCode] ?? ''}`.trim()
-      : `No usable reply (${name}).`,
-  );
-}
-
 /** The operator's OpenAI-compatible endpoint, or null when none is set. */
 export function createModel({env}: Settings): Model | null {
   const given = readEnv(env, {
@@ -82,44 +50,68 @@ export function createModel({env}: Settings): Model | null {
     COACH_API_KEY: textSetting,
     COACH_PROVIDER: textSetting,
     COACH_EXTRA_FIELDS: textSetting,
-    COACH_PROMPT_CHARS: wholeSetting(10_000, MIN_PROMPT_CHARS),
+    COACH_PROMPT_CHARS: wholeSetting(40_000, MIN_PROMPT_CHARS),
     COACH_TIMEOUT_MS: wholeSetting(45_000),
     COACH_MAX_TOKENS: wholeSetting(600),
     COACH_CALLS_PER_DAY: wholeSetting(2000),
   });
-  const {COACH_BASE_URL: baseURL, COACH_MODEL: modelName, COACH_PROMPT_CHARS: promptChars} = given;
+  const {COACH_BASE_URL: baseURL, COACH_MODEL: modelName} = given;
   if (!baseURL) {
     return null;
   }
   if (!modelName) {
     throw new StartupError('COACH_BASE_URL is set, so COACH_MODEL must name the model.');
   }
-  const timeoutMs = given.COACH_TIMEOUT_MS;
-  const request = {
-    maxOutputTokens: given.COACH_MAX_TOKENS || undefined,
-    providerOptions: {coach: readExtraFields(given.COACH_EXTRA_FIELDS)},
-    maxRetries: 1,
-  };
-  const endpoint = {name: 'coach', baseURL, apiKey: given.COACH_API_KEY};
+  const endpoint = {baseURL, modelName, apiKey: given.COACH_API_KEY};
+  const extraFields = readExtraFields(given.COACH_EXTRA_FIELDS);
+  let limitField = 'max_tokens';
+  let learnt = {chars: Infinity, until: 0};
+  let omitsOpeningTag = false;
 
   return {
     provider: given.COACH_PROVIDER ?? new URL(baseURL).hostname,
     callsPerDay: given.COACH_CALLS_PER_DAY,
-    promptChars,
-    async complete(prompt) {
-      const [{generateText}, {createOpenAICompatible}] = await Promise.all([
-        import('ai'),
-        import('@ai-sdk/openai-compatible'),
-      ]);
-      const {text, finishReason} = await generateText({
-        ...request,
-        ...prompt,
-        model: createOpenAICompatible(endpoint).chatModel(modelName),
-        abortSignal: AbortSignal.timeout(timeoutMs),
-      }).catch(error => {
-        throw toFailure(error);
-      });
-      return toCompletion(text, finishReason);
+    async complete(write, onAnswer) {
+      const signal = AbortSignal.timeout(given.COACH_TIMEOUT_MS);
+      const firstBudget = Date.now() < learnt.until ? learnt.chars : given.COACH_PROMPT_CHARS;
+      const onText =
+        onAnswer &&
+        ((raw: string): void =>
+          onAnswer(omitsOpeningTag && !raw.includes('</think>') ? '' : withoutReasoning(raw)));
+
+      async function ask(budget: number, field: string): Promise<Completion> {
+        const prompt = write(budget);
+        const length = lengthOf(prompt);
+        const fields = {
+          ...(given.COACH_MAX_TOKENS > 0 && {[field]: given.COACH_MAX_TOKENS}),
+          ...extraFields,
+        };
+        let reply: RawReply;
+        try {
+          reply = await callEndpoint(endpoint, {prompt, fields, signal, onText});
+        } catch (error) {
+          const remedy = remedyFor(error as object);
+          if (remedy === 'other_limit_field' && field === 'max_tokens') {
+            return ask(budget, 'max_completion_tokens');
+          }
+          if (remedy === 'shorter_prompt' && Math.min(length, budget) > MIN_PROMPT_CHARS) {
+            return ask(Math.max(MIN_PROMPT_CHARS, Math.floor(Math.min(length, budget) / 2)), field);
+          }
+          throw error instanceof ModelFailure ? error : toFailure(error as Error);
+        }
+        // An answer from part of the evidence, or without the rules, is not kept.
+        const fitting = sizeThatFits(Math.min(length, budget), reply.tokensRead);
+        if (fitting !== null) {
+          return ask(fitting, field);
+        }
+        limitField = field;
+        omitsOpeningTag = reply.text.includes('</think>') && !reply.text.includes('<think>');
+        if (budget < firstBudget) {
+          learnt = {chars: budget, until: Date.now() + SIZE_REMEMBERED_MS};
+        }
+        return toCompletion(reply.text, reply.finishReason);
+      }
+      return ask(firstBudget, limitField);
     },
   };
 }

@@ -31,8 +31,8 @@ function datesIn(text: string, around: Date): (Figure & {day: string | null})[] 
 const regulationsIn = (text: string): Figure[] =>
   (text.match(REGULATION) ?? []).map(number => ({written: `section ${number}`, meaning: number}));
 
-/** The dollar amounts, dates and regulation numbers of an answer that `grounds` does not hold, as the answer writes them. */
-export function unsupportedFigures(answer: string, grounds: string, around: Date): string[] {
+/** Gives a check that lists an answer's dollar amounts, dates and regulation numbers that `grounds` does not hold. */
+export function figureCheck(grounds: string, around: Date): (answer: string) => string[] {
   const supported = new Set([
     ...amountsIn(grounds).map(({meaning}) => meaning),
     ...datesIn(grounds, around).flatMap(({day, meaning}) =>
@@ -40,9 +40,11 @@ export function unsupportedFigures(answer: string, grounds: string, around: Date
     ),
     ...(grounds.match(BARE_NUMBER) ?? []).flatMap(number => [number, String(Number(number))]),
   ]);
-  const plain = answer.normalize('NFKC').replaceAll('*', '').replaceAll('‐', '-');
-  const unsupported = [...amountsIn(plain), ...datesIn(plain, around), ...regulationsIn(plain)]
-    .filter(({meaning}) => !supported.has(meaning))
-    .map(({written}) => written);
-  return [...new Set(unsupported)];
+  return answer => {
+    const plain = answer.normalize('NFKC').replaceAll('*', '').replaceAll('‐', '-');
+    const unsupported = [...amountsIn(plain), ...datesIn(plain, around), ...regulationsIn(plain)]
+      .filter(({meaning}) => !supported.has(meaning))
+      .map(({written}) => written);
+    return [...new Set(unsupported)];
+  };
 }

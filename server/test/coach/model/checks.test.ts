@@ -4,13 +4,13 @@ import {formatUsd} from '@bidfinder/core/units/money';
 import {DAY_MS, dayInWords} from '@bidfinder/core/units/time';
 import fc from 'fast-check';
 import {takeCitations} from '../../../src/coach/model/citations';
-import {unsupportedFigures} from '../../../src/coach/model/figures';
+import {figureCheck} from '../../../src/coach/model/figures';
 import {stripPrivateNumbers} from '../../../src/coach/private-numbers';
 import {TEST_NOW} from '../../support/extract';
 
 fc.configureGlobal({seed: 5, numRuns: 300});
 
-const flagged = (answer, grounds) => unsupportedFigures(answer, grounds, new Date(TEST_NOW));
+const flagged = (answer, grounds) => figureCheck(grounds, new Date(TEST_NOW))(answer);
 const twoOf = values => fc.uniqueArray(values, {minLength: 2, maxLength: 2});
 
 /** Each # becomes a digit. */

@@ -1,9 +1,9 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
+import {suggestionsFor} from '@bidfinder/core/coach/suggestions';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useTranscript} from '../../../features/coach/coachApi';
-import {suggestQuestions} from '../../../features/coach/suggestions';
 import {useAsking} from '../../../features/coach/useAsking';
 import {statusOf} from '../../../features/http/RequestError';
 import {withoutMarks} from '../../ui/MarkedText';
@@ -45,7 +45,7 @@ export function Chat({
   // A thread that was deleted, here or on another device, gives way to a new one.
   const threadId = statusOf(transcript.error) === 404 ? undefined : wanted;
   const messages = (threadId && transcript.data?.messages) || [];
-  const asking = useAsking({draftKey, threadId, noticeId, onThread});
+  const asking = useAsking({draftKey, threadId, noticeId, onThread, messageCount: messages.length});
   const {draft, setDraft, waiting} = asking;
 
   // Words already typed are never replaced.
@@ -67,8 +67,8 @@ export function Chat({
     wasWaiting.current = waiting;
   }, [waiting, draft, latest]);
 
-  const unasked = suggestQuestions(bid).filter(
-    question => !messages.some(({text}) => text === question),
+  const unasked = suggestionsFor(bid).filter(
+    question => !messages.some(({text}) => text === question.text),
   );
   const intro = (
     <Txt kind="small" ink="muted">
@@ -82,7 +82,9 @@ export function Chat({
         key={threadId}
         threadId={threadId}
         messages={messages}
-        pending={waiting && draft !== '' ? draft : null}
+        pending={asking.pending}
+        partial={asking.partial}
+        onPick={asking.pick}
         onOpenPassage={onOpenPassage}
         before={threadId ? !transcript.data && <Waiting query={transcript} /> : !waiting && intro}
         after={
@@ -90,7 +92,7 @@ export function Chat({
           !waiting && (
             <Suggestions
               questions={unasked.slice(0, messages.length > 0 ? 2 : 4)}
-              onAsk={asking.ask}
+              onAsk={({text}) => asking.ask(text)}
             />
           )
         }

@@ -1,16 +1,17 @@
+import type {Suggestion} from '@bidfinder/core/coach/suggestions';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 
-type Props = {questions: string[]; onAsk: (question: string) => void};
+type Props = {questions: Suggestion[]; onAsk: (question: Suggestion) => void};
 
 export function Suggestions({questions, onAsk}: Props): ReactElement {
   return (
     <View style={styles.suggestions}>
       {questions.map(question => (
-        <Touchable key={question} onPress={() => onAsk(question)} style={styles.suggestion}>
-          <Pill label={question} tone="amber" roomy />
+        <Touchable key={question.id} onPress={() => onAsk(question)} style={styles.suggestion}>
+          <Pill label={question.text} tone="amber" roomy />
         </Touchable>
       ))}
     </View>

@@ -1,4 +1,4 @@
-import type {CoachMessage} from '@bidfinder/core/api/coach';
+import type {CoachChoice, CoachMessage} from '@bidfinder/core/api/coach';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import {useMutation} from '@tanstack/react-query';
 import {useRef, useState, type ComponentRef, type ReactElement, type ReactNode} from 'react';
@@ -7,7 +7,7 @@ import {reportAnswer} from '../../../features/coach/coachApi';
 import {messageOf} from '../../../features/http/RequestError';
 import {showSuccess} from '../../../utils/toasts';
 import {ConfirmDialog} from '../../ui/ConfirmDialog';
-import {AnswerBubble} from './AnswerBubble';
+import {AnswerBubble, PartialAnswer} from './AnswerBubble';
 import {QuestionBubble} from './QuestionBubble';
 import {Working} from './Working';
 
@@ -16,6 +16,9 @@ type Props = {
   messages: CoachMessage[];
   /** The question that is waiting for its answer. */
   pending: string | null;
+  /** As much of that answer as has come. */
+  partial: string;
+  onPick: (choice: CoachChoice) => void;
   onOpenPassage: (passage: Passage) => void;
   /** Shown above and below the messages. */
   before: ReactNode;
@@ -26,12 +29,15 @@ export function Transcript({
   threadId,
   messages,
   pending,
+  partial,
+  onPick,
   onOpenPassage,
   before,
   after,
 }: Props): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const lastQuestionTop = useRef(0);
+  const isFollowing = useRef(true);
   const [reporting, setReporting] = useState<string | null>(null);
   const report = useMutation({
     mutationFn: () => reportAnswer(threadId!, reporting!),
@@ -43,23 +49,30 @@ export function Transcript({
   // A long answer is read from its start, so the view rests on the question above it.
   const showLatest = (): void =>
     scroller.current?.scrollTo({y: lastQuestionTop.current - 8, animated: false});
-  const question = (key: string | number, text: string): ReactElement => (
-    <View
-      key={key}
-      onLayout={({nativeEvent}) => {
-        lastQuestionTop.current = Math.max(lastQuestionTop.current, nativeEvent.layout.y);
-        showLatest();
-      }}>
-      <QuestionBubble text={text} />
-    </View>
-  );
+  const latest = pending === null ? messages.length - 2 : messages.length;
+  // A browser reports a layout only when a size changes, so the latest question is drawn afresh.
+  const question = (index: number, text: string): ReactElement =>
+    index === latest ? (
+      <View
+        key={`latest ${index} of ${messages.length}`}
+        onLayout={({nativeEvent}) => {
+          lastQuestionTop.current = nativeEvent.layout.y;
+          isFollowing.current = true;
+          showLatest();
+        }}>
+        <QuestionBubble text={text} />
+      </View>
+    ) : (
+      <QuestionBubble key={index} text={text} />
+    );
 
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={showLatest}
+      onContentSizeChange={() => isFollowing.current && showLatest()}
+      onScrollBeginDrag={() => (isFollowing.current = false)}
       contentContainerStyle={styles.messages}>
       {before}
       {messages.map((message, index) =>
@@ -70,11 +83,13 @@ export function Transcript({
             key={index}
             message={message}
             onOpenPassage={onOpenPassage}
+            onPick={onPick}
             onReport={() => setReporting(message.id)}
           />
         ),
       )}
       {pending !== null && question(messages.length, pending)}
+      {pending !== null && partial !== '' && <PartialAnswer text={partial} />}
       {pending !== null && <Working />}
       {after}
       <ConfirmDialog
