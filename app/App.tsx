@@ -6,6 +6,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {CrashBoundary} from './src/components/ui/CrashBoundary';
+import {TapShield} from './src/components/ui/TapShield';
 import {ToastHost} from './src/components/ui/ToastHost';
 import {paperTheme} from './src/constants/libraryThemes';
 import {recallFirstScreen} from './src/features/bids/recallFirstScreen';
@@ -25,6 +26,7 @@ export default function App(): ReactElement {
                 <RoleSwitch />
               </CrashBoundary>
             </PaperProvider>
+            <TapShield />
             <ToastHost />
           </SafeAreaProvider>
         </QueryClientProvider>

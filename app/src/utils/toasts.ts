@@ -7,3 +7,7 @@ export function showSuccess(message: string): void {
 export function showFailure(message: string): void {
   Toast.show({type: 'error', text1: message, visibilityTime: 7000});
 }
+
+export function showNotice(message: string): void {
+  Toast.show({type: 'info', text1: message, visibilityTime: 7000});
+}

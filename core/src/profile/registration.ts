@@ -14,6 +14,12 @@ export const STEP_TITLES = [
 
 export const STEP_COUNT = STEP_TITLES.length;
 export const MAX_NOTES_LENGTH = 500;
+/** Two devices' notes are joined whole, and must be shortened to edit them. */
+export const MAX_JOINED_NOTES_LENGTH = 20_000;
+
+export function furtherStatus(a: StepStatus, b: StepStatus): StepStatus {
+  return STEP_STATUSES.indexOf(a) > STEP_STATUSES.indexOf(b) ? a : b;
+}
 
 export type RegistrationProgress = {
   done: number;

@@ -1,17 +1,15 @@
-import {STEP_STATUSES, type StepStatus} from '@bidfinder/core/profile/registration';
+import {furtherStatus} from '@bidfinder/core/profile/registration';
 import {inArray} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {registrationSteps} from './tables';
 
 type StepRow = typeof registrationSteps.$inferSelect;
 
-const rank = (status: StepStatus): number => STEP_STATUSES.indexOf(status);
-
 /** Joined notes may pass the limit for typed ones, since cutting them would lose words. */
 function combine(older: StepRow, newer: StepRow): StepRow {
   return {
     ...newer,
-    status: rank(older.status) > rank(newer.status) ? older.status : newer.status,
+    status: furtherStatus(older.status, newer.status),
     notes: [...new Set([older.notes, newer.notes])].filter(Boolean).join('\n'),
   };
 }

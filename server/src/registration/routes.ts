@@ -1,6 +1,6 @@
 import {
   RegistrationSteps,
-  RegistrationStep,
+  SavedStep,
   StepChange,
   StepNo,
   StepNotes,
@@ -8,7 +8,7 @@ import {
 import {Type} from '@sinclair/typebox';
 import type {Api} from '../http/api';
 import type {Needs} from '../needs';
-import {findSteps, saveStep} from './steps';
+import {editStep, findSteps} from './steps';
 
 const StepAddress = Type.Object({stepNo: StepNo});
 
@@ -34,11 +34,13 @@ export async function registrationRoutes(
         summary: "Set a step's status and notes",
         params: StepAddress,
         body: StepChange,
-        response: {200: RegistrationStep},
+        response: {200: SavedStep},
       },
     },
-    ({account, params, body}) =>
-      saveStep(db, {profileId: account.id, ...params}, body, clock.now()),
+    ({account, params, body: {status, base, notes}}) => {
+      const edit = {status: {mine: status, base}, notes: notes === undefined ? undefined : {mine: notes}};
+      return editStep(db, {profileId: account.id, ...params}, edit, clock.now());
+    },
   );
 
   api.put(
@@ -48,10 +50,10 @@ export async function registrationRoutes(
         summary: "Set a step's notes and leave its status alone",
         params: StepAddress,
         body: StepNotes,
-        response: {200: RegistrationStep},
+        response: {200: SavedStep},
       },
     },
-    ({account, params, body}) =>
-      saveStep(db, {profileId: account.id, ...params}, body, clock.now()),
+    ({account, params, body: {notes, base}}) =>
+      editStep(db, {profileId: account.id, ...params}, {notes: {mine: notes, base}}, clock.now()),
   );
 }

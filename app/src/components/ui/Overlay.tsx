@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal} from 'react-native';
+import {TapShield} from './TapShield';
 
 type Props = {label: string; visible: boolean; onClose: () => void; children: ReactNode};
 
@@ -14,6 +15,7 @@ export function Overlay({label, visible, onClose, children}: Props): ReactElemen
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       {children}
+      <TapShield />
     </Modal>
   );
 }

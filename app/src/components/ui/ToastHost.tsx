@@ -16,7 +16,7 @@ const toastIn =
       </View>
     ) : null;
 
-const TOASTS = {success: toastIn('green'), error: toastIn('red')};
+const TOASTS = {success: toastIn('green'), info: toastIn('blue'), error: toastIn('red')};
 
 export function ToastHost(): ReactElement {
   return <Toast config={TOASTS} topOffset={useSafeAreaInsets().top + 64} />;

@@ -7,15 +7,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_TARGET} from '../../constants/theme';
+import {countsAsTap} from './TapShield';
 
-type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** Quick taps all count, as on "next match". */
+  repeats?: boolean;
+};
 
-/** Anything tappable: thumb-sized, and it shows the press. */
-export function Touchable({style, disabled, role = 'button', ...rest}: Props): ReactElement {
+/** Anything tappable: thumb-sized, and it shows the press. A double tap on a button or a link counts once. */
+export function Touchable({style, disabled, role = 'button', repeats = role !== 'button' && role !== 'link', onPress, ...rest}: Props): ReactElement {
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={event => (repeats || countsAsTap(event)) && onPress?.(event)}
       style={({pressed}) => [
         styles.target,
         disabled && styles.disabled,

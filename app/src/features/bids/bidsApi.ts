@@ -9,6 +9,7 @@ import {RequestError} from '../http/RequestError';
 
 const NOT_LOADED = 'loading';
 const WHILE_LOADING_MS = 5000;
+const FRESH_MS = 30_000;
 
 async function fetchList(trade: Trade): Promise<BidList> {
   const list = await request<BidList>({url: '/bids', params: {trade, radius: 'any'}});
@@ -28,6 +29,7 @@ export function useBidList(trade: Trade): UseQueryResult<BidList> {
     queryKey: ['bids', trade],
     queryFn: () => fetchList(trade),
     persister: keptForADay,
+    staleTime: FRESH_MS,
     refetchInterval: ({state}) =>
       state.error instanceof RequestError && state.error.code === NOT_LOADED
         ? WHILE_LOADING_MS

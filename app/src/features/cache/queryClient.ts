@@ -1,21 +1,18 @@
-import NetInfo from '@react-native-community/netinfo';
-import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
-import {AppState} from 'react-native';
+import {QueryClient, type DefaultOptions} from '@tanstack/react-query';
 
-// Left on, NetInfo would poll a third party's server to test the connection.
-NetInfo.configure({reachabilityShouldRun: () => false});
-onlineManager.setEventListener(setOnline =>
-  NetInfo.addEventListener(({isConnected}) => setOnline(isConnected !== false)),
-);
-focusManager.setEventListener(setFocused => {
-  const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
-  return () => subscription.remove();
-});
+/** A newer reply is left to the refresh that follows a screen's first frame, so that a tap answers at once. */
+const OLD_MS = 30_000;
 
-/** Requests fail at once and the user gets a retry, rather than waiting on a silent one. */
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: {retry: false, networkMode: 'always', refetchOnReconnect: true, staleTime: 30_000},
-    mutations: {networkMode: 'always'},
+/** Requests fail at once and the user gets a retry. When to ask again is decided in `freshness.ts`. */
+export const QUERY_DEFAULTS = {
+  queries: {
+    retry: false,
+    networkMode: 'always',
+    staleTime: 0,
+    refetchOnWindowFocus: false,
+    refetchOnMount: query => query.isStaleByTime(OLD_MS),
   },
-});
+  mutations: {networkMode: 'always'},
+} satisfies DefaultOptions;
+
+export const queryClient = new QueryClient({defaultOptions: QUERY_DEFAULTS});

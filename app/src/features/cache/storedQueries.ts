@@ -24,15 +24,18 @@ export async function recall<Data>(key: QueryKey, from = lasting): Promise<Data 
 
 export const recallIfRecent = (key: QueryKey): Promise<unknown> => recall(key, daily);
 
-/** Changes a kept reply in memory and on disk. */
+/** Changes a kept reply in memory and on disk, unless `change` gives undefined. */
 export async function changeStored<Data>(
   key: QueryKey,
-  change: (current: Data | undefined) => Data,
+  change: (current: Data | undefined) => Data | undefined,
 ): Promise<void> {
   const onDisk =
     queryClient.getQueryData(key) === undefined
       ? await lasting.retrieveQuery<Data>(hashKey(key))
       : undefined;
+  if (change(queryClient.getQueryData(key) ?? onDisk) === undefined) {
+    return;
+  }
   // A fetch that began before the change would undo it.
   await queryClient.cancelQueries({queryKey: key, exact: true});
   queryClient.setQueryData<Data>(key, current => change(current ?? onDisk));

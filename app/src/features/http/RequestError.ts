@@ -18,3 +18,8 @@ export function statusOf(error: unknown): number | null {
 export function messageOf(error: unknown): string {
   return error instanceof RequestError ? error.message : 'Something went wrong. Try again.';
 }
+
+/** No reply came, so the request may or may not have been carried out. */
+export function wentUnanswered(error: unknown): boolean {
+  return error instanceof RequestError && error.status === null;
+}

@@ -2,6 +2,7 @@ import axios, {type AxiosRequestConfig} from 'axios';
 import {SERVER_URL} from '../../constants/buildSettings';
 import {store} from '../../store/deviceStore';
 import {endSession} from '../session/endSession';
+import {watchForServer} from './reachability';
 import {RequestError} from './RequestError';
 import {noteServerTime} from './serverClock';
 
@@ -9,6 +10,18 @@ const WAIT_MS = 10_000;
 
 const client = axios.create({baseURL: SERVER_URL, validateStatus: null});
 const currentToken = (): string => store.getState().session.token;
+
+const serverAnswers = (): Promise<boolean> =>
+  request({url: '/health'}).then(
+    () => true,
+    () => false,
+  );
+
+/** The error for a request that got no reply. It also starts the watch for the server's return. */
+export function noReply(message: string, code: 'slow' | 'unreachable'): RequestError {
+  void watchForServer(serverAnswers);
+  return new RequestError(message, code);
+}
 
 /** The one way to the server: it adds the token, gives up after 10 seconds, and ends the session on a 401. */
 export async function request<Reply>({
@@ -29,8 +42,8 @@ export async function request<Reply>({
     })
     .catch(() => {
       throw patience.signal.aborted
-        ? new RequestError('The server is taking too long. Try again.', 'slow')
-        : new RequestError(
+        ? noReply('The server is taking too long. Try again.', 'slow')
+        : noReply(
             "Can't reach the server. Check your connection and try again.",
             'unreachable',
           );
@@ -43,7 +56,7 @@ export async function request<Reply>({
   }
   // A guest network's sign-in page or a proxy's error page is not our server speaking.
   if (reply.status !== 204 && (typeof reply.data !== 'object' || reply.data === null)) {
-    throw new RequestError(
+    throw noReply(
       "The server isn't answering properly. Try again in a moment.",
       'unreachable',
     );

@@ -1,6 +1,6 @@
 import {remember, store} from '../../store/deviceStore';
 import {outboxSlice, type UnsentWrite} from '../../store/outboxSlice';
-import {showFailure} from '../../utils/toasts';
+import {showFailure, showNotice} from '../../utils/toasts';
 import {queryClient} from '../cache/queryClient';
 import {changeStored} from '../cache/storedQueries';
 import {request} from '../http/request';
@@ -15,7 +15,13 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 /** Resolves once the server has taken or finally refused the write, and rejects if it is worth trying again. */
 async function deliver(write: UnsentWrite): Promise<void> {
   try {
-    await request(write.request);
+    const {base, request: config} = write;
+    const reply = await request<{clash?: boolean} | undefined>(
+      base === undefined ? config : {...config, data: {...(config.data as object), base}},
+    );
+    if (reply?.clash) {
+      showNotice('This was also changed on another device. Both changes are kept.');
+    }
   } catch (error) {
     const status = statusOf(error);
     if (status === null || status >= 500 || [401, 408, 429].includes(status)) {
@@ -27,8 +33,9 @@ async function deliver(write: UnsentWrite): Promise<void> {
       return;
     }
   }
+  // One record must not pass for the whole of a collection that was never fetched.
   await changeStored<Records<unknown>>(collectionKey(write.collection), records =>
-    withWrites(records, [write]),
+    records && withWrites(records, [write]),
   );
 }
 

@@ -12,7 +12,7 @@ import {defineCollection} from '../outbox/collection';
 
 export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string};
 
-type Registration = {steps: Step[]; progress: RegistrationProgress; query: UseQueryResult<unknown>};
+type Registration = {steps: Step[]; progress: RegistrationProgress; loaded: boolean; query: UseQueryResult<unknown>};
 
 // A status and a note are separate records, so that ticking a step cannot undo another device's note.
 const fields = defineCollection<string>('registration', async () => {
@@ -27,7 +27,7 @@ const fields = defineCollection<string>('registration', async () => {
 
 /** All seven steps, in order. */
 export function useRegistration(): Registration {
-  const {records, query} = fields.useRecords();
+  const {records, loaded, query} = fields.useRecords();
   const standing = useMemo(() => {
     const steps = STEP_TITLES.map((title, index) => ({
       stepNo: index + 1,
@@ -37,19 +37,19 @@ export function useRegistration(): Registration {
     }));
     return {steps, progress: progressOf(steps)};
   }, [records]);
-  return {...standing, query};
+  return {...standing, loaded, query};
 }
 
-export function saveStatus(stepNo: number, status: StepStatus): Promise<void> {
-  return fields.write(`${stepNo}.status`, status, {
+export function saveStatus({stepNo, status: base}: Step, status: StepStatus): Promise<void> {
+  return fields.edit(`${stepNo}.status`, status, base, {
     method: 'put',
     url: `/registration/${stepNo}`,
     data: {status},
   });
 }
 
-export function saveNotes(stepNo: number, notes: string): Promise<void> {
-  return fields.write(`${stepNo}.notes`, notes, {
+export function saveNotes(stepNo: number, notes: string, base: string): Promise<void> {
+  return fields.edit(`${stepNo}.notes`, notes, base, {
     method: 'put',
     url: `/registration/${stepNo}/notes`,
     data: {notes},

@@ -2,7 +2,9 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useKeptBids} from '../../features/bidDetail/useKeptBids';
 import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
+import {fetchUnloaded} from '../../features/outbox/collection';
 import {sendOutbox} from '../../features/outbox/sendOutbox';
+import {saveAllDrafts} from '../../features/registration/noteDrafts';
 import {useWhenBack} from '../../hooks/useWhenBack';
 import type {ContractorRoutes} from '../../types/routes';
 import {BidScreen} from '../Contractor/Bid/BidScreen';
@@ -20,15 +22,18 @@ import {AboutScreen} from '../Contractor/Settings/AboutScreen';
 import {EditProfileScreen} from '../Contractor/Settings/EditProfileScreen';
 import {LinkEmailScreen} from '../Contractor/Settings/LinkEmailScreen';
 import {ContractorTabs} from './ContractorTabs';
+import {screenLayout} from './screenLayout';
 
 const Stack = createNativeStackNavigator<ContractorRoutes>();
 
 export function ContractorNavigator(): ReactElement {
+  useWhenBack(saveAllDrafts);
   useWhenBack(sendOutbox);
+  useWhenBack(fetchUnloaded);
   useStoreReconciliation();
   useKeptBids();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenLayout}>
       <Stack.Screen name="Tabs" component={ContractorTabs} />
       <Stack.Screen name="Bid" component={BidScreen} />
       <Stack.Screen name="Scorecard" component={ScorecardScreen} />

@@ -7,13 +7,14 @@ import {CoachScreen} from '../Contractor/Coach/CoachScreen';
 import {RegistrationScreen} from '../Contractor/Registration/RegistrationScreen';
 import {ScheduleScreen} from '../Contractor/Schedule/ScheduleScreen';
 import {SettingsScreen} from '../Contractor/Settings/SettingsScreen';
+import {screenLayout} from './screenLayout';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function ContractorTabs(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}} screenLayout={screenLayout}>
       <Tabs.Screen name="Bids" component={BidsScreen} />
       <Tabs.Screen name="Registration" component={RegistrationScreen} />
       <Tabs.Screen name="Coach" component={CoachScreen} />

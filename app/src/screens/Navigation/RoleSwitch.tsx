@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Waiting} from '../../components/ui/Waiting';
 import {navigationTheme} from '../../constants/libraryThemes';
+import {refreshAfterMove, useFreshScreens} from '../../features/cache/freshness';
 import {useCrashReportUser} from '../../features/crashReports/useCrashReportUser';
 import {ContractorContext, isSetUp} from '../../features/profile/contractor';
 import {useProfile} from '../../features/profile/profileApi';
@@ -18,6 +19,7 @@ const BROWSER_TITLE = {formatter: () => 'Federal Bid Finder'};
 export function RoleSwitch(): ReactElement {
   const signedIn = useDeviceState(({session}) => session.token !== '');
   const {profile, query} = useProfile();
+  useFreshScreens();
   useCrashReportUser(signedIn ? profile?.id : undefined);
 
   function screens(): ReactElement {
@@ -44,7 +46,7 @@ export function RoleSwitch(): ReactElement {
   }
 
   return (
-    <NavigationContainer ref={rootNavigation} theme={navigationTheme} documentTitle={BROWSER_TITLE}>
+    <NavigationContainer ref={rootNavigation} theme={navigationTheme} documentTitle={BROWSER_TITLE} onStateChange={refreshAfterMove}>
       {screens()}
     </NavigationContainer>
   );

@@ -25,6 +25,7 @@ import {Waiting} from '../../../components/ui/Waiting';
 import {column, PAGE_MARGIN} from '../../../constants/theme';
 import {useBidList} from '../../../features/bids/bidsApi';
 import {useLastLook} from '../../../features/bids/useLastLook';
+import {refreshNow} from '../../../features/cache/freshness';
 import {useContractor} from '../../../features/profile/contractor';
 import {useSavedBids} from '../../../features/saved/savedApi';
 import {useLatestScorecards} from '../../../features/scorecards/scorecardsApi';
@@ -78,7 +79,7 @@ export function BidsScreen(): ReactElement {
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
-    const {data, isError} = await query.refetch();
+    const [{data, isError}] = await Promise.all([query.refetch(), refreshNow()]);
     setRefreshing(false);
     if (!isError && data?.updatedAt && !data.stale) {
       showSuccess(`You have the latest list. ${describeAge(data.updatedAt, zone)}.`);

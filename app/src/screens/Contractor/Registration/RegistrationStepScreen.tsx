@@ -38,7 +38,7 @@ export function RegistrationStepScreen({
   const {label, tone} = STATUS_LOOKS[step.status];
 
   function markDone(): void {
-    void saveStatus(stepNo, 'done');
+    void saveStatus(step, 'done');
     navigation.goBack();
   }
 
@@ -51,7 +51,7 @@ export function RegistrationStepScreen({
             <Button
               label="Start"
               look="outline"
-              onPress={() => saveStatus(stepNo, 'in_progress')}
+              onPress={() => saveStatus(step, 'in_progress')}
               style={styles.action}
             />
           ) : (
@@ -59,7 +59,7 @@ export function RegistrationStepScreen({
               label="Reset"
               look="outline"
               icon={RotateCcw}
-              onPress={() => saveStatus(stepNo, 'not_started')}
+              onPress={() => saveStatus(step, 'not_started')}
               style={styles.action}
             />
           )}
