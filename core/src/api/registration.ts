@@ -1,5 +1,10 @@
 import {Type, type Static} from '@sinclair/typebox';
-import {MAX_JOINED_NOTES_LENGTH, MAX_NOTES_LENGTH, STEP_COUNT, STEP_STATUSES} from '../profile/registration';
+import {
+  MAX_JOINED_NOTES_LENGTH,
+  MAX_NOTES_LENGTH,
+  STEP_COUNT,
+  STEP_STATUSES,
+} from '../profile/registration';
 import {OneOf, Timestamp} from './schema';
 
 export const StepNo = Type.Integer({minimum: 1, maximum: STEP_COUNT});
@@ -7,7 +12,10 @@ export const StepNo = Type.Integer({minimum: 1, maximum: STEP_COUNT});
 export const StepNotes = Type.Object({
   notes: Type.String({maxLength: MAX_NOTES_LENGTH}),
   base: Type.Optional(
-    Type.String({maxLength: MAX_JOINED_NOTES_LENGTH, description: 'The notes that this edit began from'}),
+    Type.String({
+      maxLength: MAX_JOINED_NOTES_LENGTH,
+      description: 'The notes that this edit began from',
+    }),
   ),
 });
 

@@ -38,7 +38,10 @@ export async function registrationRoutes(
       },
     },
     ({account, params, body: {status, base, notes}}) => {
-      const edit = {status: {mine: status, base}, notes: notes === undefined ? undefined : {mine: notes}};
+      const edit = {
+        status: {mine: status, base},
+        notes: notes === undefined ? undefined : {mine: notes},
+      };
       return editStep(db, {profileId: account.id, ...params}, edit, clock.now());
     },
   );

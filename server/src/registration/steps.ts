@@ -51,7 +51,12 @@ const upsertStep = builtOnce(db => {
 });
 
 /** What is left out stays as it was. */
-async function saveStep(db: Db, key: StepKey, fields: StepFields, now: Date): Promise<RegistrationStep> {
+async function saveStep(
+  db: Db,
+  key: StepKey,
+  fields: StepFields,
+  now: Date,
+): Promise<RegistrationStep> {
   const {status = null, notes = null} = fields;
   const [row] = await upsertStep(db).execute({...key, status, notes, now});
   return toStep(row!);
@@ -60,7 +65,12 @@ async function saveStep(db: Db, key: StepKey, fields: StepFields, now: Date): Pr
 type StepEdit = {status?: Edit<StepStatus>; notes?: Edit<string>};
 
 /** Where another device has changed the step meanwhile, it keeps the further status and both notes. */
-export async function editStep(db: Db, key: StepKey, edit: StepEdit, now: Date): Promise<SavedStep> {
+export async function editStep(
+  db: Db,
+  key: StepKey,
+  edit: StepEdit,
+  now: Date,
+): Promise<SavedStep> {
   if (edit.status?.base === undefined && edit.notes?.base === undefined) {
     const step = await saveStep(db, key, {status: edit.status?.mine, notes: edit.notes?.mine}, now);
     return {...step, clash: false};
@@ -69,7 +79,8 @@ export async function editStep(db: Db, key: StepKey, edit: StepEdit, now: Date):
     // Writing nothing makes the row if need be, and locks it.
     const theirs = await saveStep(tx, key, {}, now);
     const status =
-      edit.status && settleEdit(edit.status, theirs.status, sides => furtherStatus(sides.mine, sides.theirs));
+      edit.status &&
+      settleEdit(edit.status, theirs.status, sides => furtherStatus(sides.mine, sides.theirs));
     const notes = edit.notes && settleEdit(edit.notes, theirs.notes, keepBothTexts);
     if (notes && notes.value.length > MAX_JOINED_NOTES_LENGTH) {
       throw new HttpError(409, 'too_long', 'This note has grown too long. Shorten it first.');

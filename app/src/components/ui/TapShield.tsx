@@ -43,7 +43,10 @@ export function TapShield(): ReactElement | null {
   return (
     <View aria-hidden style={styles.layer}>
       {tap && (
-        <View collapsable={false} style={[styles.shield, {left: tap.x - REACH, top: tap.y - REACH}]} />
+        <View
+          collapsable={false}
+          style={[styles.shield, {left: tap.x - REACH, top: tap.y - REACH}]}
+        />
       )}
     </View>
   );

@@ -16,7 +16,14 @@ type Props = Omit<PressableProps, 'style'> & {
 };
 
 /** Anything tappable: thumb-sized, and it shows the press. A double tap on a button or a link counts once. */
-export function Touchable({style, disabled, role = 'button', repeats = role !== 'button' && role !== 'link', onPress, ...rest}: Props): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  role = 'button',
+  repeats = role !== 'button' && role !== 'link',
+  onPress,
+  ...rest
+}: Props): ReactElement {
   return (
     <Pressable
       role={role}

@@ -25,7 +25,6 @@ export function useAdviserList<Name extends keyof Lists>(name: Name): UseQueryRe
   return useQuery({
     queryKey: ['adviser', name],
     queryFn: async () => (await adviserRequest<Lists>({url: `/adviser/${name}`}))[name],
-    staleTime: 0,
     refetchInterval: MINUTE_MS,
   });
 }

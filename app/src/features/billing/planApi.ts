@@ -14,7 +14,6 @@ export function usePlan(): UseQueryResult<Plan> {
     queryKey: PLAN_KEY,
     queryFn: requestPlan,
     persister: keptOnDevice,
-    staleTime: 0,
   });
 }
 

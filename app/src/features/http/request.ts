@@ -43,10 +43,7 @@ export async function request<Reply>({
     .catch(() => {
       throw patience.signal.aborted
         ? noReply('The server is taking too long. Try again.', 'slow')
-        : noReply(
-            "Can't reach the server. Check your connection and try again.",
-            'unreachable',
-          );
+        : noReply("Can't reach the server. Check your connection and try again.", 'unreachable');
     })
     .finally(() => clearTimeout(timer));
 
@@ -56,10 +53,7 @@ export async function request<Reply>({
   }
   // A guest network's sign-in page or a proxy's error page is not our server speaking.
   if (reply.status !== 204 && (typeof reply.data !== 'object' || reply.data === null)) {
-    throw noReply(
-      "The server isn't answering properly. Try again in a moment.",
-      'unreachable',
-    );
+    throw noReply("The server isn't answering properly. Try again in a moment.", 'unreachable');
   }
   noteServerTime(reply.headers.date);
   if (reply.status === 401) {

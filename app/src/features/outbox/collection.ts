@@ -15,7 +15,12 @@ type Collection<Value> = {
   /** Shows at once and reaches the server when it can. An undefined value removes the record. */
   write(key: string, value: Value | undefined, request: UnsentWrite['request']): Promise<void>;
   /** A write of something typed. `base` is what the user saw when they began, so that the server can keep both sides of a clash. */
-  edit(key: string, value: Value, base: Value | null, request: UnsentWrite['request']): Promise<void>;
+  edit(
+    key: string,
+    value: Value,
+    base: Value | null,
+    request: UnsentWrite['request'],
+  ): Promise<void>;
 };
 
 const prefetches: (() => Promise<void>)[] = [];

@@ -34,8 +34,9 @@ async function deliver(write: UnsentWrite): Promise<void> {
     }
   }
   // One record must not pass for the whole of a collection that was never fetched.
-  await changeStored<Records<unknown>>(collectionKey(write.collection), records =>
-    records && withWrites(records, [write]),
+  await changeStored<Records<unknown>>(
+    collectionKey(write.collection),
+    records => records && withWrites(records, [write]),
   );
 }
 

@@ -21,7 +21,9 @@ const currentDraft = (stepNo: number): Draft | undefined =>
 
 function keepDraft(stepNo: number, draft: Draft | null): Promise<void> {
   store.dispatch(draftsSlice.actions.typed({key: baseKey(stepNo), text: draft?.base ?? ''}));
-  return remember(draftsSlice.actions.typed({key: textKey(stepNo), text: draft ? MARK + draft.text : ''}));
+  return remember(
+    draftsSlice.actions.typed({key: textKey(stepNo), text: draft ? MARK + draft.text : ''}),
+  );
 }
 
 /** A draft remembers the note as it was `shown` when typing began, whatever has been fetched since. */

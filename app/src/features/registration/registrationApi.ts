@@ -12,7 +12,12 @@ import {defineCollection} from '../outbox/collection';
 
 export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string};
 
-type Registration = {steps: Step[]; progress: RegistrationProgress; loaded: boolean; query: UseQueryResult<unknown>};
+type Registration = {
+  steps: Step[];
+  progress: RegistrationProgress;
+  loaded: boolean;
+  query: UseQueryResult<unknown>;
+};
 
 // A status and a note are separate records, so that ticking a step cannot undo another device's note.
 const fields = defineCollection<string>('registration', async () => {

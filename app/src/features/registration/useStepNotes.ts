@@ -12,6 +12,11 @@ export function useStepNotes({stepNo, notes}: Step): [string, (text: string) => 
     const timer = setTimeout(() => saveDraft(stepNo), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [draft, stepNo]);
-  useEffect(() => () => void saveDraft(stepNo), [stepNo]);
+  useEffect(
+    () => () => {
+      void saveDraft(stepNo);
+    },
+    [stepNo],
+  );
   return [draft ?? notes, text => typeNotes(stepNo, text, notes)];
 }

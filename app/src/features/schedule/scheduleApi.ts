@@ -18,7 +18,7 @@ export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryR
   const query = useQuery({
     queryKey: ['slots'],
     queryFn: async () => (await request<OpenSlots>({url: '/slots'})).slots,
-    staleTime: 0,
+    refetchOnMount: 'always',
     refetchInterval: REFRESH_MS,
   });
   const outOfDate = query.isFetching && Date.now() - query.dataUpdatedAt > 2 * REFRESH_MS;
@@ -32,7 +32,6 @@ export function useBookings(): UseQueryResult<Booking[]> {
     queryKey: BOOKINGS_KEY,
     queryFn: async () => (await request<Bookings>({url: '/bookings'})).bookings,
     persister: keptOnDevice,
-    staleTime: 0,
     refetchInterval: REFRESH_MS,
   });
 }

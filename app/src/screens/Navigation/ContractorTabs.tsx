@@ -14,7 +14,10 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 
 export function ContractorTabs(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}} screenLayout={screenLayout}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}
+      screenLayout={screenLayout}>
       <Tabs.Screen name="Bids" component={BidsScreen} />
       <Tabs.Screen name="Registration" component={RegistrationScreen} />
       <Tabs.Screen name="Coach" component={CoachScreen} />

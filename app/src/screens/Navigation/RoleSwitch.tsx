@@ -46,7 +46,11 @@ export function RoleSwitch(): ReactElement {
   }
 
   return (
-    <NavigationContainer ref={rootNavigation} theme={navigationTheme} documentTitle={BROWSER_TITLE} onStateChange={refreshAfterMove}>
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={navigationTheme}
+      documentTitle={BROWSER_TITLE}
+      onStateChange={refreshAfterMove}>
       {screens()}
     </NavigationContainer>
   );
