@@ -37,7 +37,7 @@ export async function request<Reply>({
       // iOS may label a POST that has no type as a form, which the server refuses.
       data: config.method === 'post' ? {} : undefined,
       ...config,
-      headers: token ? {Authorization: `Bearer ${token}`} : {},
+      headers: {...config.headers, ...(token && {Authorization: `Bearer ${token}`})},
       signal: patience.signal,
     })
     .catch(() => {

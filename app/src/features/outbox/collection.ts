@@ -1,4 +1,4 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {queryOptions, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {v4 as uuid} from 'uuid';
@@ -40,7 +40,11 @@ export function defineCollection<Value>(
   name: string,
   fetchAll: () => Promise<Records<Value>>,
 ): Collection<Value> {
-  const options = {queryKey: collectionKey(name), queryFn: fetchAll, persister: keptOnDevice};
+  const options = queryOptions<Records<Value>>({
+    queryKey: collectionKey(name),
+    queryFn: fetchAll,
+    persister: keptOnDevice,
+  });
   prefetches.push(() => queryClient.prefetchQuery({...options, staleTime: Infinity}));
   return {
     useRecords() {
