@@ -7,7 +7,7 @@ import {scoreAndSave} from './support/bid-page';
 import {button, closeBrowser, needsChromium, openAsContractor, sees, tap} from './support/browser';
 
 test(
-  'Back to a long list keeps its place, and draws only a few cards',
+  'Back to a long list keeps its place, draws only a few cards, and shrinks without an error',
   needsChromium(),
   async t => {
     const rows = Array.from({length: 300}, (_none, index) =>
@@ -37,5 +37,11 @@ test(
     await card.getByText('Scored: Go').waitFor();
     assert.equal((await card.boundingBox()).y, place.y);
     assert.ok((await drawn()) < 20);
+
+    // An error thrown in the page fails the test. Cells report their sizes after the list has shrunk.
+    for (const search of ['roof 20', 'roof', 'nothing', '', 'roof 1', 'roof 19', 'roof 199']) {
+      await page.getByLabel('Search bids').fill(search);
+    }
+    await sees(page, '1 of 300 roofing bids');
   },
 );

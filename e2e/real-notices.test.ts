@@ -45,14 +45,14 @@ async function deadlinesOnScreen(server) {
   await sees(page, 'at any distance from');
   const {related} = (await server.get('/bids?trade=roofing&radius=any')).body;
   await page
-    .getByRole('button', {name: /but other work/})
+    .getByRole('button', {name: /but other work|subcontracting lead/})
     .evaluateAll(folds => folds.forEach(fold => fold.click()));
   const cards = page.getByRole('button', {name: /days? left|Due today/});
   await cards.nth(expectedDeadlines().length + related.length - 1).waitFor();
   await checkScreen(page, 'real-notices');
   return (await cards.allInnerTexts())
     .filter(card => !related.some(({title}) => card.includes(title)))
-    .map(card => /\w+ \d+, \d+:\d\d [AP]M \w+/.exec(card)[0])
+    .map(card => /\w+ \d+, \d+:\d\d [AP]M \w+/.exec(card.replace(/, 20\d\d,/, ','))[0])
     .sort();
 }
 

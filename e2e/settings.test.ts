@@ -41,7 +41,15 @@ describe('settings', needsChromium(), () => {
     const {page, contractor} = await openSettings();
     await checkScreen(page, 'settings');
     await tap(page, 'Edit details');
-    await page.getByRole('radio', {name: 'Welding'}).click();
+    const pick = name => page.getByRole('checkbox', {name}).click();
+    await pick('Roofing');
+    await sees(page, 'Pick at least one trade');
+    for (const trade of ['Welding', 'Fencing', 'HVAC', 'General']) {
+      await pick(trade);
+    }
+    await sees(page, 'Pick 3 trades at most');
+    await pick('General');
+    await pick('HUBZone');
     await page.getByLabel('Your ZIP code').fill('00000');
     await page.getByLabel('Crew size').fill('5 people');
     await page.getByLabel('Bonding capacity').fill('lots');
@@ -57,8 +65,13 @@ describe('settings', needsChromium(), () => {
     await sees(page, '02108 · Boston, MA');
     await sees(page, '$150,000');
     await eventually(async () => (await contractor.get('/me')).body.bondingCapacityUsd === 150_000);
-    const {trade, zip, crewSize} = (await contractor.get('/me')).body;
-    assert.deepEqual([trade, zip, crewSize], ['welding', '02108', 5]);
+    await eventually(async () => (await contractor.get('/me')).body.certifications);
+    const {trades, zip, crewSize, certifications} = (await contractor.get('/me')).body;
+    assert.deepEqual(
+      [trades, zip, crewSize, certifications],
+      [['welding', 'fencing', 'hvac'], '02108', 5, ['hubzone']],
+    );
+    await sees(page, 'Welding, Fencing, HVAC');
 
     await tap(page, 'Edit details');
     await page.getByLabel('Crew size').fill('9');

@@ -1,16 +1,25 @@
-import type {Sort} from '@bidfinder/core/bids/list';
+import type {Sort} from '@bidfinder/core/bids/entries';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 type ListState = {
   sort: Sort;
+  /** Set by an earlier release's filter. It folds reserved jobs until the firm gives its certifications. */
   hideReserved: boolean;
+  /** The list's question about certifications was put off. */
+  certificationsAsked: boolean;
   /** By trade: the newest event on the list when the user last looked at it. */
   lookedUpTo: Record<string, string>;
   /** By job id: its newest event when the user last opened it. */
   opened: Record<string, string>;
 };
 
-const initialState: ListState = {sort: 'deadline', hideReserved: false, lookedUpTo: {}, opened: {}};
+const initialState: ListState = {
+  sort: 'deadline',
+  hideReserved: false,
+  certificationsAsked: false,
+  lookedUpTo: {},
+  opened: {},
+};
 const MOST_OPENED_KEPT = 2000;
 
 export const listSlice = createSlice({
@@ -19,7 +28,7 @@ export const listSlice = createSlice({
   reducers: {
     chose: (
       state,
-      {payload}: PayloadAction<Partial<Pick<ListState, 'sort' | 'hideReserved'>>>,
+      {payload}: PayloadAction<Partial<Pick<ListState, 'sort' | 'certificationsAsked'>>>,
     ) => ({...state, ...payload}),
     looked(state, {payload}: PayloadAction<{trade: string; upTo: string}>) {
       state.lookedUpTo[payload.trade] = payload.upTo;

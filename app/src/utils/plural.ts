@@ -1,4 +1,1 @@
-/** "1 job", "3 jobs" */
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
+export {countOf} from '@bidfinder/core/units/counts';

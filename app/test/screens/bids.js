@@ -21,14 +21,15 @@ async function answer(question, choice) {
   await tap('Confirm');
 }
 
-test('the filter sheet closes, and only then does going back leave the app', async () => {
+test('the certifications sheet closes, and only then does going back leave the app', async () => {
   const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
   await launchAsContractor();
-  await tap('Filters');
-  await tap(/Hide jobs that need a certification/, 'checkbox');
+  await tap('Yes, choose');
+  await tap(/HUBZone/, 'checkbox');
   await goBack('Close');
   expect(screen.queryByRole('checkbox')).toBeNull();
-  await see(/reserved for a certification/);
+  await tap('No, none');
+  await see(/for certified firms/);
   expect(exitApp).not.toHaveBeenCalled();
   if (onAndroid) {
     await goBack();

@@ -8,9 +8,10 @@ import {
   type Instant,
 } from '../units/time';
 
-export type Deadline = Pick<Bid, 'deadlineAt' | 'deadlineAsWritten'>;
+export type Deadline = Pick<Bid, 'deadlineAt' | 'deadlineAsWritten' | 'deadlineWithdrawn'>;
 
 const URGENT_WITHIN_DAYS = 3;
+const FAR_DAYS = 180;
 
 export function isStillOpen({deadlineAt}: Pick<Bid, 'deadlineAt'>, now: Instant): boolean {
   return Date.parse(deadlineAt) > new Date(now).getTime();
@@ -26,15 +27,34 @@ export function daysLeft(deadline: Deadline, now: Instant, zone: string): number
 }
 
 export function isUrgent(deadline: Deadline, now: Instant, zone: string): boolean {
-  return daysLeft(deadline, now, zone) <= URGENT_WITHIN_DAYS;
+  return !deadline.deadlineWithdrawn && daysLeft(deadline, now, zone) <= URGENT_WITHIN_DAYS;
 }
 
 export function describeDaysLeft(deadline: Deadline, now: Instant, zone: string): string {
+  if (deadline.deadlineWithdrawn) {
+    return 'Postponed';
+  }
   if (!isStillOpen(deadline, now)) {
     return 'Closed';
   }
   const days = daysLeft(deadline, now, zone);
   return days <= 0 ? 'Due today' : `${days} ${days === 1 ? 'day' : 'days'} left`;
+}
+
+/** A day in another year, or months away, is written with its year. Both are YYYY-MM-DD. */
+export function dayFormatFor(day: string, today: string): string {
+  const isFar =
+    day.slice(0, 4) !== today.slice(0, 4) || Math.abs(daysBetween(today, day)) > FAR_DAYS;
+  return isFar ? 'MMM D, YYYY' : 'MMM D';
+}
+
+/** The deadline as a contractor reads it today. A withdrawn one is never given as if it stood. */
+export function describeDue(deadline: Deadline, now: Instant, zone: string): string {
+  const day = dueDay(deadline, zone);
+  const format = dayFormatFor(day, localDay(now, zone));
+  return deadline.deadlineWithdrawn
+    ? `No new date yet (was ${dayInWords(day, format)})`
+    : describeDeadline(deadline, zone, format);
 }
 
 /** Names the zone, and never shows an hour or a zone that the notice did not give. */

@@ -1,14 +1,14 @@
+import type {Bid} from '../api/bids';
 import {
   holds,
   isCertification,
   type Certification,
   type HeldCertifications,
 } from '../profile/certifications';
-
-type Limit = Certification | 'holders' | 'sole_source' | 'small' | 'anyone';
+import {describeSetAside} from './set-asides';
 
 /** A card that an earlier release stored has only its set-aside code. */
-export type Reserved = {setAside: string | null; whoMayBid?: Limit | null};
+export type Reserved = Pick<Bid, 'setAside' | 'whoMayBid'>;
 
 export type Eligibility =
   /** Nothing stands in the way. A null limit was not stated. */
@@ -20,39 +20,23 @@ export type Eligibility =
   /** Reserved in a way that a profile does not record, such as for local firms. */
   | {verdict: 'check'; limit: null};
 
-const LIMIT_OF_CODE = new Map<string, Limit>(
-  Object.entries({
-    SBA: 'small',
-    SBP: 'small',
-    '8A': '8a',
-    '8AN': '8a',
-    HZC: 'hubzone',
-    HZS: 'hubzone',
-    SDVOSBC: 'sdvosb',
-    SDVOSBS: 'sdvosb',
-    VSA: 'vosb',
-    VSS: 'vosb',
-    WOSB: 'wosb',
-    WOSBSS: 'wosb',
-    EDWOSB: 'wosb',
-    EDWOSBSS: 'wosb',
-    IEE: 'native',
-    ISBEE: 'native',
-    BICIV: 'native',
-  } as const),
-);
+const CHECK: Eligibility = {verdict: 'check', limit: null};
 
 /** Whether a firm may bid on a job, from its card alone. */
 export function eligibilityOf(bid: Reserved, held: HeldCertifications): Eligibility {
-  const byCode = bid.setAside === null ? null : LIMIT_OF_CODE.get(bid.setAside.toUpperCase());
-  const limit = bid.whoMayBid ?? byCode ?? null;
+  const byCode = describeSetAside(bid.setAside);
+  const limit = bid.whoMayBid ?? byCode?.limit ?? null;
   if (limit === 'holders' || limit === 'sole_source') {
     return {verdict: 'closed', limit};
   }
-  if (limit !== null && isCertification(limit)) {
-    return {verdict: held ? (holds(held, limit) ? 'certified' : 'uncertified') : 'unasked', limit};
+  if (limit === null || !isCertification(limit)) {
+    return byCode?.limit === null ? CHECK : {verdict: 'open', limit};
   }
-  return byCode === undefined ? {verdict: 'check', limit: null} : {verdict: 'open', limit};
+  if (!held || !holds(held, limit)) {
+    return {verdict: held ? 'uncertified' : 'unasked', limit};
+  }
+  // Being women-owned is not enough for a job that also tests the owner's means.
+  return bid.setAside?.toUpperCase().startsWith('EDWOSB') ? CHECK : {verdict: 'certified', limit};
 }
 
 /** True only when it is known that the firm cannot bid: such a job is folded away, and is no news. */

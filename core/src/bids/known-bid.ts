@@ -1,5 +1,7 @@
 import type {Amendment, Bid, Job} from '../api/bids';
-import type {Facts} from '../api/facts';
+import type {BidDetail} from '../api/documents';
+import type {Facts, Terms} from '../api/facts';
+import type {HeldCertifications} from '../profile/certifications';
 import type {RegistrationProgress} from '../profile/registration';
 import type {Instant} from '../units/time';
 import {isStillOpen} from './deadline';
@@ -7,7 +9,16 @@ import {STAGE_WORDS} from './stages';
 
 /** A bid as far as the phone knows it. With only its card, `facts` is null and there are no amendments. */
 export type KnownBid = Bid &
-  Pick<Job, 'status' | 'sample'> & {facts: Facts | null; amendments: Amendment[]};
+  Pick<Job, 'status' | 'sample'> & {facts: Facts | null; amendments: Amendment[]} & Partial<
+    Terms & Pick<BidDetail, 'documents' | 'attachmentsKnown' | 'contacts' | 'description'>
+  >;
+
+/** What tells whether a job is over. A card on the open list has no status. */
+export type Standing = Pick<
+  Bid,
+  'stage' | 'deadlineAt' | 'deadlineAsWritten' | 'deadlineWithdrawn'
+> &
+  Partial<Pick<Job, 'status'>>;
 
 /** One contractor looking at one bid, now. */
 export type Situation = {
@@ -16,6 +27,7 @@ export type Situation = {
   radiusMiles: number | null;
   crewSize: number | null;
   capacityUsd: number | null;
+  certifications?: HeldCertifications;
   registration: RegistrationProgress;
   now: Instant;
   zone: string;
@@ -36,11 +48,11 @@ const ENDINGS: Record<Exclude<Job['status'], 'active'>, Ending> = {
 };
 
 /** Why a job is over, or null while it is not. */
-export function endingOf(bid: KnownBid, now: Instant): Ending | null {
-  if (bid.status !== 'active') {
+export function endingOf(bid: Standing, now: Instant): Ending | null {
+  if (bid.status && bid.status !== 'active') {
     return ENDINGS[bid.status];
   }
-  if (isStillOpen(bid, now)) {
+  if (bid.deadlineWithdrawn || isStillOpen(bid, now)) {
     return null;
   }
   return {
@@ -50,6 +62,11 @@ export function endingOf(bid: KnownBid, now: Instant): Ending | null {
         ? 'The deadline has passed, and late offers are not accepted.'
         : 'The date for responses has passed. A solicitation may still follow.',
   };
+}
+
+/** An awarded or cancelled job has nothing left to score or to send. */
+export function isSettled({status}: Pick<Job, 'status'>): boolean {
+  return status === 'awarded' || status === 'cancelled';
 }
 
 /** Why no offer can be sent today, and what to do instead; null when one can. */

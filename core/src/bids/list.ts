@@ -1,142 +1,94 @@
-import type {Bid, BidList, ListedBid, TradeFit} from '../api/bids';
-import {
-  isWithinRadius,
-  milesToBid,
-  RADIUS_CHOICES,
-  type Point,
-  type Radius,
-} from '../places/distance';
-import {describeSetAside} from './set-asides';
+import {isWithinRadius, RADIUS_CHOICES, type Radius} from '../places/distance';
+import type {HeldCertifications} from '../profile/certifications';
+import {eligibilityOf} from './eligibility';
+import type {Entry, Ordered, Sort} from './entries';
+import {matchesSearch} from './search';
 
-export type Sort = 'deadline' | 'distance';
-
-/** A bid with what filtering and sorting need worked out once. */
-export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = {
-  bid: Card;
-  miles: number | null;
-  dueAt: number;
+export type ListChoices = {
+  radius: Radius;
+  sort: Sort;
+  search: string;
+  certifications: HeldCertifications;
 };
 
-export type Group = 'matched' | 'related' | 'otherWork';
-export type Groups = Record<Group, Entry[]>;
+/** The groups at the list's foot, in their order there. */
+export const FOLDS = ['uncertified', 'leads', 'otherWork'] as const;
+export type Fold = (typeof FOLDS)[number];
 
-export type ListChoices = {radius: Radius; sort: Sort; search: string; hideReserved: boolean};
-
-export type Arrangement = Groups & {
-  /** Jobs of the trade with no distance, which only "Any" shows. */
+export type Arrangement = {
+  /** The jobs that the firm can bid on, or may be able to. */
+  shown: Entry[];
+  folded: Record<Fold, Entry[]>;
+  /** How many would be shown with no search. */
+  unsearched: number;
+  /** The first shown job that needs a certification that the firm has not been asked about. */
+  firstUnasked: Entry | null;
+  /** Jobs with no distance, which only "Any" shows. */
   unplaced: number;
-  /** Jobs in range that were hidden for needing a certification. */
-  reserved: number;
-  /** The nearest wider radius that holds more of the trade's jobs. */
-  wider: {radius: Radius; more: number} | null;
+  /** The nearest wider radius that would show more, and the nearest job that it adds. */
+  wider: {radius: Radius; more: number; nearestMiles: number | null} | null;
+  /** Jobs out of range that would be folded. */
+  foldedBeyond: number;
 };
 
-export function toEntries<Card extends Bid>(bids: readonly Card[], home: Point): Entry<Card>[] {
-  return bids.map(bid => ({bid, miles: milesToBid(home, bid), dueAt: Date.parse(bid.deadlineAt)}));
+function widerRadius(beyond: (number | null)[]): Arrangement['wider'] {
+  const nearest = beyond.reduce<number>(
+    (least, miles) => Math.min(least, miles ?? Infinity),
+    Infinity,
+  );
+  const nearestMiles = nearest === Infinity ? null : nearest;
+  const radius = RADIUS_CHOICES.find(choice => isWithinRadius(nearestMiles, choice)) ?? null;
+  const more = beyond.filter(miles => isWithinRadius(miles, radius)).length;
+  return more > 0 ? {radius, more, nearestMiles} : null;
 }
 
-export function groupList({bids, related}: Pick<BidList, 'bids' | 'related'>, home: Point): Groups {
-  const isOtherWork = (bid: ListedBid): boolean => bid.fit === 'other_work';
-  return {
-    matched: toEntries(
-      bids.filter(bid => !isOtherWork(bid)),
-      home,
-    ),
-    related: toEntries(related, home),
-    otherWork: toEntries(bids.filter(isOtherWork), home),
-  };
-}
-
-const FARTHEST = Number.MAX_SAFE_INTEGER;
-const byDeadline = (a: Entry<Bid>, b: Entry<Bid>): number => a.dueAt - b.dueAt;
-const byDistance = (a: Entry<Bid>, b: Entry<Bid>): number =>
-  (a.miles ?? FARTHEST) - (b.miles ?? FARTHEST);
-
-export function inOrder<Item extends Entry<Bid>>(entries: Item[], sort: Sort): Item[] {
-  const [first, second] = sort === 'deadline' ? [byDeadline, byDistance] : [byDistance, byDeadline];
-  return [...entries].sort((a, b) => first(a, b) || second(a, b));
-}
-
-/** Case, accents and punctuation do not count, so "reroof" finds "Re-roof". */
-const plain = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[^a-z0-9\s]/g, '');
-
-const searchTexts = new WeakMap<Bid, string>();
-
-function searchTextOf(bid: Bid): string {
-  let text = searchTexts.get(bid);
-  if (text === undefined) {
-    text = plain(
-      [
-        bid.title,
-        bid.agency,
-        bid.popCity,
-        bid.popState,
-        bid.popZip,
-        bid.popCountry,
-        bid.solicitationNumber,
-      ].join(' '),
-    );
-    searchTexts.set(bid, text);
-  }
-  return text;
-}
-
-/** A test for bids that hold every word of `search`, singular or plural. */
-export function matchesSearch(search: string): (bid: Bid) => boolean {
-  const words = plain(search)
-    .split(/\s+/)
-    .filter(Boolean)
-    .map(word => word.replace(/(...)s$/, '$1'));
-  return bid => words.every(word => searchTextOf(bid).includes(word));
-}
-
-function widerRadius(beyond: Entry[], radius: number): Arrangement['wider'] {
-  const choices = RADIUS_CHOICES.filter(choice => choice === null || choice > radius);
-  const counts = choices.map(choice => ({
-    radius: choice,
-    more: beyond.filter(({miles}) => isWithinRadius(miles, choice)).length,
-  }));
-  return counts.find(({more}) => more > 0) ?? null;
-}
+const FOLD_OF_VERDICT: Partial<Record<string, Fold>> = {
+  uncertified: 'uncertified',
+  closed: 'leads',
+};
 
 /** What the list shows at `now` for the user's choices, and what those choices leave out. */
 export function arrange(
-  groups: Groups,
-  {radius, sort, search, hideReserved}: ListChoices,
+  ordered: Ordered,
+  {radius, sort, search, certifications}: ListChoices,
   now: number,
 ): Arrangement {
   const isFound = matchesSearch(search);
-  const beyond: Entry[] = [];
-  let reserved = 0;
+  const shown: Entry[] = [];
+  const folded: Arrangement['folded'] = {uncertified: [], leads: [], otherWork: []};
+  const beyond: (number | null)[] = [];
+  let firstUnasked: Entry | null = null;
+  let unsearched = 0;
+  let foldedBeyond = 0;
 
-  function pick(group: Group): Entry[] {
-    const picked: Entry[] = [];
-    const ofTheTrade = group !== 'otherWork';
-    for (const entry of groups[group]) {
-      if (entry.dueAt <= now || !isFound(entry.bid)) {
-        continue;
-      }
-      const inRange = isWithinRadius(entry.miles, radius);
-      if (hideReserved && describeSetAside(entry.bid.setAside)?.needs) {
-        reserved += Number(inRange && ofTheTrade);
-      } else if (inRange) {
-        picked.push(entry);
-      } else if (ofTheTrade) {
-        beyond.push(entry);
-      }
+  for (const entry of ordered(sort)) {
+    if (entry.dueAt <= now) {
+      continue;
     }
-    return inOrder(picked, sort);
+    const {verdict} = eligibilityOf(entry.bid, certifications);
+    const fold = entry.bid.fit === 'other_work' ? 'otherWork' : FOLD_OF_VERDICT[verdict];
+    const inRange = isWithinRadius(entry.miles, radius);
+    unsearched += Number(inRange && !fold);
+    if (!isFound(entry.bid)) {
+      continue;
+    }
+    if (inRange) {
+      (fold ? folded[fold] : shown).push(entry);
+      firstUnasked ??= !fold && verdict === 'unasked' ? entry : null;
+    } else if (fold) {
+      foldedBeyond++;
+    } else {
+      beyond.push(entry.miles);
+    }
   }
-
-  const shown = {matched: pick('matched'), related: pick('related'), otherWork: pick('otherWork')};
+  const unplaced = beyond.filter(miles => miles === null).length;
   return {
-    ...shown,
-    reserved,
-    unplaced: beyond.filter(({miles}) => miles === null).length,
-    wider: radius === null ? null : widerRadius(beyond, radius),
+    shown,
+    folded,
+    unsearched,
+    firstUnasked,
+    unplaced,
+    foldedBeyond,
+    wider: widerRadius(beyond),
   };
 }

@@ -1,5 +1,5 @@
 import {daysLeft} from '../bids/deadline';
-import {endingOf, type Situation} from '../bids/known-bid';
+import {endingOf, type Situation, type Standing} from '../bids/known-bid';
 import {hasPassed, localDay} from '../units/time';
 
 const SLOW_ACTIVATION_DAYS = 28;
@@ -9,9 +9,12 @@ export function mayActivateTooLate({
   bid,
   now,
   zone,
-}: Pick<Situation, 'bid' | 'now' | 'zone'>): boolean {
+}: Pick<Situation, 'now' | 'zone'> & {bid: Standing}): boolean {
   return (
-    bid.stage === 'open' && !endingOf(bid, now) && daysLeft(bid, now, zone) <= SLOW_ACTIVATION_DAYS
+    bid.stage === 'open' &&
+    !bid.deadlineWithdrawn &&
+    !endingOf(bid, now) &&
+    daysLeft(bid, now, zone) <= SLOW_ACTIVATION_DAYS
   );
 }
 

@@ -17,7 +17,12 @@ import {textScale} from '../../utils/textScale';
 import {Touchable} from '../ui/Touchable';
 import {colorOf, Txt} from '../ui/Txt';
 
-type Props = {value: string; onChange: (trade: Trade) => void};
+type Props = {
+  chosen: readonly string[];
+  /** Each trade is a box to tick. */
+  several?: boolean;
+  onPress: (trade: Trade) => void;
+};
 
 const ICONS: Record<Trade, LucideIcon> = {
   hvac: Fan,
@@ -32,20 +37,24 @@ const ICONS: Record<Trade, LucideIcon> = {
   general: Hammer,
 };
 
-export function TradePicker({value, onChange}: Props): ReactElement {
+export function TradePicker({chosen, several, onPress}: Props): ReactElement {
   const flexBasis = textScale() > 1.25 ? '100%' : '40%';
   return (
-    <View role="radiogroup" aria-label="Your trade" style={styles.grid}>
+    <View
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={several ? 'Your trades' : 'Your trade'}
+      style={styles.grid}>
       {TRADES.map(trade => {
         const Icon = ICONS[trade];
-        const ink = trade === value ? 'onDark' : 'ink';
+        const isChosen = chosen.includes(trade);
+        const ink = isChosen ? 'onDark' : 'ink';
         return (
           <Touchable
             key={trade}
-            role="radio"
-            aria-checked={trade === value}
-            onPress={() => onChange(trade)}
-            style={[styles.trade, {flexBasis}, trade === value && styles.chosen]}>
+            role={several ? 'checkbox' : 'radio'}
+            aria-checked={isChosen}
+            onPress={() => onPress(trade)}
+            style={[styles.trade, {flexBasis}, isChosen && styles.chosen]}>
             <Icon size={20} color={colorOf(ink)} />
             <Txt kind="smallLabel" ink={ink}>
               {TRADE_LABELS[trade]}

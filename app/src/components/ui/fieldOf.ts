@@ -8,9 +8,9 @@ type FieldProps = {
 };
 
 /** Binds a TextField to a formik value. Its error shows once the field has been left or the form sent. */
-export function fieldOf<Values extends Record<string, string>>(
+export function fieldOf<Name extends string, Values extends Record<Name, string>>(
   form: FormikProps<Values>,
-  name: keyof Values & string,
+  name: Name,
 ): FieldProps {
   const {value, touched, error} = form.getFieldMeta<string>(name);
   return {

@@ -12,6 +12,7 @@ export function useSituation(bid: KnownBid): Situation {
     radiusMiles: contractor.radiusMiles,
     crewSize: contractor.crewSize,
     capacityUsd: contractor.bondingCapacityUsd,
+    certifications: contractor.certifications,
     registration: useRegistration().progress,
     ...useNow(),
   };

@@ -1,7 +1,7 @@
 import type {BidList, ListedBid} from '@bidfinder/core/api/bids';
 import type {Trade} from '@bidfinder/core/profile/trades';
 import {HOUR_MS} from '@bidfinder/core/units/time';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {UseQueryOptions} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
 import {keptForADay} from '../cache/storedQueries';
 import {request} from '../http/request';
@@ -24,8 +24,8 @@ async function fetchList(trade: Trade): Promise<BidList> {
 }
 
 /** The trade's whole open list, so that radius, sort and search need no network. */
-export function useBidList(trade: Trade): UseQueryResult<BidList> {
-  return useQuery({
+export function listQuery(trade: Trade): UseQueryOptions<BidList> {
+  return {
     queryKey: ['bids', trade],
     queryFn: () => fetchList(trade),
     persister: keptForADay,
@@ -34,14 +34,15 @@ export function useBidList(trade: Trade): UseQueryResult<BidList> {
       state.error instanceof RequestError && state.error.code === NOT_LOADED
         ? WHILE_LOADING_MS
         : HOUR_MS,
-  });
+  };
 }
 
 /** A bid's card from a list in memory, to show while its detail loads. */
 export function findCachedBid(noticeId: string): (ListedBid & {sample: boolean}) | undefined {
+  const isIt = (card: ListedBid): boolean => card.noticeId === noticeId;
   for (const [, list] of queryClient.getQueriesData<BidList>({queryKey: ['bids']})) {
-    const bid = list && [...list.bids, ...list.related].find(card => card.noticeId === noticeId);
-    if (bid) {
+    const bid = list?.bids.find(isIt) ?? list?.related.find(isIt);
+    if (list && bid) {
       return {...bid, sample: list.sample};
     }
   }

@@ -1,4 +1,5 @@
 import type {Profile} from '@bidfinder/core/api/profile';
+import {tradesOf} from '@bidfinder/core/profile/trades';
 import {store} from '../../store/deviceStore';
 import {recall, recallIfRecent} from '../cache/storedQueries';
 import {collectionKey} from '../outbox/records';
@@ -8,7 +9,12 @@ import {PROFILE_KEY} from '../profile/profileApi';
 export async function recallFirstScreen(): Promise<void> {
   if (store.getState().session.token) {
     await Promise.all([
-      recall<Profile>(PROFILE_KEY).then(profile => recallIfRecent(['bids', profile?.trade])),
+      recall<Profile>(PROFILE_KEY).then(profile =>
+        Promise.all(
+          (profile ? tradesOf(profile) : []).map(trade => recallIfRecent(['bids', trade])),
+        ),
+      ),
+      recall(collectionKey('registration')),
       recall(collectionKey('saved')),
       recall(collectionKey('scorecards')),
     ]);

@@ -21,10 +21,9 @@ export function useProfile(): {profile: Profile | null; query: UseQueryResult<un
 }
 
 /** Works offline: it shows at once and reaches the server when it can. */
-export function setPreference(
-  field: 'radiusMiles' | 'crewSize' | 'bondingCapacityUsd',
-  value: number | null,
-): Promise<void> {
+export function setPreference<
+  Field extends 'radiusMiles' | 'crewSize' | 'bondingCapacityUsd' | 'certifications',
+>(field: Field, value: Profile[Field]): Promise<void> {
   return fields.write(field, value, {method: 'patch', url: '/me', data: {[field]: value}});
 }
 

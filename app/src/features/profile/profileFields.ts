@@ -1,8 +1,8 @@
 import {readZip, ZIP_HINT} from '@bidfinder/core/places/zip';
-import {MAX_CREW_SIZE} from '@bidfinder/core/profile/limits';
+import {MAX_CREW_SIZE, MAX_TRADES} from '@bidfinder/core/profile/limits';
 import {TRADES} from '@bidfinder/core/profile/trades';
 import {readUsd} from '@bidfinder/core/units/money';
-import {string} from 'yup';
+import {array, string} from 'yup';
 
 /** "5", " 12 " or "5 people" as a number; null for anything else. */
 export function readCrewSize(text: string): number | null {
@@ -18,6 +18,9 @@ const blankOr =
 /** Rules for the profile's fields as typed, for any form that edits them. */
 export const profileFields = {
   trade: string().oneOf(TRADES).required('Pick your trade'),
+  trades: array()
+    .min(1, 'Pick at least one trade')
+    .max(MAX_TRADES, `Pick ${MAX_TRADES} trades at most`),
   zip: string().test('zip', ZIP_HINT, (text = '') => readZip(text) !== null),
   crewSize: string().test('crew', 'Enter a number of people, such as 5', blankOr(readCrewSize)),
   bondingCapacity: string().test(

@@ -73,8 +73,8 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
               Your trade
             </Txt>
             <TradePicker
-              value={form.values.trade}
-              onChange={trade => form.setFieldValue('trade', trade)}
+              chosen={[form.values.trade]}
+              onPress={trade => form.setFieldValue('trade', trade)}
             />
             <Txt kind="strong" ink="onAccent">
               Your ZIP code

@@ -1,3 +1,4 @@
+import {canBidNow} from '@bidfinder/core/bids/card';
 import {endingOf, type Situation} from '@bidfinder/core/bids/known-bid';
 import {
   describeMiles,
@@ -8,12 +9,15 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pill} from '../../ui/Pill';
 import {Txt} from '../../ui/Txt';
-import {SamplePill, SetAsidePill, StagePill} from '../Bids/BidPills';
+import {SamplePill, StagePill} from '../Bids/BidPills';
 
 type Props = {situation: Situation; titleLines?: number; broad?: boolean};
 
 /** What the job is, whose it is, where it is and whether it takes offers. */
-export function BidHeading({situation: {bid, miles, now}, titleLines, broad}: Props): ReactElement {
+export function BidHeading({situation, titleLines, broad}: Props): ReactElement {
+  const {bid, miles, certifications, now, zone} = situation;
+  const isOpen = bid.stage === 'open';
+  const invites = canBidNow(bid, certifications, now, zone);
   const ending = endingOf(bid, now);
   const where = [
     describePlace(bid) ?? LOCATION_NOT_STATED,
@@ -32,9 +36,10 @@ export function BidHeading({situation: {bid, miles, now}, titleLines, broad}: Pr
         </Txt>
         <View style={styles.pills}>
           {ending && <Pill label={ending.label} tone="red" />}
-          {/* "Bid now" would be untrue of a job that is over. */}
-          {!(ending && bid.stage === 'open') && <StagePill stage={bid.stage} />}
-          <SetAsidePill code={bid.setAside} />
+          {(!isOpen || invites) && <StagePill stage={bid.stage} />}
+          {isOpen && !invites && !ending && (
+            <Pill label={bid.deadlineWithdrawn ? 'Postponed' : 'Taking offers'} tone="amber" />
+          )}
           {bid.sample && <SamplePill />}
         </View>
       </View>

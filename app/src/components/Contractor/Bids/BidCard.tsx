@@ -1,16 +1,18 @@
-import {describeDaysLeft, describeDeadline, dueDay, isUrgent} from '@bidfinder/core/bids/deadline';
+import {CARD_WARNINGS, cardWarning, type Firm} from '@bidfinder/core/bids/card';
+import {describeDaysLeft, describeDue, dueDay, isUrgent} from '@bidfinder/core/bids/deadline';
 import {endingOf} from '@bidfinder/core/bids/known-bid';
 import {newsOf} from '@bidfinder/core/bids/news';
 import {STAGE_WORDS} from '@bidfinder/core/bids/stages';
+import {describeValue} from '@bidfinder/core/bids/value-words';
 import {
   describeMiles,
   describePlace,
   LOCATION_NOT_STATED,
 } from '@bidfinder/core/places/place-words';
 import type {Verdict} from '@bidfinder/core/scorecard/scorecard';
-import {formatRange} from '@bidfinder/core/units/money';
 import {dayInWords} from '@bidfinder/core/units/time';
 import {useNavigation} from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -19,36 +21,43 @@ import {useDeviceState} from '../../../store/deviceStore';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 import {colorOf, Txt} from '../../ui/Txt';
-import {SamplePill, ScorePill, SetAsidePill, StagePill} from './BidPills';
+import {SamplePill, ScorePill, StagePill, WhoMayBidPill} from './BidPills';
 import type {CardEntry} from './listRows';
 
-type Props = {
+type Props = Firm & {
   entry: CardEntry;
   lastLook: string | undefined;
   result: Verdict['result'] | undefined;
+  saved: boolean;
   sample: boolean;
   now: number;
   zone: string;
 };
 
-/** Made once, so that a card reused for another bid skips it. */
+// Made once, so that a card reused for another bid skips them.
 const PIN = <MapPin size={15} color={palette.muted} />;
+const SAVED = (
+  <View role="img" aria-label="Saved">
+    <Bookmark size={18} color={palette.ink} fill={palette.accent} />
+  </View>
+);
 
 export const BidCard = memo(function Card({
   entry: {bid, miles},
   lastLook,
   result,
+  saved,
   sample,
+  certifications,
+  registered,
   now,
   zone,
 }: Props): ReactElement {
   const navigation = useNavigation();
   // Read here, so that opening a bid redraws its card and not the list.
   const news = useDeviceState(({list}) => newsOf(bid, lastLook, list.opened[bid.jobId]));
-  const ending = endingOf(
-    {status: 'active', sample, facts: null, amendments: [], ...bid},
-    now,
-  )?.label;
+  const ending = endingOf(bid, now)?.label;
+  const warning = cardWarning(bid, {certifications, registered}, now, zone);
   const urgent = !ending && isUrgent(bid, now, zone);
   const ink = urgent ? 'red' : 'ink';
   const day = dueDay(bid, zone);
@@ -62,10 +71,10 @@ export const BidCard = memo(function Card({
       <View style={styles.top}>
         <View aria-hidden style={[styles.tile, {borderColor: colorOf(ink)}]}>
           <Txt kind="subheading" ink={ink} maxFontSizeMultiplier={1.4} style={styles.day}>
-            {dayInWords(day, 'DD')}
+            {bid.deadlineWithdrawn ? '?' : dayInWords(day, 'DD')}
           </Txt>
           <Txt kind="caption" ink={ink} maxFontSizeMultiplier={1.4}>
-            {dayInWords(day, 'MMM')}
+            {bid.deadlineWithdrawn ? 'Date' : dayInWords(day, 'MMM')}
           </Txt>
         </View>
         <View style={styles.words}>
@@ -76,10 +85,13 @@ export const BidCard = memo(function Card({
             {[bid.agency, place?.replace(', ', ',\u00a0')].filter(Boolean).join(' · ')}
           </Txt>
         </View>
+        {saved && SAVED}
       </View>
       <View style={styles.line}>
-        <Txt kind="smallStrong">
-          {formatRange({lowUsd: bid.valueLowUsd, highUsd: bid.valueHighUsd})}
+        <Txt
+          kind={bid.valueUsd === null ? 'small' : 'smallStrong'}
+          ink={bid.valueUsd === null ? 'muted' : 'ink'}>
+          {describeValue(bid)}
         </Txt>
         <View style={styles.distance}>
           {PIN}
@@ -90,20 +102,25 @@ export const BidCard = memo(function Card({
       </View>
       <View style={styles.line}>
         <Txt kind="caption" ink={urgent ? 'red' : 'muted'} style={styles.shrinks}>
-          {`${STAGE_WORDS[bid.stage].dateLabel} ${describeDeadline(bid, zone)}`}
+          {`${STAGE_WORDS[bid.stage].dateLabel}${bid.deadlineWithdrawn ? ':' : ''} ${describeDue(bid, now, zone)}`}
         </Txt>
         <Txt kind="captionLabel" ink={ink}>
           {ending ?? describeDaysLeft(bid, now, zone)}
         </Txt>
       </View>
-      {(news || result || sample || bid.setAside || bid.stage !== 'open') && (
+      {(news || result || sample || bid.setAside || bid.whoMayBid || bid.stage !== 'open') && (
         <View style={styles.pills}>
           {news && <Pill label={news} tone="blue" />}
           {result && <ScorePill result={result} />}
           {bid.stage !== 'open' && <StagePill stage={bid.stage} />}
-          <SetAsidePill code={bid.setAside} />
+          <WhoMayBidPill bid={bid} held={certifications} />
           {sample && <SamplePill />}
         </View>
+      )}
+      {warning && (
+        <Txt kind="captionLabel" ink={warning === 'visitPassed' ? 'red' : 'amber'}>
+          {CARD_WARNINGS[warning]}
+        </Txt>
       )}
       {!!bid.why && (
         <Txt kind="caption" ink="muted">

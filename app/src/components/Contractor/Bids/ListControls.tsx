@@ -2,24 +2,19 @@ import type {ListChoices} from '@bidfinder/core/bids/list';
 import {RADIUS_CHOICES} from '@bidfinder/core/places/distance';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Search from 'lucide-react-native/icons/search';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import {lazy, Suspense, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {palette, TOUCH_TARGET, typeScale} from '../../../constants/theme';
 import {setPreference} from '../../../features/profile/profileApi';
 import {remember} from '../../../store/deviceStore';
 import {listSlice} from '../../../store/listSlice';
 import {textScale} from '../../../utils/textScale';
-import {CheckRow} from '../../ui/CheckRow';
 import {Chip} from '../../ui/Chip';
 import {IconButton} from '../../ui/IconButton';
 import {TextLink} from '../../ui/TextLink';
 
 type Props = {choices: ListChoices; savedOnly: boolean; onSearch: (text: string) => void};
-
-// Loaded on demand: its gesture and animation libraries are a quarter of the app's code.
-const Sheet = lazy(async () => ({default: (await import('../../ui/Sheet')).Sheet}));
 
 const SORTS = {
   deadline: {label: 'Deadline first', next: 'distance'},
@@ -27,11 +22,10 @@ const SORTS = {
 } as const;
 
 export function ListControls({
-  choices: {radius, sort, search, hideReserved},
+  choices: {radius, sort, search},
   savedOnly,
   onSearch,
 }: Props): ReactElement {
-  const [filtering, setFiltering] = useState(false);
   const [typing, setTyping] = useState(false);
   return (
     <View>
@@ -77,28 +71,7 @@ export function ListControls({
           accessibilityHint={`Changes the order to ${SORTS[SORTS[sort].next].label}`}
           onPress={() => remember(listSlice.actions.chose({sort: SORTS[sort].next}))}
         />
-        {!savedOnly && (
-          <IconButton
-            icon={SlidersHorizontal}
-            label={hideReserved ? 'Filters, one on' : 'Filters'}
-            ink={hideReserved ? 'blue' : 'muted'}
-            onPress={() => setFiltering(true)}
-            style={styles.filter}
-          />
-        )}
       </View>
-      {filtering && (
-        <Suspense>
-          <Sheet title="Filters" visible onClose={() => setFiltering(false)}>
-            <CheckRow
-              label="Hide jobs that need a certification"
-              detail="Such as 8(a), HUBZone, veteran-owned or women-owned. Jobs for any small business stay."
-              checked={hideReserved}
-              onChange={hide => remember(listSlice.actions.chose({hideReserved: hide}))}
-            />
-          </Sheet>
-        </Suspense>
-      )}
     </View>
   );
 }
@@ -124,5 +97,4 @@ const styles = StyleSheet.create({
     padding: 0,
     color: palette.ink,
   },
-  filter: {marginRight: -8},
 });

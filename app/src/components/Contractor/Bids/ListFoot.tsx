@@ -3,36 +3,25 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {setPreference} from '../../../features/profile/profileApi';
-import {remember} from '../../../store/deviceStore';
-import {listSlice} from '../../../store/listSlice';
 import {countOf} from '../../../utils/plural';
 import {TextLink} from '../../ui/TextLink';
 
 type Props = {arranged: Arrangement; onRefresh: () => void};
 
 /** Counts what the user's choices leave out, so that no job is hidden silently. */
-export function ListFoot({
-  arranged: {matched, related, wider, unplaced, reserved},
-  onRefresh,
-}: Props): ReactElement {
+export function ListFoot({arranged: {shown, wider, unplaced}, onRefresh}: Props): ReactElement {
   return (
     <View style={styles.foot}>
-      {wider?.radius && matched.length + related.length > 0 ? (
+      {wider?.radius && shown.length > 0 ? (
         <TextLink
           label={`Show ${wider.more} more within ${wider.radius} miles`}
           onPress={() => setPreference('radiusMiles', wider.radius)}
         />
       ) : null}
-      {unplaced > 0 && (
+      {unplaced > 0 && (shown.length > 0 || wider?.radius !== null) && (
         <TextLink
           label={`Show ${countOf(unplaced, 'job')} with no stated US location`}
           onPress={() => setPreference('radiusMiles', null)}
-        />
-      )}
-      {reserved > 0 && (
-        <TextLink
-          label={`Show ${countOf(reserved, 'job')} reserved for a certification`}
-          onPress={() => remember(listSlice.actions.chose({hideReserved: false}))}
         />
       )}
       <TextLink icon={RefreshCw} ink="muted" label="Check for new bids" onPress={onRefresh} />

@@ -1,39 +1,45 @@
-import type {BidList} from '@bidfinder/core/api/bids';
+import {tradeInSentence} from '@bidfinder/core/profile/trades';
+import {listInWords} from '@bidfinder/core/units/counts';
 import {formatInstant} from '@bidfinder/core/units/time';
-import type {UseQueryResult} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {OpenBids} from '../../../features/bids/useOpenBids';
 import {useOnline} from '../../../hooks/useOnline';
 import {Banner} from '../../ui/Banner';
 
-type Props = {query: UseQueryResult<BidList>; zone: string};
+type Props = {open: OpenBids; zone: string};
 
 export const describeAge = (updatedAt: string, zone: string): string =>
   `Updated ${formatInstant(updatedAt, zone)}`;
 
 /** Says when the list may be out of date, and when it is not real. */
-export function ListNotices({query: {data: list, error, refetch}, zone}: Props): ReactElement {
+export function ListNotices({open, zone}: Props): ReactElement {
+  const {updatedAt, stale, sample, missing, error, refetch} = open;
   const online = useOnline();
   const troubles = [
     !online && "You're offline.",
     error && "Couldn't refresh.",
-    list?.stale && "SAM.gov's latest couldn't be read.",
+    stale && "SAM.gov's latest couldn't be read.",
   ];
   const trouble = troubles.find(Boolean);
+  const gap =
+    missing.length > 0
+      ? ` Your ${listInWords(missing.map(tradeInSentence))} bids are not here yet.`
+      : '';
   return (
     <View style={styles.notices}>
-      {trouble && list?.updatedAt && (
+      {!!(trouble || gap) && updatedAt && (
         <View style={styles.notice}>
           <Banner
             icon={CloudOff}
-            message={`${describeAge(list.updatedAt, zone)}. ${trouble}`}
+            message={`${describeAge(updatedAt, zone)}.${trouble ? ` ${trouble}` : ''}${gap}`}
             action={{label: 'Retry', onPress: refetch}}
           />
         </View>
       )}
-      {list?.sample && (
+      {sample && (
         <View style={styles.notice}>
           <Banner icon={FlaskConical} tone="blue" message="Sample bids. These jobs are invented." />
         </View>

@@ -1,21 +1,41 @@
 import type {Arrangement, ListChoices} from '@bidfinder/core/bids/list';
-import {RADIUS_CHOICES} from '@bidfinder/core/places/distance';
+import {describeNothing} from '@bidfinder/core/bids/list-words';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {setPreference} from '../../../features/profile/profileApi';
-import {countOf} from '../../../utils/plural';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
 
-type Props = {choices: ListChoices; wider: Arrangement['wider']; savedOnly: boolean};
+type Props = {
+  choices: ListChoices;
+  /** Left out while only saved bids show. */
+  arranged?: Arrangement;
+  savesLoaded: boolean;
+  onClearSearch: () => void;
+};
 
-export function NothingFound({choices: {radius, search}, wider, savedOnly}: Props): ReactElement {
-  const sought = search.trim();
-  if (savedOnly) {
+export function NothingFound({choices, arranged, savesLoaded, onClearSearch}: Props): ReactElement {
+  const sought = choices.search.trim();
+  const showAll = !!sought && (
+    <Button look="outline" label="Stop searching" onPress={onClearSearch} />
+  );
+  if (!arranged && !savesLoaded) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Your saved bids have not loaded yet"
+        message="They show here once the server answers."
+      />
+    );
+  }
+  if (!arranged) {
     return sought ? (
-      <EmptyState icon={SearchX} title={`No saved bids match “${sought}”`} />
+      <EmptyState icon={SearchX} title={`No saved bids match “${sought}”`}>
+        {showAll}
+      </EmptyState>
     ) : (
       <EmptyState
         icon={Bookmark}
@@ -24,28 +44,13 @@ export function NothingFound({choices: {radius, search}, wider, savedOnly}: Prop
       />
     );
   }
-  const what = sought ? `No open bids match “${sought}”` : 'No open bids for your trade';
-  const icon = sought ? SearchX : MapPinned;
-  if (radius === null) {
-    return <EmptyState icon={icon} title={what} message="New jobs are posted every working day." />;
-  }
-  const next = wider
-    ? wider.radius
-    : (RADIUS_CHOICES.find(choice => choice !== null && choice > radius) ?? null);
-  const where = next === null ? 'at any distance' : `within ${next} miles`;
+  const {title, message, widen} = describeNothing(arranged, choices);
   return (
-    <EmptyState
-      icon={icon}
-      title={`${what} within ${radius} miles`}
-      message={
-        wider
-          ? `${countOf(wider.more, 'bid')} ${wider.more === 1 ? 'is' : 'are'} open ${where}.`
-          : 'None is open further out either. New jobs are posted every working day.'
-      }>
-      <Button
-        label={next === null ? 'Widen to any distance' : `Widen to ${next} miles`}
-        onPress={() => setPreference('radiusMiles', next)}
-      />
+    <EmptyState icon={sought ? SearchX : MapPinned} title={title} message={message}>
+      {widen && (
+        <Button label={widen.label} onPress={() => setPreference('radiusMiles', widen.radius)} />
+      )}
+      {showAll}
     </EmptyState>
   );
 }

@@ -1,36 +1,36 @@
-import {
-  inOrder,
-  matchesSearch,
-  type Arrangement,
-  type Entry,
-  type ListChoices,
-} from '@bidfinder/core/bids/list';
-import {tradeInSentence, type Trade} from '@bidfinder/core/profile/trades';
+import {inOrder, type Entry} from '@bidfinder/core/bids/entries';
+import {FOLDS, type Arrangement, type Fold, type ListChoices} from '@bidfinder/core/bids/list';
+import {matchesSearch} from '@bidfinder/core/bids/search';
 import type {SavedCard} from '../../../features/saved/savedApi';
 
 export type CardEntry = Entry & {bid: Partial<Pick<SavedCard, 'status' | 'sample'>>};
 
 export type ListRow =
-  CardEntry | {kind: 'heading'; text: string} | {kind: 'fold'; count: number} | {kind: 'empty'};
+  | CardEntry
+  | {kind: 'heading'; text: string}
+  | {kind: 'fold'; fold: Fold; count: number; open: boolean}
+  | {kind: 'empty' | 'question'};
 
 export const kindOf = (row: ListRow): string => ('bid' in row ? 'card' : row.kind);
-export const keyOf = (row: ListRow): string => ('bid' in row ? row.bid.jobId : row.kind);
+export const keyOf = (row: ListRow): string =>
+  'bid' in row ? row.bid.jobId : row.kind === 'fold' ? row.fold : row.kind;
 
-const under = (text: string, entries: CardEntry[]): ListRow[] =>
-  entries.length > 0 ? [{kind: 'heading', text}, ...entries] : [];
-
+/** One list, then the folds. With `asks`, the question follows the first job that depends on it. */
 export function openRows(
-  {matched, related, otherWork}: Arrangement,
-  trade: Trade,
-  unfolded: boolean,
+  {shown, folded, firstUnasked}: Arrangement,
+  unfolded: readonly Fold[],
+  asks: boolean,
 ): ListRow[] {
-  const work = trade === 'general' ? 'building work' : tradeInSentence(trade);
-  return [
-    ...(matched.length + related.length === 0 ? [{kind: 'empty'} as const] : matched),
-    ...under(`Likely ${work}, filed under another code`, related),
-    ...(otherWork.length > 0 ? [{kind: 'fold', count: otherWork.length} as const] : []),
-    ...(unfolded ? otherWork : []),
-  ];
+  let rows: ListRow[] = shown.length > 0 ? [...shown] : [{kind: 'empty'}];
+  if (asks && firstUnasked) {
+    rows.splice(shown.indexOf(firstUnasked) + 1, 0, {kind: 'question'});
+  }
+  for (const fold of FOLDS.filter(name => folded[name].length > 0)) {
+    const open = unfolded.includes(fold);
+    rows.push({kind: 'fold', fold, count: folded[fold].length, open});
+    rows = open ? rows.concat(folded[fold]) : rows;
+  }
+  return rows;
 }
 
 /** Saved jobs show at any distance, and stay after they close. */
@@ -46,13 +46,11 @@ export function savedRows(
   );
   const isOpen = ({bid, dueAt}: Entry<SavedCard>): boolean =>
     bid.status === 'active' && dueAt > now;
+  const over = found.filter(entry => !isOpen(entry));
   return found.length === 0
     ? [{kind: 'empty'}]
     : [
         ...found.filter(isOpen),
-        ...under(
-          'No longer open',
-          found.filter(entry => !isOpen(entry)),
-        ),
+        ...(over.length > 0 ? [{kind: 'heading', text: 'No longer open'} as const, ...over] : []),
       ];
 }

@@ -1,37 +1,29 @@
-import {arrange, groupList, toEntries} from '@bidfinder/core/bids/list';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BidCard} from '../../../components/Contractor/Bids/BidCard';
+import {FoldRow} from '../../../components/Contractor/Bids/FoldRow';
 import {ListCell} from '../../../components/Contractor/Bids/ListCell';
 import {ListControls} from '../../../components/Contractor/Bids/ListControls';
 import {ListFoot} from '../../../components/Contractor/Bids/ListFoot';
 import {ListHeading} from '../../../components/Contractor/Bids/ListHeading';
 import {describeAge, ListNotices} from '../../../components/Contractor/Bids/ListNotices';
-import {
-  keyOf,
-  kindOf,
-  openRows,
-  savedRows,
-  type ListRow,
-} from '../../../components/Contractor/Bids/listRows';
+import {keyOf, kindOf, type ListRow} from '../../../components/Contractor/Bids/listRows';
 import {NothingFound} from '../../../components/Contractor/Bids/NothingFound';
+import {useBidRows} from '../../../components/Contractor/Bids/useBidRows';
+import {CertificationsQuestion} from '../../../components/Contractor/Certifications/CertificationsQuestion';
+import {CertificationsSheet} from '../../../components/Contractor/Certifications/CertificationsSheet';
 import {Page} from '../../../components/ui/Page';
-import {TextLink} from '../../../components/ui/TextLink';
 import {Txt} from '../../../components/ui/Txt';
 import {Waiting} from '../../../components/ui/Waiting';
 import {column, PAGE_MARGIN} from '../../../constants/theme';
-import {useBidList} from '../../../features/bids/bidsApi';
-import {useLastLook} from '../../../features/bids/useLastLook';
+import {useLastLooks} from '../../../features/bids/useLastLooks';
+import {useOpenBids} from '../../../features/bids/useOpenBids';
 import {refreshNow} from '../../../features/cache/freshness';
-import {useContractor} from '../../../features/profile/contractor';
-import {useSavedBids} from '../../../features/saved/savedApi';
+import {useRegistration} from '../../../features/registration/registrationApi';
+import {useSaves} from '../../../features/saved/savedApi';
 import {useLatestScorecards} from '../../../features/scorecards/scorecardsApi';
 import {useNow} from '../../../hooks/useNow';
-import {useDeviceState} from '../../../store/deviceStore';
-import {countOf} from '../../../utils/plural';
 import {textScale} from '../../../utils/textScale';
 import {showSuccess} from '../../../utils/toasts';
 
@@ -42,47 +34,37 @@ const DRAW_DISTANCE = 250;
 const NO_ANCHORING = {disabled: true};
 
 export function BidsScreen(): ReactElement {
-  const {trade, lat, lon, radiusMiles: radius} = useContractor();
-  const sort = useDeviceState(state => state.list.sort);
-  const hideReserved = useDeviceState(state => state.list.hideReserved);
-  const [search, setSearch] = useState('');
   const [savedOnly, setSavedOnly] = useState(false);
-  const [unfolded, setUnfolded] = useState(false);
+  const [certifying, setCertifying] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
   const {now, zone} = useNow();
-  const query = useBidList(trade);
-  const list = query.data;
-  const saved = useSavedBids();
+  const open = useOpenBids();
+  const {saved, loaded: savesLoaded} = useSaves();
+  const savedIds = useMemo(() => new Set(saved.map(({jobId}) => jobId)), [saved]);
   const scorecards = useLatestScorecards();
-  const lastLook = useLastLook(trade, list);
+  const registration = useRegistration();
+  const lastLooks = useLastLooks(open.lists);
+  const {rows, arranged, choices, typed, setTyped, toggleFold} = useBidRows(
+    open,
+    savedOnly ? saved : null,
+    now,
+  );
   const headerIsFixed = useWindowDimensions().height / textScale() >= ROOM_FOR_FIXED_HEADER;
   const scroller = useRef<FlashListRef<ListRow>>(null);
 
-  const choices = useMemo(
-    () => ({radius, sort, search, hideReserved}),
-    [radius, sort, search, hideReserved],
-  );
-  const groups = useMemo(() => list && groupList(list, {lat, lon}), [list, lat, lon]);
-  const arranged = useMemo(() => groups && arrange(groups, choices, now), [groups, choices, now]);
-  const rows = useMemo(() => {
-    if (savedOnly) {
-      return savedRows(toEntries(saved, {lat, lon}), choices, now);
-    }
-    return arranged ? openRows(arranged, trade, unfolded) : [];
-  }, [savedOnly, saved, lat, lon, choices, now, arranged, trade, unfolded]);
-
+  const {radius, sort, search} = choices;
   useEffect(() => {
     if (headerIsFixed) {
       scroller.current?.scrollToOffset({offset: 0, animated: false});
     }
-  }, [choices, savedOnly, trade, headerIsFixed]);
+  }, [radius, sort, search, savedOnly, open.trades, headerIsFixed]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
-    const [{data, isError}] = await Promise.all([query.refetch(), refreshNow()]);
+    const [updatedAt] = await Promise.all([open.refetch(), refreshNow()]);
     setRefreshing(false);
-    if (!isError && data?.updatedAt && !data.stale) {
-      showSuccess(`You have the latest list. ${describeAge(data.updatedAt, zone)}.`);
+    if (updatedAt) {
+      showSuccess(`You have the latest list. ${describeAge(updatedAt, zone)}.`);
     } else {
       scroller.current?.scrollToOffset({offset: 0});
     }
@@ -90,13 +72,16 @@ export function BidsScreen(): ReactElement {
 
   function contentOf(row: ListRow): ReactElement {
     if ('bid' in row) {
-      const {bid} = row;
+      const {bid, trade = open.trades[0]!} = row;
       return (
         <BidCard
           entry={row}
-          lastLook={lastLook}
+          lastLook={lastLooks[trade]}
           result={scorecards.get(bid.jobId)?.result}
-          sample={bid.sample ?? list?.sample ?? false}
+          saved={!savedOnly && savedIds.has(bid.jobId)}
+          sample={bid.sample ?? open.sample}
+          certifications={choices.certifications}
+          registered={!registration.loaded || registration.progress.nextStepNo === null}
           now={now}
           zone={zone}
         />
@@ -111,17 +96,22 @@ export function BidsScreen(): ReactElement {
         );
       case 'fold':
         return (
-          <TextLink
-            icon={unfolded ? ChevronUp : ChevronDown}
-            ink="ink"
-            aria-expanded={unfolded}
-            label={`${countOf(row.count, 'job')} under your trade's code, but other work`}
-            onPress={() => setUnfolded(!unfolded)}
+          <FoldRow
+            {...row}
+            onToggle={() => toggleFold(row.fold)}
+            onChooseCertifications={() => setCertifying(true)}
           />
         );
+      case 'question':
+        return <CertificationsQuestion onChoose={() => setCertifying(true)} />;
       case 'empty':
         return (
-          <NothingFound choices={choices} wider={arranged?.wider ?? null} savedOnly={savedOnly} />
+          <NothingFound
+            choices={choices}
+            arranged={savedOnly ? undefined : arranged}
+            savesLoaded={savesLoaded}
+            onClearSearch={() => setTyped('')}
+          />
         );
     }
   }
@@ -131,7 +121,11 @@ export function BidsScreen(): ReactElement {
       arranged={arranged}
       savedCount={savedOnly ? saved.length : null}
       onToggleSaved={() => setSavedOnly(!savedOnly)}>
-      <ListControls choices={choices} savedOnly={savedOnly} onSearch={setSearch} />
+      <ListControls
+        choices={{...choices, search: typed}}
+        savedOnly={savedOnly}
+        onSearch={setTyped}
+      />
     </ListHeading>
   );
 
@@ -155,11 +149,11 @@ export function BidsScreen(): ReactElement {
           <>
             {!headerIsFixed && header}
             <View style={styles.row}>
-              <ListNotices query={query} zone={zone} />
+              <ListNotices open={open} zone={zone} />
             </View>
           </>
         }
-        ListEmptyComponent={<Waiting query={query} />}
+        ListEmptyComponent={<Waiting query={open} />}
         ListFooterComponent={
           arranged && !savedOnly ? (
             <View style={styles.row}>
@@ -168,6 +162,7 @@ export function BidsScreen(): ReactElement {
           ) : null
         }
       />
+      {certifying && <CertificationsSheet onClose={() => setCertifying(false)} />}
     </Page>
   );
 }

@@ -1,6 +1,8 @@
-import {TRADE_LABELS} from '@bidfinder/core/profile/trades';
+import {describeHeld} from '@bidfinder/core/profile/certification-words';
+import {TRADE_LABELS, tradesOf} from '@bidfinder/core/profile/trades';
 import {formatUsd} from '@bidfinder/core/units/money';
 import {useNavigation} from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
@@ -23,11 +25,18 @@ import {useContractor} from '../../../features/profile/contractor';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const {trade, zip, city, state, crewSize, bondingCapacityUsd, email} = useContractor();
+  const contractor = useContractor();
+  const {zip, city, state, crewSize, bondingCapacityUsd, certifications, email} = contractor;
+  const trades = tradesOf(contractor).map(trade => TRADE_LABELS[trade]);
   return (
     <Page header={<TabHeader title="Settings" />}>
       <Card title="Your business">
-        <ListRow icon={HardHat} tone="amber" label="Trade" title={TRADE_LABELS[trade]} />
+        <ListRow
+          icon={HardHat}
+          tone="amber"
+          label={trades.length > 1 ? 'Trades' : 'Trade'}
+          title={trades.join(', ')}
+        />
         <ListRow icon={MapPin} label="ZIP code" title={`${zip} · ${city}, ${state}`} />
         <ListRow
           icon={Users}
@@ -39,6 +48,12 @@ export function SettingsScreen(): ReactElement {
           icon={ShieldCheck}
           label="Bonding capacity"
           title={bondingCapacityUsd === null ? 'Not set' : formatUsd(bondingCapacityUsd)}
+        />
+        <ListRow
+          icon={BadgeCheck}
+          tone="green"
+          label="Certifications"
+          title={describeHeld(certifications)}
         />
         <Button label="Edit details" onPress={() => navigation.navigate('EditProfile')} />
       </Card>

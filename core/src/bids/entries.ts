@@ -1,0 +1,65 @@
+import type {Bid, BidList, ListedBid, TradeFit} from '../api/bids';
+import {milesToBid, type Point} from '../places/distance';
+import type {Trade} from '../profile/trades';
+
+export type Sort = 'deadline' | 'distance';
+
+/** A bid with what filtering and sorting need worked out once. */
+export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = {
+  bid: Card;
+  miles: number | null;
+  /** Later than any date while the deadline is withdrawn. */
+  dueAt: number;
+  /** The trade whose list it came from. */
+  trade?: Trade;
+};
+
+export type TradeList = {trade: Trade; list: Pick<BidList, 'bids' | 'related'>};
+
+/** Gives the entries in an order. */
+export type Ordered = (sort: Sort) => readonly Entry[];
+
+const LAST = Number.MAX_SAFE_INTEGER;
+
+export function toEntry<Card extends Bid>(bid: Card, home: Point, trade?: Trade): Entry<Card> {
+  const dueAt = bid.deadlineWithdrawn ? LAST : Date.parse(bid.deadlineAt);
+  return {bid, miles: milesToBid(home, bid), dueAt, trade};
+}
+
+const FIT_RANKS: Record<TradeFit['fit'], number> = {likely: 0, unclear: 2, other_work: 4};
+
+/** One entry for each job, under the trade that it fits best and in the newest version at hand. */
+export function mergeLists(lists: readonly TradeList[], home: Point): Entry[] {
+  const best = new Map<string, {bid: ListedBid; trade: Trade; rank: number}>();
+  for (const {trade, list} of lists) {
+    [list.bids, list.related].forEach((cards, underOtherCode) => {
+      for (const bid of cards) {
+        const found = {bid, trade, rank: FIT_RANKS[bid.fit] + underOtherCode};
+        const rival = best.get(bid.jobId) ?? found;
+        const [fitter, other] = found.rank < rival.rank ? [found, rival] : [rival, found];
+        const {fit, why} = fitter.bid;
+        const isBehind = other.bid.postedAt > fitter.bid.postedAt;
+        best.set(bid.jobId, isBehind ? {...fitter, bid: {...other.bid, fit, why}} : fitter);
+      }
+    });
+  }
+  return Array.from(best.values(), ({bid, trade}) => toEntry(bid, home, trade));
+}
+
+type Comparison = (a: Entry<Bid>, b: Entry<Bid>) => number;
+
+const foreignLast: Comparison = (a, b) => Number(!!a.bid.popCountry) - Number(!!b.bid.popCountry);
+const byDeadline: Comparison = (a, b) => a.dueAt - b.dueAt;
+const byDistance: Comparison = (a, b) => (a.miles ?? LAST) - (b.miles ?? LAST);
+
+/** Jobs abroad come after all others, in either order. */
+export function inOrder<Item extends Entry<Bid>>(entries: readonly Item[], sort: Sort): Item[] {
+  const [first, second] = sort === 'deadline' ? [byDeadline, byDistance] : [byDistance, byDeadline];
+  return [...entries].sort((a, b) => foreignLast(a, b) || first(a, b) || second(a, b));
+}
+
+/** Sorts once for each order, so that a change of radius or search is one pass. */
+export function orderOnce(entries: readonly Entry[]): Ordered {
+  const orders: Partial<Record<Sort, Entry[]>> = {};
+  return sort => (orders[sort] ??= inOrder(entries, sort));
+}

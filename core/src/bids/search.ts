@@ -1,0 +1,81 @@
+import type {Bid} from '../api/bids';
+import {STATE_NAMES} from '../places/states';
+
+/** "Reroof" holds the word "roof", though "repair" does not hold "pair". */
+const DONE_AGAIN = /^re(?=roof|paint|pip|pav|wir|coat|seal|surfac|shingl|floor|carpet|lamp|point)/;
+const SHORTEST_NUMBER_PART = 4;
+
+/** Lower case with no accents. Each word is left as its parts: "Re-roof" is `re` and `roof`. */
+function wordsOf(text: string): string[][] {
+  return (
+    text
+      .toLowerCase()
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f'’]/g, '')
+      // As one word, so that "Virginia" does not find it.
+      .replace(/\bwest\s+virginia/g, 'westvirginia')
+      .split(/\s+/)
+      .map(word => word.split(/[^a-z0-9]+/).filter(Boolean))
+      .filter(parts => parts.length > 0)
+  );
+}
+
+/** Each place where a word or a part of one starts, after a space and joined to the parts that follow. */
+function startsIn(text: string): string {
+  let starts = '';
+  for (const parts of wordsOf(text)) {
+    parts.forEach((part, index) => {
+      starts += ` ${parts.slice(index).join('')}`;
+      starts += DONE_AGAIN.test(part) ? ` ${part.slice(2)}` : '';
+    });
+  }
+  return starts;
+}
+
+type Searched = {starts: string; number: string};
+
+const searched = new WeakMap<Bid, Searched>();
+
+function searchedOf(bid: Bid): Searched {
+  let text = searched.get(bid);
+  if (!text) {
+    const {title, agency, popCity, popState, popZip, popCountry, solicitationNumber} = bid;
+    const state = popState && !popCountry ? STATE_NAMES[popState] : '';
+    text = {
+      starts: startsIn(
+        [title, agency, popCity, popState, state, popZip, popCountry, solicitationNumber].join(' '),
+      ),
+      number: solicitationNumber.toLowerCase().replace(/[^a-z0-9]/g, ''),
+    };
+    searched.set(bid, text);
+  }
+  return text;
+}
+
+function seeks(parts: string[]): (text: Searched) => boolean {
+  const atStart = (word: string): string => ` ${word.replace(/(...)s$/, '$1')}`;
+  const joined = parts.join('');
+  const [whole, pieces] = [atStart(joined), parts.map(atStart)];
+  const mayBeNumber = joined.length >= SHORTEST_NUMBER_PART && /\d/.test(joined);
+  return ({starts, number}) =>
+    starts.includes(whole) ||
+    (pieces.length > 1 && pieces.every(piece => starts.includes(piece))) ||
+    (mayBeNumber && number.includes(joined));
+}
+
+/**
+ * A test for bids in which every word of `search` starts a word. Case, accents, hyphens and plurals do not
+ * count, and any stretch of a solicitation number finds it.
+ */
+export function matchesSearch(search: string): (bid: Bid) => boolean {
+  const words = wordsOf(search);
+  if (words.length === 0) {
+    return () => true;
+  }
+  const eachWord = words.map(seeks);
+  const asOneWord = seeks([words.flat().join('')]);
+  return bid => {
+    const text = searchedOf(bid);
+    return eachWord.every(isIn => isIn(text)) || asOneWord(text);
+  };
+}
