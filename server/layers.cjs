@@ -6,7 +6,7 @@ const AREAS = [
   ...['runtime', 'database', 'needs.ts', 'http', 'limits', 'mail'],
   ...['text', 'matching', 'places', 'facts', 'samples'],
   ...['profiles', 'jobs', 'awards'],
-  ...['feed', 'documents'],
+  ...['feed', 'documents', 'wages'],
   ...['billing', 'registration', 'saved', 'scorecards', 'checklist', 'bids'],
   ...['scheduling', 'calendar', 'coach', 'legal'],
   'accounts',
