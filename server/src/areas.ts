@@ -18,12 +18,14 @@ import {savedRoutes} from './saved/routes';
 import {schedulingRoutes} from './scheduling/routes';
 import {scorecardRoutes} from './scorecards/routes';
 import type {Services} from './services';
+import {wageRoutes} from './wages/routes';
 
 const AREAS = [
   placeRoutes,
   profileRoutes,
   bidRoutes,
   bidDetailRoutes,
+  wageRoutes,
   savedRoutes,
   scorecardRoutes,
   checklistRoutes,

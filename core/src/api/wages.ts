@@ -29,7 +29,9 @@ export const Determination = Type.Object({
   publishedOn: Nullable(Day),
   area: Text('Its counties'),
   construction: Text('Building, Heavy, Highway or Residential'),
-  notes: Type.Array(Type.String(), {description: 'What it says of all its rates, in its own words'}),
+  notes: Type.Array(Type.String(), {
+    description: 'What it says of all its rates, in its own words',
+  }),
   replaces: Type.Array(Type.String(), {description: 'The files that hold an older one'}),
   quote: Type.String(),
   source: FactSource,

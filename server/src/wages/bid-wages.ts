@@ -16,7 +16,12 @@ const readDocuments = new WeakMap<Db, LRUCache<string, DocumentWages, Attachment
 
 async function readDocument(db: Db, {id, name, pageCount}: Attachment): Promise<DocumentWages> {
   const pages = (await storedPages(db, id)).map(({lines, ocr}, index) => ({
-    source: {documentId: id, name, page: pageCount === null ? null : index + 1, ...(ocr && {byOcr: true})},
+    source: {
+      documentId: id,
+      name,
+      page: pageCount === null ? null : index + 1,
+      ...(ocr && {byOcr: true}),
+    },
     lines,
   }));
   return readWages(pages);
@@ -28,7 +33,8 @@ async function wagesOfDocument(db: Db, file: Attachment): Promise<DocumentWages>
     readDocuments.get(db) ??
     new LRUCache<string, DocumentWages, Attachment>({
       maxSize: MOST_RATES_KEPT,
-      sizeCalculation: ({determinations}) => determinations.reduce((sum, {rates}) => sum + rates.length, 1),
+      sizeCalculation: ({determinations}) =>
+        determinations.reduce((sum, {rates}) => sum + rates.length, 1),
       ignoreFetchAbort: true,
       fetchMethod: (_key, _stale, {context}) => readDocument(db, context),
     });
@@ -50,7 +56,12 @@ export async function wagesOfJob(db: Db, job: StoredJob, viewerId: ViewerId): Pr
       read.push({...wages, position: file.position, isAmendment: file.role === 'amendment'});
     }
     const isFolder = files.some(({parentId}) => parentId === file.id);
-    if (!wages?.determinations.length && !isFolder && !isBeingRead(file) && NAMED_AS_WAGES.test(file.name)) {
+    if (
+      !wages?.determinations.length &&
+      !isFolder &&
+      !isBeingRead(file) &&
+      NAMED_AS_WAGES.test(file.name)
+    ) {
       unreadFiles.push(file.name);
     }
   }
@@ -60,8 +71,12 @@ export async function wagesOfJob(db: Db, job: StoredJob, viewerId: ViewerId): Pr
   const current = currentDeterminations(posted);
   const held = posted.flatMap(({number}) => (number ? seriesOf(number) : []));
   return {
-    determinations: current.map(({rates: _rates, position: _at, isAmendment: _is, ...about}) => about),
-    rates: current.flatMap(({rates}, determination) => rates.map(rate => ({...rate, determination}))),
+    determinations: current.map(
+      ({rates: _rates, position: _at, isAmendment: _is, ...about}) => about,
+    ),
+    rates: current.flatMap(({rates}, determination) =>
+      rates.map(rate => ({...rate, determination})),
+    ),
     isReading: files.some(isBeingRead),
     unreadFiles,
     namedNumbers: [...new Set(read.flatMap(({named}) => named))].filter(

@@ -56,7 +56,10 @@ function joinName(path: string[]): string {
   return path
     .map(part => oneLine(part).replace(/[:\s]+$/, ''))
     .filter(Boolean)
-    .reduce((name, part) => `${name}${name && (/^\((?!\w\w?\))/.test(part) ? ' ' : ': ')}${part}`, '');
+    .reduce(
+      (name, part) => `${name}${name && (/^\((?!\w\w?\))/.test(part) ? ' ' : ': ')}${part}`,
+      '',
+    );
 }
 
 const calm = (text: string): string =>
@@ -69,7 +72,11 @@ function readableName(written: string): string {
   return calm(shorten(name.slice(0, name.length - counties.length), LONGEST_NAME) + counties);
 }
 
-function rateOf({rate, lines}: Row, fullName: string, notes: TableNotes): Omit<ReadRate, 'appliesTo'> {
+function rateOf(
+  {rate, lines}: Row,
+  fullName: string,
+  notes: TableNotes,
+): Omit<ReadRate, 'appliesTo'> {
   const noteAt = fullName.search(NOTE_IN_NAME);
   const name = noteAt < 0 ? fullName : fullName.slice(0, noteAt);
   const isPerDay = notes.isPerDay || saysPerDay(fullName);
@@ -78,7 +85,8 @@ function rateOf({rate, lines}: Row, fullName: string, notes: TableNotes): Omit<R
   const definition = definitionOf(notes, name);
   const laborer = isLaborer(name);
   const ownTrades = tradesOfClassification(name);
-  const erectsFences = laborer && ownTrades.length < 2 && /\bfence (erect|install)/i.test(definition ?? '');
+  const erectsFences =
+    laborer && ownTrades.length < 2 && /\bfence (erect|install)/i.test(definition ?? '');
   return {
     name: readableName(name),
     trades: erectsFences ? [...ownTrades, 'fencing'] : ownTrades,
@@ -100,7 +108,12 @@ function rateOf({rate, lines}: Row, fullName: string, notes: TableNotes): Omit<R
 /** The rates under one identifier, such as ELEC0068-005. `table` starts below that line. */
 export function readConstructionTable(table: WageLine[]): ReadRate[] {
   const headsAt = table.findIndex(({text}) => COLUMN_HEADS.test(text));
-  const scope = oneLine(table.slice(0, Math.max(0, headsAt)).map(({text}) => text).join(' '));
+  const scope = oneLine(
+    table
+      .slice(0, Math.max(0, headsAt))
+      .map(({text}) => text)
+      .join(' '),
+  );
   const {rows, prose} = splitRows(table.slice(headsAt + 1));
   const notes = readTableNotes(prose);
   const isWide = rows.some(({rate}) => rate.width >= WIDE_LAYOUT_FROM);

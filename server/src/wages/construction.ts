@@ -1,18 +1,28 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {oneLine, shorten} from '../text/shorten';
 import {COLUMN_HEADS, readConstructionTable} from './construction-table';
-import {quoteOf, readUsDay, type ReadDetermination, type ReadRate, type WageLine} from './wage-lines';
+import {
+  quoteOf,
+  readUsDay,
+  type ReadDetermination,
+  type ReadRate,
+  type WageLine,
+} from './wage-lines';
 
 const LONGEST_FIELD = 300;
 const MOST_HEADER_LINES = 400;
 
-export const DECISION_LINE = /^\W{0,3}general decision(?: number| no\.?)?\s*[:#]?\s*([A-Z]{2}[\w@]{6,8})\b\s*([\w@/]{8,10})?/i;
+export const DECISION_LINE =
+  /^\W{0,3}general decision(?: number| no\.?)?\s*[:#]?\s*([A-Z]{2}[\w@]{6,8})\b\s*([\w@/]{8,10})?/i;
 /** The union or survey that a table's rates come from, and its date: "* ELEC0068-005 12/01/2012". */
-const IDENTIFIER = /^\W{0,3}[A-Z]{2}[A-Z\d@a-z-]{4,10}-[\d@O]{3,4}\s+[\w@]{1,3}\/[\w@]{1,3}\/[\d@]{4}/;
+const IDENTIFIER =
+  /^\W{0,3}[A-Z]{2}[A-Z\d@a-z-]{4,10}-[\d@O]{3,4}\s+[\w@]{1,3}\/[\w@]{1,3}\/[\d@]{4}/;
 const AFTER_TABLES =
   /^\W{0,3}(WELDERS\s*[-–—:]+\s*Receive|={20}|Unlisted classifications needed|END OF GENERAL DECISION|The body of each wage determination)/i;
-const NEXT_FIELD = /^(state|construction types?|count(y|ies)|parish(es)?|note|modification number)\b/i;
-const ABOUT_PROJECTS = /^\(?(building|heavy|highway|residential|dredging)\b.*\b(construction|projects)/i;
+const NEXT_FIELD =
+  /^(state|construction types?|count(y|ies)|parish(es)?|note|modification number)\b/i;
+const ABOUT_PROJECTS =
+  /^\(?(building|heavy|highway|residential|dredging)\b.*\b(construction|projects)/i;
 
 /** A field of the header, which may wrap. */
 function fieldOf(header: WageLine[], label: RegExp): string | null {
@@ -22,7 +32,9 @@ function fieldOf(header: WageLine[], label: RegExp): string | null {
   }
   const below = header.slice(at + 1).map(({text}) => text);
   const end = below.findIndex(text => !text || NEXT_FIELD.test(text) || ABOUT_PROJECTS.test(text));
-  const text = oneLine([header[at]!.text.replace(label, ''), ...below.slice(0, end < 0 ? 0 : end)].join(' '));
+  const text = oneLine(
+    [header[at]!.text.replace(label, ''), ...below.slice(0, end < 0 ? 0 : end)].join(' '),
+  );
   return shorten(text.replace(/\.( .*)?$(?<!\bSte?\..*)/, ''), LONGEST_FIELD) || null;
 }
 
@@ -71,7 +83,10 @@ export async function readConstruction(lines: WageLine[]): Promise<ReadDetermina
   const [, revision, revisedOn] =
     header.map(({text}) => /^(\d{1,2})\s+(\d\d\/\d\d\/\d{4})$/.exec(text)).findLast(Boolean) ?? [];
   const welders = /WELDERS\s*[-–—:]+\s*Receive[^.]{0,200}\./.exec(
-    all.slice(end, end + 4).map(({text}) => text).join(' '),
+    all
+      .slice(end, end + 4)
+      .map(({text}) => text)
+      .join(' '),
   );
   return {
     law: 'construction',

@@ -11,16 +11,28 @@ const MACHINES =
 const TRADE_WORDS: [RegExp, ...Trade[]][] = [
   [/\b(carpenter|drywall (hanger|installer)|general maintenance worker)/, 'general'],
   [LABORER, 'general'],
-  [/\b(electrician|electrical (install|work)|wirem[ae]n|cable splicer|line(m[ae]n| technician)|low voltage|sound (&|and) comm|(tele)?communications? (\S+ ){0,2}(tech|install|mechanic)|(fire )?alarm (\S+ )?(tech|install|mechanic))/, 'electrical'],
+  [
+    /\b(electrician|electrical (install|work)|wirem[ae]n|cable splicer|line(m[ae]n| technician)|low voltage|sound (&|and) comm|(tele)?communications? (\S+ ){0,2}(tech|install|mechanic)|(fire )?alarm (\S+ )?(tech|install|mechanic))/,
+    'electrical',
+  ],
   [/\b(plumb(er|ing)|sprinkler ?fitter)/, 'plumbing'],
   [/\b(pipe|steam) ?fitter/, 'hvac', 'plumbing'],
-  [/\b(hvac|sheet[- ]?metal|refrigeration|air[- ]?con[dt]i|heating|duct ?work|boiler tender|stationary engineer)/, 'hvac'],
+  [
+    /\b(hvac|sheet[- ]?metal|refrigeration|air[- ]?con[dt]i|heating|duct ?work|boiler tender|stationary engineer)/,
+    'hvac',
+  ],
   [/\b(roof(er|ing|s?\b)|shingler|waterproofer|slater)/, 'roofing'],
-  [/\b(floor ?(layer|cover|install|laying|sand)|flooring|carpet|linoleum|(soft|resilient|hardwood) floor|terrazzo|(?<!(ceiling|acoustic|acoustical|roof|drain|and|&) )tile|(marble|ceramic)\W+(and |& )?tile|marble (setter|mason|finisher))/, 'flooring'],
+  [
+    /\b(floor ?(layer|cover|install|laying|sand)|flooring|carpet|linoleum|(soft|resilient|hardwood) floor|terrazzo|(?<!(ceiling|acoustic|acoustical|roof|drain|and|&) )tile|(marble|ceramic)\W+(and |& )?tile|marble (setter|mason|finisher))/,
+    'flooring',
+  ],
   [/\b(fenc(e|ing)|guard ?rail (erect|install))/, 'fencing'],
   [/\b(iron ?worker|welder|structural steel (worker|erector))/, 'welding'],
   [/\b(paint(er|ing)|paper ?hanger)/, 'painting'],
-  [/\b(cement (mason|finish)|concrete (finish|work|mason)|cement\/concrete|form ?(work|builder|setter)|reinforcing|rebar|rodm[ae]n)/, 'concrete'],
+  [
+    /\b(cement (mason|finish)|concrete (finish|work|mason)|cement\/concrete|form ?(work|builder|setter)|reinforcing|rebar|rodm[ae]n)/,
+    'concrete',
+  ],
 ];
 const OTHER_CRAFTS =
   /\b(asbestos|insulator|boilermaker|brick|stone|mason|elevator|glazier|millwright|pile ?driver|plasterer|lather|diver|drywall|line construction)/;

@@ -18,7 +18,8 @@ function isLater(a: Posted, b: Posted): boolean {
 }
 
 function replaces(newer: Posted, older: Posted): boolean {
-  const isSameSeries = newer.number && older.number && seriesOf(newer.number) === seriesOf(older.number);
+  const isSameSeries =
+    newer.number && older.number && seriesOf(newer.number) === seriesOf(older.number);
   const isForSameWork =
     newer.area !== null && newer.area === older.area && newer.construction === older.construction;
   const isAmended = newer.isAmendment && newer.position > older.position && isForSameWork;
@@ -29,7 +30,9 @@ function replaces(newer: Posted, older: Posted): boolean {
 export function currentDeterminations(posted: Posted[]): (Posted & {replaces: string[]})[] {
   let current: (Posted & {replaces: string[]})[] = [];
   const olderFiles = (newer: Posted, older: Posted): string[] =>
-    older.number === newer.number && older.publishedOn === newer.publishedOn ? [] : [older.source.name];
+    older.number === newer.number && older.publishedOn === newer.publishedOn
+      ? []
+      : [older.source.name];
   for (const next of posted.toSorted((a, b) => a.position - b.position)) {
     const beaten = current.filter(known => replaces(next, known));
     const better = current.find(known => !beaten.includes(known) && replaces(known, next));

@@ -32,7 +32,9 @@ export function readRateLine(text: string): RateLine | null {
   const before = text.slice(0, Math.max(0, width));
   const hasLeader = /[.…]$|\.\.|…/.test(before);
   // Prose has amounts too: "ZONE 3 - $3.15".
-  const isRow = hasLeader ? /^\S+[.,]\S\S/.test(base) : /(\t|\s\s)$/.test(before) && /\d\.\d\d/.test(fringe);
+  const isRow = hasLeader
+    ? /^\S+[.,]\S\S/.test(base)
+    : /(\t|\s\s)$/.test(before) && /\d\.\d\d/.test(fringe);
   if (!base || !isRow || !(FRINGE_LIKE.test(fringe) || /\.\.\s?$/.test(before))) {
     return null;
   }

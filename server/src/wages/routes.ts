@@ -7,7 +7,10 @@ import {requireJob} from '../jobs/job-store';
 import type {Needs} from '../needs';
 import {wagesOfJob} from './bid-wages';
 
-export async function wageRoutes(api: Api, {db, library}: Needs<'db'> & {library: Library}): Promise<void> {
+export async function wageRoutes(
+  api: Api,
+  {db, library}: Needs<'db'> & {library: Library},
+): Promise<void> {
   api.get(
     '/bids/:noticeId/wages',
     {

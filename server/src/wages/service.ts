@@ -1,25 +1,40 @@
 import {oneLine, shorten} from '../text/shorten';
 import {isLaborer, tradesOfClassification} from './crafts';
 import {noteOf} from './table-notes';
-import {quoteOf, readUsDay, type ReadDetermination, type ReadRate, type WageLine} from './wage-lines';
+import {
+  quoteOf,
+  readUsDay,
+  type ReadDetermination,
+  type ReadRate,
+  type WageLine,
+} from './wage-lines';
 
 const LONGEST_FIELD = 300;
 const MOST_HEADER_LINES = 250;
 const MOST_BENEFIT_LINES = 250;
 
-export const SERVICE_NUMBER = /\bwage determination (?:no\.?|number)\s*:\s*((?:19|20)\d\d-\d{4})\s*$/i;
+export const SERVICE_NUMBER =
+  /\bwage determination (?:no\.?|number)\s*:\s*((?:19|20)\d\d-\d{4})\s*$/i;
 export const SERVICE_HEADS = /^occupation code\s*[-–]\s*title/i;
 const OCCUPATION = /^\d{5}\s*[-–]\s*(?=[A-Z])/;
 const RATE = /(?:^|\s)\$?(\d{1,3}\.\d\d)\s*(\*{0,3})$/;
 const FOOTNOTE = /\(see (\d(?:\s*[,&]\s*\d)*)\)|(?:\s\s|\t)(\d)(?=\s|$)/i;
-const AFTER_TABLE = /^(ALL OCCUPATIONS LISTED|HEALTH (&|and) WELFARE|\*{3}\s*Workers in this|Note: Executive Order)/i;
-const HEALTH = /HEALTH (?:&|and) WELFARE( ?\(?(?:Hawaii ?)?(?:EO 13706)?\)?)\s*:[^$:]{0,40}\$\s?(\d{1,2}\.\d{2,3}) per hour/gi;
+const AFTER_TABLE =
+  /^(ALL OCCUPATIONS LISTED|HEALTH (&|and) WELFARE|\*{3}\s*Workers in this|Note: Executive Order)/i;
+const HEALTH =
+  /HEALTH (?:&|and) WELFARE( ?\(?(?:Hawaii ?)?(?:EO 13706)?\)?)\s*:[^$:]{0,40}\$\s?(\d{1,2}\.\d{2,3}) per hour/gi;
 const BENEFITS = [/VACATION: .{10,200}?\.(?= [A-Z(]|$)/, /HOLIDAYS: .{5,80}?per year/];
 
 type Entry = {name: string; lines: WageLine[]};
 
 const titleOf = (text: string): string =>
-  oneLine(text.replace(OCCUPATION, '').replace(RATE, '').replace(FOOTNOTE, '').replace(/\.{2,}/, ''));
+  oneLine(
+    text
+      .replace(OCCUPATION, '')
+      .replace(RATE, '')
+      .replace(FOOTNOTE, '')
+      .replace(/\.{2,}/, ''),
+  );
 
 /** A title may wrap above or below its rate. Several rates under one title are for several places. */
 function entriesOf(lines: WageLine[]): Entry[] {
@@ -43,7 +58,9 @@ function rateOf({name, lines}: Entry, fringeUsd: number | null): ReadRate {
   return {
     name,
     // The directory has aircraft painters and welders too.
-    trades: /^air(craft)?\b|aerospace|automotive|motor vehicle/i.test(name) ? [] : tradesOfClassification(name),
+    trades: /^air(craft)?\b|aerospace|automotive|motor vehicle/i.test(name)
+      ? []
+      : tradesOfClassification(name),
     isLaborer: isLaborer(name),
     baseUsd: base ? Number(base) : null,
     fringeUsd,
@@ -63,7 +80,10 @@ export function readService(all: WageLine[]): ReadDetermination {
   const found = all.findIndex(({text}, at) => at > start && AFTER_TABLE.test(text));
   const end = found < 0 ? all.length : found;
   const textOf = (from: number, to: number): string =>
-    all.slice(from, to).map(({text}) => text).join('\n');
+    all
+      .slice(from, to)
+      .map(({text}) => text)
+      .join('\n');
   const header = textOf(0, start);
   const benefits = oneLine(textOf(end, end + MOST_BENEFIT_LINES));
   const health = [...benefits.matchAll(HEALTH)];
@@ -86,7 +106,9 @@ export function readService(all: WageLine[]): ReadDetermination {
     publishedOn: readUsDay(/Date Of (?:Last )?Revision\s*:\s*([\d/]+)/i.exec(header)?.[1]),
     area: area ? shorten(oneLine(area), LONGEST_FIELD) : null,
     construction: null,
-    notes: [...health, ...BENEFITS.map(words => words.exec(benefits))].flatMap(said => said?.[0] ?? []),
+    notes: [...health, ...BENEFITS.map(words => words.exec(benefits))].flatMap(
+      said => said?.[0] ?? [],
+    ),
     ...quoteOf([all[0]!]),
     rates: groups.flatMap(entriesOf).map(entry => rateOf(entry, usual ? Number(usual[2]) : null)),
   };

@@ -3,7 +3,8 @@ import {type WageLine} from './wage-lines';
 
 const LONGEST_NOTE = 320;
 
-const FOOTNOTE = /^(?:(?:foot ?notes?|paid holidays?)\s*:?\s*)?\(?([a-h])[.)]\s+|^foot ?note ([a-h])\s*:/i;
+const FOOTNOTE =
+  /^(?:(?:foot ?notes?|paid holidays?)\s*:?\s*)?\(?([a-h])[.)]\s+|^foot ?note ([a-h])\s*:/i;
 const GROUP = /^((?:group|class)\s*[\dIVX]{1,4}(?:-?[a-z]\b)?)\s*[:–-]\s+/i;
 const GROUP_IN_NAME = /\b(?:group|class)\s*[\dIVX]{1,4}(?:-?[a-z])?$/i;
 const PER_DAY = /\b(column|rates?|amounts?) (are|is) per day\b/i;

@@ -51,7 +51,11 @@ export function quoteOf(lines: WageLine[]): Pick<WageRate, 'quote' | 'source'> {
   let quote = oneLine(first.text);
   for (const line of lines.slice(0, -1).reverse()) {
     const longer = `${oneLine(line.text)} ${quote}`;
-    if (line.source.page !== first.source.page || line.at !== first.at - 1 || longer.length > LONGEST_QUOTE) {
+    if (
+      line.source.page !== first.source.page ||
+      line.at !== first.at - 1 ||
+      longer.length > LONGEST_QUOTE
+    ) {
       break;
     }
     [first, quote] = [line, longer];
