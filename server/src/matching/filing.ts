@@ -11,10 +11,16 @@ export type CodeReading = {
   /** Those, and the trades that list it as a nearby or product code. */
   hinted: Trade[];
   catchAll: boolean;
+  /** It stands for work outside the ten trades, such as fire systems or machine tools. */
+  otherWork: boolean;
+  /** A NAICS code cut short, which stands for all the codes below it. */
+  short: boolean;
 };
 
 const KINDS = ['construction', 'service', 'goods', 'ship', 'vehicle', 'offSite'] as const;
 const LONGEST_CODE = 6;
+const CONSTRUCTION = '23';
+const BUILDINGS = '236';
 const MOST_REMEMBERED = 10_000;
 
 /** The vocabulary's entries for a code and its shorter forms, the most exact first. */
@@ -25,15 +31,21 @@ function entriesFor(code: string): Meaning<CodeSense>[] {
 }
 
 function reading(code: string, entries: Meaning<CodeSense>[], hint: CodeSense): CodeReading {
-  const meant = TRADES.filter(trade => TRADE_CODES[trade].includes(code.padEnd(LONGEST_CODE, '0')));
+  const isCutShort = hint === 'nearby' && code.startsWith(CONSTRUCTION) && code.length < LONGEST_CODE;
+  const below = TRADES.filter(trade => isCutShort && TRADE_CODES[trade].some(own => own.startsWith(code)));
+  const meant = TRADES.filter(
+    trade => TRADE_CODES[trade].includes(code.padEnd(LONGEST_CODE, '0')) || (trade === 'general' && code.startsWith(BUILDINGS) && isCutShort),
+  );
   const listed = entries.flatMap(({sense, trade}) => (trade && sense === hint ? [trade] : []));
   const kind = entries.map(({sense}) => KINDS.find(known => known === sense)).find(Boolean);
   return {
     kind: kind ?? (code ? 'other' : 'blank'),
     owners: code.length === LONGEST_CODE ? meant : [],
     meant,
-    hinted: [...meant, ...listed],
+    hinted: [...meant, ...listed, ...(code.length > BUILDINGS.length ? below : [])],
     catchAll: entries.some(({sense}) => sense === 'catchAll'),
+ otherWork: entries.some(({sense}) => sense === 'otherWork'),
+ short: below.length > 0,
   };
 }
 

@@ -63,6 +63,9 @@ function fitUnderOwnCode(
   if (product.hinted.includes(trade)) {
     return unclear(null);
   }
+  if (product.otherWork) {
+ return otherWork('Looks like other work, going by its product code.');
+}
   if (naics.catchAll) {
     return otherWork(`This code covers many trades, and nothing points to ${trade}.`);
   }
@@ -96,7 +99,7 @@ function gatherEvidence(clues: WorkClues): Evidence | null {
   const title = findMentions(clues.title.slice(0, TITLE_READ));
   let described: Mention[] | undefined;
   const description = (): Mention[] =>
-    (described ??= findMentions(clues.description.slice(0, DESCRIPTION_READ)));
+    (described ??= findMentions(clues.description.slice(0, DESCRIPTION_READ), {isTitle: false}));
   const isSilent =
     naics.kind !== 'construction' &&
     naics.meant.length === 0 &&
@@ -117,7 +120,7 @@ export function matchTrades(clues: WorkClues): TradeMatch[] {
     return [];
   }
   const named = findNamedWork(evidence);
-  return TRADES.flatMap((trade): TradeMatch[] => {
+  const matches = TRADES.flatMap((trade): TradeMatch[] => {
     if (!meant.includes(trade)) {
       const fit = fitUnderOtherCode(trade, purchase, named);
       return fit ? [{trade, list: 'related', ...fit}] : [];
@@ -130,6 +133,10 @@ export function matchTrades(clues: WorkClues): TradeMatch[] {
       ? []
       : [{trade, list: 'related', fit, why: "Filed under a short form of your trade's code."}];
   });
+  const isUnclaimed = evidence.naics.short && purchase === 'siteWork' && matches.length + named.mentions.length === 0;
+  return isUnclaimed
+    ? [{trade: 'general', list: 'related', ...unclear('Filed under construction, with no trade named.')}]
+    : matches;
 }
 
 /** Whether any list shows this notice. Every row of the extract passes through here. */

@@ -12,7 +12,7 @@ const LEADS_TO_A_SETTING = new Set(['at', 'on', 'in', 'for', 'near', 'over', 'se
 const NAMES_WORK = new Set<Sense>(['work', 'action', 'otherWork']);
 
 /** What a text mentions, in order, and then its verbs. */
-export function findMentions(text: string): Mention[] {
+export function findMentions(text: string, {isTitle = true} = {}): Mention[] {
   const words = tradeWords(text);
   const {phrases, verbs} = vocabulary();
   const toMentions = ({meanings, first, last}: Found<Meaning>): Mention[] => {
@@ -45,6 +45,12 @@ export function findMentions(text: string): Mention[] {
     }
     subject = {mentions: here, last};
   }
+  // In "HVAC duct cleaning" the trade's word names only what is cleaned.
+  const outsider = firstWith(mentions, 'otherAction');
+  for (const mention of outsider ? mentions : []) {
+ mention.aside ||= isTitle && mention.trade !== null;
+ mention.sense = mention.sense === 'otherAction' ? 'otherWork' : mention.sense;
+}
   return mentions.concat(findPhrases(verbs, words).flatMap(toMentions));
 }
 

@@ -18,10 +18,12 @@ function namedInTitle({title, naics, product}: Evidence): Mention[] {
   const backed = (trade: Trade | null): boolean =>
     trade !== null &&
     (naics.hinted.includes(trade) || (namesNoTrade && product.hinted.includes(trade)));
+  // A machine tool has a furnace, a pump and a cooling loop too.
+  const isMachineRepair = product.otherWork && naics.kind !== 'construction';
   const weak = title.filter(
-    ({sense, trade}) =>
-      (sense === 'alone' && naics.kind !== 'goods') ||
-      ((sense === 'alone' || sense === 'hint') && backed(trade)),
+    ({sense, trade, aside}) =>
+      !aside && !isMachineRepair &&
+      ((sense === 'alone' && naics.kind !== 'goods') || ((sense === 'alone' || sense === 'hint') && backed(trade))),
   );
   if (plain.length > 0) {
     // A trade keeps its own code on a weak word or an aside, unless the work named shares the code.

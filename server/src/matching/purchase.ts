@@ -18,7 +18,9 @@ export function readPurchase({naics, product, title, description}: Evidence): Pu
     naics.kind === kind || product.kind === kind;
   const installing = firstWith(title, 'installing');
   const working = installing ?? firstWith(title, 'repairing', 'action');
-  const offSite = firstWith(title, 'offSite');
+  // Testing or surveying its own equipment is a trade's service contract.
+  const isOwnEquipment = !naics.catchAll && title.some(({trade}) => trade && naics.meant.includes(trade));
+  const offSite = firstWith(title, 'offSite') ?? (isOwnEquipment ? undefined : firstWith(title, 'checking'));
   const supplying = !installing && firstWith(title, 'supplying');
 
   if (naics.kind === 'construction') {
@@ -59,6 +61,10 @@ export function readPurchase({naics, product, title, description}: Evidence): Pu
   if (supplying || !firstWith(title, 'repairing')) {
     return filedAs('goods') ? 'goods' : 'unknown';
   }
-  // "Chiller replacement" under a product code may be the chiller alone.
-  return product.kind !== 'goods' || firstWith(description(), 'installing') ? 'siteWork' : 'goods';
+  // "Chiller replacement" under a product code may be the chiller alone, but then the text speaks of supplying it.
+  if (product.kind !== 'goods' || firstWith(description(), 'installing')) {
+    return 'siteWork';
+  }
+  const isTradesEquipment = title.some(({sense, trade}) => sense === 'work' && trade && product.hinted.includes(trade));
+  return isTradesEquipment && !firstWith(description(), 'supplying', 'vehicle') ? 'siteWork' : 'goods';
 }

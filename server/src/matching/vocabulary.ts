@@ -15,11 +15,13 @@ const TRADE_PHRASES = {
 
 const COMMON_PHRASES = {
   'Other work': 'otherWork',
+  'Other work done to anything': 'otherAction',
   'Look-alikes': 'lookAlike',
   Installing: 'installing',
   Repairing: 'repairing',
   Supplying: 'supplying',
   'Not work on site': 'offSite',
+  'Checks': 'checking',
   Ships: 'ship',
   'Vehicle and weapon parts': 'vehicle',
 } as const;
@@ -28,6 +30,7 @@ const TRADE_CODE_LISTS = {'Nearby codes': 'nearby', 'Product codes': 'product'} 
 
 const COMMON_CODE_LISTS = {
   'Catch-all codes': 'catchAll',
+  'Other work codes': 'otherWork',
   'Construction codes': 'construction',
   'Service codes': 'service',
   'Goods codes': 'goods',

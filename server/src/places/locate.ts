@@ -1,3 +1,4 @@
+import {writtenWorkAddress} from './written-address';
 import type {Bid} from '@bidfinder/core/api/bids';
 import type {ZipPlace} from '@bidfinder/core/api/profile';
 import {townAtEnd} from './named-places';
@@ -63,7 +64,9 @@ function abroad(popCountry: string, city: string): Place {
  * under the notice's name for the town, since one ZIP can serve several.
  */
 function placeByZip(zip: ZipPlace, city: string, state: string | null): Place | undefined {
-  const town = townsNamed(placeKey(city)).find(namesake => isSameArea(namesake, zip));
+  const namesakes = townsNamed(placeKey(city)).filter(namesake => isSameArea(namesake, zip));
+  // Twin cities share a name across a state line.
+  const town = namesakes.find(namesake => namesake.state === zip.state) ?? namesakes[0];
   return town || !state || state === zip.state
     ? placed({...zip, ...(town && {city: town.city, state: town.state})}, 'zip', zip.zip)
     : undefined;
@@ -107,10 +110,17 @@ export function locate(clues: PlaceClues): Place {
     return abroad(foreign ?? ABROAD, city);
   }
 
-  const fromFields =
-    (zip && !isMilitaryMail(zip.zip) ? placeByZip(zip, city, state) : undefined) ??
-    (state ? placeByCity(city, state) : undefined) ??
-    placeByAddress(street, state);
+  const byZip = zip && !isMilitaryMail(zip.zip) ? placeByZip(zip, city, state) : undefined;
+  if (byZip) {
+    return byZip;
+  }
+  const fromFields = (state ? placeByCity(city, state) : undefined) ?? placeByAddress(street, state);
+  // A town is picked from a list, where a slip is easy. A whole address with its ZIP is written on purpose.
+  const written = writtenWorkAddress(clues.description);
+  const isElsewhere = written && fromFields && !isSameArea(written, {lat: fromFields.popLat!, lon: fromFields.popLon!});
+  if (written && isElsewhere && fromFields.placedBy === 'city') {
+    return placed(written, 'text', written.zip);
+  }
   if (fromFields) {
     return fromFields;
   }

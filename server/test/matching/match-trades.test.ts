@@ -147,3 +147,36 @@ test('General gets building work, not everything', () => {
   assert.equal(cardFor('general', '238220', 'HVAC renovation'), undefined);
   assert.equal(cardFor('general', '236220', 'Industry day').fit, 'other_work');
 });
+
+test("a trade's service contracts, gates and replacements under an equipment code are found", () => {
+  check([
+    [['hvac'], '238220', 'Annual boiler safety survey and calibration', 'H344'],
+    [['hvac'], '811310', 'Steam plant quarterly service', 'J044'],
+    [['fencing'], '236220', 'Gate repairs, north motor pool', 'Z2PZ'],
+    [['fencing'], '561621', 'Maintain the gates at three clinics', 'J063', 'Service each gate operator, gate motor and sliding gate.'],
+    [[], '237990', 'Spillway gate repair', 'Z2KA'],
+    [['hvac'], '333415', 'Clinic air handler replacement', '4120'],
+    [[], '333415', 'Clinic air handler replacement', '4120', 'Supply and delivery of one unit.'],
+  ]);
+});
+
+test('fire systems, duct cleaning and machine repair are no trade of ours', () => {
+  check([
+    [[], '238220', 'Lodge fire supression repairs', 'Z1FA'],
+    [[], '238220', 'Annual inspection and testing, Building 4', 'H312'],
+    [['hvac'], '238220', 'Fire station boiler replacement', 'Z2AA'],
+    [[], '238220', 'HVAC duct cleaning, main hospital', 'J041'],
+    [[], '811310', 'Heat treat furnace repair', 'J034'],
+    [[], '811310', 'CNC mill chiller service', 'J049'],
+  ]);
+});
+
+test('a code of under six digits hides no building job', () => {
+  const tradesOf = (...notice) => match(...notice).map(({trade}) => trade);
+  assert.deepEqual(tradesOf('23816', 'Repairs on three offices'), ['roofing']);
+  for (const code of ['23', '236', '2362', '23611', '238', '2382']) {
+    assert.deepEqual(tradesOf(code, 'Refurbishment of a storehouse', 'Z2AA'), ['general'], code);
+  }
+  assert.deepEqual(tradesOf('238', 'Re-roof the storehouse'), ['roofing']);
+  assert.deepEqual(tradesOf('237', 'Dredge the harbour'), []);
+});

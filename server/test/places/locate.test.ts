@@ -175,3 +175,22 @@ test('no text of 32,000 characters runs away', () => {
     locate({...BLANK, state: 'OK', description: text});
   });
 });
+
+test('a twin city is in the state of its ZIP', () => {
+  check([
+    [{city: 'Kansas City', zip: '64128'}, 'Kansas City, MO by zip'],
+    [{city: 'Kansas City', zip: '66101'}, 'Kansas City, KS by zip'],
+    [{city: 'Texarkana', zip: '75501'}, 'Texarkana, TX by zip'],
+    [{city: 'Bristol', zip: '24201'}, 'Bristol, VA by zip'],
+  ]);
+});
+
+test("a whole address that the text gives as the work site outweighs a town's name, but not a ZIP", () => {
+  const description = 'Project Location: the clinic, 12 Elm Rd, Springfield, OH 45503. Send offers by mail.';
+  check([
+    [{city: 'Springboro', state: 'OH', description: description.replace('Springfield, OH 45503', 'Toledo, OH 43604')}, 'Toledo, OH by text'],
+    [{city: 'Dayton', state: 'OH', description}, 'Dayton, OH by city'],
+    [{zip: '44114', description}, 'Cleveland, OH by zip'],
+    [{city: 'Akron', state: 'OH', description: description.replace('Project Location', 'Issued by')}, 'Akron, OH by city'],
+  ]);
+});
