@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {Uuid} from '@bidfinder/core/api/schema';
+import { Uuid } from '@bidfinder/core/api/schema';
 
 export const NOTICE_ID = 'a'.repeat(32);
 export const QUESTION = {text: 'What is a bid bond?', messageId: 'first'};
@@ -31,6 +31,7 @@ const BODIES = {
   'PUT /registration/{stepNo}': () => [{status: 'in_progress'}],
   'PUT /registration/{stepNo}/notes': () => [{notes: 'Mine'}],
   'POST /coach': ({id}) => [QUESTION, {...QUESTION, threadId: id}, {...QUESTION, messageId: id}],
+  'POST /coach/lost-answer': ({id}) => [{...QUESTION, messageId: id}],
   'POST /coach/consent': () => [{granted: false}],
   // A receipt itself is proof of purchase, and Restore shares it on purpose.
   'POST /entitlements': ({id}) => [

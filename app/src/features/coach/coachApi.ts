@@ -1,32 +1,29 @@
+import { hasUnsentWrite, queueWrite } from '../outbox/collection';
+import { sendOutbox } from '../outbox/sendOutbox';
 import type {
-  CoachThreads,
-  CoachConversation,
-  CoachMessage,
-  CoachStatus,
-  CoachThread,
-  GuideEntry,
+    CoachThreads,
+    CoachConversation,
+    CoachMessage,
+    CoachStatus,
+    CoachThread,
+    GuideEntry,
 } from '@bidfinder/core/api/coach';
-import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
-import {MINUTE_MS} from '@bidfinder/core/units/time';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {queryClient} from '../cache/queryClient';
-import {changeStored, forgetStored, keptOnDevice} from '../cache/storedQueries';
-import {request} from '../http/request';
-import {statusOf} from '../http/RequestError';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '../cache/queryClient';
+import { changeStored, forgetStored, keptOnDevice } from '../cache/storedQueries';
+import { request } from '../http/request';
 
 const STATUS_KEY = ['coachStatus'];
 export const THREADS_KEY = ['coachThreads'];
 
-export type Transcript = Pick<CoachConversation, 'messages'> & Partial<CoachThread>;
+const DELETIONS = 'deletedThreads';
+
+export type Transcript = Pick<CoachConversation, 'messages'> & Partial<CoachThread> & {deleted?: true};
 
 export function useCoachStatus(): UseQueryResult<CoachStatus> {
   return useQuery({
     queryKey: STATUS_KEY,
     queryFn: () => request<CoachStatus>({url: '/coach/status'}),
-    // The questions come back at the ZIP's midnight, which only the server knows.
-    refetchInterval: ({state}) =>
-      (state.data?.questionsLeft ?? Infinity) < FREE_QUESTIONS_PER_DAY && MINUTE_MS,
-    persister: keptOnDevice,
   });
 }
 
@@ -38,7 +35,12 @@ export function refreshCoachStatus(): Promise<void> {
 export function useThreads(): UseQueryResult<CoachThread[]> {
   return useQuery({
     queryKey: THREADS_KEY,
-    queryFn: async () => (await request<CoachThreads>({url: '/coach/threads'})).threads,
+    async queryFn() {
+      // A deletion goes first, or the reply would bring its thread back.
+      await sendOutbox();
+      const {threads} = await request<CoachThreads>({url: '/coach/threads'});
+      return threads.filter(({id}) => !hasUnsentWrite(DELETIONS, id));
+    },
     persister: keptOnDevice,
   });
 }
@@ -55,7 +57,7 @@ export function useTranscript(threadId: string | undefined): UseQueryResult<Tran
     queryKey: ['thread', threadId],
     queryFn: () => request<Transcript>({url: `/coach/threads/${threadId}`}),
     persister: keptOnDevice,
-    enabled: threadId !== undefined,
+    enabled: ({state}) => threadId !== undefined && !state.data?.deleted,
   });
 }
 
@@ -96,15 +98,12 @@ export async function reportAnswer(threadId: string, messageId: string): Promise
   );
 }
 
+/** Gone from this device at once, and from the server when that can be reached. */
 export async function deleteThread(threadId: string): Promise<void> {
-  await request({method: 'delete', url: `/coach/threads/${threadId}`}).catch(error => {
-    if (statusOf(error) !== 404) {
-      throw error;
-    }
-  });
+  await queueWrite({collection: DELETIONS, key: threadId, request: {method: 'delete', url: `/coach/threads/${threadId}`}});
   await changeStored<CoachThread[]>(THREADS_KEY, (threads = []) =>
     threads.filter(({id}) => id !== threadId),
   );
   await forgetStored('thread', key => key[1] === threadId);
-  void queryClient.invalidateQueries({queryKey: ['thread', threadId]});
+  queryClient.setQueryData<Transcript>(['thread', threadId], {messages: [], deleted: true});
 }

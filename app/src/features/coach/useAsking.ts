@@ -1,14 +1,14 @@
-import type {CoachAnswer, CoachChoice, CoachQuestion} from '@bidfinder/core/api/coach';
-import {COACH_UNAVAILABLE} from '@bidfinder/core/coach/coach';
-import {SUGGESTION_IDS, SUGGESTIONS} from '@bidfinder/core/coach/suggestions';
-import {useNavigation} from '@react-navigation/native';
-import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {v4 as uuid} from 'uuid';
-import {useDraft} from '../../hooks/useDraft';
-import {messageOf, RequestError, statusOf} from '../http/RequestError';
-import {askCoach, findLostAnswer} from './askApi';
-import {useCoachStatus} from './coachApi';
+import type { CoachAnswer, CoachChoice, CoachQuestion } from '@bidfinder/core/api/coach';
+import { COACH_UNAVAILABLE } from '@bidfinder/core/coach/coach';
+import { SUGGESTION_IDS, SUGGESTIONS } from '@bidfinder/core/coach/suggestions';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useDraft } from '../../hooks/useDraft';
+import { messageOf, RequestError, statusOf } from '../http/RequestError';
+import { askCoach, findLostAnswer } from './askApi';
+import { useCoachStatus } from './coachApi';
 
 type Where = {
   draftKey: string;
@@ -37,8 +37,6 @@ type Turn = {text: string; choiceId?: string; messagesBefore: number};
 
 const CONSENT_NEEDED = 'consent_needed';
 const ID_LENGTH = 36;
-/** The server may still be writing when the app gives up. */
-const LOST_ANSWER_LOOKS = {count: 6, everyMs: 10_000};
 
 export const askingKey = (draftKey: string): string[] => ['ask', draftKey];
 
@@ -102,10 +100,7 @@ export function useAsking({draftKey, threadId, noticeId, messageCount, onThread}
   const {data: found} = useQuery({
     queryKey: ['lostAnswer', lastTry],
     queryFn: () => findLostAnswer(tried),
-    staleTime: 0,
     enabled: lastTry !== '' && !waiting,
-    refetchInterval: ({state}) =>
-      state.dataUpdateCount < LOST_ANSWER_LOOKS.count && LOST_ANSWER_LOOKS.everyMs,
   });
   const showFound = useEffectEvent((answer: CoachAnswer) => {
     onThread(answer.threadId);
