@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, describe, test } from 'node:test';
-import { DAY_MS } from '../core/src/units/time';
-import { startFakeModel, streamTo } from '../server/test/support/fake-model';
-import { eventually } from '../server/test/support/scratch';
-import { startServer } from '../server/test/support/server';
+import {after, before, beforeEach, describe, test} from 'node:test';
+import {DAY_MS} from '../core/src/units/time';
+import {startFakeModel, streamTo} from '../server/test/support/fake-model';
+import {eventually} from '../server/test/support/scratch';
+import {startServer} from '../server/test/support/server';
 import {
-    ask,
-    button,
-    checkScreen,
-    closeBrowser,
-    cutOff,
-    needsChromium,
-    openAsContractor,
-    openTab,
-    sees,
-    seesNo,
-    shown,
-    tap,
+  ask,
+  button,
+  checkScreen,
+  closeBrowser,
+  cutOff,
+  needsChromium,
+  openAsContractor,
+  openTab,
+  sees,
+  seesNo,
+  shown,
+  tap,
 } from './support/browser';
 
 const REMINDER = 'Verify this against the solicitation';
@@ -95,7 +95,9 @@ describe('the built-in Coach', needsChromium(), () => {
     await openTab(page, 'Coach');
     await tap(page, 'Past conversations');
     await reconnect();
-    await eventually(async () => (await contractor.get('/coach/threads')).body.threads.length === 0);
+    await eventually(
+      async () => (await contractor.get('/coach/threads')).body.threads.length === 0,
+    );
     await sees(page, 'No conversations yet');
   });
 
@@ -211,6 +213,8 @@ describe('the Coach with a model', needsChromium(), () => {
     const {page, contractor} = await openCoach(server);
     await contractor.post('/coach/consent', {granted: true});
     await page.clock.install();
+    await page.reload();
+    await openTab(page, 'Coach');
     await ask(page, 'what is a bid bond');
     await sees(page, '4 of 5 free questions left today');
     server.clock.advance(DAY_MS);

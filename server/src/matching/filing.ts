@@ -31,10 +31,15 @@ function entriesFor(code: string): Meaning<CodeSense>[] {
 }
 
 function reading(code: string, entries: Meaning<CodeSense>[], hint: CodeSense): CodeReading {
-  const isCutShort = hint === 'nearby' && code.startsWith(CONSTRUCTION) && code.length < LONGEST_CODE;
-  const below = TRADES.filter(trade => isCutShort && TRADE_CODES[trade].some(own => own.startsWith(code)));
+  const isCutShort =
+    hint === 'nearby' && code.startsWith(CONSTRUCTION) && code.length < LONGEST_CODE;
+  const below = TRADES.filter(
+    trade => isCutShort && TRADE_CODES[trade].some(own => own.startsWith(code)),
+  );
   const meant = TRADES.filter(
-    trade => TRADE_CODES[trade].includes(code.padEnd(LONGEST_CODE, '0')) || (trade === 'general' && code.startsWith(BUILDINGS) && isCutShort),
+    trade =>
+      TRADE_CODES[trade].includes(code.padEnd(LONGEST_CODE, '0')) ||
+      (trade === 'general' && code.startsWith(BUILDINGS) && isCutShort),
   );
   const listed = entries.flatMap(({sense, trade}) => (trade && sense === hint ? [trade] : []));
   const kind = entries.map(({sense}) => KINDS.find(known => known === sense)).find(Boolean);
@@ -44,8 +49,8 @@ function reading(code: string, entries: Meaning<CodeSense>[], hint: CodeSense): 
     meant,
     hinted: [...meant, ...listed, ...(code.length > BUILDINGS.length ? below : [])],
     catchAll: entries.some(({sense}) => sense === 'catchAll'),
- otherWork: entries.some(({sense}) => sense === 'otherWork'),
- short: below.length > 0,
+    otherWork: entries.some(({sense}) => sense === 'otherWork'),
+    short: below.length > 0,
   };
 }
 

@@ -64,8 +64,8 @@ function fitUnderOwnCode(
     return unclear(null);
   }
   if (product.otherWork) {
- return otherWork('Looks like other work, going by its product code.');
-}
+    return otherWork('Looks like other work, going by its product code.');
+  }
   if (naics.catchAll) {
     return otherWork(`This code covers many trades, and nothing points to ${trade}.`);
   }
@@ -133,9 +133,16 @@ export function matchTrades(clues: WorkClues): TradeMatch[] {
       ? []
       : [{trade, list: 'related', fit, why: "Filed under a short form of your trade's code."}];
   });
-  const isUnclaimed = evidence.naics.short && purchase === 'siteWork' && matches.length + named.mentions.length === 0;
+  const isUnclaimed =
+    evidence.naics.short && purchase === 'siteWork' && matches.length + named.mentions.length === 0;
   return isUnclaimed
-    ? [{trade: 'general', list: 'related', ...unclear('Filed under construction, with no trade named.')}]
+    ? [
+        {
+          trade: 'general',
+          list: 'related',
+          ...unclear('Filed under construction, with no trade named.'),
+        },
+      ]
     : matches;
 }
 

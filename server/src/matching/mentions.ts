@@ -48,9 +48,9 @@ export function findMentions(text: string, {isTitle = true} = {}): Mention[] {
   // In "HVAC duct cleaning" the trade's word names only what is cleaned.
   const outsider = firstWith(mentions, 'otherAction');
   for (const mention of outsider ? mentions : []) {
- mention.aside ||= isTitle && mention.trade !== null;
- mention.sense = mention.sense === 'otherAction' ? 'otherWork' : mention.sense;
-}
+    mention.aside ||= isTitle && mention.trade !== null;
+    mention.sense = mention.sense === 'otherAction' ? 'otherWork' : mention.sense;
+  }
   return mentions.concat(findPhrases(verbs, words).flatMap(toMentions));
 }
 

@@ -18,12 +18,14 @@ function namedInTitle({title, naics, product}: Evidence): Mention[] {
   const backed = (trade: Trade | null): boolean =>
     trade !== null &&
     (naics.hinted.includes(trade) || (namesNoTrade && product.hinted.includes(trade)));
-  // A machine tool has a furnace, a pump and a cooling loop too.
-  const isMachineRepair = product.otherWork && naics.kind !== 'construction';
+  // A machine tool has a cooling loop too, and a dam has gates.
+  const isOthersEquipment = product.otherWork && (naics.meant.length === 0 || naics.catchAll);
   const weak = title.filter(
     ({sense, trade, aside}) =>
-      !aside && !isMachineRepair &&
-      ((sense === 'alone' && naics.kind !== 'goods') || ((sense === 'alone' || sense === 'hint') && backed(trade))),
+      !aside &&
+      !isOthersEquipment &&
+      ((sense === 'alone' && naics.kind !== 'goods') ||
+        ((sense === 'alone' || sense === 'hint') && backed(trade))),
   );
   if (plain.length > 0) {
     // A trade keeps its own code on a weak word or an aside, unless the work named shares the code.

@@ -19,8 +19,10 @@ export function readPurchase({naics, product, title, description}: Evidence): Pu
   const installing = firstWith(title, 'installing');
   const working = installing ?? firstWith(title, 'repairing', 'action');
   // Testing or surveying its own equipment is a trade's service contract.
-  const isOwnEquipment = !naics.catchAll && title.some(({trade}) => trade && naics.meant.includes(trade));
-  const offSite = firstWith(title, 'offSite') ?? (isOwnEquipment ? undefined : firstWith(title, 'checking'));
+  const isOwnEquipment =
+    !naics.catchAll && title.some(({trade}) => trade && naics.meant.includes(trade));
+  const offSite =
+    firstWith(title, 'offSite') ?? (isOwnEquipment ? undefined : firstWith(title, 'checking'));
   const supplying = !installing && firstWith(title, 'supplying');
 
   if (naics.kind === 'construction') {
@@ -65,6 +67,10 @@ export function readPurchase({naics, product, title, description}: Evidence): Pu
   if (product.kind !== 'goods' || firstWith(description(), 'installing')) {
     return 'siteWork';
   }
-  const isTradesEquipment = title.some(({sense, trade}) => sense === 'work' && trade && product.hinted.includes(trade));
-  return isTradesEquipment && !firstWith(description(), 'supplying', 'vehicle') ? 'siteWork' : 'goods';
+  const isTradesEquipment = title.some(
+    ({sense, trade}) => sense === 'work' && trade && product.hinted.includes(trade),
+  );
+  return isTradesEquipment && !firstWith(description(), 'supplying', 'vehicle')
+    ? 'siteWork'
+    : 'goods';
 }

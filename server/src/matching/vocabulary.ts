@@ -21,7 +21,7 @@ const COMMON_PHRASES = {
   Repairing: 'repairing',
   Supplying: 'supplying',
   'Not work on site': 'offSite',
-  'Checks': 'checking',
+  Checks: 'checking',
   Ships: 'ship',
   'Vehicle and weapon parts': 'vehicle',
 } as const;

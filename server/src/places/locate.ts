@@ -1,4 +1,3 @@
-import {writtenWorkAddress} from './written-address';
 import type {Bid} from '@bidfinder/core/api/bids';
 import type {ZipPlace} from '@bidfinder/core/api/profile';
 import {townAtEnd} from './named-places';
@@ -12,6 +11,7 @@ import {
 import {placeKey} from './spelling';
 import {findTown, isSameArea, townsNamed, type Spot} from './towns';
 import {ABROAD, readLine, readNoticeText} from './work-site';
+import {writtenWorkAddress} from './written-address';
 import {findZip, isMilitaryMail} from './zip-table';
 
 /** A notice's place-of-performance fields and its text, as the feed wrote them. Blank is "". */
@@ -114,10 +114,14 @@ export function locate(clues: PlaceClues): Place {
   if (byZip) {
     return byZip;
   }
-  const fromFields = (state ? placeByCity(city, state) : undefined) ?? placeByAddress(street, state);
+  const fromFields =
+    (state ? placeByCity(city, state) : undefined) ?? placeByAddress(street, state);
   // A town is picked from a list, where a slip is easy. A whole address with its ZIP is written on purpose.
   const written = writtenWorkAddress(clues.description);
-  const isElsewhere = written && fromFields && !isSameArea(written, {lat: fromFields.popLat!, lon: fromFields.popLon!});
+  const isElsewhere =
+    written &&
+    fromFields &&
+    !isSameArea(written, {lat: fromFields.popLat!, lon: fromFields.popLon!});
   if (written && isElsewhere && fromFields.placedBy === 'city') {
     return placed(written, 'text', written.zip);
   }

@@ -8,6 +8,8 @@ const HALF_A_SPACE = /Â(?=\s|$)/g;
 /** Some of SAM.gov's posting systems read UTF-8 as Windows-1252, which leaves "Â°F" and "donâ€™t" in the notice itself. */
 export function withoutMisdecoding(text: string): string {
   return /[ÂÃâ]/.test(text)
-    ? text.replace(MISREAD, bytes => iconv.encode(bytes, 'windows-1252').toString()).replace(HALF_A_SPACE, '')
+    ? text
+        .replace(MISREAD, bytes => iconv.encode(bytes, 'windows-1252').toString())
+        .replace(HALF_A_SPACE, '')
     : text;
 }

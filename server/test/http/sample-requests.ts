@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { Uuid } from '@bidfinder/core/api/schema';
+import {Uuid} from '@bidfinder/core/api/schema';
 
 export const NOTICE_ID = 'a'.repeat(32);
 export const QUESTION = {text: 'What is a bid bond?', messageId: 'first'};

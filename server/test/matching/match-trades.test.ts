@@ -153,8 +153,14 @@ test("a trade's service contracts, gates and replacements under an equipment cod
     [['hvac'], '238220', 'Annual boiler safety survey and calibration', 'H344'],
     [['hvac'], '811310', 'Steam plant quarterly service', 'J044'],
     [['fencing'], '236220', 'Gate repairs, north motor pool', 'Z2PZ'],
-    [['fencing'], '561621', 'Maintain the gates at three clinics', 'J063', 'Service each gate operator, gate motor and sliding gate.'],
-    [[], '237990', 'Spillway gate repair', 'Z2KA'],
+    [
+      ['fencing'],
+      '561621',
+      'Maintain the gates at three clinics',
+      'J063',
+      'Service each gate operator, gate motor and sliding gate.',
+    ],
+    [[], '237990', 'Reservoir gate repair', 'Z2KB'],
     [['hvac'], '333415', 'Clinic air handler replacement', '4120'],
     [[], '333415', 'Clinic air handler replacement', '4120', 'Supply and delivery of one unit.'],
   ]);

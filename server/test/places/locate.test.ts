@@ -186,11 +186,26 @@ test('a twin city is in the state of its ZIP', () => {
 });
 
 test("a whole address that the text gives as the work site outweighs a town's name, but not a ZIP", () => {
-  const description = 'Project Location: the clinic, 12 Elm Rd, Springfield, OH 45503. Send offers by mail.';
+  const description =
+    'Project Location: the clinic, 12 Elm Rd, Springfield, OH 45503. Send offers by mail.';
   check([
-    [{city: 'Springboro', state: 'OH', description: description.replace('Springfield, OH 45503', 'Toledo, OH 43604')}, 'Toledo, OH by text'],
+    [
+      {
+        city: 'Springboro',
+        state: 'OH',
+        description: description.replace('Springfield, OH 45503', 'Toledo, OH 43604'),
+      },
+      'Toledo, OH by text',
+    ],
     [{city: 'Dayton', state: 'OH', description}, 'Dayton, OH by city'],
     [{zip: '44114', description}, 'Cleveland, OH by zip'],
-    [{city: 'Akron', state: 'OH', description: description.replace('Project Location', 'Issued by')}, 'Akron, OH by city'],
+    [
+      {
+        city: 'Akron',
+        state: 'OH',
+        description: description.replace('Project Location', 'Issued by'),
+      },
+      'Akron, OH by city',
+    ],
   ]);
 });

@@ -1,15 +1,15 @@
-import type { CoachAnswer, CoachMessage, CoachQuestion } from '@bidfinder/core/api/coach';
-import { COACH_UNAVAILABLE } from '@bidfinder/core/coach/coach';
+import type {CoachAnswer, CoachMessage, CoachQuestion} from '@bidfinder/core/api/coach';
+import {COACH_UNAVAILABLE} from '@bidfinder/core/coach/coach';
 import {
-    COACH_STREAM_TYPE,
-    lastStreamLine,
-    type CoachStreamLine,
+  COACH_STREAM_TYPE,
+  lastStreamLine,
+  type CoachStreamLine,
 } from '@bidfinder/core/coach/stream';
-import { queryClient } from '../cache/queryClient';
-import { noReply, request } from '../http/request';
-import { RequestError, statusOf } from '../http/RequestError';
-import { serverNow } from '../http/serverClock';
-import { changeMessages, changeStatus, THREADS_KEY } from './coachApi';
+import {queryClient} from '../cache/queryClient';
+import {noReply, request} from '../http/request';
+import {RequestError, statusOf} from '../http/RequestError';
+import {serverNow} from '../http/serverClock';
+import {changeMessages, changeStatus, THREADS_KEY} from './coachApi';
 
 const ANSWER_WAIT_MS = 55_000;
 

@@ -1,24 +1,25 @@
-import { hasUnsentWrite, queueWrite } from '../outbox/collection';
-import { sendOutbox } from '../outbox/sendOutbox';
 import type {
-    CoachThreads,
-    CoachConversation,
-    CoachMessage,
-    CoachStatus,
-    CoachThread,
-    GuideEntry,
+  CoachThreads,
+  CoachConversation,
+  CoachMessage,
+  CoachStatus,
+  CoachThread,
+  GuideEntry,
 } from '@bidfinder/core/api/coach';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '../cache/queryClient';
-import { changeStored, forgetStored, keptOnDevice } from '../cache/storedQueries';
-import { request } from '../http/request';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {queryClient} from '../cache/queryClient';
+import {changeStored, forgetStored, keptOnDevice} from '../cache/storedQueries';
+import {request} from '../http/request';
+import {hasUnsentWrite, queueWrite} from '../outbox/collection';
+import {sendOutbox} from '../outbox/sendOutbox';
 
 const STATUS_KEY = ['coachStatus'];
 export const THREADS_KEY = ['coachThreads'];
 
 const DELETIONS = 'deletedThreads';
 
-export type Transcript = Pick<CoachConversation, 'messages'> & Partial<CoachThread> & {deleted?: true};
+export type Transcript = Pick<CoachConversation, 'messages'> &
+  Partial<CoachThread> & {deleted?: true};
 
 export function useCoachStatus(): UseQueryResult<CoachStatus> {
   return useQuery({
@@ -100,7 +101,11 @@ export async function reportAnswer(threadId: string, messageId: string): Promise
 
 /** Gone from this device at once, and from the server when that can be reached. */
 export async function deleteThread(threadId: string): Promise<void> {
-  await queueWrite({collection: DELETIONS, key: threadId, request: {method: 'delete', url: `/coach/threads/${threadId}`}});
+  await queueWrite({
+    collection: DELETIONS,
+    key: threadId,
+    request: {method: 'delete', url: `/coach/threads/${threadId}`},
+  });
   await changeStored<CoachThread[]>(THREADS_KEY, (threads = []) =>
     threads.filter(({id}) => id !== threadId),
   );

@@ -1,14 +1,14 @@
-import type { CoachAnswer, CoachChoice, CoachQuestion } from '@bidfinder/core/api/coach';
-import { COACH_UNAVAILABLE } from '@bidfinder/core/coach/coach';
-import { SUGGESTION_IDS, SUGGESTIONS } from '@bidfinder/core/coach/suggestions';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { v4 as uuid } from 'uuid';
-import { useDraft } from '../../hooks/useDraft';
-import { messageOf, RequestError, statusOf } from '../http/RequestError';
-import { askCoach, findLostAnswer } from './askApi';
-import { useCoachStatus } from './coachApi';
+import type {CoachAnswer, CoachChoice, CoachQuestion} from '@bidfinder/core/api/coach';
+import {COACH_UNAVAILABLE} from '@bidfinder/core/coach/coach';
+import {SUGGESTION_IDS, SUGGESTIONS} from '@bidfinder/core/coach/suggestions';
+import {useNavigation} from '@react-navigation/native';
+import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {v4 as uuid} from 'uuid';
+import {useDraft} from '../../hooks/useDraft';
+import {messageOf, RequestError, statusOf} from '../http/RequestError';
+import {askCoach, findLostAnswer} from './askApi';
+import {useCoachStatus} from './coachApi';
 
 type Where = {
   draftKey: string;

@@ -1,13 +1,13 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
-import { v4 as uuid } from 'uuid';
-import { remember, store, useDeviceState } from '../../store/deviceStore';
-import { outboxSlice, type UnsentWrite } from '../../store/outboxSlice';
-import { queryClient } from '../cache/queryClient';
-import { keptOnDevice } from '../cache/storedQueries';
-import { collectionKey, withWrites, type Records } from './records';
-import { sendOutbox } from './sendOutbox';
+import {queryOptions, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+import {v4 as uuid} from 'uuid';
+import {remember, store, useDeviceState} from '../../store/deviceStore';
+import {outboxSlice, type UnsentWrite} from '../../store/outboxSlice';
+import {queryClient} from '../cache/queryClient';
+import {keptOnDevice} from '../cache/storedQueries';
+import {collectionKey, withWrites, type Records} from './records';
+import {sendOutbox} from './sendOutbox';
 
 type Collection<Value> = {
   /** The server's records with the unsent changes laid over them, and the query that fetches the former. Until `loaded`, a missing record is unknown, and must not be shown as empty. */
@@ -31,7 +31,11 @@ export async function fetchUnloaded(): Promise<void> {
 }
 
 export const hasUnsentWrite = (collection: string, key: string): boolean =>
- store.getState().outbox.writes.some(write => write.collection === collection && write.key === key);
+  store
+    .getState()
+    .outbox.writes.some(
+      (write: UnsentWrite) => write.collection === collection && write.key === key,
+    );
 
 export async function queueWrite(write: Omit<UnsentWrite, 'id'>): Promise<void> {
   await remember(outboxSlice.actions.queued({id: uuid(), ...write}));

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     columnGap: 14,
     paddingHorizontal: 4,
   },
-  engine: {flexGrow: 1},
+  engine: {flex: 1, minWidth: 110},
 });

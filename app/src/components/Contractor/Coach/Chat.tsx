@@ -1,18 +1,18 @@
-import type { BidDetail } from '@bidfinder/core/api/documents';
-import { suggestionsFor } from '@bidfinder/core/coach/suggestions';
-import type { Passage } from '@bidfinder/core/documents/passages';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useTranscript } from '../../../features/coach/coachApi';
-import { useAsking } from '../../../features/coach/useAsking';
-import { statusOf } from '../../../features/http/RequestError';
-import { withoutMarks } from '../../ui/MarkedText';
-import { Txt } from '../../ui/Txt';
-import { Waiting } from '../../ui/Waiting';
-import { Composer } from './Composer';
-import { ConsentDialog } from './ConsentDialog';
-import { Suggestions } from './Suggestions';
-import { Transcript } from './Transcript';
+import type {BidDetail} from '@bidfinder/core/api/documents';
+import {suggestionsFor} from '@bidfinder/core/coach/suggestions';
+import type {Passage} from '@bidfinder/core/documents/passages';
+import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useTranscript} from '../../../features/coach/coachApi';
+import {useAsking} from '../../../features/coach/useAsking';
+import {statusOf} from '../../../features/http/RequestError';
+import {withoutMarks} from '../../ui/MarkedText';
+import {Txt} from '../../ui/Txt';
+import {Waiting} from '../../ui/Waiting';
+import {Composer} from './Composer';
+import {ConsentDialog} from './ConsentDialog';
+import {Suggestions} from './Suggestions';
+import {Transcript} from './Transcript';
 
 type Props = {
   draftKey: string;
@@ -43,7 +43,8 @@ export function Chat({
 }: Props): ReactElement {
   const transcript = useTranscript(wanted);
   // A thread that was deleted, here or on another device, gives way to a new one.
-  const threadId = statusOf(transcript.error) === 404 || transcript.data?.deleted ? undefined : wanted;
+  const threadId =
+    statusOf(transcript.error) === 404 || transcript.data?.deleted ? undefined : wanted;
   const messages = (threadId && transcript.data?.messages) || [];
   const asking = useAsking({draftKey, threadId, noticeId, onThread, messageCount: messages.length});
   const {draft, setDraft, waiting} = asking;
