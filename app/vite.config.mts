@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {dirname} from 'node:path';
+import {fileURLToPath} from 'node:url';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, transformWithOxc, type Plugin} from 'vite';
@@ -51,6 +52,7 @@ const offlineWorker: Plugin = {
   generateBundle(_options, bundle) {
     const files = [
       '/',
+      '/print.html',
       ...Object.keys(bundle)
         .filter(name => name.startsWith('assets/'))
         .map(name => `/${name}`),
@@ -64,9 +66,15 @@ const offlineWorker: Plugin = {
   },
 };
 
+const page = (name: string): string => fileURLToPath(new URL(`./web/${name}`, import.meta.url));
+
 export default defineConfig({
   root: 'web',
-  build: {outDir: '../dist', emptyOutDir: true},
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    rolldownOptions: {input: [page('index.html'), page('print.html')]},
+  },
   plugins: [toastJsx, react(), sheetWorklets, offlineWorker],
   define: {global: 'globalThis', __DEV__: 'false'},
   resolve: {

@@ -1,6 +1,8 @@
 import type {Amendment} from '../api/bids';
-import {dayInWords} from '../units/time';
+import type {NamedAmendment} from '../api/facts';
+import {dayInWords, inZone} from '../units/time';
 import {describeDeadline} from './deadline';
+import type {KnownBid} from './known-bid';
 import {describeSetAside} from './set-asides';
 import {STAGE_WORDS, STAGES} from './stages';
 import {NO_VISIT, readVisit} from './visit-change';
@@ -65,4 +67,36 @@ export function describeAmendment({changes}: Amendment, zone: string): string[] 
   return changes.length > 0
     ? changes.map(change => describeChange(change, zone))
     : ['It was posted again. Check its attachments for changes.'];
+}
+
+/** "0002" */
+export const amendmentNumber = (number: number): string => String(number).padStart(4, '0');
+
+export function newestNamed({namedAmendments = []}: KnownBid): NamedAmendment | undefined {
+  return namedAmendments[namedAmendments.length - 1];
+}
+
+/** Changes of which the feed knows only that they happened. */
+const VAGUE: Change['what'][] = ['description', 'documents'];
+
+/** The newest change in a line: a moved date or the like, else the buyer's own words. Null when there is none. */
+export function describeNewestChange(
+  bid: KnownBid,
+  zone: string,
+): {label: string; text: string; named: NamedAmendment | undefined} | null {
+  const [newest] = bid.amendments;
+  const named = newestNamed(bid);
+  const changes = newest?.changes.filter(({what}) => !VAGUE.includes(what)) ?? [];
+  const label = [
+    named && `Amendment ${amendmentNumber(named.number)}`,
+    newest &&
+      `${named ? 'last changed' : 'Changed'} ${inZone(newest.postedAt, zone).format('MMM D')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  if (newest && (changes.length > 0 || !named)) {
+    const told = changes.length > 0 ? {...newest, changes} : newest;
+    return {label, text: describeAmendment(told, zone).join(' '), named};
+  }
+  return named ? {label, text: `“${named.quote}”`, named} : null;
 }

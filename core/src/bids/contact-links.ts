@@ -1,9 +1,16 @@
-/** A `mailto:` link to the first address in a notice's email field, or null when it holds none. */
-export function mailLink(text: string, subject: string): string | null {
-  const [address] = /[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+/.exec(text) ?? [];
-  // Half of an emoji, as in a title that was cut short, cannot be encoded.
-  const encoded = encodeURIComponent(subject.replace(/[\ud800-\udfff]/gu, ''));
-  return address ? `mailto:${address}?subject=${encoded}` : null;
+/** The first email address in a text, such as a notice's email field. */
+export function addressIn(text: string | null | undefined): string | null {
+  return /[\w.+'-]{1,64}@[\w-]+(?:\.[\w-]+)+/.exec(text ?? '')?.[0].replace(/^['.]+/, '') ?? null;
+}
+
+// Half of an emoji, as in a title that was cut short, cannot be encoded.
+const encoded = (text: string): string => encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, ''));
+
+/** A `mailto:` link to the first address in `text`, or null when it holds none. */
+export function mailLink(text: string, subject: string, body?: string): string | null {
+  const address = addressIn(text);
+  const fields = `subject=${encoded(subject.replace(/[\r\n]+/g, ' '))}${body ? `&body=${encoded(body)}` : ''}`;
+  return address && `mailto:${address}?${fields}`;
 }
 
 /** A `tel:` link, which pauses before an extension. null where we cannot tell what to dial, as with most foreign numbers. */

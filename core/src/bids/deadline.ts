@@ -13,6 +13,9 @@ export type Deadline = Pick<Bid, 'deadlineAt' | 'deadlineAsWritten' | 'deadlineW
 const URGENT_WITHIN_DAYS = 3;
 const FAR_DAYS = 180;
 
+export const POSTPONED =
+  'The agency has postponed the deadline, and has set no new one. Watch for an amendment.';
+
 export function isStillOpen({deadlineAt}: Pick<Bid, 'deadlineAt'>, now: Instant): boolean {
   return Date.parse(deadlineAt) > new Date(now).getTime();
 }
@@ -49,9 +52,14 @@ export function dayFormatFor(day: string, today: string): string {
 }
 
 /** The deadline as a contractor reads it today. A withdrawn one is never given as if it stood. */
-export function describeDue(deadline: Deadline, now: Instant, zone: string): string {
+export function describeDue(
+  deadline: Deadline,
+  now: Instant,
+  zone: string,
+  dayFormat?: string,
+): string {
   const day = dueDay(deadline, zone);
-  const format = dayFormatFor(day, localDay(now, zone));
+  const format = dayFormat ?? dayFormatFor(day, localDay(now, zone));
   return deadline.deadlineWithdrawn
     ? `No new date yet (was ${dayInWords(day, format)})`
     : describeDeadline(deadline, zone, format);

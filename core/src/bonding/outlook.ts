@@ -9,7 +9,12 @@ type Stated = {aboveUsd?: number};
 export type BondOutlook = {
   need:
     | {basis: 'waived' | 'service'}
-    | ({basis: 'stated'; work: 'construction' | 'service'; mayComeUnder: boolean} & Stated)
+    | ({
+        basis: 'stated';
+        work: 'construction' | 'service';
+        mayComeUnder: boolean;
+        only?: 'performance' | 'payment';
+      } & Stated)
     | {basis: 'usual'; kind: BondNeed['kind']; wholeRange: boolean; onlyIfConstruction: boolean};
   /** false when the job most likely needs no surety. */
   needsSurety: boolean;
@@ -84,10 +89,18 @@ export function bondOutlook(bid: KnownBid, capacityUsd: number | null): BondOutl
   const guarantee = guaranteeOf(bid, kind === 'bonds' && !isService);
   const shortfall = (kind === 'bonds' || term) && !isService ? shortfallOf(bid, capacityUsd) : null;
   if (term) {
-    const {aboveUsd} = term;
+    const {aboveUsd, performanceBond, paymentBond} = term;
+    const only =
+      performanceBond === false ? 'payment' : paymentBond === false ? 'performance' : undefined;
     const mayComeUnder = (aboveUsd ?? 0) > Math.max(lowUsd, THRESHOLDS_USD.paymentProtection);
     return {
-      need: {basis: 'stated', work: isService ? work : 'construction', aboveUsd, mayComeUnder},
+      need: {
+        basis: 'stated',
+        work: isService ? work : 'construction',
+        aboveUsd,
+        mayComeUnder,
+        only,
+      },
       needsSurety: true,
       guarantee,
       shortfall,

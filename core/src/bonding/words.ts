@@ -50,8 +50,14 @@ function describeUsual({kind, wholeRange}: Need & {basis: 'usual'}): NeedWords {
       };
 }
 
-function describeStated({work, aboveUsd, mayComeUnder}: Need & {basis: 'stated'}): NeedWords {
+function describeStated({work, aboveUsd, mayComeUnder, only}: Need & {basis: 'stated'}): NeedWords {
   const line = above(aboveUsd);
+  if (only) {
+    return {
+      headline: `${only === 'payment' ? 'Payment' : 'Performance'} bond only${line}`,
+      need: `This notice asks for a ${only} bond${line}, and no ${only === 'payment' ? 'performance' : 'payment'} bond. Its own words give the amount.`,
+    };
+  }
   if (work === 'service') {
     return {
       headline: `Asked for${line}`,

@@ -1,6 +1,9 @@
 import type {FactName, Facts, FactSource} from '../api/facts';
+import {dayFormatFor} from '../bids/deadline';
+import {describeLimit} from '../bids/eligibility-words';
 import type {KnownBid} from '../bids/known-bid';
 import {describeBonds} from '../bonding/words';
+import {countOf} from '../units/counts';
 import {formatRange, formatUsd} from '../units/money';
 import {dayInWords, hasPassed} from '../units/time';
 import type {Passage} from './passages';
@@ -37,7 +40,7 @@ export function describeWhen(
   if (when.date === null) {
     return 'Date not found';
   }
-  const day = dayInWords(when.date);
+  const day = dayInWords(when.date, dayFormatFor(when.date, today));
   return `${when.time ? `${day}, ${when.time}` : day}${hasPassed(when.date, today) ? ' (passed)' : ''}`;
 }
 
@@ -60,9 +63,10 @@ const WORDING: Wording = {
     }
     return [describeWhen(visit, today), describeAttendance(visit)].filter(Boolean).join(' · ');
   },
-  whoMayBid: () => IN_ITS_WORDS,
+  whoMayBid: ({limit}) => describeLimit(limit),
   visitSignUp: describeWhen,
-  awardBasis: ({basis}) => (basis === 'lowest_price' ? 'Lowest acceptable price' : 'Best value'),
+  awardBasis: ({basis}) =>
+    basis === 'lowest_price' ? 'Lowest acceptable price' : 'Best value, not price alone',
   questionsDue: describeWhen,
   bonds: (_fact, _today, bid) => describeBonds(bid, null).headline,
   bidGuarantee({required, percent, aboveUsd}) {
@@ -71,8 +75,12 @@ const WORDING: Wording = {
       ? `${percent ? `${percent}% of your price` : 'Required'}${line}`
       : 'Not required';
   },
-  performance: ({days}) =>
-    days === null ? IN_ITS_WORDS : `${days} ${days === 1 ? 'day' : 'days'}`,
+  performance({days, workingDays}) {
+    if (days !== null) {
+      return countOf(days, 'day');
+    }
+    return workingDays ? countOf(workingDays, 'working day') : IN_ITS_WORDS;
+  },
   wages: ({law}) =>
     law === 'construction' ? 'Davis-Bacon wages, weekly payroll' : 'Service contract wages',
   liquidatedDamages: ({perDayUsd}) =>
@@ -94,4 +102,21 @@ export function describeFact<Name extends FactName>(
 ): string | null {
   const fact = bid.facts?.[name];
   return fact ? WORDING[name](fact as NonNullable<Facts[Name]>, today, bid) : null;
+}
+
+export const ASK_WHICH_HOLDS = 'Ask the contracting officer which holds.';
+
+/** Why a fact should be checked: another place disagrees, or it was read from a scan. Null when neither. */
+export function describeDoubt(name: FactName, bid: KnownBid, today: string): string | null {
+  const fact = bid.facts?.[name];
+  if (bid.facts && fact?.disagreement) {
+    const otherwise = {...bid, facts: {...bid.facts, [name]: fact.disagreement}};
+    return `Another place says: ${describeFact(name, otherwise, today)}. ${ASK_WHICH_HOLDS}`;
+  }
+  return fact?.source.byOcr ? 'Read from a scan, so check it against the page.' : null;
+}
+
+/** The facts on which the job's text contradicts itself. */
+export function disputedFacts({facts}: KnownBid): FactName[] {
+  return (Object.keys(FACT_LABELS) as FactName[]).filter(name => facts?.[name]?.disagreement);
 }

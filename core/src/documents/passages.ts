@@ -10,8 +10,13 @@ export type Span = {start: number; end: number};
 const MAX_MATCHES = 500;
 
 /** "Solicitation.pdf, page 4" */
-export function describeSource({name, page}: {name: string; page: number | null}): string {
-  return page === null ? name : `${name}, page ${page}`;
+export function describeSource(source: {
+  name: string;
+  page: number | null;
+  byOcr?: boolean;
+}): string {
+  const {name, page, byOcr} = source;
+  return `${name}${page === null ? '' : `, page ${page}`}${byOcr ? ' (read from a scan)' : ''}`;
 }
 
 /** Evens out case, quotation marks and dashes, and keeps every character in its place. */

@@ -18,15 +18,19 @@ export function mayActivateTooLate({
   );
 }
 
-/** null when the job names no mandatory visit. */
+/** null when the job names no mandatory visit. Where two places differ, the stricter and the later count. */
 export function mandatoryVisit({
   bid,
   now,
   zone,
 }: Pick<Situation, 'bid' | 'now' | 'zone'>): 'ahead' | 'passed' | null {
   const visit = bid.facts?.siteVisit;
-  if (!visit?.offered || !visit.mandatory) {
+  const accounts = [visit, visit?.disagreement].flatMap(account =>
+    account?.offered ? account : [],
+  );
+  const days = bid.facts ? accounts.map(({date}) => date) : [bid.mandatoryVisitOn ?? null];
+  if (!(bid.facts ? accounts.some(({mandatory}) => mandatory) : bid.mandatoryVisitOn)) {
     return null;
   }
-  return hasPassed(visit.date, localDay(now, zone)) ? 'passed' : 'ahead';
+  return days.every(day => hasPassed(day, localDay(now, zone))) ? 'passed' : 'ahead';
 }

@@ -1,5 +1,5 @@
 import type {FactName} from '../api/facts';
-import {describeDaysLeft, describeDeadline, isUrgent} from '../bids/deadline';
+import {describeDaysLeft, describeDue, isUrgent, POSTPONED} from '../bids/deadline';
 import {endingOf, type Situation} from '../bids/known-bid';
 import {STAGE_WORDS} from '../bids/stages';
 import {describeBonds} from '../bonding/words';
@@ -49,7 +49,8 @@ export function siteVisitWarning(situation: Situation): string | null {
     standing === 'passed'
       ? 'The **mandatory site visit has passed**.'
       : `The **site visit is mandatory**${when}.`;
-  return standing && `${news} ${MANDATORY_VISIT_ADVICE[standing]}`;
+  const doubt = visit?.disagreement ? ' The documents disagree about it, so ask.' : '';
+  return standing && `${news}${doubt} ${MANDATORY_VISIT_ADVICE[standing]}`;
 }
 
 function geography({bid, miles, radiusMiles}: Situation): Evidence {
@@ -108,8 +109,13 @@ function bonding({bid, capacityUsd}: Situation): Evidence {
 
 /** The dates that come before the deadline, counted from today. */
 function earlierDates({bid, now, zone}: Situation): string[] {
-  const {siteVisit, questionsDue} = bid.facts ?? {};
+  const {visitSignUp, siteVisit, questionsDue} = bid.facts ?? {};
   const dates = [
+    {
+      day: visitSignUp?.date,
+      ahead: 'Names for the visit are due',
+      past: 'Names for the visit were due',
+    },
     {
       day: siteVisit?.offered && siteVisit.date,
       ahead: 'The site visit is',
@@ -136,10 +142,17 @@ function timeline(situation: Situation): Evidence {
     ending ? [ending.message] : [siteVisitWarning(situation), registrationWarning(situation)]
   ).filter(warning => warning !== null);
   return {
-    facts: ['siteVisit', 'questionsDue', 'performance'],
+    facts: [
+      ...(bid.facts?.visitSignUp ? ['visitSignUp' as const] : []),
+      'siteVisit',
+      'questionsDue',
+      'performance',
+    ],
     title: brief,
     lines: [
-      `${STAGE_WORDS[bid.stage].dateLabel} **${describeDeadline(bid, zone)}**`,
+      bid.deadlineWithdrawn
+        ? POSTPONED
+        : `${STAGE_WORDS[bid.stage].dateLabel} **${describeDue(bid, now, zone)}**`,
       ...(ending ? [] : earlierDates(situation)),
       ...warnings,
     ],

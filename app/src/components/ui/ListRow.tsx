@@ -9,6 +9,8 @@ import {Txt} from './Txt';
 
 type Props = {
   title: string;
+  /** Cuts a long title short, where a tap leads to all of it. */
+  titleLines?: number;
   /** A small line above the title, and one below it. */
   label?: string;
   detail?: string;
@@ -20,6 +22,7 @@ type Props = {
 
 export function ListRow({
   title,
+  titleLines,
   label,
   detail,
   icon,
@@ -37,7 +40,9 @@ export function ListRow({
             {label}
           </Txt>
         )}
-        <Txt kind="smallStrong">{title}</Txt>
+        <Txt kind="smallStrong" numberOfLines={titleLines}>
+          {title}
+        </Txt>
         {!!detail && (
           <Txt kind="caption" ink="muted">
             {detail}

@@ -6,23 +6,27 @@ import {listSlice} from '../../store/listSlice';
 import {findCachedBid} from '../bids/bidsApi';
 import {queryClient} from '../cache/queryClient';
 
+const readFromText = ({valueUsd, whoMayBid, mandatoryVisitOn, deadlineWithdrawn}: Bid): string =>
+  [valueUsd, whoMayBid, mandatoryVisitOn, deadlineWithdrawn || ''].join();
+
 /** Keeps the Bids list in step with an open bid. */
 export function useListUpkeep(bid: Bid): void {
-  const {jobId, noticeId, valueUsd} = bid;
+  const {jobId, noticeId} = bid;
+  const read = readFromText(bid);
   const upTo = lastEventAt(bid);
   useEffect(() => {
     // An effect that follows a tap runs before the first frame, and this can wait.
     setTimeout(() => remember(listSlice.actions.opened({jobId, upTo})));
   }, [jobId, upTo]);
 
-  // On leaving, a value that was only just read from the documents goes on the card.
+  // On leaving, what was only just read from the documents goes on the card.
   useEffect(
     () => () => {
       const listed = findCachedBid(noticeId);
-      if (listed && listed.valueUsd !== valueUsd) {
+      if (listed && readFromText(listed) !== read) {
         void queryClient.invalidateQueries({queryKey: ['bids']});
       }
     },
-    [noticeId, valueUsd],
+    [noticeId, read],
   );
 }

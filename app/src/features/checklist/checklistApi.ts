@@ -10,10 +10,10 @@ const ticks = defineCollection<boolean>('checklist', async () => {
   return Object.fromEntries(reply.ticks.map(tick => [keyOf(tick), true]));
 });
 
-/** Says whether an item on this job's checklist is ticked. */
-export function useIsTicked(jobId: string): (itemId: string) => boolean {
-  const {records} = ticks.useRecords();
-  return itemId => keyOf({jobId, itemId}) in records;
+/** The ticks on this job's checklist. Until they are `loaded`, an unticked item may be ticked on the server. */
+export function useTicks(jobId: string): {isTicked: (itemId: string) => boolean; loaded: boolean} {
+  const {records, loaded} = ticks.useRecords();
+  return {isTicked: itemId => keyOf({jobId, itemId}) in records, loaded};
 }
 
 export function setTicked(

@@ -5,7 +5,17 @@ import {defineCollection} from '../outbox/collection';
 
 export type SavedCard = Omit<SavedBid, 'savedAt'>;
 
-const DETAIL_FIELDS = ['description', 'facts', 'documents', 'amendments', 'attachmentUrls'];
+const DETAIL_FIELDS = [
+  'description',
+  'facts',
+  'documents',
+  'amendments',
+  'attachmentUrls',
+  'toSend',
+  'namedAmendments',
+  'work',
+  'deadlineNote',
+];
 
 const saves = defineCollection<SavedCard>('saved', async () => {
   const {bids} = await request<SavedBids>({url: '/saved'});

@@ -1,5 +1,6 @@
 import {canBidNow} from '@bidfinder/core/bids/card';
 import {endingOf, type Situation} from '@bidfinder/core/bids/known-bid';
+import {describeValue} from '@bidfinder/core/bids/value-words';
 import {
   describeMiles,
   describePlace,
@@ -40,6 +41,7 @@ export function BidHeading({situation, titleLines, broad}: Props): ReactElement 
           {isOpen && !invites && !ending && (
             <Pill label={bid.deadlineWithdrawn ? 'Postponed' : 'Taking offers'} tone="amber" />
           )}
+          <Pill label={describeValue(bid)} tone="grey" />
           {bid.sample && <SamplePill />}
         </View>
       </View>

@@ -1,12 +1,13 @@
+import {POSTPONED} from '@bidfinder/core/bids/deadline';
 import {endingOf, whyNoOffers, type Situation} from '@bidfinder/core/bids/known-bid';
+import {mandatoryVisit} from '@bidfinder/core/scorecard/cautions';
 import {siteVisitWarning} from '@bidfinder/core/scorecard/evidence-words';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileSearch from 'lucide-react-native/icons/file-search';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
-import {isBeingRead} from '../../../features/bidDetail/bidDetailApi';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {statusOf} from '../../../features/http/RequestError';
 import {Banner} from '../../ui/Banner';
@@ -31,25 +32,23 @@ function describeTrouble({detail, behind, query}: BidState): string {
 /** What the reader must know before trusting the rest of the page. */
 export function BidNotices({situation, state}: Props): ReactElement {
   const {bid, now} = situation;
-  const {detail, query} = state;
+  const {query} = state;
   const noOffers = whyNoOffers(bid, now);
   const over = endingOf(bid, now) !== null;
-  const visit = !over && siteVisitWarning(situation);
+  const visit = !over && mandatoryVisit(situation) === 'passed' && siteVisitWarning(situation);
   return (
     <>
       {noOffers && (
         <Banner icon={over ? CircleOff : Info} tone={over ? 'red' : 'amber'} message={noOffers} />
       )}
-      {visit && <Banner icon={Footprints} message={withoutMarks(visit)} />}
+      {bid.deadlineWithdrawn && !over && <Banner icon={CalendarOff} message={POSTPONED} />}
+      {visit && <Banner icon={Footprints} tone="red" message={withoutMarks(visit)} />}
       {query.isError && (
         <Banner
           icon={CloudOff}
           message={describeTrouble(state)}
           action={{label: 'Retry', onPress: query.refetch}}
         />
-      )}
-      {!query.isError && isBeingRead(detail) && (
-        <Banner icon={FileSearch} tone="blue" message="Reading the documents for more facts…" />
       )}
     </>
   );

@@ -9,13 +9,13 @@ import {BidCoach} from '../Coach/BidCoach';
 import {DocumentsPane} from '../Documents/DocumentsPane';
 import {ScorecardFlow} from '../Scorecard/ScorecardFlow';
 import {ScorecardHistory} from '../Scorecard/ScorecardHistory';
+import {BidFooter} from './BidFooter';
 import {BidHeader} from './BidHeader';
 import {useBidLayout} from './bidLayout';
 import {BesideContext} from './bidMoves';
 import {BidPanes} from './BidPanes';
 import {Checklist} from './Checklist';
 import {Overview} from './Overview';
-import {SolicitationButton} from './SolicitationButton';
 import {usePanes} from './usePanes';
 
 type Props = {situation: Situation; state: BidState; params: ContractorRoutes['Bid']};
@@ -37,7 +37,7 @@ export function BidPage({situation, state, params}: Props): ReactElement {
     <Page
       fixed
       header={<BidHeader situation={situation} {...layout} />}
-      footer={hasFooter && <SolicitationButton url={situation.bid.solicitationUrl} />}>
+      footer={hasFooter && <BidFooter bid={situation.bid} />}>
       {/* A task that has begun stays in its pane when the device is turned. */}
       <BesideContext value={hasRoomForTask || task ? moves : null}>
         <BidPanes

@@ -6,10 +6,13 @@ import {Quote} from '../../ui/Quote';
 import {Touchable} from '../../ui/Touchable';
 import {Txt} from '../../ui/Txt';
 
-type Props = {fact: Quoted; lines?: number; onOpen: (passage: Passage) => void};
+type Props = {
+  fact: Quoted & {disagreement?: Quoted};
+  lines?: number;
+  onOpen: (passage: Passage) => void;
+};
 
-/** A fact's own words and where they stand. A tap opens that passage. */
-export function FactQuote({fact, lines, onOpen}: Props): ReactElement {
+function OneQuote({fact, lines, onOpen}: Props): ReactElement {
   return (
     <Touchable onPress={() => onOpen(passageOf(fact))} style={styles.quoted}>
       <Quote>
@@ -19,6 +22,23 @@ export function FactQuote({fact, lines, onOpen}: Props): ReactElement {
         {describeSource(fact.source)}
       </Txt>
     </Touchable>
+  );
+}
+
+/** A fact's own words and where they stand, and those of a place that disagrees. A tap opens that passage. */
+export function FactQuote({fact, ...rest}: Props): ReactElement {
+  return (
+    <>
+      <OneQuote fact={fact} {...rest} />
+      {fact.disagreement && (
+        <>
+          <Txt kind="captionLabel" ink="amber">
+            But another place says:
+          </Txt>
+          <OneQuote fact={fact.disagreement} {...rest} />
+        </>
+      )}
+    </>
   );
 }
 

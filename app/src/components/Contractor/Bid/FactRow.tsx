@@ -3,6 +3,7 @@ import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {describeBonds} from '@bidfinder/core/bonding/words';
 import {
   describeAttendance,
+  describeDoubt,
   describeFact,
   describeWhen,
   FACT_LABELS,
@@ -13,6 +14,7 @@ import type {Passage} from '@bidfinder/core/documents/passages';
 import {formatRange} from '@bidfinder/core/units/money';
 import {localDay} from '@bidfinder/core/units/time';
 import type {LucideIcon} from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -21,20 +23,28 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type {ReactElement} from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type {ReactElement, ReactNode} from 'react';
 import type {Tone} from '../../../constants/theme';
 import {ListRow} from '../../ui/ListRow';
 
-type Props = {name: FactName; situation: Situation; onOpen: (passage: Passage) => void};
+type Props = {
+  name: FactName;
+  situation: Situation;
+  onOpen: (passage: Passage) => void;
+  aside?: ReactNode;
+  dimmed?: boolean;
+};
 
 const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
   value: {icon: Banknote, tone: 'green'},
   siteVisit: {icon: Footprints, tone: 'amber'},
-  whoMayBid: {icon: HardHat, tone: 'blue'},
-  visitSignUp: {icon: Footprints, tone: 'amber'},
-  awardBasis: {icon: Banknote, tone: 'green'},
+  whoMayBid: {icon: BadgeCheck, tone: 'blue'},
+  visitSignUp: {icon: UserPlus, tone: 'amber'},
+  awardBasis: {icon: Scale, tone: 'green'},
   questionsDue: {icon: CircleQuestionMark, tone: 'blue'},
   bonds: {icon: ShieldCheck, tone: 'blue'},
   bidGuarantee: {icon: BadgeDollarSign, tone: 'blue'},
@@ -45,7 +55,13 @@ const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
   submission: {icon: Send, tone: 'green'},
 };
 
-export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): ReactElement {
+export function FactRow({
+  name,
+  situation: {bid, now, zone},
+  onOpen,
+  aside,
+  dimmed,
+}: Props): ReactElement {
   const fact = bid.facts?.[name];
   // The card carries the value, so it shows before the facts have loaded.
   const words =
@@ -59,14 +75,15 @@ export function FactRow({name, situation: {bid, now, zone}, onOpen}: Props): Rea
   return (
     <ListRow
       icon={LOOKS[name].icon}
-      tone={words ? LOOKS[name].tone : 'grey'}
+      tone={words && !dimmed ? LOOKS[name].tone : 'grey'}
       label={duty ? `${FACT_LABELS[name]} · ${duty}` : FACT_LABELS[name]}
       title={title ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
       detail={
         showsUsualBonds
           ? `The federal rule: ${describeBonds(bid, null).headline.toLowerCase()}`
-          : undefined
+          : (describeDoubt(name, bid, localDay(now, zone)) ?? undefined)
       }
+      aside={aside}
       onPress={fact ? () => onOpen(passageOf(fact)) : undefined}
     />
   );

@@ -1,9 +1,13 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {mostUsefulDocument} from '@bidfinder/core/documents/first-document';
 import type {Passage} from '@bidfinder/core/documents/passages';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import type {ReactElement} from 'react';
+import {isBeingRead} from '../../../features/bidDetail/bidDetailApi';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useOnline} from '../../../hooks/useOnline';
+import {Banner} from '../../ui/Banner';
 import {Card} from '../../ui/Card';
 import {ScorecardCard} from '../Scorecard/ScorecardCard';
 import {Amendments} from './Amendments';
@@ -12,11 +16,13 @@ import {BidHeading} from './BidHeading';
 import type {BidLayout} from './bidLayout';
 import {BidNotices} from './BidNotices';
 import {Contacts} from './Contacts';
+import {KeyDates} from './KeyDates';
 import {KeyFacts} from './KeyFacts';
-import {NoticeOpening} from './NoticeOpening';
+import {MailDrafts} from './MailDrafts';
 import {Particulars} from './Particulars';
 import {QuotedFacts} from './QuotedFacts';
 import {SolicitationButton} from './SolicitationButton';
+import {Summary} from './Summary';
 
 type Props = BidLayout & {
   situation: Situation;
@@ -27,7 +33,10 @@ type Props = BidLayout & {
 
 export function Overview({situation, state, detail, columns, short, onOpen}: Props): ReactElement {
   const connected = useOnline() && !state.query.isError;
-  const scorecard = <ScorecardCard situation={situation} brief={columns === 1 || short} />;
+  const scorecard = <ScorecardCard situation={situation} />;
+  const read = detail
+    ? () => onOpen({documentId: mostUsefulDocument(detail), page: null, quote: ''})
+    : undefined;
   return (
     <>
       {short && (
@@ -38,15 +47,18 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
       )}
       <BidNotices situation={situation} state={state} />
       {columns > 1 && scorecard}
-      <KeyFacts situation={situation} onOpen={onOpen} />
+      <Summary situation={situation} onOpen={onOpen} onRead={read} />
+      <KeyDates situation={situation} onOpen={onOpen} />
+      {!state.query.isError && isBeingRead(state.detail) && (
+        <Banner icon={FileSearch} tone="blue" message="Reading the documents for more facts…" />
+      )}
       {columns === 1 && scorecard}
+      {(detail || state.query.isError) && <KeyFacts situation={situation} onOpen={onOpen} />}
       {detail && (
         <>
+          <MailDrafts situation={situation} />
           {detail.amendments.length > 0 && (
             <Amendments amendments={detail.amendments} zone={situation.zone} />
-          )}
-          {columns === 1 && !!detail.description && (
-            <NoticeOpening text={detail.description} onOpen={onOpen} />
           )}
           <QuotedFacts situation={situation} detail={detail} onOpen={onOpen} />
           <Attachments detail={detail} connected={connected} onOpen={onOpen} />

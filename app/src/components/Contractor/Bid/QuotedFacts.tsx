@@ -3,9 +3,9 @@ import type {FactName} from '@bidfinder/core/api/facts';
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/documents/fact-words';
 import type {Passage} from '@bidfinder/core/documents/passages';
+import {describeUnread} from '@bidfinder/core/documents/reading-words';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {countOf} from '../../../utils/plural';
 import {Card} from '../../ui/Card';
 import {Txt} from '../../ui/Txt';
 import {FactQuote} from './FactQuote';
@@ -15,14 +15,6 @@ type Props = {situation: Situation; detail: BidDetail; onOpen: (passage: Passage
 
 const NAMES = Object.keys(FACT_LABELS) as FactName[];
 const QUOTE_LINES = 5;
-
-function describeGaps({documents, attachmentsKnown}: BidDetail): string {
-  const unread = documents.filter(({state}) => state !== 'ready').length;
-  if (unread > 0) {
-    return `This leaves out ${countOf(unread, 'file')} not read here.`;
-  }
-  return attachmentsKnown ? '' : 'This leaves out any attachments on SAM.gov.';
-}
 
 /** Every fact with the words that it was read from. */
 export function QuotedFacts({situation, detail, onOpen}: Props): ReactElement {
@@ -47,7 +39,7 @@ export function QuotedFacts({situation, detail, onOpen}: Props): ReactElement {
         </Txt>
       )}
       <Txt kind="caption" ink="muted">
-        {`Read by software, so check the solicitation before you bid. ${describeGaps(detail)}`}
+        {`Read by software, so check the solicitation before you bid. ${describeUnread(detail) ?? ''}`}
       </Txt>
     </Card>
   );

@@ -1,21 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconTile} from '../../ui/IconTile';
 import {Txt} from '../../ui/Txt';
 
-type Props = {label: string; answer: boolean | undefined};
+type Props = {label: string; answer: boolean};
 
 const MARKS = {
   Yes: {icon: Check, tone: 'green'},
   No: {icon: X, tone: 'red'},
-  'Not answered': {icon: Minus, tone: 'grey'},
 } as const;
 
 export function AnswerRow({label, answer}: Props): ReactElement {
-  const word = answer === undefined ? 'Not answered' : answer ? 'Yes' : 'No';
+  const word = answer ? 'Yes' : 'No';
   return (
     <View accessible role="group" aria-label={`${label}: ${word}`} style={styles.row}>
       <IconTile {...MARKS[word]} size={28} />

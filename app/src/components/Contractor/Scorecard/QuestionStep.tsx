@@ -1,5 +1,6 @@
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {FACT_LABELS, NOT_FOUND} from '@bidfinder/core/documents/fact-words';
+import {describeUnread} from '@bidfinder/core/documents/reading-words';
 import {evidenceFor} from '@bidfinder/core/scorecard/evidence-words';
 import {FACTORS, QUESTIONS, type Factor} from '@bidfinder/core/scorecard/scorecard';
 import {suggestAnswer} from '@bidfinder/core/scorecard/suggestions';
@@ -59,6 +60,7 @@ export function QuestionStep({
   const suggested = suggestAnswer(factor, situation);
   const chosen = picked ?? suggested;
   const {facts, title, lines, warns} = evidenceFor(factor, situation);
+  const unread = bid.facts && describeUnread(bid);
   const index = FACTORS.indexOf(factor);
 
   const answer = (
@@ -116,6 +118,11 @@ export function QuestionStep({
           ) : (
             <Txt kind="small" ink="muted">
               Its text has not loaded, so there is nothing to quote yet.
+            </Txt>
+          )}
+          {unread && (
+            <Txt kind="captionLabel" ink="amber">
+              {unread}
             </Txt>
           )}
         </Card>

@@ -1,4 +1,4 @@
-import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {isSettled, type Situation} from '@bidfinder/core/bids/known-bid';
 import {beforeYouBid, CAUTION_TOPICS} from '@bidfinder/core/scorecard/caution-words';
 import {FACTOR_LABELS, FACTORS} from '@bidfinder/core/scorecard/scorecard';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -7,6 +7,7 @@ import {useScorecardsOf} from '../../../features/scorecards/scorecardsApi';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
+import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';
 import {useBidMoves} from '../Bid/bidMoves';
 import {ScorePill} from '../Bids/BidPills';
@@ -14,27 +15,24 @@ import {AmendedSince} from './AmendedSince';
 import {AnswerRow} from './AnswerRow';
 import {ButtonPair} from './ButtonPair';
 
-type Props = {
-  situation: Situation;
-  /** Leaves out unanswered questions, so that the button is in sight on a phone. */
-  brief: boolean;
-};
+type Props = {situation: Situation};
 
-/** The four-question check as it stands on the bid page. */
-export function ScorecardCard({situation, brief}: Props): ReactElement {
+/** The four-question check as it stands on the bid page. An awarded or cancelled job keeps only its history. */
+export function ScorecardCard({situation}: Props): ReactElement | null {
   const {bid} = situation;
   const {start} = useBidMoves(bid.noticeId);
   const [latest] = useScorecardsOf(bid.jobId);
-  const answers = FACTORS.map(factor => (
-    <AnswerRow key={factor} label={FACTOR_LABELS[factor]} answer={latest?.[factor]} />
-  ));
+  if (isSettled(bid)) {
+    return latest ? (
+      <TextLink label="Your earlier Scorecards" onPress={() => start('ScorecardHistory')} />
+    ) : null;
+  }
   if (!latest) {
     return (
       <Card title="Scorecard">
         <Txt kind="small" ink="muted">
-          Is it worth pricing? Four questions.
+          Is it worth pricing? Check geography, crew, bonding and timeline.
         </Txt>
-        {!brief && answers}
         <Button label="Score this bid" look="outline" onPress={() => start('Scorecard')} />
       </Card>
     );
@@ -42,7 +40,9 @@ export function ScorecardCard({situation, brief}: Props): ReactElement {
   return (
     <Card title="Scorecard" aside={<ScorePill result={latest.result} />}>
       <AmendedSince scorecard={latest} bid={bid} />
-      {answers}
+      {FACTORS.map(factor => (
+        <AnswerRow key={factor} label={FACTOR_LABELS[factor]} answer={latest[factor]} />
+      ))}
       <ListRow
         icon={TriangleAlert}
         tone="amber"
