@@ -17,7 +17,7 @@ const STATES_A_RATE = /\$ ?\d{1,2}\.\d\d(\s+[\d.]+)?$/;
 const RULE = /^[-_=\s]{3,}$/;
 /** Today's layout runs a table's notes into each name. */
 const NOTE_IN_NAME =
-  /\s\(?(?=(FOOT ?NOTES?|PAID HOLIDAYS?|HOLIDAYS|SCOPE OF WORK|NOTES?|(PAID )?VACATION( PAY)?|ZONE (PAY|DIFFERENTIAL|DEFINITIONS?)|PREMIUM( PAY|S)?)\b[^:.]{0,25}:|AMOUNTS IN |[A-C]\. )/;
+  /\s\(?(?=(FOOT ?NOTES?|PAID HOLIDAYS?|HOLIDAYS|SCOPE OF WORK|NOTES?|(PAID )?VACATION( PAY)?|ZONE (PAY|DIFFERENTIAL|DEFINITIONS?)|PREMIUM( PAY|S)?)\b[^:.]{0,25}:|ZONE DEFINITIONS? |AMOUNTS IN |[A-C]\. )/;
 const FEDERAL_MINIMUM = 'Marked **: a higher federal minimum wage may apply.';
 
 type Row = {rate: RateLine; lines: WageLine[]};
@@ -67,7 +67,7 @@ const calm = (text: string): string =>
 
 /** A long name keeps the bracket at its end, since the counties there may be all that tells two rows apart. */
 function readableName(written: string): string {
-  const name = written.replaceAll('&amp;', '&').replace(/: ?[:,]/g, ':');
+  const name = written.replaceAll('&amp;', '&').replace(/: ?[:,]/g, ':').replace(/\.$/, '');
   const counties = / \([^()]{1,160}\)$/.exec(name)?.[0] ?? '';
   return calm(shorten(name.slice(0, name.length - counties.length), LONGEST_NAME) + counties);
 }

@@ -5,7 +5,7 @@ const MOST_TRADES = 2;
 const LABORER = /\b(labou?r(ers?)?|(mason|brick|plaster(er)?) tender|hod ?carrier|trades helper)\b/;
 /** Those who drive or work machines for a trade are not of that trade. */
 const MACHINES =
-  /^(power |heavy )?(equipment|operat|truck|teamster|driver|dredg|crane)|^[^:(]*\b(operators?|drivers?)\b/;
+  /^(power |heavy )?(equipment|operat|truck|teamster|driver|crane)|^[^:(]*\b(operators?|drivers?)\b/;
 
 /** What a classification's words say of its trades. */
 const TRADE_WORDS: [RegExp, ...Trade[]][] = [
@@ -30,7 +30,7 @@ const TRADE_WORDS: [RegExp, ...Trade[]][] = [
   [/\b(iron ?worker|welder|structural steel (worker|erector))/, 'welding'],
   [/\b(paint(er|ing)|paper ?hanger)/, 'painting'],
   [
-    /\b(cement (mason|finish)|concrete (finish|work|mason)|cement\/concrete|form ?(work|builder|setter)|reinforcing|rebar|rodm[ae]n)/,
+    /\b(cement (mason|finish)|concrete (finish|work|mason)|cement\/concrete|form ?(work|builder|setter)|reinforcing|rebar)/,
     'concrete',
   ],
 ];
