@@ -7,7 +7,7 @@ const AREAS = [
   ...['text', 'matching', 'places', 'facts', 'samples'],
   ...['profiles', 'jobs', 'awards'],
   ...['feed', 'documents', 'wages'],
-  ...['billing', 'registration', 'saved', 'scorecards', 'checklist', 'bids'],
+  ...['billing', 'registration', 'saved', 'scorecards', 'checklist', 'worksheets', 'bids'],
   ...['scheduling', 'calendar', 'coach', 'legal'],
   'accounts',
 ];

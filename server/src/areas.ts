@@ -19,6 +19,7 @@ import {schedulingRoutes} from './scheduling/routes';
 import {scorecardRoutes} from './scorecards/routes';
 import type {Services} from './services';
 import {wageRoutes} from './wages/routes';
+import {worksheetRoutes} from './worksheets/routes';
 
 const AREAS = [
   placeRoutes,
@@ -29,6 +30,7 @@ const AREAS = [
   savedRoutes,
   scorecardRoutes,
   checklistRoutes,
+  worksheetRoutes,
   registrationRoutes,
   billingRoutes,
   calendarRoutes,

@@ -41,8 +41,19 @@ export const Worksheet = Type.Object(
   {
     crew: Type.Array(CrewRow, {maxItems: LIMITS.joinedRows}),
     costs: Type.Object(
-      {burden: Cell, materials: Cell, equipment: Cell, travel: Cell, overhead: Cell, profit: Cell, bond: Cell},
-      {...STRICT, description: 'burden, overhead, profit and bond are percentages; the rest dollars'},
+      {
+        burden: Cell,
+        materials: Cell,
+        equipment: Cell,
+        travel: Cell,
+        overhead: Cell,
+        profit: Cell,
+        bond: Cell,
+      },
+      {
+        ...STRICT,
+        description: 'burden, overhead, profit and bond are percentages; the rest dollars',
+      },
     ),
     clashes: Type.Array(Clash, {maxItems: LIMITS.clashes}),
   },

@@ -17,7 +17,8 @@ const LEAD_DAYS = 180;
 /** Of general contractors' awards, those that are one job, with a winner to call, and recent. */
 export function leadsAmong<T extends Award>(awards: T[], today: string): T[] {
   return awards.filter(
-    ({winner, isCeiling, awardedOn}) => winner && !isCeiling && daysBetween(awardedOn, today) <= LEAD_DAYS,
+    ({winner, isCeiling, awardedOn}) =>
+      winner && !isCeiling && daysBetween(awardedOn, today) <= LEAD_DAYS,
   );
 }
 

@@ -19,7 +19,8 @@ export function describeAmount({amountUsd, isCeiling}: Award): string {
   return isCeiling ? `Up to ${amount}` : amount;
 }
 
-export const describeAwardDay = ({awardedOn}: Award): string => dayInWords(awardedOn, 'MMM D, YYYY');
+export const describeAwardDay = ({awardedOn}: Award): string =>
+  dayInWords(awardedOn, 'MMM D, YYYY');
 
 /** "Penns Contracting Inc won it for $11,859,000" */
 export function describeWin(award: Award): string {

@@ -38,7 +38,9 @@ export function checkWage(row: CrewRow, wages: BidWages | undefined): WageCheck 
   const listed = rate ?? row.listed;
   if (!listed) {
     const lowest = Math.min(...rates.filter(({baseUsd}) => baseUsd !== null).map(totalOf));
-    return lowest < Infinity && base + fringe < lowest ? {kind: 'lowest', lowestUsd: lowest / PARTS} : null;
+    return lowest < Infinity && base + fringe < lowest
+      ? {kind: 'lowest', lowestUsd: lowest / PARTS}
+      : null;
   }
   const isService = wages?.determinations[rate?.determination ?? -1]?.law === 'service';
   const about = {listed: {baseUsd: listed.baseUsd, fringeUsd: listed.fringeUsd}, isService};
@@ -64,15 +66,21 @@ export type PriceStanding = {
 };
 
 /** Where a total stands against the buyer's range and the contractor's bonding limit. */
-export function standingOf(totalUsd: number, bid: KnownBid, capacityUsd: number | null): PriceStanding {
+export function standingOf(
+  totalUsd: number,
+  bid: KnownBid,
+  capacityUsd: number | null,
+): PriceStanding {
   const {valueLowUsd: low, valueHighUsd: high} = bid;
   const side = totalUsd < (low ?? 0) ? 'under' : totalUsd > (high ?? Infinity) ? 'over' : 'within';
   const atPrice = {...bid, valueUsd: totalUsd, valueLowUsd: totalUsd, valueHighUsd: totalUsd};
   const {basis} = bondOutlook(atPrice, capacityUsd).need;
-  const needsBonds = basis === 'stated' || (basis === 'usual' && bondsFor(totalUsd).kind === 'bonds');
+  const needsBonds =
+    basis === 'stated' || (basis === 'usual' && bondsFor(totalUsd).kind === 'bonds');
   return {
     range: low === null && high === null ? null : side,
     needsBonds,
-    overLimitUsd: needsBonds && capacityUsd !== null ? Math.max(0, Math.ceil(totalUsd - capacityUsd)) : null,
+    overLimitUsd:
+      needsBonds && capacityUsd !== null ? Math.max(0, Math.ceil(totalUsd - capacityUsd)) : null,
   };
 }

@@ -14,7 +14,9 @@ export const hourlyFigure = (usd: number): string => usd.toFixed(4).replace(/0{1
 export function ratesFor(rates: WageRate[], trades: readonly Trade[]): SortedRates {
   // Every laborer counts under General, which does not make one a general contractor's own craft.
   const rankOf = (rate: WageRate): number =>
-    rate.trades.findIndex(trade => trades.includes(trade) && !(rate.isLaborer && trade === 'general'));
+    rate.trades.findIndex(
+      trade => trades.includes(trade) && !(rate.isLaborer && trade === 'general'),
+    );
   const isCommon = ({name}: WageRate): number => Number(COMMON_LABORER.test(name));
   const others = rates.filter(rate => rankOf(rate) < 0);
   return {

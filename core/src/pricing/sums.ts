@@ -34,11 +34,19 @@ export function readFigure(text: string, field: FigureField): number | null {
   const typed = visibleText(text).toLowerCase();
   const isMisplaced = typed.includes(isPercent(field) ? '$' : '%');
   // A comma before one or two digits is the decimal mark of some keypads.
-  const bare = typed.replace(/^\$\s?/, '').replace(UNITS, '').replace(/^(\d*),(\d{0,2})$/, '$1.$2');
+  const bare = typed
+    .replace(/^\$\s?/, '')
+    .replace(UNITS, '')
+    .replace(/^(\d*),(\d{0,2})$/, '$1.$2');
   const [found, whole = '', fraction = '', thousands] =
     /^(\d{1,3}(?:[, ]\d{3})+|\d*)(?:\.(\d*))?( ?k)?$/.exec(bare) ?? [];
   const places = thousands ? 4 : decimals;
-  if (found === undefined || isMisplaced || fraction.length > places || (thousands && !whole && !fraction)) {
+  if (
+    found === undefined ||
+    isMisplaced ||
+    fraction.length > places ||
+    (thousands && !whole && !fraction)
+  ) {
     return null;
   }
   const parts = Number(whole.replace(/\D/g, '') + fraction.padEnd(4, '0')) * (thousands ? 1000 : 1);
@@ -84,7 +92,11 @@ export function sumsOf({crew: rows, costs: typed}: Worksheet): Sums {
   const cents = (field: CostField): number => scaled(figures[field], 100, PARTS);
   const share = (field: CostField, of: number): number => scaled(of, figures[field], 100 * PARTS);
 
-  const bought = {materials: cents('materials'), equipment: cents('equipment'), travel: cents('travel')};
+  const bought = {
+    materials: cents('materials'),
+    equipment: cents('equipment'),
+    travel: cents('travel'),
+  };
   const burden = share('burden', wages);
   const direct = wages + fringe + burden + bought.materials + bought.equipment + bought.travel;
   const overhead = share('overhead', direct);

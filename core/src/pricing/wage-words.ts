@@ -17,7 +17,10 @@ export const LAW_MEANINGS = {
 export const formatHourly = (usd: number): string => `$${hourlyFigure(usd)}`;
 
 /** "$24.50 + $8.10 fringe" */
-export function describeRate({baseUsd, fringeUsd}: Pick<WageRate, 'baseUsd' | 'fringeUsd'>): string {
+export function describeRate({
+  baseUsd,
+  fringeUsd,
+}: Pick<WageRate, 'baseUsd' | 'fringeUsd'>): string {
   if (baseUsd === null) {
     return 'No hourly rate: read its line';
   }
@@ -38,13 +41,17 @@ export function describeFringe({fringeAsWritten, fringeUsd}: WageRate): string |
 
 /** "Davis-Bacon CO20260020, Building" */
 export function nameDetermination({law, number, construction}: Determination): string {
-  return [[LAW_NAMES[law], number].filter(Boolean).join(' '), construction].filter(Boolean).join(', ');
+  return [[LAW_NAMES[law], number].filter(Boolean).join(' '), construction]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** "Denver County in Colorado · Jan 2, 2026 · modification 3" */
 export function detailDetermination({law, area, publishedOn, revision}: Determination): string {
   const change = revision ? `${law === 'service' ? 'revision' : 'modification'} ${revision}` : null;
-  return [area, publishedOn && dayInWords(publishedOn, 'MMM D, YYYY'), change].filter(Boolean).join(' · ');
+  return [area, publishedOn && dayInWords(publishedOn, 'MMM D, YYYY'), change]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function describeDetermination(determination: Determination): string {
@@ -55,8 +62,10 @@ export function describeDetermination(determination: Determination): string {
 /** Which files and numbers may hold rates that are not shown, or null. */
 export function describeWageGaps({unreadFiles, namedNumbers}: BidWages): string | null {
   const gaps = [
-    unreadFiles.length > 0 && `No rates could be read from ${listInWords(unreadFiles.slice(0, 3))}.`,
-    namedNumbers.length > 0 && `The documents name ${listInWords(namedNumbers.slice(0, 3))} without giving the rates.`,
+    unreadFiles.length > 0 &&
+      `No rates could be read from ${listInWords(unreadFiles.slice(0, 3))}.`,
+    namedNumbers.length > 0 &&
+      `The documents name ${listInWords(namedNumbers.slice(0, 3))} without giving the rates.`,
   ];
   return gaps.filter(Boolean).join(' ') || null;
 }

@@ -36,7 +36,12 @@ export const formatCents = (cents: number): string => `$${withCommas(centsFigure
 /** What is wrong with a typed figure, or null. */
 export function figureError(text: string, field: FigureField): string | null {
   const most = withCommas(String(FIGURE_LIMITS[field].most));
-  const wanted = field === 'hours' ? `hours up to ${most}` : isPercent(field) ? `a percentage up to ${most}` : `dollars up to $${most}`;
+  const wanted =
+    field === 'hours'
+      ? `hours up to ${most}`
+      : isPercent(field)
+        ? `a percentage up to ${most}`
+        : `dollars up to $${most}`;
   return readFigure(text, field) === null ? `Enter ${wanted}` : null;
 }
 
@@ -50,7 +55,9 @@ export function describeWageCheck(check: WageCheck): string {
       return `Under this job's legal minimum of ${describeRate(check.listed)}.`;
     case 'base':
       return `The base is under this job's ${formatHourly(check.listed.baseUsd ?? 0)}. ${
-        check.isService ? 'More fringe cannot make up for it.' : 'Only real benefits can make up for it, and overtime is still on the full base.'
+        check.isService
+          ? 'More fringe cannot make up for it.'
+          : 'Only real benefits can make up for it, and overtime is still on the full base.'
       }`;
     case 'fringe':
       return `The fringe is under this job's ${formatHourly(check.listed.fringeUsd ?? 0)}. A higher wage cannot make up for it.`;
@@ -74,7 +81,9 @@ export function describeBondStanding({needsBonds, overLimitUsd}: PriceStanding):
   if (overLimitUsd === null) {
     return 'At this price, expect bonds for the full amount.';
   }
-  return overLimitUsd > 0 ? `Bonds for this price are ${formatUsd(overLimitUsd)} over it.` : 'It covers bonds for this price.';
+  return overLimitUsd > 0
+    ? `Bonds for this price are ${formatUsd(overLimitUsd)} over it.`
+    : 'It covers bonds for this price.';
 }
 
 export function describeClash({crew}: Worksheet, {rowId, field, text}: Clash): string {
@@ -86,14 +95,20 @@ type Line = {item: string; hours?: string; rate?: string; cents: number};
 
 function linesOf(sheet: Worksheet): Line[] {
   const sums = sumsOf(sheet);
-  const figure = (text: string, field: FigureField): string => String((readFigure(text, field) ?? 0) / PARTS);
+  const figure = (text: string, field: FigureField): string =>
+    String((readFigure(text, field) ?? 0) / PARTS);
   return [
     ...sheet.crew.flatMap((row, at) => {
       const name = row.name.trim() || 'Crew';
       const hours = figure(row.hours, 'hours');
       return [
         {item: `${name}, base`, hours, rate: figure(row.base, 'base'), cents: sums.crew[at]!.wages},
-        {item: `${name}, fringe`, hours, rate: figure(row.fringe, 'fringe'), cents: sums.crew[at]!.fringe},
+        {
+          item: `${name}, fringe`,
+          hours,
+          rate: figure(row.fringe, 'fringe'),
+          cents: sums.crew[at]!.fringe,
+        },
       ];
     }),
     ...COST_FIELDS.map(field => ({
@@ -134,7 +149,12 @@ function textCell(text: string): string {
 export function worksheetAsCsv(sheet: Worksheet, bid: SharedBid): string {
   const rows = [
     ['Item', 'Hours', 'Rate', 'Amount'],
-    ...linesOf(sheet).map(({item, hours = '', rate = '', cents}) => [textCell(item), hours, rate, centsFigure(cents)]),
+    ...linesOf(sheet).map(({item, hours = '', rate = '', cents}) => [
+      textCell(item),
+      hours,
+      rate,
+      centsFigure(cents),
+    ]),
     ...headingOf(sheet, bid).map(line => [textCell(line), '', '', '']),
   ];
   return rows.map(cells => `${cells.join(',')}\r\n`).join('');

@@ -1,7 +1,13 @@
 import type {WageRate} from '../api/wages';
 import type {Clash, CrewRow, Worksheet} from '../api/worksheets';
 import {hourlyFigure} from './rates';
-import {COST_FIELDS, CREW_FIELDS, WORKSHEET_LIMITS, type CostField, type CrewField} from './worksheet-shape';
+import {
+  COST_FIELDS,
+  CREW_FIELDS,
+  WORKSHEET_LIMITS,
+  type CostField,
+  type CrewField,
+} from './worksheet-shape';
 
 /** A cell of the worksheet. Those outside the crew have no row. */
 export type CellPlace = Pick<Clash, 'rowId' | 'field'>;

@@ -67,7 +67,10 @@ const calm = (text: string): string =>
 
 /** A long name keeps the bracket at its end, since the counties there may be all that tells two rows apart. */
 function readableName(written: string): string {
-  const name = written.replaceAll('&amp;', '&').replace(/: ?[:,]/g, ':').replace(/\.$/, '');
+  const name = written
+    .replaceAll('&amp;', '&')
+    .replace(/: ?[:,]/g, ':')
+    .replace(/\.$/, '');
   const counties = / \([^()]{1,160}\)$/.exec(name)?.[0] ?? '';
   return calm(shorten(name.slice(0, name.length - counties.length), LONGEST_NAME) + counties);
 }

@@ -37,11 +37,25 @@ export function editWorksheet(
       await tx.delete(worksheets).where(isKey(key));
       return {worksheet, clash};
     }
-    if (isBlank(theirs) && (await tx.$count(worksheets, eq(worksheets.profileId, key.profileId))) > MOST_WORKSHEETS) {
-      throw new HttpError(409, 'too_many', `You can keep ${MOST_WORKSHEETS} worksheets. Clear some first.`);
+    if (
+      isBlank(theirs) &&
+      (await tx.$count(worksheets, eq(worksheets.profileId, key.profileId))) > MOST_WORKSHEETS
+    ) {
+      throw new HttpError(
+        409,
+        'too_many',
+        `You can keep ${MOST_WORKSHEETS} worksheets. Clear some first.`,
+      );
     }
-    if (worksheet.crew.length > WORKSHEET_LIMITS.joinedRows || worksheet.clashes.length > WORKSHEET_LIMITS.clashes) {
-      throw new HttpError(409, 'too_long', 'This worksheet has grown too long. Remove some rows first.');
+    if (
+      worksheet.crew.length > WORKSHEET_LIMITS.joinedRows ||
+      worksheet.clashes.length > WORKSHEET_LIMITS.clashes
+    ) {
+      throw new HttpError(
+        409,
+        'too_long',
+        'This worksheet has grown too long. Remove some rows first.',
+      );
     }
     await tx.update(worksheets).set({worksheet}).where(isKey(key));
     return {worksheet, clash};
@@ -49,8 +63,15 @@ export function editWorksheet(
 }
 
 /** Gives one profile's worksheets to another. Two for one job are joined, and no figure is dropped. */
-export async function moveWorksheets(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {
-  const rows = await tx.delete(worksheets).where(eq(worksheets.profileId, fromProfileId)).returning();
+export async function moveWorksheets(
+  tx: Db,
+  fromProfileId: string,
+  toProfileId: string,
+): Promise<void> {
+  const rows = await tx
+    .delete(worksheets)
+    .where(eq(worksheets.profileId, fromProfileId))
+    .returning();
   for (const {jobId, worksheet: mine} of rows) {
     const key = {profileId: toProfileId, jobId};
     const theirs = await lockWorksheet(tx, key);

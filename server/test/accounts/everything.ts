@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {BLANK_WORKSHEET, withCrew} from '@bidfinder/core/pricing/worksheet';
 import {sql} from 'drizzle-orm';
 
 const ONLY_WHILE_ANSWERING = 'coach_holds';
@@ -40,6 +41,11 @@ export async function useEverything(server, contractor, words = 'private words')
     ],
     ['PUT', `/saved/${noticeId}`],
     ['PUT', `/checklist/${noticeId}/sam`],
+    [
+      'PUT',
+      `/worksheets/${noticeId}`,
+      {worksheet: withCrew(BLANK_WORKSHEET, 'row', {name: words, baseUsd: 20, fringeUsd: 5})},
+    ],
     ['POST', '/coach/consent', {granted: true}],
     ['POST', '/coach', {text: `Do I need a bond? ${words}`, noticeId}],
     ['POST', '/bookings', {slotId: slot.id, contactName: words, topic: words}],

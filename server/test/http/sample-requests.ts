@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {Uuid} from '@bidfinder/core/api/schema';
+import {BLANK_WORKSHEET, withCrew} from '@bidfinder/core/pricing/worksheet';
 
 export const NOTICE_ID = 'a'.repeat(32);
 export const QUESTION = {text: 'What is a bid bond?', messageId: 'first'};
@@ -30,6 +31,7 @@ const BODIES = {
   'POST /scorecards': ({id}) => [{id, noticeId: NOTICE_ID, ...ANSWERS}],
   'PUT /registration/{stepNo}': () => [{status: 'in_progress'}],
   'PUT /registration/{stepNo}/notes': () => [{notes: 'Mine'}],
+  'PUT /worksheets/{noticeId}': () => [{worksheet: withCrew(BLANK_WORKSHEET, 'row'), base: null}],
   'POST /coach': ({id}) => [QUESTION, {...QUESTION, threadId: id}, {...QUESTION, messageId: id}],
   'POST /coach/lost-answer': ({id}) => [{...QUESTION, messageId: id}],
   'POST /coach/consent': () => [{granted: false}],
