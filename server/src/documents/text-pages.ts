@@ -7,7 +7,12 @@ export type PagedText = {id: string; name: string; pageCount: number | null; pag
 export function toTextPages({id, name, pageCount, pages}: PagedText): TextPage[] {
   return pages
     .map((page, index) => ({
-      source: {documentId: id, name, page: pageCount === null ? null : index + 1},
+      source: {
+        documentId: id,
+        name,
+        page: pageCount === null ? null : index + 1,
+        ...(page.ocr && {byOcr: true}),
+      },
       text: textOfPage(page),
     }))
     .filter(({text}) => text !== '');

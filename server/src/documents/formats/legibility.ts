@@ -1,4 +1,5 @@
-import type {PageContent} from '../../text/pages';
+import {pageOfText, textOfPage, UNREADABLE, type PageContent} from '../../text/pages';
+import {mendLine} from './garbled-runs';
 import {withPlainTicks} from './symbols';
 
 export type Legibility = 'legible' | 'blank' | 'garbled';
@@ -35,12 +36,29 @@ export function judgePage(page: string): Legibility {
   return latin >= LETTERS_TO_JUDGE_VOWELS && fewVowels ? 'garbled' : 'legible';
 }
 
-/** Plain line breaks, and nothing that PostgreSQL cannot store. */
+/** Plain line breaks and spaces, and nothing that PostgreSQL cannot store. */
 export function tidyText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]|\p{Cs}/gu, ' ');
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .replace(/[^\P{Cc}\n\t]|[\p{Cs}\p{Zs}]/gu, ' ')
+    .normalize();
 }
 
-export const tidyPage = (page: PageContent): PageContent => ({
-  ...page,
-  lines: page.lines.map(line => ({...line, text: withPlainTicks(tidyText(line.text))})),
-});
+const UNREADABLE_RUN = /\[unreadable text\](?:\s*\[unreadable text\])+/g;
+
+/** A page as it is kept: decoded where it can be, and empty where it is not words. */
+export function tidyPage(page: PageContent): PageContent {
+  const mended = page.lines.map(line => ({...line, text: mendLine(line.text)}));
+  const text = textOfPage({...page, lines: mended});
+  const rest = text.replaceAll(UNREADABLE, '');
+  const isPartlyGarbled = rest.length < text.length;
+  if (judgePage(rest) === 'garbled' || (isPartlyGarbled && !COMMON_WORD.test(rest))) {
+    return {...pageOfText(''), garbled: true};
+  }
+  const lines = mended.map(line => ({
+    ...line,
+    text: withPlainTicks(tidyText(line.text)).replace(UNREADABLE_RUN, UNREADABLE),
+  }));
+  return {...page, lines, ...(isPartlyGarbled && {garbled: true})};
+}

@@ -1,112 +1,110 @@
-import type {DocumentState} from '@bidfinder/core/api/documents';
 import type {Facts} from '@bidfinder/core/api/facts';
-import {fileTypeFromBuffer} from 'file-type';
 import {readFacts} from '../../facts/read-facts';
-import {pageOfText, textOfPage, type PageContent} from '../../text/pages';
-import {MAX_TEXT_LENGTH} from '../limits';
-import {toTextPages, type PagedText} from '../text-pages';
+import {textOfPage, type PageContent} from '../../text/pages';
+import {toTextPages} from '../text-pages';
 import {Unreadable} from '../unreadable';
-import {judgePage, tidyPage} from './legibility';
+import {extract, isPdf} from './extract';
+import {judgePage} from './legibility';
+import {MAX_TEXT_LENGTH, OCR} from './limits';
+import type {Extracted, FileToRead, FileToRecognise, Reading, StoredPages} from './reading';
 import {withoutRunningHeads} from './running-heads';
 
-export type FileToRead = {
-  id: string;
-  name: string;
-  bytes: Uint8Array;
-  postedAt: string;
-  maxPages: number;
-};
+type Parsed<T> = Omit<T, 'pages'> & {pages?: PageContent[]};
+type ParsedReading = Parsed<Omit<Reading, 'opening'>>;
+type ParsedPages = Parsed<StoredPages>;
+export type {FileToRead, ParsedReading as Reading, ParsedPages as StoredPages};
 
-export type Reading = {
-  state: DocumentState;
-  shownAs?: 'pdf' | 'text';
-  pageCount?: number | null;
-  skippedPages?: number;
-  pages?: PageContent[];
-  facts?: Facts;
-};
+const OPENING_LENGTH = 4000;
 
-type Extracted = {shownAs: 'pdf' | 'text'; pageCount: number | null; pages: PageContent[] | null};
+const factsOf = (
+  {id, name, postedAt}: FileToRead | StoredPages,
+  pageCount: number | null,
+  pages: PageContent[],
+): Facts => readFacts(toTextPages({id, name, pageCount, pages}), new Date(postedAt));
 
-/** Office wraps a file that has a password in its old container, under this stream name. */
-const OFFICE_ENCRYPTION = Buffer.from('EncryptedPackage', 'utf16le');
-const WEB_PAGE = /^\s*<(?:!doctype html|html)/i;
-
-async function extract({bytes, maxPages}: FileToRead): Promise<Extracted> {
-  if (bytes.length === 0) {
-    throw new Unreadable('missing');
-  }
-  const type = (await fileTypeFromBuffer(bytes))?.ext;
-  if (type === 'pdf') {
-    const {readPdf} = await import('./pdf/read-pdf');
-    return {shownAs: 'pdf', ...(await readPdf(bytes, maxPages))};
-  }
-  if (type === 'docx') {
-    const {readDocx} = await import('./docx-text');
-    return {
-      shownAs: 'text',
-      pageCount: null,
-      pages: [pageOfText(await readDocx(bytes).catch(asDamage))],
-    };
-  }
-  if (type === 'cfb' && Buffer.from(bytes).includes(OFFICE_ENCRYPTION)) {
-    throw new Unreadable('locked');
-  }
-  const text = type ? null : new TextDecoder().decode(bytes);
-  if (text === null || WEB_PAGE.test(text)) {
-    throw new Unreadable('unsupported');
-  }
-  const pages = text
-    .trimEnd()
-    .replace(/\r\n?/g, '\n')
-    .split('\f', maxPages + 1)
-    .map(pageOfText);
-  const pageCount = pages.length > 1 ? pages.length : null;
-  return {shownAs: 'text', pageCount, pages: pages.length > maxPages ? null : pages};
-}
-
-function asDamage(error: unknown): never {
-  throw error instanceof Unreadable ? error : new Unreadable('garbled');
-}
-
-function interpret(file: FileToRead, {shownAs, pageCount, pages: raw}: Extracted): Reading {
+function interpret(
+  file: FileToRead,
+  {shownAs, pageCount, pages: raw, ocrPages}: Extracted,
+): Reading {
   // A PDF can be looked at even when its words cannot be read.
-  const withoutText = (state: DocumentState): Reading =>
-    shownAs === 'pdf' ? {state, shownAs, pageCount} : {state};
+  const shown = shownAs === 'pdf' ? {shownAs, pageCount} : {};
   const texts = raw?.map(textOfPage) ?? [];
   if (!raw || texts.reduce((length, page) => length + page.length, 0) > MAX_TEXT_LENGTH) {
-    return withoutText('oversized');
+    return {state: 'oversized', ...shown};
   }
-  const verdicts = texts.map(judgePage);
-  if (!verdicts.includes('legible')) {
-    return withoutText(verdicts.includes('garbled') ? 'garbled' : 'scanned');
-  }
-  const pages = withoutRunningHeads(
-    raw.map((page, index) => (verdicts[index] === 'garbled' ? pageOfText('') : tidyPage(page))),
+  const pages = withoutRunningHeads(raw);
+  const stored = pages.map(page => JSON.stringify(page));
+  const toRecognise = ocrPages?.length ? {ocrPages, pages: stored} : {};
+  // The few words on a PDF's page are a stamp or a number. In another file they are all that it says.
+  const hasWords = texts.map(text =>
+    shownAs === 'pdf' ? judgePage(text) !== 'blank' : text !== '',
   );
+  if (!hasWords.includes(true)) {
+    const state = raw.some(({garbled}) => garbled) ? 'garbled' : 'scanned';
+    return {state, ...shown, ...toRecognise};
+  }
+  const isSkipped = (page: PageContent, index: number): boolean =>
+    !hasWords[index] || page.garbled === true || Boolean(ocrPages?.includes(index + 1));
   return {
     state: 'ready',
     shownAs,
     pageCount,
-    skippedPages: verdicts.filter(verdict => verdict !== 'legible').length,
-    pages,
-    facts: factsOfPages({...file, pageCount, pages}),
+    skippedPages: pages.filter(isSkipped).length,
+    pages: stored,
+    opening: texts.find(Boolean)!.slice(0, OPENING_LENGTH),
+    facts: factsOf(file, pageCount, pages),
+    ...toRecognise,
   };
 }
 
-export type StoredPages = PagedText & Pick<FileToRead, 'postedAt'>;
+function asReading(error: unknown): Reading {
+  if (error instanceof Unreadable) {
+    return {state: error.state};
+  }
+  throw error;
+}
 
-export const factsOfPages = (file: StoredPages): Facts =>
-  readFacts(toTextPages(file), new Date(file.postedAt));
+const parsed = (pages: string[]): PageContent[] => pages.map(page => JSON.parse(page));
 
-/** A file's text and facts, or why it has none. Its type is told by its bytes. This is slow: call it in a worker. */
-export async function readFile(file: FileToRead): Promise<Reading> {
-  try {
-    return interpret(file, await extract(file));
-  } catch (error) {
-    if (error instanceof Unreadable) {
-      return {state: error.state};
+// These are slow, and a hostile file can use up the memory: the server calls them through a ReaderPool.
+
+/** A file's text and facts, or why it has none. */
+export function readFile(
+  file: FileToRead,
+  onEarlyFacts?: (facts: Facts) => void,
+): Promise<Reading> {
+  return extract(file, first => {
+    const facts = onEarlyFacts && interpret(file, first).facts;
+    if (facts) {
+      onEarlyFacts(facts);
     }
-    throw error;
+  })
+    .then((contents): Reading =>
+      'entries' in contents ? {state: 'ready', ...contents} : interpret(file, contents),
+    )
+    .catch(asReading);
+}
+
+/** The file's whole reading once OCR has read the next few of its `ocrPages`. */
+export async function recogniseFile(file: FileToRecognise): Promise<Reading> {
+  const {recognisePdf, recognisePhoto} = await import('./ocr/recognise');
+  const numbers = file.ocrPages.slice(0, OCR.pagesAtOnce);
+  const ocrPages = file.ocrPages.slice(numbers.length);
+  try {
+    if (!isPdf(file.bytes)) {
+      const pages = [await recognisePhoto(file.bytes)];
+      return interpret(file, {shownAs: 'text', pageCount: null, pages});
+    }
+    const recognised = await recognisePdf(file.bytes, numbers);
+    const pages = parsed(file.pages).map((page, index) => recognised.get(index + 1) ?? page);
+    return interpret(file, {shownAs: 'pdf', pageCount: pages.length, pages, ocrPages});
+  } catch (error) {
+    return asReading(error);
   }
 }
+
+/** Today's facts from pages that were read before. */
+export const rereadFacts = (file: StoredPages): Reading => ({
+  state: 'ready',
+  facts: factsOf(file, file.pageCount, parsed(file.pages)),
+});

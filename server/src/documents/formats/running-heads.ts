@@ -10,8 +10,9 @@ const PAGE_NUMBER = /^[-â€“\s]*(?:page\s*)?\d{1,4}(?:\s*(?:of|\/)\s*\d{1,4})?[-â
 const FORM_NUMBER = /\b(?:STANDARD|OPTIONAL|DD) FORM \d/;
 
 /** The lines at a page's top, or at its foot, from the edge inwards. */
-function marginOf({lines}: PageContent, side: 'top' | 'foot'): Line[] {
-  const written = lines.filter(({text}) => text.trim() !== '');
+function marginOf({lines, margins, sheet}: PageContent, side: 'top' | 'foot'): Line[] {
+  // A sheet has no margins, and a page that has been here before has lost its own.
+  const written = margins || sheet ? [] : lines.filter(({text}) => text.trim() !== '');
   const edge = (side === 'top' ? written : written.reverse()).slice(0, LINES_IN_MARGIN);
   const first = edge[0]?.box;
   return edge.filter(({box}) => !box || !first || Math.abs(box.y - first.y) <= MARGIN_DEPTH);

@@ -35,7 +35,7 @@ export const withPlainTicks = (text: string): string =>
       symbolOf(symbol.charCodeAt(0), ''),
     )
     .replace(
-      /[☑⊠⌧✓✔✗✘✕✖🗷🗹]|\[[ _]{0,3}[xX☒][ _]{0,3}\]|(?<![\w])_{1,8} ?[xX] ?_{1,8}(?!\w)/gu,
+      /[☑⊠⌧✓✔✗✘✕✖🗷🗹🗵⮽]|\[[ _]{0,3}[xX☒][ _]{0,3}\]|(?<![\w])_{1,8} ?[xX] ?_{1,8}(?!\w)/gu,
       TICKED,
     )
-    .replace(/[□❏❐❑❒◻⬜]|\[[ \t_]{1,4}\]/gu, UNTICKED);
+    .replace(/[□❏❐❑❒◻⬜🞎🞏🞐]|\[[ \t_]{1,4}\]/gu, UNTICKED);

@@ -7,10 +7,15 @@ import {
   type Drawing,
   type Rect,
 } from '../layout/shapes';
-import {createTypesetter, type Font, type Glyph, type Pen} from './glyphs';
+import {codingsOf, type Glyph} from './codings';
+import {filledIn} from './filled-in';
+import {createTypesetter, type Font, type Pen} from './glyphs';
 import {IDENTITY, moved, placed, times, type Matrix} from './matrix';
 import {addPath} from './paths';
 import {tickIn, type Picture} from './tick-pictures';
+
+/** `pictured` is the share of the page that pictures cover. */
+export type PageDrawing = Drawing & {pictured: number};
 
 type State = Pen & {line: Matrix; leading: number; fill: string; stroke: string};
 
@@ -23,12 +28,13 @@ const objectOf = <T>(page: PDFPageProxy, id: string): Promise<T | null> =>
   new Promise(resolve => (id.startsWith('g_') ? page.commonObjs : page.objs).get(id, resolve));
 
 /**
- * The words, lines and tick boxes that a page paints, and the share of it that pictures cover. pdf.js's own text
+ * The words, lines and tick boxes that a page paints. pdf.js's own text
  * has no lines or boxes, and no place for single words, so this follows the page's list of operators.
  */
-export async function drawingOf(page: PDFPageProxy): Promise<Drawing & {pictured: number}> {
+async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
   const {fnArray, argsArray} = await page.getOperatorList({annotationMode: AnnotationMode.DISABLE});
   const {transform, width, height} = page.getViewport({scale: 1});
+  const codings = codingsOf(fnArray, argsArray);
   const {words, show} = createTypesetter();
   const drawing: Drawing = {words, rules: [], marks: [], ticks: []};
   const pictures: {rect: Rect; picture: string | Picture}[] = [];
@@ -39,6 +45,7 @@ export async function drawingOf(page: PDFPageProxy): Promise<Drawing & {pictured
     text: IDENTITY,
     line: IDENTITY,
     font: {},
+    coding: 'plain',
     size: 0,
     charSpacing: 0,
     wordSpacing: 0,
@@ -104,6 +111,7 @@ export async function drawingOf(page: PDFPageProxy): Promise<Drawing & {pictured
         break;
       case OPS.setFont:
         state.font = (await objectOf<Font>(page, args[0])) ?? {};
+        state.coding = codings.get(args[0]) ?? 'plain';
         state.size = args[1];
         break;
       case OPS.setCharSpacing:
@@ -149,4 +157,11 @@ export async function drawingOf(page: PDFPageProxy): Promise<Drawing & {pictured
   const sheet = {left: 0, top: 0, right: width, bottom: height};
   const shown = words.filter(word => holdsMiddleOf(sheet, word) && heightOf(word) > 0);
   return {...drawing, words: shown, pictured};
+}
+
+/** All that a page shows, printed or filled in. */
+export async function drawingOf(page: PDFPageProxy): Promise<PageDrawing> {
+  const printed = await printedOn(page);
+  const {words, ticks} = await filledIn(page, printed.words.length === 0 && printed.pictured === 0);
+  return {...printed, words: printed.words.concat(words), ticks: printed.ticks.concat(ticks)};
 }

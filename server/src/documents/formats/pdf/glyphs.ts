@@ -1,9 +1,11 @@
 import {normalizeUnicode} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {UNREADABLE} from '../../../text/pages';
+import {unshift} from '../garbled-runs';
 import type {Word} from '../layout/shapes';
 import {isSymbolFont, symbolOf, withPlainTicks} from '../symbols';
+import type {Coding, Glyph} from './codings';
 import {moved, placed, times, type Matrix} from './matrix';
 
-export type Glyph = {unicode: string; width: number; isSpace: boolean; originalCharCode: number};
 export type Font = {name?: string; fontMatrix?: number[]; isType3Font?: boolean};
 
 /** The part of PDF's graphics state that places text. */
@@ -11,6 +13,7 @@ export type Pen = {
   page: Matrix;
   text: Matrix;
   font: Font;
+  coding: Coding;
   size: number;
   charSpacing: number;
   wordSpacing: number;
@@ -22,17 +25,27 @@ const ASCENT = 0.8;
 /** In ems. Letters further apart are left for the layout to join or part. */
 const LETTER_GAP = 0.1;
 const PLAIN = /^[!-~]*$/;
+const BOX_SIGN = /[□❏❐❑❒✓✔✗✘✕✖☑]/;
 const STANDS_ALONE = /[☒☐]/;
 
-function characterOf({unicode, originalCharCode}: Glyph, {name = ''}: Font): string {
+function characterOf(
+  {unicode, originalCharCode}: Glyph,
+  {name = ''}: Font,
+  coding: Coding,
+): string {
   if (isSymbolFont(name)) {
     const code = unicode.codePointAt(0) ?? originalCharCode;
     const hasMeaning = code > 0xff && (code < 0xf000 || code > 0xf0ff);
     return hasMeaning ? withPlainTicks(unicode) : symbolOf(code, name);
   }
-  return PLAIN.test(unicode)
-    ? unicode
-    : normalizeUnicode(unicode).replace(/[□❏❐❑❒✓✔✗✘✕✖☑]/, withPlainTicks);
+  if (coding === 'shifted') {
+    return unshift(unicode);
+  }
+  if (PLAIN.test(unicode) || coding === 'scrambled') {
+    return unicode;
+  }
+  // The third glyph of a font is its space, which a character map often leaves out.
+  return unicode === '\x03' ? ' ' : normalizeUnicode(unicode).replace(BOX_SIGN, withPlainTicks);
 }
 
 /** Quarter turns clockwise, or null for slanting text such as a watermark. */
@@ -70,7 +83,8 @@ export function createTypesetter(): {
           end * stretch,
           high,
         );
-        words.push({left, top, right, bottom, text, turns, spaced});
+        const shown = pen.coding === 'scrambled' ? UNREADABLE : text;
+        words.push({left, top, right, bottom, text: shown, turns, spaced});
         spaced = false;
       }
       text = '';
@@ -80,7 +94,7 @@ export function createTypesetter(): {
         x -= (glyph * size) / 1000;
         continue;
       }
-      const character = characterOf(glyph, font);
+      const character = characterOf(glyph, font, pen.coding);
       const advance = glyph.width * unit * size;
       if (character.trim() === '') {
         finish();

@@ -1,9 +1,11 @@
-import type {PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {pageOfText, type PageContent} from '../../../text/pages';
+import type {PDFDocumentProxy, PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {pageOfText, textOfPage, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';
+import {tidyPage} from '../legibility';
+import {ARCHIVE, OCR} from '../limits';
+import type {Entry, Extracted} from '../reading';
 import {drawingOf} from './drawing';
-import {filledIn} from './filled-in';
 import {withPdf} from './open-pdf';
 
 type PdfInfo = {IsXFAPresent?: boolean; IsAcroFormPresent?: boolean; IsCollectionPresent?: boolean};
@@ -21,43 +23,77 @@ const WITHOUT_PAINTING = {
   ownerDocument: NO_BROWSER as never,
 };
 
-async function contentOf(page: PDFPageProxy): Promise<PageContent> {
-  const printed = await drawingOf(page);
-  const {words, ticks} = await filledIn(page, printed.words.length === 0);
+const FIRST_PAGES = 10;
+/** A scan may carry a stamped header, or the values of its form. */
+const MOST_WORDS_ON_A_SCAN = 60;
+const LEAST_SHARE_OF_A_SCAN = 0.3;
+const FEWEST_SHAPES_OF_OUTLINED_TEXT = 200;
+/** In points. A larger sheet is a drawing. */
+const LARGEST_SCAN = 1300;
+
+type ReadPage = {content: PageContent; wantsOcr: boolean};
+
+async function readPage(page: PDFPageProxy): Promise<ReadPage> {
+  const drawing = await drawingOf(page);
   page.cleanup();
-  const drawing = {
-    ...printed,
-    words: printed.words.concat(words),
-    ticks: printed.ticks.concat(ticks),
-  };
-  return {lines: layOut(drawing), fields: []};
+  const content = tidyPage({lines: layOut(drawing), fields: []});
+  const {words, pictured, marks, rules} = drawing;
+  const printed = words.filter(({typed}) => !typed).length;
+  const isScan = pictured > LEAST_SHARE_OF_A_SCAN && printed <= MOST_WORDS_ON_A_SCAN;
+  const isOutlined =
+    textOfPage(content) === '' && marks.length + rules.length > FEWEST_SHAPES_OF_OUTLINED_TEXT;
+  const {width, height} = page.getViewport({scale: 1});
+  const fits = Math.max(width, height) <= LARGEST_SCAN || pictured > 0.9;
+  return {content, wantsOcr: fits && (isScan || isOutlined || content.garbled === true)};
 }
 
-/** What each page holds. `pages` is null when there are more than `maxPages`. */
+async function filesOfPortfolio(pdf: PDFDocumentProxy): Promise<{entries: Entry[]}> {
+  const files = Object.values<{filename: string; content: Uint8Array}>(
+    (await pdf.getAttachments()) ?? {},
+  );
+  const size = files.reduce((sum, {content}) => sum + content.length, 0);
+  if (files.length === 0) {
+    throw new Unreadable('unsupported');
+  }
+  if (files.length > ARCHIVE.files || size > ARCHIVE.bytes) {
+    throw new Unreadable('oversized');
+  }
+  return {entries: files.map(({filename, content}) => ({name: filename, bytes: content}))};
+}
+
+/** What each page holds, or the files of a portfolio. A long file's first pages are also given as soon as they are read. */
 export function readPdf(
   bytes: Uint8Array,
   maxPages: number,
-): Promise<{pageCount: number; pages: PageContent[] | null}> {
+  onFirstPages: (first: Extracted) => void,
+): Promise<Extracted | {entries: Entry[]}> {
   return withPdf(bytes, WITHOUT_PAINTING, async pdf => {
     const info = (await pdf.getMetadata()).info as PdfInfo;
-    // Portfolios and XFA forms hold one page, which only asks for Adobe's reader.
-    if (info.IsCollectionPresent || (info.IsXFAPresent && !info.IsAcroFormPresent)) {
+    if (info.IsCollectionPresent) {
+      return filesOfPortfolio(pdf);
+    }
+    // An XFA form holds one page, which only asks for Adobe's reader.
+    if (info.IsXFAPresent && !info.IsAcroFormPresent) {
       throw new Unreadable('unsupported');
     }
-    const pageCount = pdf.numPages;
-    if (pageCount > maxPages) {
-      return {pageCount, pages: null};
+    const file = {shownAs: 'pdf', pageCount: pdf.numPages} as const;
+    if (file.pageCount > maxPages) {
+      return {...file, pages: null};
     }
     const pages: PageContent[] = [];
-    for (let number = 1; number <= pageCount; number++) {
+    const ocrPages: number[] = [];
+    for (let number = 1; number <= file.pageCount; number++) {
       // One damaged page is skipped, and counted with the blank ones.
-      pages.push(
-        await pdf
-          .getPage(number)
-          .then(contentOf)
-          .catch(() => pageOfText('')),
-      );
+      const {content, wantsOcr} = await pdf
+        .getPage(number)
+        .then(readPage)
+        .catch(() => ({content: pageOfText(''), wantsOcr: false}));
+      pages.push(content);
+      ocrPages.push(...(wantsOcr ? [number] : []));
+      if (number === FIRST_PAGES && file.pageCount >= 3 * FIRST_PAGES) {
+        onFirstPages({...file, pages});
+      }
     }
-    return {pageCount, pages};
+    return {...file, pages, ocrPages: ocrPages.slice(0, OCR.pagesOfFile)};
   });
 }
