@@ -3,7 +3,14 @@ import {after, before, describe, test} from 'node:test';
 import {noticeRow} from '../server/test/support/extract';
 import {pdfOf, startServerWithFiles} from '../server/test/support/fake-files';
 import {eventually} from '../server/test/support/scratch';
-import {openBid, openFact, scoreAndSave, seesPassage, viewerIn} from './support/bid-page';
+import {
+  linkBehind,
+  openBid,
+  openFact,
+  scoreAndSave,
+  seesPassage,
+  viewerIn,
+} from './support/bid-page';
 import {
   button,
   checkScreen,
@@ -38,13 +45,6 @@ const hangarMoved = {
   PostedDate: '2027-01-05 10:00:00.000-05',
   ResponseDeadLine: '2027-02-03T14:00:00-05:00',
 };
-
-/** Taps a control, and gives the address that it would open outside the app. */
-async function linkBehind(page, name) {
-  await page.evaluate('window.opened = null; window.open = url => void (window.opened = url); 0');
-  await tap(page, name);
-  return eventually(() => page.evaluate('window.opened'));
-}
 
 describe('the bid page', needsChromium(), () => {
   let server;
@@ -107,9 +107,10 @@ describe('the bid page', needsChromium(), () => {
     await shown(page, TITLE).click();
     await sees(page, 'Offers due · 21 days left');
     await sees(page, 'Not loaded yet');
-    await (
-      await held
-    ).fulfill({status: 500, json: {code: 'internal', message: 'Something went wrong.'}});
+    const fail = route =>
+      route.fulfill({status: 500, json: {code: 'internal', message: 'Something went wrong.'}});
+    await page.route(DETAIL, fail);
+    await fail(await held);
     await sees(page, 'The server had a problem.');
     await checkScreen(page, 'bid-failed');
     await page.unroute(DETAIL);

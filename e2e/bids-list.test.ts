@@ -143,7 +143,7 @@ describe('the Bids list', needsChromium(), () => {
     const {page} = await openAsContractor(server, {
       profile: {trade: 'hvac', trades: ['hvac', 'plumbing']},
     });
-    await sees(page, '2 HVAC and plumbing bids');
+    await sees(page, '2 bids in your trades');
     await seesNo(page, 'but other work');
     await tap(page, /Replace chiller/);
     await tap(page, 'Save bid');
@@ -153,7 +153,7 @@ describe('the Bids list', needsChromium(), () => {
       .waitFor();
 
     await page.getByLabel('Search bids').fill('colorado chill');
-    await sees(page, '1 of 2 HVAC and plumbing bids');
+    await sees(page, '1 of 2 bids');
     await page.getByLabel('Search bids').fill('hiller');
     await sees(page, 'Your search hides 2 bids.');
     await checkScreen(page, 'bids-search-empty');
@@ -162,7 +162,7 @@ describe('the Bids list', needsChromium(), () => {
     await page.getByRole('checkbox', {name: 'Roofing'}).click();
     await tap(page, 'Save');
     await openTab(page, 'Bids');
-    await sees(page, /^6 bids in your 3 trades/);
+    await sees(page, /^6 bids in your trades/);
     assert.equal(await page.getByLabel('Search bids').inputValue(), '');
   });
 

@@ -42,6 +42,6 @@ test(
     for (const search of ['roof 20', 'roof', 'nothing', '', 'roof 1', 'roof 19', 'roof 199']) {
       await page.getByLabel('Search bids').fill(search);
     }
-    await sees(page, '1 of 300 roofing bids');
+    await sees(page, '1 of 300 bids');
   },
 );

@@ -35,6 +35,28 @@ test('names what the four answers leave out', () => {
   assert.match(cautions({facts: null}).unread, /has not loaded/);
 });
 
+test('a certification that the firm holds is no warning, and a job for holders always is', () => {
+  assert.equal(cautions({setAside: 'HZC'}, {certifications: ['hubzone']}).setAside, undefined);
+  assert.match(
+    cautions({whoMayBid: 'holders'}, {certifications: ['hubzone']}).setAside,
+    /holders of an existing/,
+  );
+});
+
+test('says when the deadline is postponed, the documents disagree or a file is unread', () => {
+  assert.match(cautions({deadlineWithdrawn: true}).postponed, /no new one/);
+  const visit = {offered: true, date: '2027-01-12', time: null};
+  const found = cautions({
+    facts: {siteVisit: {...visit, mandatory: false, disagreement: {...visit, mandatory: true}}},
+  });
+  assert.match(found.disputed, /differ on \*\*site visit/);
+  assert.match(found.siteVisit, /mandatory.*disagree/);
+  assert.match(cautions({documents: [{state: 'reading'}]}).unread, /still being read/);
+  assert.match(cautions({documents: [{state: 'ready', skippedPages: 2}]}).unread, /2 pages/);
+  assert.match(cautions({attachmentsKnown: false}).unread, /attachments on SAM.gov/);
+  assert.equal(cautions({documents: [{state: 'ready'}], attachmentsKnown: true}).unread, undefined);
+});
+
 test('a mandatory site visit is missed only once its day is over', () => {
   assert.match(cautions(visitOn('2027-01-06')).siteVisit, /is mandatory\*\* \(Jan 6\)/);
   assert.match(cautions(visitOn('2027-01-05')).siteVisit, /has passed/);

@@ -3,8 +3,18 @@ import {test} from 'node:test';
 import {Value} from '@sinclair/typebox/value';
 import fc from 'fast-check';
 import {ChecklistItemId} from '../src/api/scorecards';
-import {checklistFor} from '../src/checklist/checklist';
-import {anySituation, bidWith, HOLE, NOW, SEEDED, ZONE} from './support/situation';
+import {checklistFor, inSections} from '../src/checklist/checklist';
+import {checklistSheet, sheetAsText} from '../src/checklist/sheet';
+import {
+  anySituation,
+  bidWith,
+  HOLE,
+  NOW,
+  QUOTED,
+  SEEDED,
+  situationWith,
+  ZONE,
+} from './support/situation';
 
 const stepsOf = bid => checklistFor(bidWith(bid), NOW, ZONE);
 const wordsOf = steps => steps.map(({label, detail}) => `${label}: ${detail}`).join('\n');
@@ -46,6 +56,87 @@ test('an amendment that moves the site visit unticks only what must be done agai
   assert.deepEqual(
     amended.filter(({id}) => !ticked.includes(id)).map(({label}) => label),
     ['Go to the site visit', 'Acknowledge every amendment'],
+  );
+});
+
+const groupsOf = bid =>
+  Object.fromEntries(
+    inSections(stepsOf(bid), bidWith(bid)).map(({group, steps}) => [
+      group,
+      steps.map(({label}) => label),
+    ]),
+  );
+
+test('what the text asks for stands apart from general advice', () => {
+  const groups = groupsOf({
+    range: [500_000, 900_000],
+    toSend: [
+      {...QUOTED, item: 'price'},
+      {...QUOTED, item: 'technical', pageLimit: {...QUOTED, pages: 10}},
+    ],
+    namedAmendments: [{...QUOTED, number: 3}],
+    facts: {forms: {names: ['SF 1442']}},
+  });
+  assert.deepEqual(groups.offer, [
+    'Price',
+    'Technical proposal, 10 pages at most',
+    'Fill in and sign SF 1442',
+    'Acknowledge amendments 0001 to 0003',
+  ]);
+  assert.ok(groups.general.includes('Check whether a bid guarantee is needed'));
+  assert.deepEqual(groupsOf({facts: {bidGuarantee: {required: true, percent: 20}}}).offer, [
+    'Bid guarantee',
+  ]);
+  assert.doesNotMatch(wordsOf(stepsOf({facts: {bidGuarantee: {required: false}}})), /guarantee/);
+});
+
+test('the ids that the first release stored are still on the list, however much more is read', () => {
+  const stored =
+    'sam set-aside-sba site-visit-2027-01-12 questions bonds price forms guarantee amendments-1 send'.split(
+      ' ',
+    );
+  const facts = {siteVisit: visitOn('2027-01-12'), questionsDue: {date: '2027-01-15', time: null}};
+  const read = {
+    whoMayBid: 'hubzone',
+    toSend: ['price', 'bid_guarantee', 'technical'].map(item => ({...QUOTED, item})),
+    namedAmendments: [{...QUOTED, number: 4}],
+  };
+  for (const more of [{}, read]) {
+    const ids = stepsOf({setAside: 'SBA', amendments: [{}], facts, ...more}).map(({id}) => id);
+    assert.deepEqual(
+      stored.filter(id => !ids.includes(id)),
+      [],
+    );
+  }
+});
+
+test('a step gives both places when they disagree, and says when it comes from a scan', () => {
+  const disagreement = {...QUOTED, ...visitOn('2027-01-14')};
+  const source = {...QUOTED.source, byOcr: true};
+  const steps = stepsOf({
+    facts: {
+      siteVisit: {...visitOn('2027-01-12'), disagreement},
+      questionsDue: {date: '2027-01-15', source},
+    },
+  });
+  assert.match(wordsOf(steps), /Jan 12.*Another place says: Jan 14.*\n.*Jan 15\. Read from a scan/);
+  assert.equal(steps.find(({id}) => id.startsWith('site-visit')).also.fact, disagreement);
+});
+
+test('an awarded or cancelled job has no steps, and a postponed one no date to meet', () => {
+  assert.deepEqual([...stepsOf({status: 'awarded'}), ...stepsOf({status: 'cancelled'})], []);
+  assert.doesNotMatch(wordsOf(stepsOf({deadlineWithdrawn: true})), /Jan 27/);
+});
+
+test('the shared sheet has the ticks, the places and what was not read', () => {
+  const documents = [
+    {name: 'Plans.pdf', state: 'locked'},
+    {name: 'Specs.pdf', state: 'reading'},
+  ];
+  const situation = situationWith({documents, facts: {siteVisit: visitOn('2027-01-12')}});
+  assert.match(
+    sheetAsText(checklistSheet(situation, id => id === 'sam')),
+    /\[ \] Go to the site visit.*\(Notice\).*GENERAL ADVICE.*\[x\] Check that SAM.*1 file is still being read\. Plans\.pdf could not be read/s,
   );
 });
 

@@ -45,3 +45,10 @@ export async function scoreAndSave(page, start, words) {
   await tap(page, 'Save');
   await sees(page, words.includes('No') ? 'Scored: No-go' : 'Scored: Go');
 }
+
+/** Taps a control, and gives the address that it would open outside the app. */
+export async function linkBehind(page, name) {
+  await page.evaluate('window.opened = null; window.open = url => void (window.opened = url); 0');
+  await button(page, name).first().click();
+  return eventually(() => page.evaluate('window.opened'));
+}

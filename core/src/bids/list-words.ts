@@ -1,20 +1,19 @@
 import {RADIUS_CHOICES, type Radius} from '../places/distance';
 import {tradeInSentence, type Trade} from '../profile/trades';
-import {countOf, listInWords} from '../units/counts';
+import {countOf} from '../units/counts';
 import {FOLDS, type Arrangement, type Fold, type ListChoices} from './list';
 
-/** "3 roofing bids", "2 of 12 fencing and welding bids", "12 bids in your 3 trades" */
+/** "3 roofing bids", "12 bids in your trades", or during a search "2 of 12 bids". Each fits one line. */
 export function describeCount(arranged: Arrangement | undefined, trades: readonly Trade[]): string {
   const [noun, tail] =
-    trades.length > 2
-      ? ['bid', ` in your ${trades.length} trades`]
-      : [`${listInWords(trades.map(tradeInSentence))} bid`, ''];
+    trades.length > 1 ? ['bid', ' in your trades'] : [`${tradeInSentence(trades[0]!)} bid`, ''];
   if (!arranged) {
     return `Open ${noun}s${tail}`;
   }
   const {shown, unsearched} = arranged;
-  const part = shown.length < unsearched ? `${shown.length} of ` : '';
-  return `${part}${countOf(unsearched, noun)}${tail}`;
+  return shown.length < unsearched
+    ? `${shown.length} of ${countOf(unsearched, 'bid')}`
+    : `${countOf(unsearched, noun)}${tail}`;
 }
 
 export function describeFold(fold: Fold, count: number): {label: string; detail: string} {

@@ -15,7 +15,7 @@ export const FACT_LABELS: Record<FactName, string> = {
   value: 'Size of job',
   whoMayBid: 'Who may bid',
   siteVisit: 'Site visit',
-  visitSignUp: 'Sign up for the visit by',
+  visitSignUp: 'Visit sign-up',
   questionsDue: 'Questions due',
   bonds: 'Bonds',
   bidGuarantee: 'Bid guarantee',

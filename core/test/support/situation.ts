@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {BIDDER_LIMITS, SEND_ITEMS} from '../../src/api/facts';
 import {STAGES} from '../../src/bids/stages';
 import {FACT_LABELS} from '../../src/documents/fact-words';
 
@@ -7,7 +8,10 @@ export const NOW = '2027-01-06T16:00:00Z';
 export const ZONE = 'America/Denver';
 export const REGISTERED = {done: 7, nextStepNo: null, label: '7/7'};
 
-const QUOTED = {quote: 'Its words.', source: {documentId: 'notice', name: 'Notice', page: null}};
+export const QUOTED = {
+  quote: 'Its words.',
+  source: {documentId: 'notice', name: 'Notice', page: null},
+};
 
 /** An open roofing job due in 21 days. `range` is its value, and `facts` needs no quotes. */
 export function bidWith({range: [low, high] = [null, null], facts = {}, ...fields} = {}) {
@@ -71,6 +75,7 @@ const when = {
   date: maybe(fc.constantFrom('2026-12-20', '2027-01-06', '2027-01-12')),
   time: maybe(fc.constant('10:00 AM')),
 };
+const visit = {...when, mandatory: maybe(fc.boolean()), offered: fc.boolean()};
 const term = {required: fc.boolean(), aboveUsd: fc.constantFrom(undefined, 35_000, 150_000)};
 
 export const anySituation = fc
@@ -83,8 +88,19 @@ export const anySituation = fc
       status: fc.constantFrom('active', 'active', 'cancelled', 'awarded'),
       setAside: maybe(fc.oneof(fc.constantFrom('SBA', 'HZC'), fc.string({minLength: 1}))),
       deadlineAt: fc.constantFrom('2027-01-05T21:00:00Z', '2027-01-27T21:00:00Z'),
+      whoMayBid: maybe(fc.constantFrom(...BIDDER_LIMITS)),
+      deadlineWithdrawn: fc.constantFrom(false, false, true),
+      toSend: fc.array(fc.constantFrom(...SEND_ITEMS).map(item => ({...QUOTED, item}))),
+      namedAmendments: fc.subarray([1, 2, 7].map(number => ({...QUOTED, number}))),
       facts: maybeFact({
-        siteVisit: maybeFact({...when, mandatory: maybe(fc.boolean()), offered: fc.boolean()}),
+        visitSignUp: maybeFact(when),
+        siteVisit: maybeFact({
+          ...visit,
+          disagreement: fc.option(
+            fc.record(visit).map(other => ({...QUOTED, ...other})),
+            {nil: undefined, freq: 2},
+          ),
+        }),
         questionsDue: maybeFact(when),
         performance: maybeFact({days: maybe(fc.nat(900))}),
         bonds: maybeFact(term),

@@ -20,7 +20,12 @@ const QUOTE_LINES = 5;
 export function QuotedFacts({situation, detail, onOpen}: Props): ReactElement {
   const {facts} = detail;
   const found = NAMES.filter(name => facts[name]);
-  const missing = NAMES.filter(name => !facts[name]).map(name => FACT_LABELS[name].toLowerCase());
+  // The feed's own column can say who may bid, and only a visit has a sign-up.
+  const isMoot = (name: FactName): boolean =>
+    name === 'whoMayBid' ? !!detail.setAside : name === 'visitSignUp' && !facts.siteVisit?.offered;
+  const missing = NAMES.filter(name => !facts[name] && !isMoot(name)).map(name =>
+    FACT_LABELS[name].toLowerCase(),
+  );
   return (
     <Card title="What this bid says">
       {found.map(name => (

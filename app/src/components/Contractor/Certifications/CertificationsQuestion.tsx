@@ -22,8 +22,8 @@ export function CertificationsQuestion({onChoose}: Props): ReactElement {
             Is your firm certified?
           </Txt>
           <Txt kind="small">
-            The job above is reserved. Veteran, women-owned, 8(a), HUBZone and Native firms each get
-            their own.
+            The job above needs a certification. Say what you have, and we sort out the jobs that
+            you can bid on.
           </Txt>
         </View>
         <IconButton
