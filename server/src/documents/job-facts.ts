@@ -1,14 +1,15 @@
 import type {Job} from '@bidfinder/core/api/bids';
-import type {FactName} from '@bidfinder/core/api/facts';
-import {FACT_NAMES, type Findings} from '../facts/findings';
-import {mergeFacts} from '../facts/merge-facts';
+import {NOTHING_FOUND, WEIGHED, type Findings, type Weighed} from '../facts/findings';
+import {mergeFacts, type Relation} from '../facts/merge-facts';
 import {withEveryFact} from '../facts/read-facts';
 import type {StoredJob} from '../jobs/job-store';
 import type {Attachment} from './attachments';
 import {amendmentNumber, inReadingOrder, setsTheTerms} from './roles';
 
 type ReadFile = Pick<Attachment, 'name' | 'role' | 'position' | 'facts'>;
-type Statement = {facts: Findings; postedAt: string};
+type Statement = {facts: Findings; postedAt: string; amends?: boolean};
+
+const STATEMENT_OF_WORK = /(?<![a-z])(?:sow|pws|soo|scope|statement.of)(?![a-z])/i;
 
 /**
  * When a file joined its job. SAM.gov dates no attachment, so this comes from the count in each version.
@@ -40,34 +41,79 @@ export function attachedAt(
 
 /** The notice's facts, grouped by the version that first said them. Amended notices often repeat stale text. */
 function noticeStatements({facts, factsPostedAt, firstPostedAt}: StoredJob): Statement[] {
-  const names = FACT_NAMES;
-  const saidAt = (name: FactName): string => factsPostedAt[name] ?? firstPostedAt;
-  return [...new Set(names.map(saidAt))].map(postedAt => ({
-    postedAt,
-    facts: withEveryFact(
-      Object.fromEntries(names.map(name => [name, saidAt(name) === postedAt ? facts[name] : null])),
-    ),
-  }));
+  const saidAt = (name: Weighed): string => factsPostedAt[name] ?? firstPostedAt;
+  return [...new Set(WEIGHED.map(saidAt))].map(postedAt => {
+    const said: Findings = {...facts, standings: {...facts.standings}};
+    for (const name of WEIGHED.filter(each => saidAt(each) !== postedAt)) {
+      said[name] = null;
+      delete said.standings[name];
+    }
+    return {postedAt, facts: said};
+  });
 }
 
+/** A new deadline in the feed ends any postponement that came before it. */
+const newDeadlines = ({amendments}: StoredJob): Statement[] =>
+  amendments
+    .filter(({changes}) => changes.some(({what}) => what === 'deadline'))
+    .map(({postedAt}) => ({
+      postedAt,
+      facts: withEveryFact({standings: {deadlineNote: 'changed'}}),
+    }));
+
+/** A specification names the amendments of its standards, and only an amendment puts off the deadline. */
+function findingsOf({facts, role}: ReadFile): Findings {
+  const found = withEveryFact(facts ?? {});
+  return role === 'amendment'
+    ? found
+    : {
+        ...found,
+        namedAmendments: [],
+        deadlineNote: null,
+        standings: {...found.standings, deadlineNote: undefined},
+      };
+}
+
+const merged = (findings: Findings[], relation: Relation): Findings =>
+  findings.reduce((earlier, later) => mergeFacts(earlier, later, relation), NOTHING_FOUND);
+
 /**
- * The solicitation, the notice and the amendments speak in the order of their dates, and on one date in that
- * order; the last word wins. Other files only fill gaps, since a specification is full of other dates and sums.
+ * The solicitation, the notice and the amendments speak in the order of their dates, and on one date in that order.
+ * What comes later replaces what came before. What came together, instructions and answers included, may disagree.
+ * Other files only fill gaps, since a specification is full of other dates and sums.
  */
 export function jobFacts(job: StoredJob, files: ReadFile[]): Findings {
-  const statementsOf = (chosen: ReadFile[]): Statement[] =>
-    chosen.flatMap(file =>
-      file.facts ? [{facts: withEveryFact(file.facts), postedAt: attachedAt(job, file)}] : [],
-    );
+  const read = files.filter(({facts}) => facts);
+  const ofRole = (wanted: ReadFile['role']): ReadFile[] => read.filter(({role}) => role === wanted);
+  const statementOf = (file: ReadFile): Statement => ({
+    facts: findingsOf(file),
+    postedAt: attachedAt(job, file),
+    amends: file.role === 'amendment',
+  });
   const numberOf = ({name}: ReadFile): number => amendmentNumber(name, job.solicitationNumber) ?? 0;
-  const amendments = files.filter(({role}) => role === 'amendment');
   const timeline = [
-    ...statementsOf(files.filter(({role}) => role === 'solicitation')),
+    ...newDeadlines(job),
+    ...ofRole('solicitation').map(statementOf),
     ...noticeStatements(job),
-    ...statementsOf(amendments.sort((a, b) => numberOf(a) - numberOf(b))),
+    ...ofRole('amendment')
+      .sort((a, b) => numberOf(a) - numberOf(b))
+      .map(statementOf),
   ].sort((a, b) => Date.parse(a.postedAt) - Date.parse(b.postedAt));
-  const others = inReadingOrder(files.filter(file => !setsTheTerms(file)).reverse()).reverse();
-  return [...statementsOf(others), ...timeline]
-    .map(({facts}) => facts)
-    .reduce((earlier, later) => mergeFacts(earlier, later));
+  const terms = merged(ofRole('terms').map(findingsOf), 'beside');
+  const own = timeline.reduce((earlier, {facts, postedAt, amends}) => {
+    const isLater = amends || postedAt > job.firstPostedAt;
+    return mergeFacts(earlier, facts, isLater ? 'replaces' : 'beside');
+  }, terms);
+  const others = inReadingOrder(
+    read.filter(file => !setsTheTerms(file) && file.role !== 'terms').reverse(),
+  );
+  const found = merged([...others.reverse().map(findingsOf), own], 'outranks');
+  const scope = read.find(
+    ({name, facts}) => STATEMENT_OF_WORK.test(name) && withEveryFact(facts!).work,
+  );
+  const [work = null] = [
+    job.facts,
+    ...[scope ?? [], ofRole('solicitation')].flat().map(findingsOf),
+  ].flatMap(each => each.work ?? []);
+  return {...found, work};
 }

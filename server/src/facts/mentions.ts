@@ -1,131 +1,94 @@
-import type {FactSource} from '@bidfinder/core/api/facts';
-import {REACH_BACK, sentenceEnd, sentenceStart} from '../text/sentences';
-
-export type TextPage = {source: FactSource; text: string};
-
-/** `text` is on one line. `lined` is the same but for the line breaks, so offsets suit both. */
-export type Page = {source: FactSource; text: string; lined: string};
+import {sentenceEnd, sentenceStart} from '../text/sentences';
+import {exchangeAt, type Exchange} from './judging/questions';
+import {isBoilerplate} from './judging/standard-text';
+import type {Prose} from './prose';
+import {matchesOf, textBefore} from './spans';
 
 /** An anchor word, with the rest of its sentence on either side. */
 export type Mention = {
-  page: Page;
+  prose: Prose;
   start: number;
   end: number;
   word: string;
   before: string;
   after: string;
+  /** The bidder's question that it stands in. */
+  asked?: Exchange;
+  /** The question whose answer it opens. */
+  answers?: Exchange;
 };
 
-export type Quoted = {quote: string; source: FactSource};
+type Search = {
+  /** A global pattern. */
+  anchor: RegExp;
+  /** A word that must stand nearby, which spares finding the sentence of a common anchor. */
+  nearby?: RegExp;
+  /** Whether the reader takes a question and its answer to `stanceOf`. */
+  withQuestions?: boolean;
+};
 
-const SHORTEST_QUOTE = 15;
-export const LONGEST_QUOTE = 400;
-const LONGEST_HEADING = 45;
+const REACH = 330;
 
-// Some PDFs put control characters where spaces belong.
-// eslint-disable-next-line no-control-regex
-const UNTIDY_SPACE = /[\s\x00-\x1f]{2,}|[\x00-\x09\x0b-\x1f\xa0]/g;
-
-export function toPage({source, text}: TextPage): Page {
-  const lined = text.replace(UNTIDY_SPACE, space => (space.includes('\n') ? '\n' : ' '));
-  return {source, lined, text: lined.replaceAll('\n', ' ')};
+export function mentionAt(prose: Prose, start: number, end: number): Mention {
+  const {text} = prose;
+  return {
+    prose,
+    start,
+    end,
+    word: text.slice(start, end),
+    before: text.slice(sentenceStart(text, start, REACH), start),
+    after: text.slice(end, sentenceEnd(text, end)),
+    ...exchangeAt(prose.exchanges, start),
+  };
 }
 
-/**
- * What `read` makes of each place where `anchor`, a global pattern, occurs.
- * A common anchor can name a word that must stand `nearby`, which spares finding its sentence.
- */
+/** A bidder's question says nothing until the buyer agrees with it, and boilerplate nothing of this job. */
+export const speaksOfTheJob = (mention: Mention, withQuestions = false): boolean =>
+  (!mention.asked || withQuestions || mention.asked.reply === 'yes') && !isBoilerplate(mention);
+
+/** What `read` makes of each place where an anchor occurs in words about this job. */
 export function readMentions<T>(
-  pages: Page[],
-  anchor: RegExp,
-  read: (mention: Mention) => T | null,
-  nearby?: RegExp,
+  prose: Prose,
+  {anchor, nearby, withQuestions}: Search,
+  read: (mention: Mention) => T | T[] | null,
 ): T[] {
-  const readings: T[] = [];
-  for (const page of pages) {
-    const {text} = page;
-    anchor.lastIndex = 0;
-    for (let match; (match = anchor.exec(text));) {
-      const {index: start, 0: word} = match;
-      const end = start + word.length;
-      if (nearby && !nearby.test(text.slice(Math.max(0, start - REACH_BACK), end + 60))) {
-        continue;
-      }
-      const before = text.slice(sentenceStart(text, start), start);
-      const after = text.slice(end, sentenceEnd(text, end));
-      const reading = read({page, start, end, word, before, after});
-      if (reading !== null) {
-        readings.push(reading);
-      }
+  return matchesOf(anchor, prose.text).flatMap(({index: start, 0: word}) => {
+    const end = start + word.length;
+    if (nearby && !nearby.test(prose.text.slice(Math.max(0, start - REACH), end + 120))) {
+      return [];
     }
-  }
-  return readings;
+    const mention = mentionAt(prose, start, end);
+    return (speaksOfTheJob(mention, withQuestions) && read(mention)) || [];
+  });
 }
+
+/** Which of the sticky patterns that make up an anchor found a mention. */
+export const whichAt = (patterns: RegExp[], {prose, start}: Mention): number =>
+  patterns.findIndex(pattern => {
+    pattern.lastIndex = start;
+    return pattern.test(prose.text);
+  });
 
 export const sentenceOf = ({before, word, after}: Mention): string => before + word + after;
 
 /** The text that follows a mention, whatever sentences it runs into. */
-export const onward = ({page, end}: Mention, length: number): string =>
-  page.text.slice(end, end + length);
+export const onward = ({prose, end}: Mention, length: number): string =>
+  prose.text.slice(end, end + length);
 
-export const backward = ({page, start}: Mention, length: number): string =>
-  page.text.slice(Math.max(0, start - length), start);
+export const backward = ({prose, start}: Mention, length: number): string =>
+  textBefore(prose.text, start, length);
 
-/** What follows the last match of `pattern`, a global one; null when there is none. */
-export function afterLast(text: string, pattern: RegExp): string | null {
-  let end = -1;
-  pattern.lastIndex = 0;
-  while (pattern.test(text)) {
-    end = pattern.lastIndex;
+/** What leads up to a figure. A short answer takes its subject from the question, and a bare line from its heading. */
+export function leadOf(mention: Mention, isBare: boolean, headingLength = 70): string {
+  const {before, answers, prose, start} = mention;
+  if (answers) {
+    return `${answers.subject} ${prose.text.slice(answers.answerStart, start)}`;
   }
-  return end < 0 ? null : text.slice(end);
+  return isBare ? backward(mention, before.length + headingLength) : before;
 }
 
-/** Headings and form boxes have no full stop, so they run into the sentence below them. */
-function skipHeadings({lined}: Page, from: number, limit: number): number {
-  let start = from;
-  const lead = lined.slice(from, limit + 1);
-  for (const {index} of lead.matchAll(/\n(?=[A-Z])/g)) {
-    const lineStart = lead.lastIndexOf('\n', index - 1) + 1;
-    if (index - lineStart <= LONGEST_HEADING) {
-      start = from + index + 1;
-    }
-  }
-  return start;
-}
+const ADDRESS =
+  /[\w.+'-]{1,64}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63}){0,4}?\.(?:gov|mil|com|org|edu|net|us(?!\w*\.\w))/i;
 
-/** Likewise, a short line after the fact is where a form's next box begins. */
-function skipBoxes({lined}: Page, last: number, to: number): number {
-  const lineEnds = [...lined.slice(last, to).matchAll(/\n(?=[A-Z\d])/g)].map(
-    ({index}) => last + index,
-  );
-  const isShort = (end: number): boolean =>
-    end - lined.lastIndexOf('\n', end - 1) <= LONGEST_HEADING;
-  return lineEnds.find(isShort) ?? to;
-}
-
-/**
- * The sentences round a mention, cut at words to fit a quote.
- * The offsets from `first` to `last` hold the fact, and are kept.
- */
-export function quoteOf(mention: Mention, last = mention.end, first = mention.start): Quoted {
-  const {page} = mention;
-  const {text} = page;
-  const keptFrom = Math.max(first, last - LONGEST_QUOTE);
-  let from = skipHeadings(page, sentenceStart(text, keptFrom), keptFrom);
-  let to = skipBoxes(page, last, Math.max(last, sentenceEnd(text, last - 1)));
-  if (to - from > LONGEST_QUOTE) {
-    const earliest = Math.max(from, last - LONGEST_QUOTE, keptFrom - 100);
-    from =
-      earliest === from ? from : Math.min(keptFrom, text.indexOf(' ', earliest) + 1 || keptFrom);
-    to = Math.min(to, Math.max(last, text.lastIndexOf(' ', from + LONGEST_QUOTE)));
-  }
-  if (text.slice(from, to).trim().length < SHORTEST_QUOTE) {
-    from = Math.max(0, from - 2 * SHORTEST_QUOTE);
-    to += 2 * SHORTEST_QUOTE;
-  }
-  return {quote: text.slice(from, to).trim(), source: page.source};
-}
-
-/** A fragment too short to check is no evidence. */
-export const isQuotable = ({quote}: Quoted): boolean => quote.length >= SHORTEST_QUOTE;
+export const addressIn = (text: string): string | null =>
+  (text.includes('@') && ADDRESS.exec(text)?.[0].replace(/^['.]+/, '')) || null;

@@ -1,62 +1,119 @@
-import type {Facts} from '@bidfinder/core/api/facts';
-import {CHANGE} from './changes';
-import type {Findings} from './findings';
-import {namesOfferForm} from './forms';
-import type {Quoted} from './mentions';
+import {COMPARISONS, type Comparison} from './comparisons';
+import {WEIGHED, type Findings, type Found, type Weighed} from './findings';
+import type {Quoted} from './quotes';
+import {isOnlyUrged} from './readers/attendance';
+import {sideBySide, weightOf, type Settled} from './settle';
 
-/** The later fact, unless it only repeats the earlier one with the detail left out. */
-function newer<T extends Quoted>(
-  earlier: T | null,
-  later: T | null,
-  isDetailed: (fact: T) => boolean = () => true,
-): T | null {
+/**
+ * How a later text stands to an earlier one. An amendment or a newer version `replaces` it.
+ * One that came `beside` it may disagree with it. One that `outranks` it leaves it only the gaps.
+ */
+export type Relation = 'replaces' | 'beside' | 'outranks';
+
+function settledIn<Name extends Weighed>(
+  findings: Findings,
+  name: Name,
+): Settled<Found<Name>> | null {
+  const standing = findings.standings[name] ?? 'stated';
+  const fact = findings[name] as Found<Name> | null;
+  return fact || standing === 'changed' ? {fact, standing} : null;
+}
+
+function combine<Fact extends Quoted>(
+  comparison: Comparison<Fact>,
+  earlier: Settled<Fact> | null,
+  later: Settled<Fact> | null,
+  relation: Relation,
+): Settled<Fact> | null {
   if (!earlier || !later) {
     return later ?? earlier;
   }
-  return isDetailed(later) || !isDetailed(earlier) || CHANGE.test(later.quote) ? later : earlier;
+  const isOutweighed = relation === 'beside' || later.standing === 'implied';
+  const keepsEarlier = isOutweighed && weightOf(earlier) > weightOf(later);
+  const [winner, loser] = keepsEarlier ? [earlier, later] : [later, earlier];
+  if (!winner.fact || !loser.fact) {
+    return winner;
+  }
+  if (comparison.saysMore?.(loser.fact, winner.fact)) {
+    return {...winner, fact: loser.fact};
+  }
+  const areEquals =
+    relation === 'beside' && winner.standing === 'stated' && loser.standing === 'stated';
+  return areEquals && comparison.differ(winner.fact, loser.fact)
+    ? {...winner, fact: sideBySide(comparison, winner.fact, loser.fact)}
+    : winner;
 }
 
+type Visit = Found<'siteVisit'>;
+
 /** A visit that is only moved stays mandatory, and keeps the earlier words that say so. */
-function newerVisit(earlier: Facts['siteVisit'], later: Facts['siteVisit']): Facts['siteVisit'] {
-  const isOnAttendance = later?.date === null && later.mandatory !== null && earlier?.date;
-  const visit = isOnAttendance
-    ? earlier
-    : newer(earlier, later, ({date, offered}) => date !== null || !offered);
-  const rule = [later, earlier].find(each => each && each.mandatory !== null);
-  if (!visit?.offered || !rule || rule === visit) {
+function withAttendance(
+  visit: Visit,
+  earlier: Visit | null,
+  later: Visit | null,
+  relation: Relation,
+): Visit {
+  const said = [later, earlier].filter(each => each && each.mandatory !== null) as Visit[];
+  const [newest] = said;
+  const demand = said.find(({mandatory}) => mandatory);
+  const liftsIt =
+    newest && relation !== 'beside' && !isOnlyUrged((newest.attendance ?? newest).quote);
+  const rule = liftsIt ? newest : (demand ?? newest);
+  if (!visit.offered || !rule) {
     return visit;
   }
   const {mandatory, quote, source, attendance = {quote, source}} = rule;
-  return {...visit, mandatory, attendance};
+  const told = visit.mandatory === mandatory ? visit : {...visit, mandatory, attendance};
+  const denial = said.find(
+    each => each.mandatory !== mandatory && !isOnlyUrged((each.attendance ?? each).quote),
+  );
+  return relation === 'beside' && denial && !told.disagreement
+    ? sideBySide(COMPARISONS.siteVisit, told, {...denial, ...denial.attendance})
+    : told;
 }
 
-/** `later` is from an amendment or a newer version, and wins wherever it speaks. */
-export function mergeFacts(earlier: Findings, later: Findings): Findings {
-  const keepsOfferForm = earlier.forms && !namesOfferForm(later.forms?.names ?? []);
-  return {
+const eachOnce = <T>(items: T[], keyOf: (item: T) => unknown): T[] => [
+  ...new Map(items.map(item => [keyOf(item), item])).values(),
+];
+
+export function mergeFacts(
+  earlier: Findings,
+  later: Findings,
+  relation: Relation = 'replaces',
+): Findings {
+  const pageLimits = new Map(earlier.toSend.map(({item, pageLimit}) => [item, pageLimit]));
+  const merged: Findings = {
     ...later,
-    value: newer(earlier.value, later.value),
-    siteVisit: newerVisit(earlier.siteVisit, later.siteVisit),
-    questionsDue: newer(earlier.questionsDue, later.questionsDue),
-    performance: newer(earlier.performance, later.performance, ({days}) => days !== null),
-    bonds: newer(earlier.bonds, later.bonds),
-    bidGuarantee: newer(
-      earlier.bidGuarantee,
-      later.bidGuarantee,
-      ({required, percent}) => !required || percent !== null,
+    standings: {},
+    work: earlier.work ?? later.work,
+    toSend: eachOnce([...earlier.toSend, ...later.toSend], ({item}) => item).map(thing =>
+      thing.pageLimit || !pageLimits.get(thing.item)
+        ? thing
+        : {...thing, pageLimit: pageLimits.get(thing.item)},
     ),
-    wages: newer(earlier.wages, later.wages),
-    liquidatedDamages: newer(
-      earlier.liquidatedDamages,
-      later.liquidatedDamages,
-      ({perDayUsd}) => perDayUsd !== null,
-    ),
-    // An amendment's own SF 30 comes on top of the offer form, and does not replace it.
-    forms: keepsOfferForm ? earlier.forms : later.forms,
-    submission: newer(
-      earlier.submission,
-      later.submission,
-      ({method, to}) => to !== null || method !== earlier.submission?.method,
-    ),
+    namedAmendments: eachOnce(
+      [...earlier.namedAmendments, ...later.namedAmendments],
+      ({number}) => number,
+    ).sort((a, b) => a.number - b.number),
   };
+  function merge<Name extends Weighed>(name: Name): void {
+    const settled = combine(
+      COMPARISONS[name],
+      settledIn(earlier, name),
+      settledIn(later, name),
+      relation,
+    );
+    merged[name] = (settled?.fact ?? null) as Findings[Name];
+    if (settled && settled.standing !== 'stated') {
+      merged.standings[name] = settled.standing;
+    }
+  }
+  WEIGHED.forEach(merge);
+  merged.siteVisit &&= withAttendance(
+    merged.siteVisit,
+    earlier.siteVisit,
+    later.siteVisit,
+    relation,
+  );
+  return merged;
 }

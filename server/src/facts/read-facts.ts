@@ -1,37 +1,66 @@
-import {readBonds} from './bonds';
-import {NOTHING_FOUND, type Findings} from './findings';
-import {readForms} from './forms';
-import {readLiquidatedDamages} from './liquidated-damages';
-import {isQuotable, toPage, type Quoted, type TextPage} from './mentions';
-import {readPerformance} from './performance';
-import {readQuestionsDue} from './questions-due';
-import {readSiteVisit} from './site-visit';
-import {readSubmission} from './submission';
-import {readValue} from './value';
-import {readWages} from './wages';
+import {COMPARISONS} from './comparisons';
+import {NOTHING_FOUND, WEIGHED, type Findings, type Found, type Weighed} from './findings';
+import {findEvents} from './judging/events';
+import type {Reading} from './judging/standing';
+import {toProse, type TextPage} from './prose';
+import {readNamedAmendments} from './readers/amendments';
+import {readAwardBasis} from './readers/award-basis';
+import {readBonds} from './readers/bonds';
+import {readDeadlineNote, readQuestionsDue, readSignUp} from './readers/deadlines';
+import {readFormBlocks} from './readers/form-blocks';
+import {readForms} from './readers/forms';
+import {readLiquidatedDamages} from './readers/liquidated-damages';
+import {readPerformance} from './readers/performance';
+import {readSiteVisit} from './readers/site-visit';
+import {readSubmission} from './readers/submission';
+import {readToSend} from './readers/to-send';
+import {readValue} from './readers/value';
+import {readWages} from './readers/wages';
+import {readWhoMayBid} from './readers/who-may-bid';
+import {readWork} from './readers/work';
+import {settle} from './settle';
 
 export type {TextPage};
 
-const ifQuotable = <T extends Quoted>(fact: T | null): T | null =>
-  fact && isQuotable(fact) ? fact : null;
+export type Readings = {[Name in Weighed]: Reading<Found<Name>>[]};
 
-/** The facts of one document. `postedAt` supplies the year for dates written without one. */
+/** What one document says. `postedAt` supplies the year for dates written without one. */
 export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
-  const pages = textPages.map(toPage);
-  const {bonds, bidGuarantee} = readBonds(pages);
-  return {
-    ...NOTHING_FOUND,
-    value: ifQuotable(readValue(pages)),
-    siteVisit: ifQuotable(readSiteVisit(pages, postedAt)),
-    questionsDue: ifQuotable(readQuestionsDue(pages, postedAt)),
-    performance: ifQuotable(readPerformance(pages)),
-    bonds: ifQuotable(bonds),
-    bidGuarantee: ifQuotable(bidGuarantee),
-    wages: ifQuotable(readWages(pages)),
-    liquidatedDamages: ifQuotable(readLiquidatedDamages(pages)),
-    forms: ifQuotable(readForms(pages)),
-    submission: ifQuotable(readSubmission(pages)),
+  const prose = toProse(textPages, postedAt);
+  const events = findEvents(prose);
+  const blocks: Partial<Readings> = readFormBlocks(prose.printed);
+  const readings: Readings = {
+    value: readValue(prose),
+    whoMayBid: readWhoMayBid(prose),
+    siteVisit: readSiteVisit(prose, events),
+    visitSignUp: readSignUp(events),
+    questionsDue: readQuestionsDue(events),
+    performance: readPerformance(prose),
+    ...readBonds(prose),
+    wages: readWages(prose),
+    liquidatedDamages: readLiquidatedDamages(prose),
+    forms: readForms(prose),
+    submission: readSubmission(prose),
+    awardBasis: readAwardBasis(prose),
+    deadlineNote: readDeadlineNote(prose, events),
   };
+  const findings: Findings = {
+    ...NOTHING_FOUND,
+    toSend: readToSend(prose),
+    namedAmendments: readNamedAmendments(prose),
+    work: readWork(prose),
+    standings: {},
+  };
+  function decide<Name extends Weighed>(name: Name): void {
+    const all: Reading<Found<Name>>[] = [...(blocks[name] ?? []), ...readings[name]];
+    const settled = settle(COMPARISONS[name], all);
+    findings[name] = (settled?.fact ?? null) as Findings[Name];
+    if (settled && settled.standing !== 'stated') {
+      findings.standings[name] = settled.standing;
+    }
+  }
+  WEIGHED.forEach(decide);
+  return findings;
 }
 
 /** Facts that older code stored lack the newer ones, which are "not found" until the text is read again. */

@@ -1,7 +1,6 @@
-import type {FactName} from '@bidfinder/core/api/facts';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/documents/passages';
 import {dayInWords} from '@bidfinder/core/units/time';
-import {FACT_NAMES, type Findings} from '../facts/findings';
+import {WEIGHED, type Findings, type Weighed} from '../facts/findings';
 import {mergeFacts} from '../facts/merge-facts';
 import {readFacts} from '../facts/read-facts';
 import {isOnlyANote, restates} from './amendment-notes';
@@ -13,7 +12,7 @@ export type NoticeText = {
   description: string;
   facts: Findings;
   /** When each fact was first said. An amendment often repeats old text. */
-  factsPostedAt: Partial<Record<FactName, string>>;
+  factsPostedAt: Partial<Record<Weighed, string>>;
 };
 
 const NOTICE_SOURCE = {documentId: NOTICE_DOCUMENT_ID, name: 'Notice', page: null};
@@ -53,10 +52,17 @@ function datesOfFacts(
   const firstToSay = (quote: string): Notice =>
     versions[searched.findIndex(text => text.includes(bare(quote)))] ?? texts.at(-1)!;
   return Object.fromEntries(
-    FACT_NAMES.flatMap(name =>
+    WEIGHED.flatMap(name =>
       facts[name] ? [[name, postedAt(firstToSay(facts[name].quote)).toISOString()]] : [],
     ),
   );
+}
+
+/** Whether the feed's deadline has moved since an instant. */
+function hasNewDeadline(versions: Notice[], since: string | undefined): boolean {
+  const then = since && versions.findLast(notice => postedAt(notice).toISOString() <= since);
+  const now = versions.findLast(({deadline}) => deadline);
+  return Boolean(then && now && postedAt(now) > postedAt(then) && now.deadline !== then.deadline);
 }
 
 /** The description and facts of a job whose versions run oldest first. */
@@ -73,9 +79,9 @@ export function readNoticeText(versions: Notice[]): NoticeText {
     facts = {...facts, value};
     texts.unshift(advance);
   }
-  return {
-    description: joinTexts(texts),
-    facts,
-    factsPostedAt: datesOfFacts(facts, versions, texts),
-  };
+  const factsPostedAt = datesOfFacts(facts, versions, texts);
+  if (hasNewDeadline(versions, factsPostedAt.deadlineNote)) {
+    facts = {...facts, deadlineNote: null};
+  }
+  return {description: joinTexts(texts), facts, factsPostedAt};
 }

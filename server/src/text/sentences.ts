@@ -1,5 +1,5 @@
 /** How far a sentence is followed on either side of a place in it. */
-export const REACH_BACK = 220;
+const REACH_BACK = 220;
 const REACH_ON = 320;
 
 const ABBREVIATIONS =
@@ -7,18 +7,18 @@ const ABBREVIATIONS =
 /** The extract drops paragraph breaks, so a full stop may touch the next capital. */
 const SENTENCE_END = new RegExp(
   [
-    String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)`,
-    String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids) )`,
+    String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]| [a-z][.)] [A-Z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)(?![\w.-]{1,40}@)`,
+    String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids|Offerors|Contractors|Attendance|If|To|In|No|Late|There|Those|Failure) )`,
     String.raw`[!?](?= [A-Z]|$)`,
     String.raw`•|-{3,}|\*(?<!\b(?:due|by|on|than|is|are|for|be|to|a):? ?\*|\*\*)\*+`,
   ].join('|'),
   'g',
 );
 
-export function sentenceStart(text: string, at: number): number {
-  const from = Math.max(0, at - REACH_BACK);
+export function sentenceStart(text: string, at: number, reach = REACH_BACK): number {
+  const from = Math.max(0, at - reach);
   // A few characters past the anchor show whether a full stop before it ends a sentence.
-  const near = text.slice(from, at + 4);
+  const near = text.slice(from, at + 45);
   let start = from === 0 ? 0 : Math.min(at, from + near.indexOf(' ') + 1);
   SENTENCE_END.lastIndex = 0;
   for (let end; (end = SENTENCE_END.exec(near)) && from + end.index < at;) {

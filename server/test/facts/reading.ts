@@ -23,11 +23,20 @@ export function testReadings(pick, cases) {
 
 const oneLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
+const quotesIn = found =>
+  found && typeof found === 'object'
+    ? [...(found.quote ? [found] : []), ...Object.values(found).flatMap(quotesIn)]
+    : [];
+
 export function assertTrueQuotes(facts, texts) {
-  const quoted = [...Object.values(facts), facts.siteVisit?.attendance].filter(Boolean);
+  const quoted = quotesIn(facts);
   for (const {quote, source} of quoted) {
     assert.ok(quote.length >= 15 && quote.length <= 400, `${quote.length} characters: ${quote}`);
-    assert.ok(oneLine(texts[source.page - 1]).includes(oneLine(quote)), quote);
+    const page = oneLine(texts[source.page - 1]).trim();
+    const at = oneLine(texts.slice(source.page - 1).join(' '))
+      .trim()
+      .indexOf(oneLine(quote));
+    assert.ok(at >= 0 && at < page.length, quote);
   }
 }
 

@@ -44,13 +44,15 @@ test('ids stay from day to day, while deadlines and file URLs move', () => {
   assert.ok(urlsAt(NEXT_DAY).every(url => !old.has(url)));
 });
 
-test('a sample solicitation gives all ten facts, each on its page', async () => {
+test('a sample solicitation gives its facts, each on its page', async () => {
   const pages = await pagesOf('SAMPLE-001/Solicitation.pdf');
   const facts = read(...pages);
   assertTrueQuotes(facts, pages);
   assert.ok(pages.every(page => page.startsWith('SAMPLE')));
   assert.deepEqual(
-    Object.values(facts).map(fact => fact?.source.page),
+    'value siteVisit questionsDue performance bonds bidGuarantee wages liquidatedDamages forms submission'
+      .split(' ')
+      .map(name => facts[name]?.source.page),
     [3, 4, 4, 3, 3, 3, 3, 3, 4, 4],
   );
   assert.match(facts.siteVisit.quote, /^An organized site visit .* urged to attend\.$/);

@@ -1,7 +1,10 @@
-import type {Facts} from '@bidfinder/core/api/facts';
-import {readAmounts} from '../text/amount-ranges';
-import {CHANGE, strongest} from './changes';
-import {afterLast, backward, quoteOf, readMentions, type Mention, type Page} from './mentions';
+import {readAmounts} from '../../text/amount-ranges';
+import type {Found} from '../findings';
+import {isThreshold} from '../judging/stance';
+import {readingOf, standingOfFigure, type Reading} from '../judging/standing';
+import {leadOf, onward, readMentions, type Mention} from '../mentions';
+import type {Prose} from '../prose';
+import {afterLast} from '../spans';
 
 /** The start of a sum. Without a dollar sign, only a round figure in thousands counts. */
 const SUM = /\$(?= ?\d)|\b(?<![\d,.$]|\$ )\d(?=\d{0,2},000\b)/g;
@@ -26,15 +29,11 @@ const OTHER_SUM_FOLLOWS =
 const SHORT_LEAD = 40;
 const REACH = 200;
 
-type Reading = {rank: number; fact: NonNullable<Facts['value']>};
-
-function readSum(mention: Mention): Reading | null {
-  const {before, word, after} = mention;
+function readSum(mention: Mention): Reading<Found<'value'>> | null {
+  const {before, word, after, start} = mention;
   // A heading such as "Magnitude of Construction." may stand as a sentence of its own.
-  const isBare = before.length < SHORT_LEAD && !CALLED_AN_ESTIMATE.test(before);
-  const context = isBare ? backward(mention, before.length + 70) : before;
-  const replaces = /\bfrom\b.*\$.* to (?:between )?$/i.test(context) && CHANGE.test(context);
-  const lead = ((replaces ? null : afterLast(context, EARLIER_SUM)) ?? context).slice(-REACH);
+  const context = leadOf(mention, before.length < SHORT_LEAD && !CALLED_AN_ESTIMATE.test(before));
+  const lead = (afterLast(context, EARLIER_SUM) ?? context).slice(-REACH);
   const afterMagnitude = afterLast(lead, MAGNITUDE);
   const gap = afterMagnitude ?? (word === '$' ? afterLast(lead, ESTIMATE) : null);
   if (gap === null || OTHER_SUM.test(gap) || OTHER_WORK.test(lead.slice(-gap.length - 70))) {
@@ -47,22 +46,27 @@ function readSum(mention: Mention): Reading | null {
   }
   const {lowUsd, highUsd, length} = amounts;
   const isRange = lowUsd !== null && highUsd !== null && lowUsd < highUsd;
-  const isReplaced = CHANGE.test(lead) && /\bfrom (?:between )?$/i.test(lead);
   // Experience rules also name a "construction cost", so a lone figure must be called an estimate.
   const isVague = !isRange && (gap.length > 70 || !CALLED_AN_ESTIMATE.test(lead));
-  if (isReplaced || isVague) {
+  const isOneOfAList = /^[.,;]? ?(?:\(?[a-h\d][.)] )?(?:between )?\$[\d,]+ (?:and|to|-) \$/i.test(
+    onward(mention, length + 50).slice(length - word.length),
+  );
+  if (isVague || isOneOfAList || (!isRange && isThreshold(mention))) {
     return null;
   }
-  return {
-    rank: (CHANGE.test(before) ? 4 : 0) + (afterMagnitude === null ? 0 : 2) + Number(isRange),
-    fact: {
-      lowUsd,
-      highUsd,
-      ...quoteOf(mention, mention.start + length, mention.start - gap.length - 1),
+  return readingOf(
+    mention,
+    {lowUsd, highUsd},
+    {
+      rank: (afterMagnitude === null ? 0 : 2) + Number(isRange),
+      standing: standingOfFigure(mention),
+      start: start - gap.length - 1,
+      end: start + length,
     },
-  };
+  );
 }
 
-export function readValue(pages: Page[]): Facts['value'] {
-  return strongest(readMentions(pages, SUM, readSum))?.fact ?? null;
-}
+const NEARBY = /magnitude|36\.204|range|estimat|anticipat|expect|approx|valu|budget|cost|size/i;
+
+export const readValue = (prose: Prose): Reading<Found<'value'>>[] =>
+  readMentions(prose, {anchor: SUM, nearby: NEARBY}, readSum);

@@ -1,9 +1,12 @@
-import type {Facts} from '@bidfinder/core/api/facts';
-import {CHANGE, strongest} from './changes';
-import {afterLast, backward, quoteOf, readMentions, type Mention, type Page} from './mentions';
+import type {Found} from '../findings';
+import {isConditional, isThreshold} from '../judging/stance';
+import {readingOf, standingByOwnWords, standingOfFigure, type Reading} from '../judging/standing';
+import {leadOf, readMentions, type Mention} from '../mentions';
+import type {Prose} from '../prose';
+import {afterLast} from '../spans';
 
 const COUNT_OF_DAYS =
-  /\b(?<![.,/$])[1-9](?:,\d{3}|\d{0,3})\)?[ -]{0,3}(?:\([a-z -]{3,40}\) )?(?:consecutive |total )?(?:(?:calend[ae]r|cal\.?|working|business|work)[ -]?)?days?\b/gi;
+  /(?<![.,/$a-z\d])[1-9](?:,\d{3}|\d{0,3})\)?[ _-]{0,8}(?:\([a-z -]{3,40}\) )?(?:consecutive |total )?(?:(?:calend[ae]r|cal\.?|working|business|work)[ -]?)?days?\b/gi;
 const EARLIER_COUNT = /\bdays?\b/gi;
 
 const PERIOD_NAMES = String.raw`period[ -]of[ -]performance|performance (?:period|time|duration)|time (?:of|for) (?:performance|completion)|(?:contract|construction|project|work|total|estimated) (?:duration|time\b|length|period|completion(?: time| date)?)|(?:duration|length) (?:of|for) (?:the |this )?(?:\w+ )?(?:contract|project|work|construction)|completion (?:time|period|date|of performance)|(?:project|work|construction) (?:is \w+ to|will|should) (?:take|last)|\bpop\b`;
@@ -17,30 +20,33 @@ const FINISH = new RegExp(
   String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
   'gi',
 );
-const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z ()-]{0,45}$/i;
+const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z (*_:-]{0,45}$/i;
 
 const OTHER_COUNT =
   /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby $|\d ?(?:-|–|to|and) ?$/i;
 const OTHER_COUNT_FOLLOWS =
-  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)|\?$/i;
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)|\?$/i;
 /** In "starts at award and runs for 90 days", the start is no part of the count. */
 const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
 const OTHER_TASK =
   /task orders?|punch ?list items|deficienc|submittal|registration|training|warranty/i;
 
+const OF_OTHER_JOBS =
+  /\ballow\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
+
 const NAMED_PERIOD = /period of performance|performance period|contract duration/gi;
 const OTHER_MEASURE =
   /^[^.]{0,60}?(?:\d\)?[ -](?:weeks?|months?|years?)\b|\b20\d\d,? (?:to|through|thru|-|–) [^.]{0,20}?\b20\d\d)/i;
 
-type Reading = {rank: number; fact: NonNullable<Facts['performance']>};
+const NEARBY = /perform|complet|finish|duration|length|period|time|\bpop\b|take|last/i;
 
-function readCount(mention: Mention): Reading | null {
-  const {before, word, after} = mention;
-  const context = before.length < 25 ? backward(mention, before.length + 30) : before;
-  const isChanged = CHANGE.test(context);
-  const old = isChanged ? /\bfrom \d[\w ()]{0,25}? to $/i.exec(context) : null;
-  const lead = old ? context.slice(0, old.index) : (afterLast(context, EARLIER_COUNT) ?? context);
-  if (OTHER_COUNT_FOLLOWS.test(after) || (isChanged && /\bfrom $/i.test(lead))) {
+type Performance = Reading<Found<'performance'>>;
+
+function readCount(mention: Mention): Performance | null {
+  const {before, word, after, start} = mention;
+  const context = leadOf(mention, before.length < 25, 30);
+  const lead = afterLast(context, EARLIER_COUNT) ?? context;
+  if (OTHER_COUNT_FOLLOWS.test(after) || isThreshold(mention) || OF_OTHER_JOBS.test(lead)) {
     return null;
   }
   const afterPeriod = afterLast(lead, PERIOD);
@@ -59,27 +65,29 @@ function readCount(mention: Mention): Reading | null {
     return null;
   }
   const gap = (isNamed ? afterPeriod : afterFinish) ?? '';
-  return {
-    rank: (isChanged ? 2 : 0) + Number(isNamed),
-    fact: {
-      days: parseInt(word.replace(',', ''), 10),
-      ...quoteOf(mention, mention.end, mention.start - gap.length - (gap ? 1 : 0)),
+  const count = parseInt(word.replace(',', ''), 10);
+  const isOfTheWhole = isNamed || /entire work|all work/i.test(lead);
+  return readingOf(
+    mention,
+    /work|business/i.test(word) ? {days: null, workingDays: count} : {days: count},
+    {
+      rank: isOfTheWhole ? 2 : 1,
+      standing: standingOfFigure(mention),
+      start: start - gap.length - (gap ? 1 : 0),
     },
-  };
-}
-
-function readOtherMeasure(mention: Mention): Facts['performance'] {
-  const measure = OTHER_MEASURE.exec(mention.after);
-  if (!measure || /past performance/i.test(mention.before)) {
-    return null;
-  }
-  return {days: null, ...quoteOf(mention, mention.end + measure[0].length)};
-}
-
-export function readPerformance(pages: Page[]): Facts['performance'] {
-  return (
-    strongest(readMentions(pages, COUNT_OF_DAYS, readCount))?.fact ??
-    readMentions(pages, NAMED_PERIOD, readOtherMeasure)[0] ??
-    null
   );
 }
+
+function readOtherMeasure(mention: Mention): Performance | null {
+  const measure = OTHER_MEASURE.exec(mention.after);
+  if (!measure || /past performance/i.test(mention.before) || isConditional(mention)) {
+    return null;
+  }
+  const end = mention.end + measure[0].length;
+  return readingOf(mention, {days: null}, {end, standing: standingByOwnWords(mention)});
+}
+
+export const readPerformance = (prose: Prose): Performance[] => [
+  ...readMentions(prose, {anchor: COUNT_OF_DAYS, nearby: NEARBY}, readCount),
+  ...readMentions(prose, {anchor: NAMED_PERIOD}, readOtherMeasure),
+];

@@ -1,0 +1,120 @@
+import {sentenceEnd, sentenceStart} from '../../text/sentences';
+import type {Printed} from '../prose';
+import {endOf, matchesOf, textBefore, type Span} from '../spans';
+
+const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extension|re-?schedul\w+|postpon\w+|mov(?:e[ds]?|ing)|revis(?:e[ds]?|ing)|updat(?:e[ds]?|ing)|correct(?:s|ed|ion)|amend(?:s|ed)|(?:in|de)creas(?:e[ds]?|ing)|reduc(?:e[ds]?|ing)|raised|lowered|shortened|adjusted|modified|converted|pushed(?: back)?|re-?opened`;
+
+/** Words that tell of a change that was made, and not of one that may be. */
+export const CHANGE = new RegExp(
+  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:to|should|now) reads?|in error)\b(?! order)`,
+  'i',
+);
+const JUST_CHANGED = new RegExp(String.raw`\b(?:${CHANGE_WORDS})(?: as follows)?:? $`, 'i');
+
+const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
+const DAY = String.raw`(?:[a-z]{3,6}day,? )?(?:${MONTH} ?\d{1,2}(?:st|nd|rd|th)?(?:,? ?20\d\d)?|\d{1,2}[ -]?${MONTH}(?:,?[ -]?\d{2,4})?|\d{1,2}[/-]\d{1,2}[/-]\d{2,4})`;
+const SUM = String.raw`\$ ?[\d,.]{0,15}\d(?: ?(?:million|[mk])\b)?`;
+const FIGURE = String.raw`${DAY}(?:,? (?:at |@ ?)?\d{1,2}(?::?\d\d)? ?(?:[ap]\.?m\.?)?(?: [a-z]{1,2}t\b)?)?|(?:between )?${SUM}(?: ?(?:and|to|-|–) ?${SUM})?|(?:[a-z-]{3,20} \()?\d{1,4}\)? (?:calendar |working |business )?days|\d{1,3} ?(?:%|percent)`;
+const OPENS_WITH_FIGURE = new RegExp(
+  String.raw`^["“]?(?:${FIGURE}|\d{1,4} to |(?:less|more) than \$|\d{1,2}(?::?\d\d)? ?[ap]\.?m\.?,? (?:\w+,? ){0,3}${DAY})`,
+  'i',
+);
+const FIGURE_AT_START = new RegExp(String.raw`^(?:${FIGURE})`, 'i');
+const OLD_AT_END = new RegExp(String.raw`(?:${FIGURE}|["“][^"“”]{3,300}["”]),? $`, 'i');
+
+const FROM = /\bfrom:? /gi;
+const IS_A_RANGE = /\b(?:rang(?:e|es|ing)|runs?|is|are|be|held|open|lasts?|days) $/i;
+const NO_LONGER =
+  /\b(?:in lieu of|instead of|rather than|vice|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|, not) /gi;
+const REPLACED =
+  /\b(?:is|are|was|has been|have been) (?:hereby |now )?(?:(?:changed|revised|corrected|amended|extended|moved|re-?scheduled|increased|reduced) (?:to|for|until)|(?:deleted|removed|struck|rescinded|replaced|superseded))\b|\bshould (?:now )?read\b/gi;
+const STRUCK =
+  /\b(?:delete|strike|remove|replace)s?:? (?:the (?:\w+ ){1,2})?(["“][^"“”]{3,400}["”])/gi;
+
+const OLD_LABEL =
+  /\b(?:(?:[Cc]hanged? |CHANGED? )?(?:FROM|From)|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten))\s?:/g;
+const NEW_LABEL =
+  /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?:new|revised|corrected)(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
+const LONGEST_OLD_BLOCK = 2500;
+
+const OLD_AND_NEW_COLUMNS =
+  /(?:^|[\n\r\t])(?:from|was|old|original|previous|current|before|currently reads|as reads)(?: \w+)?:?\t(?:to|now|is|new|revised|amended|updated|after|changed? to|should read)(?: \w+)?:?(?=[\n\r])/gi;
+const ROW = /[^\n\r]*/y;
+const MOST_LINES_BETWEEN_ROWS = 2;
+
+/** "Changed from X to Y" and "changed to Y from X". */
+function changedFrom(text: string): Span[] {
+  return matchesOf(FROM, text).flatMap(from => {
+    const {index: start} = from;
+    const isPlain = JUST_CHANGED.test(textBefore(text, start, 28));
+    const ahead = text.slice(endOf(from), endOf(from) + 150);
+    if (!isPlain && !OPENS_WITH_FIGURE.test(ahead)) {
+      return [];
+    }
+    const lead = text.slice(sentenceStart(text, start), start);
+    if (!isPlain && (!CHANGE.test(lead) || IS_A_RANGE.test(lead.replace(/ to .*days $/, '')))) {
+      return [];
+    }
+    const rest = ahead.slice(0, sentenceEnd(text, endOf(from)) - endOf(from));
+    const tos = [...rest.matchAll(/ (?:to|until):? /gi)];
+    // "From $1 to $5 million to $5 to $10 million" turns at its middle.
+    const turn = (rest.match(/\$/g)?.length === 4 && tos.length === 3 ? tos[1] : tos[0])?.index;
+    const old = turn ?? (/\bto\b/i.test(lead) ? FIGURE_AT_START.exec(rest)?.[0].length : 0);
+    return old ? {start, end: endOf(from) + old} : [];
+  });
+}
+
+function replacedWords(text: string): Span[] {
+  const dropped = matchesOf(NO_LONGER, text).flatMap(words => {
+    const figure = FIGURE_AT_START.exec(text.slice(endOf(words), endOf(words) + 70));
+    return figure ? {start: endOf(words), end: endOf(words) + figure[0].length} : [];
+  });
+  const replaced = matchesOf(REPLACED, text).flatMap(({index}) => {
+    const old = OLD_AT_END.exec(textBefore(text, index, 310));
+    return old ? {start: index - old[0].length, end: index} : [];
+  });
+  const struck = matchesOf(STRUCK, text).map(words => ({
+    start: endOf(words) - words[1]!.length,
+    end: endOf(words),
+  }));
+  return [...dropped, ...replaced, ...struck];
+}
+
+/** "FROM: … TO: …" */
+function oldBlocks(text: string): Span[] {
+  return matchesOf(OLD_LABEL, text).flatMap((label, index, labels) => {
+    const limit = Math.min(endOf(label) + LONGEST_OLD_BLOCK, labels[index + 1]?.index ?? Infinity);
+    const block = text.slice(endOf(label), limit);
+    const turn = NEW_LABEL.exec(block)?.index;
+    const isPeriod = /(?:performance|period|term)\W{0,3}$/i.test(textBefore(text, label.index, 16));
+    return turn && !isPeriod ? {start: label.index, end: endOf(label) + turn} : [];
+  });
+}
+
+/** In a table whose last two columns are the old and the new, each row's last cell but one. */
+function oldColumns(lined: string): Span[] {
+  const spans: Span[] = [];
+  let at = 0;
+  for (const header of lined.includes('\t') ? matchesOf(OLD_AND_NEW_COLUMNS, lined) : []) {
+    at = Math.max(at, endOf(header) + 1);
+    for (let plainLines = 0; plainLines <= MOST_LINES_BETWEEN_ROWS && at < lined.length;) {
+      ROW.lastIndex = at;
+      const [row] = ROW.exec(lined)!;
+      const last = row.lastIndexOf('\t');
+      plainLines = last < 0 ? plainLines + 1 : 0;
+      if (last > 0) {
+        spans.push({start: at + row.lastIndexOf('\t', last - 1) + 1, end: at + last});
+      }
+      at += row.length + 1;
+    }
+  }
+  return spans;
+}
+
+/** The words that an amendment shows only to replace them. */
+export const findOldText = ({text, lined}: Printed): Span[] => [
+  ...changedFrom(text),
+  ...replacedWords(text),
+  ...oldBlocks(text),
+  ...oldColumns(lined),
+];

@@ -1,0 +1,113 @@
+import {sentenceEnd, sentenceStart} from '../../text/sentences';
+import {endOf, lastFrom, matchesOf, textBefore, type Span} from '../spans';
+
+/** A bidder's question, and the buyer's answer to it. */
+export type Exchange = Span & {
+  answerStart: number;
+  /** Of the answer's first sentence. */
+  answerEnd: number;
+  /** The question without its own figures. */
+  subject: string;
+  /** What the answer settles by itself, with no subject or figure of its own. */
+  reply: 'yes' | 'no' | 'required' | 'not_required' | null;
+};
+
+const ANSWER_LABEL = String.raw`(?:\b(?:Gov(?:ernmen|['’])?t\.?|GOVERNMENT|[A-Z]{2,6})(?:['’][sS])? )?\b(?:Answer|ANSWER|Response|RESPONSE|Reply|REPLY|Ans)(?: ?#? ?\d{1,3})? ?(?::|[–-] |\.(?<=\d\.))|(?<= )[AR](?: ?#?\d{1,3}[:.)]|:) ?`;
+/** The extract writes "?" for characters that it lost, so a question mark must end a word. */
+const END_OF_QUESTION = new RegExp(
+  String.raw`(${ANSWER_LABEL})|(?<=[a-zA-Z\d)%”"])\?(?= [^a-z]|$)|\b(?:Please|PLEASE) (?:confirm|clarify) (?:that|whether|if|the)\b`,
+  'g',
+);
+const LABELLED = new RegExp(ANSWER_LABEL);
+const QUESTION_LABEL =
+  /\b(?:(?:Question|QUESTION|RFI|PPI)(?: ?#? ?\d{1,3} ?[:.–-]?| ?:)|Q ?#?\d{0,3}[:.)])/;
+const ITEM_NUMBER = /(?<=^|[.?] )\d{1,3} ?[.)] (?=[A-Z])/;
+const ASKS = /\?|\b(?:please|confirm|clarify|request(?:ed|ing)?|question)\b|\bQ ?\d{0,3}[:.]/i;
+const LONGEST_QUESTION = 900;
+const OPENING_OF_ANSWER = 130;
+
+const REPLIES: [Exchange['reply'], RegExp][] = [
+  [
+    'not_required',
+    /^(?:no[,.] )?(?:(?:it|they|that|this|one|attendance) (?:is|are|will) )?(?:not (?:be )?(?:required|needed|necessary|mandatory|applicable)|optional|none\b|neither\b|n\/a\b|waived)/i,
+  ],
+  [
+    'required',
+    /^(?:yes[,.] )?(?:(?:it|they|both|that|this|one|attendance) (?:is|are|will be) )?(?:required|mandatory)\b/i,
+  ],
+  [
+    'yes',
+    /^(?:yes|correct|confirmed|concur|agreed|affirmative|that is correct|this is correct|approved|granted)\b(?![^.]*(?:\d|\bbut\b|\bhowever\b|\bonly\b))/i,
+  ],
+  ['no', /^(?:no(?=[,.;]| ?$| [-–])|incorrect|negative|denied)/i],
+];
+
+function toExchange(text: string, start: number, end: number, answerStart: number): Exchange {
+  const opening = answerStart + Number(text[answerStart] === ' ');
+  const answerEnd = sentenceEnd(text, opening);
+  const answer = text.slice(opening, answerEnd);
+  return {
+    start,
+    end,
+    answerStart: opening,
+    answerEnd,
+    subject: text
+      .slice(Math.max(start, end - 240), end)
+      .replace(/\$?\d[\d,./:]*(?: (?:calendar )?days)?|[?.]/g, ''),
+    reply: REPLIES.find(([, pattern]) => pattern.test(answer))?.[0] ?? null,
+  };
+}
+
+/** Where the question before a labelled answer begins; null when what stands there asks nothing. */
+function questionStart(text: string, from: number, label: number): number | null {
+  const earliest = Math.max(from, label - LONGEST_QUESTION);
+  const lead = text.slice(earliest, label);
+  const marked = (QUESTION_LABEL.exec(lead) ?? ITEM_NUMBER.exec(lead))?.index;
+  const start = marked === undefined ? sentenceStart(text, label - 2) : earliest + marked;
+  return ASKS.test(text.slice(start, label)) || QUESTION_LABEL.test(lead)
+    ? Math.max(from, start)
+    : null;
+}
+
+export function findExchanges(text: string): Exchange[] {
+  const exchanges: Exchange[] = [];
+  let answered = 0;
+  for (const mark of matchesOf(END_OF_QUESTION, text)) {
+    if (mark[1]) {
+      const start = questionStart(text, answered, mark.index);
+      if (start !== null) {
+        while ((exchanges.at(-1)?.start ?? -1) >= start) {
+          exchanges.pop();
+        }
+        exchanges.push(toExchange(text, start, mark.index, endOf(mark)));
+        answered = endOf(mark);
+      }
+    } else if (
+      mark.index >= (exchanges.at(-1)?.end ?? 0) &&
+      !/https?:\S*$/.test(textBefore(text, mark.index, 80))
+    ) {
+      const end = mark[0] === '?' ? endOf(mark) : sentenceEnd(text, endOf(mark));
+      const label = LABELLED.exec(text.slice(end, end + 40));
+      const answerStart = end + (label && label.index <= 1 ? endOf(label) : 0);
+      const start = Math.max(sentenceStart(text, mark.index), exchanges.at(-1)?.end ?? 0, answered);
+      exchanges.push(toExchange(text, start, end, answerStart));
+    }
+  }
+  return exchanges;
+}
+
+export function exchangeAt(
+  exchanges: Exchange[],
+  at: number,
+): {asked?: Exchange; answers?: Exchange} {
+  const exchange = lastFrom(exchanges, at);
+  if (!exchange) {
+    return {};
+  }
+  if (at < exchange.end) {
+    return {asked: exchange};
+  }
+  return at - exchange.answerStart < OPENING_OF_ANSWER && at < exchange.answerEnd + 40
+    ? {answers: exchange}
+    : {};
+}

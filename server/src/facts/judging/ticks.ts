@@ -1,0 +1,70 @@
+import {sentenceEnd} from '../../text/sentences';
+import type {Printed} from '../prose';
+import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
+
+/** A ticked box, as a character or as typed. */
+export const TICK = String.raw`[☒☑✓✔✗✘⊠■]|\[ ?(?:[xX✓✔]|XX) ?\]|\( ?X ?\)|_{1,6} ?(?:[xX✓✔]|XX) ?_{1,6}`;
+const EMPTY_BOX = String.raw`[☐□❏❑]|\[ ?_{0,4} ?\]|\( \)`;
+/** A line to mark counts as a box only before a listed clause or a range, since a blank to fill in looks the same. */
+const EMPTY_LINE = String.raw`(?<![_$xX])_{2,8}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))`;
+
+const BOX = new RegExp(`(${TICK})|${EMPTY_BOX}|${EMPTY_LINE}`, 'g');
+const LONGEST_CAPTION = 260;
+const LISTED_CLAUSE = /^.{0,24}\d\.2\d\d/;
+const YES_OR_NO = /\b(?:yes|no) ?$/i;
+
+/** Choices whose marks were lost, or never made. Either could be the one meant. */
+const UNMARKED_CHOICE =
+  /\b(?:is,? (?:or )?is not|are,? (?:or )?are not|is not,? is|will,? will not|is ?\/ ?is not|are ?\/ ?are not|yes ?(?:\/ ?|or )?no)\b(?! later)(?:,? (?:be )?required)?/gi;
+/** Block 13b of SF 1442, where a PDF may draw the two captions in any order. */
+const BOTH_CAPTIONS =
+  /\ban offer guarantee(?=[^☒]{0,60}?\bis\b[^☒]{0,30}?\bis\b).{0,60}?required/gi;
+
+function captionAfter({text, lined}: Printed, from: number, nextBox: number): number {
+  const limit = Math.min(nextBox, from + LONGEST_CAPTION);
+  const caption = lined.slice(from + 1, limit);
+  if (LISTED_CLAUSE.test(text.slice(from, limit))) {
+    return limit === nextBox ? limit : from + 1 + caption.search(/\d{4}\)|$/);
+  }
+  // In "☒ is, ☐ is not required" the last word belongs to both choices.
+  const shared = /^ ?(?:(?:is|are|will|shall|does|do)(?: not)?|yes|no)\b,?/i.exec(
+    text.slice(from, limit),
+  );
+  if (shared) {
+    return from + shared[0].length;
+  }
+  const lineEnd = from + 1 + caption.search(/[\t\r]|\n(?![a-z$(]|[A-Z]{2,}[ -][A-Z(])|$/);
+  return Math.min(lineEnd, Math.max(from, sentenceEnd(text, from) - 1));
+}
+
+/** Whether a run of boxes stands behind its words, as in "Yes ☒ No ☐". */
+const trails = (text: string, box: RegExpExecArray): boolean =>
+  /\byes ?$/i.test(textBefore(text, box.index, 4)) &&
+  /^,? ?no ?[^\w .]/i.test(text.slice(endOf(box), endOf(box) + 7)) &&
+  !/(?:[☒☑☐□\]_]|\)) ?yes ?$/i.test(textBefore(text, box.index, 6));
+
+/** The captions of empty boxes, which are choices that the buyer did not make. */
+export function findUnticked(printed: Printed): Span[] {
+  const {text} = printed;
+  const boxes = matchesOf(BOX, text);
+  const unticked = boxes.flatMap((box, index) => {
+    if (box[1]) {
+      return [];
+    }
+    const [previous, next] = [boxes[index - 1], boxes[index + 1]];
+    if (trails(text, box) || (previous && trails(text, previous))) {
+      const word = YES_OR_NO.exec(textBefore(text, box.index, 4))?.[0] ?? '';
+      return {start: box.index - word.length, end: endOf(box)};
+    }
+    const end = captionAfter(printed, endOf(box), next?.index ?? text.length);
+    const isUnchosenPair = next && !next[1] && end >= next.index - 1 && end - box.index < 12;
+    const required = /^.{0,16}required/i.exec(text.slice(end, end + 24));
+    return {start: box.index, end: isUnchosenPair && required ? end + required[0].length : end};
+  });
+  const unmarked = matchesOf(UNMARKED_CHOICE, text)
+    .filter(
+      ({0: words, index}) => !/[☒☑X\]_] ?$/.test(textBefore(text, index, 2)) || /\//.test(words),
+    )
+    .map(spanOf);
+  return [...unticked, ...unmarked, ...matchesOf(BOTH_CAPTIONS, text).map(spanOf)];
+}

@@ -1,0 +1,74 @@
+import {sentenceEnd} from '../../text/sentences';
+import {isDemandedOnPain, stanceOf} from '../judging/stance';
+import {tellsOfChange} from '../judging/standing';
+import {sentenceOf, type Mention} from '../mentions';
+
+/** Words on whether bidders must come. They end at `end`. */
+export type Attendance = {mandatory: boolean; mention: Mention; end: number};
+
+const URGED = /\b(?:encouraged|urged|recommended|suggested|advised)\b/i;
+const OPTIONAL =
+  /\b(?:not|non)[ -]?(?:be |a )?(?:mandatory|required|requirement|compulsory|obligatory)|\b(?:optional|voluntary)\b|\bno (?:mandatory|site visit is required)|\bnot\b[^,.]{0,20}\b(?:mandatory|required)|\bnon-?attendance will not|\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:rescinded|waived|removed)/i;
+const MANDATORY =
+  /\b(?:mandatory|compulsory)\b|\b(?:must|shall|required to) (?:attend|be present|participate)\b|\b(?:attendance|visit|walk-?through)\b[^,.]{0,30}\b(?:is|are|will be) (?:required|a (?:prerequisite|condition))\b(?! to (?!be (?:eligible|considered)|submit|bid))|\bonly (?:\w+ ){0,6}(?:who|that) attend(?:ed)?\b|\brequired site visit/i;
+const OTHER_DUTY =
+  /\b(?:not )?required to (?!attend|visit|participate|be |(?:submit|make) (?:an? )?(?:bid|quot|offer|propos)|bid)|\b(?:rsvp|(?:pre-?)?regist\w+|identification|\bids?|ppe|badges?|passports?|forms?|masks?|notice|sign-?(?:in|up))\b[^,.;]{0,45}?\b(?:mandatory|required|optional|encouraged|recommended)|\bmandatory (?!(?:\S+ ){0,2}(?:site|walk|job|attendance|pre)|for|to|and|but|in order)(?=[a-z])|\b(?:encouraged|urged|recommended|advised) (?:to (?!attend|visit|inspect|participate|make|conduct|perform|schedule)|that)|\burged and expected\b/gi;
+const ON_ATTENDING =
+  /^ ?(?:\S+ ){0,9}?(?:attend|participation)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
+const SENTENCES_FOLLOWED = 3;
+
+/** Urging a visit does not lift a demand for one. */
+export const isOnlyUrged = (words: string): boolean => URGED.test(words) && !OPTIONAL.test(words);
+
+function saysMandatory(words: string): boolean | null {
+  const sentence = words.replace(OTHER_DUTY, '');
+  if (/\b(?:if|whether)\b[^,]{0,40}\b(?:mandatory|required)/i.test(sentence)) {
+    return null;
+  }
+  if (OPTIONAL.test(sentence)) {
+    return false;
+  }
+  const barsAbsentees =
+    /\b(?:not|fail\w* to) attend[^.]{0,80}\b(?:ineligible|not be (?:considered|eligible|accepted|evaluated)|disqualif|will be rejected)/i.test(
+      sentence,
+    );
+  return MANDATORY.test(sentence) || (barsAbsentees && !/\bnot (?:be )?disqualif/i.test(sentence))
+    ? true
+    : URGED.test(sentence)
+      ? false
+      : null;
+}
+
+function readAttendance(mention: Mention): Attendance | null {
+  const {text} = mention.prose;
+  let end = mention.end + mention.after.length;
+  if (mention.asked) {
+    const stance = /mandatory|required/i.test(sentenceOf(mention)) ? stanceOf(mention) : null;
+    return stance && {mandatory: stance.required, mention, end};
+  }
+  const isOnPain = /\battend/i.test(mention.before.slice(-40)) && isDemandedOnPain(mention);
+  let mandatory = isOnPain || saysMandatory(sentenceOf(mention));
+  for (
+    let count = 0;
+    mandatory === null && count < SENTENCES_FOLLOWED && end < text.length;
+    count++
+  ) {
+    const from = end;
+    end = sentenceEnd(text, end + 1);
+    const following = text.slice(from, end);
+    mandatory =
+      ON_ATTENDING.test(following) && !/conference|\?/i.test(following)
+        ? saysMandatory(following)
+        : null;
+  }
+  return mandatory === null ? null : {mandatory, mention, end};
+}
+
+/** A change goes first, and then a demand, since a text may urge a visit and go on to require one. */
+export function attendanceOf(visits: Mention[]): Attendance | undefined {
+  const said = visits.flatMap(mention => readAttendance(mention) ?? []);
+  const isChange = ({mention, end}: Attendance): boolean =>
+    Boolean(tellsOfChange(mention) || mention.asked || mention.answers) &&
+    !isOnlyUrged(mention.prose.text.slice(mention.start - mention.before.length, end));
+  return said.find(isChange) ?? said.find(({mandatory}) => mandatory) ?? said[0];
+}

@@ -1,0 +1,116 @@
+import type {Found} from '../findings';
+import {isConditional, isDenied} from '../judging/stance';
+import {readingOf, standingByOwnWords, type Reading} from '../judging/standing';
+import {addressIn, leadOf, onward, readMentions, type Mention} from '../mentions';
+import type {Prose} from '../prose';
+import {endOf, matchesOf} from '../spans';
+
+const PORTALS: [RegExp, string][] = [
+  [/^(?:piee|procurement integrated)/i, 'PIEE'],
+  [/^fedconnect/i, 'FedConnect'],
+  [/^dibbs/i, 'DIBBS'],
+  [/^neco/i, 'NECO'],
+  [/^e-?buy/i, 'GSA eBuy'],
+  [/^(?:unison|fedbid)/i, 'Unison Marketplace'],
+  [/^dod safe/i, 'DoD SAFE'],
+  [/^asfi/i, 'ASFI'],
+  [/^(?:ecms|vendor portal)/i, 'the Vendor Portal'],
+];
+const CHANNEL =
+  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|vendor portal)\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\bpaper (?:form|cop\w+)/gi;
+const BY_MAIL = /^(?:e-?mail|electronic mail|@)/i;
+
+const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)(?:s|\(s\))?(?![a-z])(?<!(?:pre-|for |in |of (?:the|this) |with (?:the|your|their) )\w+)(?! (?:bond|guarant|opening|schedule|number|due date))`;
+const SENT =
+  'submitted|sent|received|accepted|provided|delivered|uploaded|transmitted|returned|forwarded|directed|made|due|required';
+const OFFER_IS_SENT = new RegExp(
+  [
+    String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:are|is)(?: required)? to|needs? to)(?: only| also)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
+    String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
+    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid) submitted(?= (?:through|via|in)[^.]{0,60}\b(?:counts|constitutes|is the official)|))`,
+  ].join('|'),
+  'gi',
+);
+const NOT_THE_OFFER =
+  /question|inquir|\brole\b|\brfis?\b|site visit|invoic|protest|letterhead|past performance|notif|\bbonds?\b|confirm|courtesy|spare|backup|regist|subject line|debrief|amendments? (?:will|may)|modifications|request(?:s|ed|ing)? (?:for (?!quot|propos)|a |the )|(?:information|assistance|problems?),? (?:please )?contact|point of contact|phone|government(?:['’]s)? respon/i;
+/** An email address is one of the things that an offer must show. */
+const ONLY_A_DETAIL =
+  /^ ?(?:address(?:es)?(?! (?:for|below|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;
+const ONLY_WAY = /\b(?:only|official|must|shall|required)\b/i;
+
+type Submission = Reading<Found<'submission'>>;
+
+function readChannel(mention: Mention): Submission | null {
+  const {before, word, after, start} = mention;
+  const isMail = BY_MAIL.test(word);
+  const context = leadOf(mention, false);
+  const opensOrder = /^e-?mail(?:ing)?$/i.test(word)
+    ? matchesOf(OFFER_IS_SENT, word + after.slice(0, 70))[0]?.index === 0
+    : false;
+  const sent = matchesOf(OFFER_IS_SENT, context).at(-1);
+  if (!sent && !opensOrder) {
+    return null;
+  }
+  const from = opensOrder ? context.length : sent!.index;
+  // A paragraph that ends in an address has no full stop, so its subject must not carry over.
+  const subject = context.slice(Math.max(0, from - 40), from).replace(/^.*@\S*|^.*[;:]/, '');
+  const lead = subject + context.slice(from) + (opensOrder ? after.slice(0, 30) : '');
+  const isAnotherMatter =
+    NOT_THE_OFFER.test(lead.replace(/\S+@\S*|\bquestions and (?=proposal|quot|offer)/gi, '')) ||
+    (/^e-?mail$/i.test(word) && !opensOrder && ONLY_A_DETAIL.test(after)) ||
+    (sent && !opensOrder && context.length - endOf(sent) > 220);
+  if (
+    isAnotherMatter ||
+    isDenied(mention) ||
+    /\b(?:no|not|cannot)\b(?! later|\.| exceed)/i.test(lead) ||
+    isConditional(mention)
+  ) {
+    return null;
+  }
+  const isPaper = !isMail && /^(?:hand|mailed|sealed|hard|paper)/i.test(word);
+  const standing = standingByOwnWords(mention);
+  const held = {
+    start: mention.answers ? mention.answers.start : start - (context.length - from),
+    standing: standing === 'implied' && !isPaper ? 'stated' : standing,
+  } as const;
+  const firmness = ONLY_WAY.test(lead) ? 0.25 : 0;
+  if (!isMail) {
+    const to = PORTALS.find(([name]) => name.test(word))?.[1] ?? null;
+    return readingOf(
+      mention,
+      {method: to ? 'portal' : 'paper', to},
+      {...held, rank: (to ? 2.5 : 1) + firmness},
+    );
+  }
+  const lastWord = word === '@' ? before.slice(before.lastIndexOf(' ') + 1) : '';
+  const ahead = (lastWord + word + onward(mention, Math.min(after.length + 20, 200))).split(
+    /question|inquir|invoic/i,
+  )[0]!;
+  const to = addressIn(ahead);
+  const end = to ? start - lastWord.length + ahead.indexOf(to) + to.length : mention.end;
+  return readingOf(
+    mention,
+    {method: 'email', to},
+    {...held, end: Math.max(end, mention.end), rank: 2 + firmness + (to ? 0.1 : 0)},
+  );
+}
+
+/** "Email may be used to transmit the proposal", "Emailed quotes are accepted". */
+const WAY_FIRST =
+  /^(?: may| shall| must| will) be used (?:to (?:transmit|submit|send)|for) (?:the |your |all )?(?:proposal|quot|offer|bid)|^ (?:proposal|quot(?:e|ation)|offer|bid|submission)s? (?:are|will be|is) (?:acceptable|accepted|required|preferred|authorized)/i;
+
+const readWayFirst = (mention: Mention): Submission | null =>
+  BY_MAIL.test(mention.word) && WAY_FIRST.test(mention.after) && !isDenied(mention)
+    ? readingOf(
+        mention,
+        {method: 'email', to: addressIn(mention.after)},
+        {rank: 2, standing: 'stated', end: mention.end + Math.min(mention.after.length, 200)},
+      )
+    : null;
+
+export const readSubmission = (prose: Prose): Submission[] =>
+  readMentions(
+    prose,
+    {anchor: CHANNEL, nearby: /quot|offer|proposal|bid|respon|submission|transmission/i},
+    mention => readChannel(mention) ?? readWayFirst(mention),
+  );

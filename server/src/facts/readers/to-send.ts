@@ -1,0 +1,166 @@
+import {SEND_ITEMS, type SendItem, type ToSend} from '@bidfinder/core/api/facts';
+import {isConditional, isDemandedOnPain, isDenied} from '../judging/stance';
+import {clauseOf} from '../judging/standard-text';
+import {backward, readMentions, sentenceOf, whichAt, type Mention} from '../mentions';
+import type {Prose} from '../prose';
+import {isQuotable, quoteOf} from '../quotes';
+import {endOf, matchesOf} from '../spans';
+
+const ITEMS: Record<SendItem, string> = {
+  price: String.raw`pric(?:e|ing) (?:proposal|schedule|sheet|breakdown|volume|template|form|documentation|worksheet)|(?:bid|clin) schedule|schedule of (?:items|prices)|cost (?:breakdown|proposal)`,
+  technical: String.raw`technical (?:proposal|approach|volume|narrative|description|quot(?:e|ation)|submi(?:ssion|ttal)|capabilit(?:y|ies)|plan|response|solution|information|package)s?|(?:work|management) (?:plan|approach)|plan of action|(?<=(?:volume|vol\.?|factor|tab|part) \w{1,4}\W{1,4})technical|describe how|demonstrates? (?:the |its |their )?(?:ability|capability) to (?:meet|perform)|salient characteristics(?= matching)`,
+  past_performance: String.raw`past[ -]performance|(?:relevant|corporate|project|past|prior|previous|specialized|similar) (?:\w+ )?experience|(?:\d\)?|three|two|five|of|customer|client|project) references|(?:similar|relevant|comparable|recent) (?:projects|contracts|jobs)`,
+  schedule: String.raw`(?:project|construction|progress|work|proposed|preliminary|milestone|performance|cpm|delivery|detailed) (?:schedule|time ?line)|schedule (?:narrative|of work)|gantt|lead[ -]?times?|(?:estimated|proposed) (?:delivery|completion) (?:date|time)|(?<=, (?:and )?)(?:schedule|timeline)(?=[.,])`,
+  bid_guarantee: String.raw`(?:bid|offer) (?:bond|guarantee)`,
+  subcontracting_limit: String.raw`limitations? on subcontracting`,
+  safety_record: String.raw`experience modif\w+ (?:rat\w+|factor)|\bemr\b|osha (?:form )?300|\bdart\b(?= rate|\))|safety (?:record|history|performance)`,
+  licence: String.raw`(?<!driver['’]?s?['’]? |software |drivers )licen[sc](?:es?|ure|ing)\b(?! (?:plate|tag|agreement|fee|key|rights))|said permits`,
+  key_personnel: String.raw`r[eé]sum[eé]s?\b(?! work| operations)|key personnel`,
+  bonding_letter: String.raw`bonding (?:capacity|capability|letter)|letter from (?:a|your|the|their|its) (?:surety|bonding)`,
+  insurance: String.raw`(?:certificate|proof|evidence) of (?:\w+ )?insurance`,
+  representations: String.raw`rep(?:resentation)?s (?:and|&) cert(?:ification)?s`,
+  product_data: String.raw`(?:product data|spec(?:ification)?|cut|technical data) sheets?|(?:product|descriptive) literature|product data\b`,
+  capability_statement: String.raw`capabilit(?:y|ies) statements?|statement of capabilit(?:y|ies)`,
+};
+const ANCHOR = new RegExp(String.raw`\b(?:${Object.values(ITEMS).join('|')})`, 'gi');
+const PATTERNS = SEND_ITEMS.map(item => new RegExp(ITEMS[item], 'iy'));
+
+const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|volume)s?(?! schedule| item)`;
+const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
+const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|be accompanied)`;
+const MUST = String.raw`(?:shall|must|should|(?:is|are|will be) (?:required|requested|asked) to|(?:is|are) to|needs? to|will(?= (?:submit|provide|include)))(?: also| each| clearly|,? at a minimum,?| only)?`;
+const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} ${GIVE}`;
+const BIDDER_MUST = new RegExp(DEMAND, 'i');
+const ORDER = new RegExp(
+  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish)\b[^.]{0,150}$`,
+  'i',
+);
+const WITH_THE_OFFER = new RegExp(
+  String.raw`\b(?:with|in|within|as (?:a )?part of|accompany) (?:the|your|their|its|thei|each|all|an?) (?:\w+ )?${OFFER}\b|\bat (?:the )?time of ${OFFER}|\bwith ${OFFER}\b`,
+  'i',
+);
+const IS_SENT =
+  /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed)/i;
+const LIST_DEMAND = new RegExp(
+  String.raw`${DEMAND}[^.:]{0,110}(?::|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
+  'gi',
+);
+const LIST_ENDS =
+  /\b(?:evaluat(?:ion|ed)|basis (?:of|for) award|(?:the )?government (?:will|reserves|intends)|contractor shall|questions|attachments?:|clauses?\b|52\.2\d\d-(?!3\b))/i;
+const LIST_REACH = 700;
+const IS_A_VOLUME = /\b(?:volume|vol\.?|tab) \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i;
+
+const AFTER_AWARD =
+  /\b(?:after|upon|following|days of) (?:the )?(?:contract |date of |receipt of )?(?:award|notice to proceed|ntp)|\b(?:prior to|before) (?:the )?(?:start|commenc|beginning|mobiliz|performing|any work)|pre-?construction|\b(?:successful|selected|awarded) (?:offeror|bidder|contractor|vendor)|\bawardee|\beach (?:task|delivery) order|\bmonthly|\bweekly|site visit/i;
+const BY_THE_BUYER =
+  /\b(?:government|contracting officer|evaluators?|agency)(?:['’]s)? (?:will|may|shall|reserves|intends)\b[^.]{0,120}$|\b(?:without|lacks?|no) (?:a )?(?:record|relevant|recent)/i;
+/** Items whose names are common in other senses need a word of their own beside them. */
+const NEEDS: Partial<Record<SendItem, RegExp>> = {
+  licence: /\b(?:proof|cop(?:y|ies)|evidence|documentation|submit|provide|include)\b/i,
+  subcontracting_limit: /certif|sign|form\b|complete/i,
+  representations: /^(?!.*paragraph).*(?:complet|cop(?:y|ies)|submit|include)/i,
+};
+
+/** Where the demand starts, when a mention stands in the list that follows one. */
+export function listDemandOf(mention: Mention): number | null {
+  const lead = backward(mention, LIST_REACH);
+  const demand = matchesOf(LIST_DEMAND, lead).at(-1);
+  if (!demand || AFTER_AWARD.test(demand[0])) {
+    return null;
+  }
+  const list = lead.slice(endOf(demand));
+  const isItem =
+    list.length <= mention.before.length ||
+    mention.before.length < 70 ||
+    /(?:\(?\w{1,2}[.)]|[:,;]) (?:\S+ ){0,4}$/.test(mention.before);
+  return isItem && !LIST_ENDS.test(list.replace(/^[^.:]{0,60}:/, ''))
+    ? mention.start - lead.length + demand.index
+    : null;
+}
+
+/** 2 for a sentence that demands it of the offer, 1 for a place in a list or an order with no subject. */
+function firmnessOf(mention: Mention, item: SendItem): number {
+  const {before, word, after} = mention;
+  const sentence = sentenceOf(mention);
+  const withTheOffer = WITH_THE_OFFER.test(sentence);
+  const isLater =
+    AFTER_AWARD.test(before.slice(-160) + after.slice(0, 110)) ||
+    (!withTheOffer && /\bcontractor(?:['’]s)? (?:shall|must|will|is)\b/i.test(before));
+  if (
+    isLater ||
+    BY_THE_BUYER.test(before) ||
+    isDenied(mention) ||
+    isConditional(mention) ||
+    NEEDS[item]?.test(sentence) === false
+  ) {
+    return 0;
+  }
+  const isDemanded =
+    BIDDER_MUST.test(before.slice(-240) + word) ||
+    isDemandedOnPain(mention) ||
+    (withTheOffer &&
+      /\b(?:submit|provide|include|furnish|attach|required|accompany)/i.test(sentence)) ||
+    (/proposal|volume|quot|statement|questionnaire/i.test(word + after.slice(0, 16)) &&
+      (IS_SENT.test(after) || /^s? (?:shall|must) /i.test(after))) ||
+    (/\bcontractor must provide documentation/i.test(sentence) && item === 'technical');
+  if (isDemanded) {
+    return 2;
+  }
+  const isOrdered =
+    (ORDER.test(before) || /^describe/i.test(word)) &&
+    new RegExp(String.raw`\b(?:${BIDDER}|factor|quot(?:e|ation)|proposal)`, 'i').test(
+      backward(mention, 300) + after,
+    );
+  return Number(isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null);
+}
+
+const PAGE_LIMIT =
+  /^(?:[^.]|\.\d){0,90}?(?:\b(?:limited to|not (?:to )?exceed|no (?:more|longer) than|maximum(?: of)?|max\.?|up to|page limit(?:ation)?(?: is| of|:)?) (?:a (?:total|maximum) of )?(?:[a-z-]+ \()?(\d{1,3})\)?(?= (?:\S+ ){0,2}pages?\b|(?<=limit\S* \d+))|\b(\d{1,3})[ -]pages? (?:limit|max))(?: pages?)?(?![^.]{0,12}\b(?:per|each)\b)/i;
+
+function pageLimitOf(mention: Mention): ToSend['pageLimit'] {
+  const limit = PAGE_LIMIT.exec(mention.after);
+  const namesAnother = limit && matchesOf(ANCHOR, limit[0]).length > 0;
+  return limit && !namesAnother
+    ? {
+        pages: Number(limit[1] ?? limit[2]),
+        ...quoteOf(mention.prose, {start: mention.start, end: mention.end + limit[0].length}),
+      }
+    : undefined;
+}
+
+/** The VA's certificate is a clause that the offeror fills in, and an offer without it is not considered. */
+const isCertificate = (mention: Mention): boolean =>
+  /^\W{1,3}certificate of compliance/i.test(mention.after) &&
+  /852\.219[-–]7[56]/.test(backward(mention, 60)) &&
+  !/^[^.]{0,120}\.{4}/.test(mention.prose.text.slice(mention.end, mention.end + 130));
+
+export function readToSend(prose: Prose): ToSend[] {
+  const mentions = readMentions(prose, {anchor: ANCHOR}, mention => {
+    const item = SEND_ITEMS[whichAt(PATTERNS, mention)]!;
+    const isStock =
+      (clauseOf(mention) && item === 'representations') || /\bSD-\d\d $/.test(mention.before);
+    return {
+      mention,
+      item,
+      firmness: isStock ? 0 : isCertificate(mention) ? 1 : firmnessOf(mention, item),
+    };
+  });
+  const things = SEND_ITEMS.flatMap(item => {
+    const own = mentions.filter(each => each.item === item);
+    const {mention} =
+      own.find(({firmness}) => firmness === 2) ?? own.find(({firmness}) => firmness === 1) ?? {};
+    const pageLimit =
+      mention &&
+      own.map(each => pageLimitOf(each.mention)).find(limit => limit && isQuotable(limit));
+    return mention ? {item, ...quoteOf(prose, mention), ...(pageLimit && {pageLimit})} : [];
+  }).filter(isQuotable);
+  // On a small job, a capability statement or a data sheet is the whole technical part of an offer.
+  const isResearch = /sources sought|market research|request for information/i.test(
+    prose.text.slice(0, 1500),
+  );
+  const standIn =
+    things.some(({item}) => item === 'technical') || isResearch
+      ? undefined
+      : things.find(({item}) => item === 'capability_statement' || item === 'product_data');
+  return things.map(thing => (thing === standIn ? {...thing, item: 'technical'} : thing));
+}
