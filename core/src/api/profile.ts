@@ -68,7 +68,13 @@ export type Session = Static<typeof Session>;
 export const EmailProof = Type.Object({
   email: Type.String({maxLength: 2 * MAX_EMAIL_LENGTH}),
   code: Type.Optional(Type.String({maxLength: 32, description: 'Left out, a code is mailed'})),
+  /** With no code: mail one only if the address has a profile, which no limit by network address stops. */
+  returning: Type.Optional(Type.Boolean()),
+  /** With a code: what to do when the address has a profile of its own. `join` unless given. */
+  ifTaken: Type.Optional(OneOf(['join', 'join_if_empty', 'switch', 'refuse'])),
 });
 export type EmailProof = Static<typeof EmailProof>;
+
+export type IfTaken = NonNullable<EmailProof['ifTaken']>;
 
 export const CodeSent = Type.Object({expiresInMinutes: Type.Integer()});

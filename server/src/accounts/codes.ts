@@ -8,10 +8,13 @@ import {giveOneBack, takeOne} from '../limits/counters';
 import type {Mailer, Mail} from '../mail/mailer';
 import type {Needs} from '../needs';
 import {hashOf} from '../profiles/sessions';
+import {profiles} from '../profiles/tables';
 import {signInCodes} from './tables';
 
 /** A profile's claim to own an address. */
 export type Claim = {profileId: string; email: string};
+
+export type CodeNeeds = Needs<'db' | 'clock' | 'settings' | 'log'> & {mailer: Mailer};
 
 // Together these allow 50 guesses a day at one address's million codes, from any number of networks.
 const TRIES_PER_CODE = 5;
@@ -42,7 +45,7 @@ function codeMail(to: string, code: string): Mail {
 
 /** Never looks at who owns the address, so neither its reply nor its timing can tell. */
 export async function mailCode(
-  {db, clock, settings, mailer, log}: Needs<'db' | 'clock' | 'settings' | 'log'> & {mailer: Mailer},
+  {db, clock, settings, mailer, log}: CodeNeeds,
   claim: Claim,
 ): Promise<void> {
   const now = clock.now();
@@ -79,7 +82,19 @@ export async function mailCode(
     .onConflictDoUpdate({target: signInCodes.profileId, set: pending});
 }
 
-/** Uses up one try, and refuses a wrong code. Call it outside a transaction, which a refusal would undo. */
+/** Does not wait for the mail, so that the reply is as quick for an address that has no profile. */
+export async function mailCodeIfLinked(services: CodeNeeds, claim: Claim): Promise<void> {
+  const {db, mailer, log} = services;
+  const isLinked = (await db.$count(profiles, eq(profiles.email, claim.email))) > 0;
+  async function send(mail: Mail): Promise<void> {
+    if (isLinked) {
+      mailer.send(mail).catch(err => log.error({err}, 'A sign-in code could not be mailed'));
+    }
+  }
+  await mailCode({...services, mailer: {send}}, claim);
+}
+
+/** Refuses a wrong code, which uses up one try. Call it outside a transaction, which a refusal would undo. */
 export async function checkCode(db: Db, claim: Claim, code: string, now: Date): Promise<void> {
   const [pending] = await db
     .update(signInCodes)
@@ -102,6 +117,8 @@ export async function checkCode(db: Db, claim: Claim, code: string, now: Date): 
       "That code isn't right. Use the one in the newest email.",
     );
   }
+  // The right code may have to be sent again, with the answer to a question.
+  await db.update(signInCodes).set({tries: sql`${signInCodes.tries} - 1`}).where(and(eq(signInCodes.profileId, claim.profileId), eq(signInCodes.proofHash, pending.proofHash)));
 }
 
 /** A code works once, also when two requests bring it together. */

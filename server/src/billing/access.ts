@@ -3,7 +3,7 @@ import {accessFrom, STORE_SOURCES, type Access} from '@bidfinder/core/billing/pr
 import {desc, eq, getTableColumns} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import type {Needs} from '../needs';
-import {isInForce} from './lifetime';
+import {endOf, isInForce} from './lifetime';
 import type {Stores} from './stores';
 import {entitlements, purchases, type PurchaseRow} from './tables';
 
@@ -28,14 +28,15 @@ export async function accessOf(db: Db, profileId: string, now: Date): Promise<Ac
 export function toEntitlement(row: PurchaseRow, now: Date): Entitlement {
   const {productId, source, willRenew, sandbox} = row;
   const inForce = isInForce(row, now);
+  const end = endOf(row);
   const ranOut = !inForce && (row.state === 'active' || row.state === 'grace');
   return {
     productId,
     source,
     state: ranOut ? 'expired' : row.state,
     inForce,
-    expiresAt: row.expiresAt?.toISOString() ?? null,
-    willRenew,
+    expiresAt: end?.toISOString() ?? null,
+    willRenew: willRenew && end === row.expiresAt,
     sandbox,
   };
 }

@@ -12,9 +12,26 @@ export const RETRY_MS = MINUTE_MS;
 /** How long a subscription that is set to renew outlasts its period until its store says what happened. */
 export const RENEWAL_LEEWAY_MS = 6 * HOUR_MS;
 
-export function isInForce(purchase: Standing, now: Date): boolean {
-  const {state, productId, expiresAt, willRenew} = purchase;
-  if (state !== 'active' && state !== 'grace') {
+/** Long enough for App Review, which buys in the sandbox against the production server. */
+const SANDBOX_LIFE_MS = 7 * DAY_MS;
+
+/** Counted from when a sandbox purchase is first seen, or is bought again after it has ended. */
+export function endOfTest(said: Standing & Pick<PurchaseRow, 'sandbox'>, stored?: PurchaseRow): Date | null {
+  if (!said.sandbox || said.source === 'local') {
+    return null;
+  }
+  const boughtAgain = said.state === 'active' && stored?.state === 'expired';
+  return (!boughtAgain && stored?.testEndsAt) || new Date(said.checkedAt.getTime() + SANDBOX_LIFE_MS);
+}
+
+/** The end that the user is told. */
+export function endOf({expiresAt, testEndsAt}: PurchaseRow): Date | null {
+  return testEndsAt && (!expiresAt || testEndsAt < expiresAt) ? testEndsAt : expiresAt;
+}
+
+export function isInForce(purchase: PurchaseRow, now: Date): boolean {
+  const {state, productId, expiresAt, willRenew, testEndsAt} = purchase;
+  if ((state !== 'active' && state !== 'grace') || (testEndsAt && testEndsAt <= now)) {
     return false;
   }
   if (!expiresAt) {

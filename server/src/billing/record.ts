@@ -4,7 +4,7 @@ import {profileGone} from '../http/errors';
 import type {Needs} from '../needs';
 import {addHolder, addNamedBuyer, moveHolders} from './holders';
 import {isUuid} from './ids';
-import {nextCheck, RETRY_MS} from './lifetime';
+import {endOfTest, nextCheck, RETRY_MS} from './lifetime';
 import {StoreUnavailable, type Purchase, type PurchasePointer} from './store';
 import {purchases, type PurchaseRow} from './tables';
 
@@ -34,8 +34,9 @@ async function saveState(tx: Db, purchase: Purchase, checkedAt: Date): Promise<P
   if (isFinal(stored!) || stored!.checkedAt > checkedAt) {
     return stored!;
   }
-  await tx.update(purchases).set(values).where(eq(purchases.id, stored!.id));
-  return {...stored!, ...values};
+  const changed = {...values, testEndsAt: endOfTest(said, stored)};
+  await tx.update(purchases).set(changed).where(eq(purchases.id, stored!.id));
+  return {...stored!, ...changed};
 }
 
 /**

@@ -1,22 +1,13 @@
 import {Claim, ClaimReply, Plan} from '@bidfinder/core/api/billing';
-import {HOUR_MS} from '@bidfinder/core/units/time';
 import type {Api} from '../http/api';
-import {limitByAddress} from '../limits/per-address';
 import {planOf, toEntitlement} from './access';
+import {limitChecks} from './check-limits';
 import type {BillingNeeds} from './needs';
 import {notificationRoutes} from './notification-routes';
 import {keepPurchasesCurrent} from './recheck';
 import {recordPurchase} from './record';
 import {ReceiptRefused, requireProduct, StoreUnavailable} from './store';
 import {testStoreRoutes} from './test-store-routes';
-
-// Each claim spends some of the operator's quota at the store.
-const CLAIMS = {
-  name: 'claims',
-  limit: 600,
-  windowMs: HOUR_MS,
-  message: 'Too many purchase checks from this network. Try again in an hour.',
-};
 
 export async function billingRoutes(api: Api, services: BillingNeeds): Promise<void> {
   const {clock, stores} = services;
@@ -56,7 +47,7 @@ export async function billingRoutes(api: Api, services: BillingNeeds): Promise<v
           ? new ReceiptRefused('This server does not take test store receipts.')
           : new StoreUnavailable(`${source} is not set up`);
       }
-      await limitByAddress(services, request, CLAIMS);
+      await limitChecks(services, request);
       const profileId = request.account.id;
       const row = await recordPurchase(services, () => store.verify(productId, receipt), profileId);
       return reply.code(row.state === 'pending' ? 202 : 200).send({

@@ -2,7 +2,7 @@ import type {Clock} from '../runtime/clock';
 import type {Settings} from '../runtime/settings';
 import {createLocalStore} from './local-store';
 import type {AppStore, PlayStore, Store} from './store';
-import {REAL_NETWORK} from './store-network';
+import {answeringInTime, REAL_NETWORK} from './store-network';
 import {readAppStoreSettings, readPlaySettings} from './store-settings';
 
 /** A store that is not set up is absent, and grants nothing. The real ones load their libraries when first asked for. */
@@ -26,9 +26,9 @@ export function createStores(
   const play = readPlaySettings(env);
   return {
     app_store:
-      apple && once(async () => (await import('./app-store')).createAppStore(apple, network)),
+      apple && once(async () => answeringInTime((await import('./app-store')).createAppStore(apple, network), network)),
     play_store:
-      play && once(async () => (await import('./play-store')).createPlayStore(play, network)),
+      play && once(async () => answeringInTime((await import('./play-store')).createPlayStore(play, network), network)),
     local: production ? undefined : async () => createLocalStore(clock),
   };
 }

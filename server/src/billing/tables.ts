@@ -17,6 +17,8 @@ export const purchases = pgTable(
     expiresAt: instant(),
     willRenew: boolean().notNull(),
     sandbox: boolean().notNull(),
+    /** When a real store's sandbox purchase stops counting. */
+    testEndsAt: instant(),
     /** Play gives a new token for a change of plan or a return after lapsing. */
     replacedBy: uuid(),
     /** When the store was asked, so that a slow older answer cannot overwrite a newer one. */

@@ -2,6 +2,7 @@ import type {FastifyRequest} from 'fastify';
 import type {Api} from '../http/api';
 import {HttpError} from '../http/errors';
 import type {Needs} from '../needs';
+import {countFirstUse} from './new-profiles';
 import type {Account} from './profiles';
 import {findCaller} from './sessions';
 
@@ -12,7 +13,7 @@ declare module 'fastify' {
   }
 }
 
-async function admit(services: Needs<'db' | 'settings'>, request: FastifyRequest): Promise<void> {
+async function admit(services: Needs<'db' | 'clock' | 'settings'>, request: FastifyRequest): Promise<void> {
   const account = await findCaller(services, request);
   if (!account) {
     throw new HttpError(401, 'unauthorized', 'This session has ended.');
@@ -21,10 +22,11 @@ async function admit(services: Needs<'db' | 'settings'>, request: FastifyRequest
     throw new HttpError(403, 'forbidden', 'This is for advisers only.');
   }
   request.account = account;
+  await countFirstUse(services, request);
 }
 
 /** Closes every route that does not say otherwise. */
-export function requireAccess(api: Api, services: Needs<'db' | 'settings'>): void {
+export function requireAccess(api: Api, services: Needs<'db' | 'clock' | 'settings'>): void {
   api.decorateRequest('account');
   api.addHook('onRequest', (request, _reply, done) => {
     if (request.routeOptions.config.access === 'public' || request.is404) {

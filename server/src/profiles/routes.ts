@@ -1,22 +1,15 @@
 import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
-import {HOUR_MS} from '@bidfinder/core/units/time';
+import {Type} from '@sinclair/typebox';
 import {eq} from 'drizzle-orm';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError, profileGone} from '../http/errors';
-import {limitByAddress} from '../limits/per-address';
 import type {Needs} from '../needs';
 import {requireZip} from '../places/require-zip';
 import {timeZoneOfZip} from '../places/zip-table';
+import {limitNewProfile} from './new-profiles';
 import {toAccount, toProfile, tradeColumns, type ProfileRow} from './profiles';
 import {startProfile} from './sessions';
 import {profiles} from './tables';
-
-const NEW_PROFILES = {
-  name: 'profiles',
-  limit: 60,
-  windowMs: HOUR_MS,
-  message: 'Too many new profiles from this network. Try again in an hour.',
-};
 
 type ProfileNeeds = Needs<'db' | 'clock' | 'settings'> & {
   isPremium(profileId: string): Promise<boolean>;
@@ -39,10 +32,11 @@ export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<v
 
   api.post(
     '/sessions',
-    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', response: {200: Session}}},
+    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', querystring: Type.Object({signInOnly: Type.Optional(Type.Boolean({description: 'It counts as a new profile only once it does more than sign in'}))}), response: {200: Session}}},
     async request => {
-      await limitByAddress(services, request, NEW_PROFILES);
-      const {row, token} = await startProfile(db, clock.now());
+      const {signInOnly = false} = request.query;
+      await limitNewProfile(services, request, signInOnly);
+      const {row, token} = await startProfile(db, clock.now(), signInOnly);
       return {token, profile: toProfile(toAccount(row, settings), false)};
     },
   );

@@ -1,5 +1,5 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
-import {eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, ne, sql} from 'drizzle-orm';
 import type {FastifyRequest} from 'fastify';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
@@ -27,14 +27,14 @@ const insertProfileWithSession = builtOnce(db => {
   return db
     .with(db.$with('session').as(session))
     .insert(profiles)
-    .values({id, createdAt})
+    .values({id, signInOnly: sql.placeholder('signInOnly'), createdAt})
     .returning();
 });
 
 /** A new anonymous profile, and its token. */
-export async function startProfile(db: Db, now: Date): Promise<{row: ProfileRow; token: string}> {
+export async function startProfile(db: Db, now: Date, signInOnly: boolean): Promise<{row: ProfileRow; token: string}> {
   const token = newToken();
-  const values = {id: randomUUID(), tokenHash: hashOf(token), now};
+  const values = {id: randomUUID(), tokenHash: hashOf(token), now, signInOnly};
   const [row] = await insertProfileWithSession(db).execute(values);
   return {row: row!, token};
 }
@@ -45,6 +45,10 @@ export function tokenOf(request: FastifyRequest): string {
 
 export async function closeSession(db: Db, token: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
+}
+
+export async function closeOtherSessions(db: Db, profileId: string, token: string): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.profileId, profileId), ne(sessions.tokenHash, hashOf(token))));
 }
 
 const profileOfToken = builtOnce(db =>

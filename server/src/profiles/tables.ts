@@ -41,6 +41,8 @@ export const profiles = pgTable('profiles', {
   /** Failed tries since then. */
   digestFailures: integer().notNull().default(0),
   samActiveOn: date(),
+  /** Started for signing in, and not yet counted against its network's new profiles. */
+  signInOnly: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 

@@ -3,6 +3,7 @@ import {
   allowanceMonth,
   canCancel,
   CANCEL_NOTICE_HOURS,
+  hasEnded,
   NAME_HINT,
 } from '@bidfinder/core/scheduling/scheduling';
 import {and, eq, type SQL} from 'drizzle-orm';
@@ -21,7 +22,7 @@ import {bookings, slots} from './tables';
 type Caller = {profileId: string; network: string};
 type Canceller = NonNullable<Booking['cancelledBy']>;
 
-/** One transaction. Asking again for a slot that the caller holds gives that booking, with `isNew` false. */
+/** One transaction. Asking again for a slot that the caller holds gives that booking in the new words, with `isNew` false. */
 export async function bookSlot(
   {db, clock, settings}: Needs<'db' | 'clock' | 'settings'>,
   {profileId, network}: Caller,
@@ -29,6 +30,7 @@ export async function bookSlot(
 ): Promise<{booking: Booking; isNew: boolean}> {
   const {slotId} = wanted;
   const contactName = wanted.contactName.trim();
+  const topic = wanted.topic?.trim() || null;
   if (!contactName) {
     throw new HttpError(400, 'invalid', NAME_HINT);
   }
@@ -41,7 +43,7 @@ export async function bookSlot(
       .where(and(eq(slots.id, slotId), isBookable(settings, now)))
       .returning();
     if (!slot) {
-      return {booking: await requireHeld(tx, profileId, slotId), isNew: false};
+      return {booking: await rewordHeld(tx, {profileId, slotId}, {contactName, topic}), isNew: false};
     }
     const month = allowanceMonth(now, timeZone);
     const free = !(await accessOf(tx, profileId, now)).unlimitedBookings;
@@ -52,7 +54,6 @@ export async function bookSlot(
     if (limited) {
       await requireRoomOnNetwork(tx, network);
     }
-    const topic = wanted.topic?.trim() || null;
     const [row] = await tx
       .insert(bookings)
       .values({
@@ -69,28 +70,28 @@ export async function bookSlot(
   });
 }
 
-async function requireHeld(tx: Db, profileId: string, slotId: string): Promise<Booking> {
+async function rewordHeld(
+  tx: Db,
+  {profileId, slotId}: {profileId: string; slotId: string},
+  words: Pick<Booking, 'contactName' | 'topic'>,
+): Promise<Booking> {
   const [held] = await tx
-    .select()
-    .from(bookings)
-    .innerJoin(slots, eq(slots.id, bookings.slotId))
-    .where(
-      and(
-        eq(bookings.slotId, slotId),
-        eq(bookings.profileId, profileId),
-        eq(bookings.status, 'booked'),
-      ),
-    );
+    .update(bookings)
+    .set({...words, topic: words.topic ?? undefined})
+    .where(and(eq(bookings.slotId, slotId), eq(bookings.profileId, profileId), eq(bookings.status, 'booked')))
+    .returning();
   if (!held) {
     throw new HttpError(409, 'slot_taken', 'That time was just taken');
   }
-  return toBooking(held.bookings, held.slots);
+  const [slot] = await tx.select().from(slots).where(eq(slots.id, slotId));
+  return toBooking(held, slot!);
 }
 
 export const cancellation = (by: Canceller): Partial<typeof bookings.$inferInsert> => ({
   status: 'cancelled',
   cancelledBy: by,
   network: null,
+  mailDue: by === 'adviser',
 });
 
 /** A contractor's cancellation reopens the slot, and an adviser's closes it. Cancelling twice changes nothing. */
@@ -115,6 +116,9 @@ export function cancelBooking(
     const {slot} = found;
     if (booking.status === 'cancelled') {
       return toBooking(booking, slot);
+    }
+    if (hasEnded(slot.startAt, clock.now())) {
+      throw new HttpError(409, 'too_late', 'That call has already ended.');
     }
     if (by === 'contractor' && !canCancel(slot.startAt, clock.now())) {
       throw new HttpError(

@@ -19,6 +19,7 @@ import type {Needs} from '../needs';
 import {forgetPastNetworks} from './allowance';
 import {findBookings, isInCareOf} from './booking-lists';
 import {bookSlot, cancelBooking} from './bookings';
+import {mailCancellations, type MailNeeds} from './cancellation-mail';
 import {findAdviserSlots, findOpenSlots, publishSlot, withdrawSlot} from './slots';
 import {bookings} from './tables';
 
@@ -84,7 +85,7 @@ function contractorRoutes(api: Api, services: Needs<'db' | 'clock' | 'settings'>
   );
 }
 
-function adviserRoutes(api: Api, services: Needs<'db' | 'clock' | 'settings'>): void {
+function adviserRoutes(api: Api, services: MailNeeds & Needs<'settings'>): void {
   const {db, clock, settings} = services;
 
   api.get(
@@ -149,20 +150,23 @@ function adviserRoutes(api: Api, services: Needs<'db' | 'clock' | 'settings'>): 
         response: {200: Booking},
       },
     },
-    ({account, params}) =>
-      cancelBooking(services, params.id, {
-        by: 'adviser',
-        allowed: isInCareOf(account.id, settings),
-      }),
+    async ({account, params}) => {
+      const allowed = isInCareOf(account.id, settings);
+      const booking = await cancelBooking(services, params.id, {by: 'adviser', allowed});
+      // The adviser does not wait on the mail server.
+      mailCancellations(services).catch(err => services.log.warn({err}, 'Cancellations are not mailed yet'));
+      return booking;
+    },
   );
 }
 
 export async function schedulingRoutes(
   api: Api,
-  services: Needs<'db' | 'clock' | 'settings'>,
+  services: MailNeeds & Needs<'settings'>,
 ): Promise<void> {
   contractorRoutes(api, services);
   adviserRoutes(api, services);
+  repeatWhileServing(api, 'mail cancellations', MINUTE_MS, () => mailCancellations(services));
   repeatWhileServing(api, 'forget networks', 10 * MINUTE_MS, () =>
     forgetPastNetworks(services.db, services.clock.now()),
   );

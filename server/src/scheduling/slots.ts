@@ -18,6 +18,7 @@ import {slots} from './tables';
 export type SlotRow = typeof slots.$inferSelect;
 
 const MOST_LISTED = 500;
+const MOST_YEARS_AHEAD = 5;
 
 const toSlot = (row: SlotRow): AdviserSlot => ({...row, startAt: row.startAt.toISOString()});
 
@@ -69,7 +70,7 @@ export function findAdviserSlots(db: Db, adviserId: string, now: Date): Promise<
 
 function readStart(text: string, now: Date): Date {
   const start = /^\d{4}-.+T.+(Z|[+-]\d\d:?\d\d)$/.test(text) && fromWallClock(text, 'UTC');
-  if (!start || !start.isValid() || start.year() > 9999) {
+  if (!start || !start.isValid()) {
     throw new HttpError(
       400,
       'invalid',
@@ -78,6 +79,9 @@ function readStart(text: string, now: Date): Date {
   }
   if (!start.isAfter(now)) {
     throw new HttpError(422, 'in_the_past', 'That time has already passed.');
+  }
+  if (start.diff(now, 'years') >= MOST_YEARS_AHEAD) {
+    throw new HttpError(400, 'invalid', `A slot can be up to ${MOST_YEARS_AHEAD} years ahead.`);
   }
   return start.toDate();
 }

@@ -42,6 +42,8 @@ export const bookings = pgTable(
     month: text().notNull(),
     /** A hash of the network address, kept only while a free booking holds a slot that is still to come. */
     network: text(),
+    /** An adviser has cancelled it, and the contractor is yet to be mailed. */
+    mailDue: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   table => [
@@ -50,6 +52,9 @@ export const bookings = pgTable(
     index()
       .on(table.network)
       .where(sql`network is not null`),
+    index()
+      .on(table.mailDue)
+      .where(sql`mail_due`),
     uniqueIndex('one_booking_per_slot')
       .on(table.slotId)
       .where(sql`status = 'booked'`),

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {NoContent, Uuid} from '@bidfinder/core/api/schema';
 import {Scorecards, NewScorecard, Scorecard} from '@bidfinder/core/api/scorecards';
 import {judge} from '@bidfinder/core/scorecard/scorecard';
+import {fromWallClock} from '@bidfinder/core/units/time';
 import {Type} from '@sinclair/typebox';
 import {and, desc, eq, type SQL} from 'drizzle-orm';
 import type {Db} from '../database/database';
@@ -34,8 +35,8 @@ async function findScorecards(db: Db, profileId: string, id?: string): Promise<S
 
 /** A phone whose clock runs fast must not pin its Scorecard above every later one. */
 function timeTaken(claimed: string | undefined, now: Date): Date {
-  const taken = new Date(claimed ?? now);
-  if (Number.isNaN(taken.getTime())) {
+  const taken = claimed === undefined ? now : fromWallClock(claimed, 'UTC').toDate();
+  if (Number.isNaN(taken.getTime()) || taken.getTime() < 0) {
     throw new HttpError(400, 'invalid', 'createdAt is not a real time.');
   }
   return taken < now ? taken : now;

@@ -3,6 +3,8 @@ import {after, afterEach, before, test} from 'node:test';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {RENEWAL_LEEWAY_MS} from '../../src/billing/lifetime';
 import {recheckDue} from '../../src/billing/recheck';
+import {createStores} from '../../src/billing/stores';
+import {readSettings} from '../../src/runtime/settings';
 import {encodePart, makeAppleChain} from './support/apple-chain';
 import {startFakeApple} from './support/fake-apple';
 import {holdNextAnswer, isPremium, planOf, startShop} from './support/shop';
@@ -207,4 +209,30 @@ test('with no notifications, the store is asked before premium is taken away', a
 
   server.clock.advance(30 * DAY_MS + RENEWAL_LEEWAY_MS);
   assert.deepEqual(await both(), [false, false]);
+});
+
+test('a sandbox purchase lasts seven days however often it is sent, and again when it is bought again', async () => {
+  const unlock = await subscriber({environment: 'Sandbox', productId: 'coach_unlock', expiresDate: undefined});
+  const {user, purchase, claim} = await subscriber({environment: 'Sandbox'});
+  const daysLeft = ({expiresAt}) => Math.round((Date.parse(expiresAt) - inDays(0)) / DAY_MS);
+  const sendAgain = async ({user: buyer, claim: sent}) => (await buyer.post('/entitlements', sent)).body.entitlement;
+  server.clock.advance(6 * DAY_MS);
+  assert.deepEqual([daysLeft(await sendAgain(unlock)), await isPremium(user)], [1, true]);
+  server.clock.advance(DAY_MS);
+  assert.equal((await sendAgain(unlock)).state, 'expired');
+  assert.equal((await sendAgain({user, claim})).inForce, false);
+
+  purchase.status = EXPIRED;
+  await sendAgain({user, claim});
+  purchase.status = 1;
+  assert.equal(daysLeft(await sendAgain({user, claim})), 7);
+});
+
+test('a check that outlasts the wait is answered as the store being unavailable', async () => {
+  const network = {origin: apple.url, checkRevocation: false, timeoutMs: 20};
+  const store = await createStores(readSettings({}, apple.env), server.clock, network).app_store();
+  const held = holdNextAnswer(apple);
+  const {productId, receipt} = apple.claim(sell({}));
+  await assert.rejects(store.verify(productId, receipt), {status: 503, reason: /too long/});
+  (await held)();
 });

@@ -40,3 +40,20 @@ test('bad input is refused and changes nothing', async () => {
   }
   assert.deepEqual(await stepsOf(pat), [[7, 'in_progress', notes]]);
 });
+
+test('an edit that began from an older version keeps both notes and the further status, also when sent twice', async () => {
+  const user = await server.newContractor();
+  const edit = async (base, notes) => (await user.put('/registration/1/notes', {base, notes})).body;
+  await edit('', 'Ask the bank\nFind the EIN');
+  await user.put('/registration/1', {base: 'not_started', status: 'done'});
+  assert.equal((await edit('Ask the bank\nFind the EIN', 'Ask the bank Monday\nFind the EIN')).clash, false);
+
+  for (const _try of [1, 2]) {
+    const {notes, clash} = await edit('Ask the bank\nFind the EIN', 'Ask the bank, then Jo');
+    assert.deepEqual([notes, clash], ['Ask the bank Monday\nAsk the bank, then Jo', true]);
+  }
+  const setStatus = async body => (await user.put('/registration/1', body)).body.status;
+  assert.equal(await setStatus({base: 'not_started', status: 'in_progress'}), 'done');
+  assert.equal(await setStatus({base: 'done', status: 'not_started'}), 'not_started');
+  assert.equal((await edit(undefined, 'With no base')).notes, 'With no base');
+});

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
+import {DAY_MS, formatInstant, MINUTE_MS} from '@bidfinder/core/units/time';
+import {mailCancellations} from '../../src/scheduling/cancellation-mail';
 import {findOpenSlots} from '../../src/scheduling/slots';
 import {noticeRow} from '../support/extract';
+import {eventually} from '../support/scratch';
 import {startServer} from '../support/server';
-import {ADVISER_EMAIL, signInAdviser} from '../support/sign-in';
+import {ADVISER_EMAIL, signIn, signInAdviser} from '../support/sign-in';
 
 const COLLEAGUE_EMAIL = 'colleague@example.com';
 const meetingUrl = 'https://meet.example.com/abc';
@@ -143,4 +145,37 @@ test('an adviser who loses the role has no slots on offer, and the others take o
     [booking.id],
   );
   assert.equal((await adviser.delete(`/adviser/bookings/${booking.id}`)).body.status, 'cancelled');
+});
+
+test('a call that has ended cannot be cancelled', async () => {
+  const {booking} = await bookAsNew(await adviser.publish(3));
+  server.clock.advance(211 * MINUTE_MS);
+  const {status, body} = await adviser.delete(`/adviser/bookings/${booking.id}`);
+  assert.deepEqual([status, body.code], [409, 'too_late']);
+});
+
+test("an adviser's cancellation is mailed once, in the contractor's time, and again after a failure", async t => {
+  const contractor = await signIn(server, 'pat@example.com', await server.newContractor());
+  const slot = await adviser.publish(30);
+  const booking = (await contractor.post('/bookings', {slotId: slot.id, contactName: 'Pat'})).body;
+  const send = t.mock.method(server.services.mailer, 'send', async () => {});
+  send.mock.mockImplementationOnce(() => Promise.reject(new Error('Mail is down')));
+
+  await adviser.delete(`/adviser/bookings/${booking.id}`);
+  await eventually(() => mailCancellations(server.services).then(() => send.mock.callCount() > 1));
+  await adviser.delete(`/adviser/bookings/${booking.id}`);
+  await mailCancellations(server.services);
+
+  assert.equal(send.mock.callCount(), 2);
+  const [{to, subject}] = send.mock.calls[1].arguments;
+  assert.equal(to, 'pat@example.com');
+  assert.ok(subject.includes(formatInstant(slot.startAt, 'America/Denver')), subject);
+});
+
+test('a booking that is sent again after a lost reply keeps the newer words', async () => {
+  const slot = await adviser.publish(30);
+  const {contractor, booking} = await bookAsNew(slot);
+  await contractor.post('/bookings', {slotId: slot.id, contactName: 'Pat Lee', topic: 'Bonds'});
+  const [stored] = (await contractor.get('/bookings')).body.bookings;
+  assert.deepEqual(stored, {...booking, contactName: 'Pat Lee', topic: 'Bonds'});
 });
