@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configureStore, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
 import {useSelector, type TypedUseSelectorHook} from 'react-redux';
 import {persistReducer, persistStore} from 'redux-persist';
+import {callsSlice} from './callsSlice';
 import {clockSlice} from './clockSlice';
 import {draftsSlice} from './draftsSlice';
 import {listSlice} from './listSlice';
 import {outboxSlice} from './outboxSlice';
-import {everythingForgotten, sessionSlice} from './sessionSlice';
+import {planSlice} from './planSlice';
+import {deviceReplaced, sessionSlice} from './sessionSlice';
 
 /** Raise it, and add a redux-persist migration with a test, when a stored shape changes. */
 const FORMAT_VERSION = 1;
@@ -21,8 +23,6 @@ function kept<State extends object>({
   name: string;
   reducer: Reducer<State>;
 }): Reducer<State> {
-  const forgetful = (state: State | undefined, action: UnknownAction): State =>
-    reducer(everythingForgotten.match(action) ? undefined : state, action);
   const soundFields = (stored: State, _before: State, first: State): State => ({
     ...first,
     ...Object.fromEntries(
@@ -31,6 +31,13 @@ function kept<State extends object>({
       ),
     ),
   });
+  const replaceable = (state: State | undefined, action: UnknownAction): State => {
+    if (!deviceReplaced.match(action)) {
+      return reducer(state, action);
+    }
+    const first = reducer(undefined, action);
+    return soundFields((action.payload[name] ?? {}) as State, first, first);
+  };
   // No timeout: after one, redux-persist would overwrite what a slow disk had not yet read.
   const options = {
     key: name,
@@ -39,7 +46,7 @@ function kept<State extends object>({
     timeout: 0,
     stateReconciler: soundFields,
   };
-  return persistReducer(options, forgetful) as unknown as Reducer<State>;
+  return persistReducer(options, replaceable) as unknown as Reducer<State>;
 }
 
 export const store = configureStore({
@@ -49,6 +56,8 @@ export const store = configureStore({
     drafts: kept(draftsSlice),
     outbox: kept(outboxSlice),
     list: kept(listSlice),
+    plan: kept(planSlice),
+    calls: kept(callsSlice),
   },
   middleware: defaults => defaults({serializableCheck: false}),
 });

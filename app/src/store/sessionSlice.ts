@@ -1,12 +1,20 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-/** Every slice goes back to its first state. */
-export const everythingForgotten = createAction('everythingForgotten');
+/** Each slice's state, by its name. */
+export type DeviceState = Record<string, object>;
+
+/** Every slice takes the state given for it, or else goes back to its first. */
+export const deviceReplaced = createAction<DeviceState>('deviceReplaced');
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: {token: ''},
+  // `setAside` is all that the device held when a guest signed in. Beside the token, one write swaps both.
+  initialState: {token: '', setAside: {} as DeviceState},
   reducers: {
-    tokenReceived: (_state, {payload}: PayloadAction<string>) => ({token: payload}),
+    tokenReceived(state, {payload}: PayloadAction<string>) {
+      state.token = payload;
+    },
   },
 });
+
+export const hasGuest = ({setAside}: {setAside: DeviceState}): boolean => 'session' in setAside;

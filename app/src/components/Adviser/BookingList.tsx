@@ -1,5 +1,6 @@
 import type {AdviserBooking} from '@bidfinder/core/api/scheduling';
 import {TRADE_LABELS} from '@bidfinder/core/profile/trades';
+import {hasEnded} from '@bidfinder/core/scheduling/scheduling';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -55,12 +56,12 @@ function BookingCard({booking}: {booking: AdviserBooking}): ReactElement {
           onPress={() => openExternal(meetingUrl)}
         />
       )}
-      {booking.status === 'booked' && (
+      {booking.status === 'booked' && !hasEnded(booking.startAt, now) && (
         <ConfirmedButton
           danger
           label="Cancel booking"
           title={`Cancel the call with ${contactName}?`}
-          message={`${when}. They see this on their Schedule tab and get their free call back. The slot is closed.`}
+          message={`${when}. They are told in the app, and by email if they have linked one, and get their free call back. The slot is closed.`}
           confirmLabel="Yes, cancel it"
           cancelLabel="Keep it"
           action={() => cancelAsAdviser(id)}

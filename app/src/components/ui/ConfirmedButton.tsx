@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState, type ComponentProps, type ReactElement} from 'react';
-import {messageOf} from '../../features/http/RequestError';
+import {useEffect, useRef, useState, type ComponentProps, type ReactElement} from 'react';
+import {messageOf, statusOf} from '../../features/http/RequestError';
+import {showFailure} from '../../utils/toasts';
 import {Button} from './Button';
 import {ConfirmDialog} from './ConfirmDialog';
 
@@ -18,6 +19,22 @@ type Props = Pick<
 export function ConfirmedButton({label, action, ifFailed = '', ...dialog}: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const run = useMutation({mutationFn: action, onSuccess: () => setAsking(false)});
+  const failure = run.error && `${messageOf(run.error)} ${ifFailed}`.trim();
+
+  // A refusal often means that the list was out of date, and the fresh one takes this button and its dialog away.
+  const unread = useRef<string | null>(null);
+  useEffect(() => {
+    unread.current = asking && statusOf(run.error) ? messageOf(run.error) : null;
+  }, [asking, run.error]);
+  useEffect(
+    () => () => {
+      if (unread.current) {
+        showFailure(unread.current);
+      }
+    },
+    [],
+  );
+
   return (
     <>
       <Button
@@ -32,7 +49,7 @@ export function ConfirmedButton({label, action, ifFailed = '', ...dialog}: Props
         {...dialog}
         visible={asking}
         busy={run.isPending}
-        error={run.error && `${messageOf(run.error)} ${ifFailed}`.trim()}
+        error={failure}
         onConfirm={run.mutate}
         onCancel={() => setAsking(run.isPending)}
       />

@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, useRef, type ComponentRef, type ReactElement, type ReactNode} from 'react';
+import {createContext, useContext, useRef, type ComponentRef, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -22,11 +22,15 @@ type Props = {
   children: ReactNode;
 };
 
+/** Stands under the header of every page. */
+export const PageNotice = createContext<ReactNode>(null);
+
 const ROOM_FOR_A_HINT = 48;
 
 /** Every screen's frame. It keeps content clear of the keyboard, the notch and the home bar. */
 export function Page({header, footer, fixed, children}: Props): ReactElement {
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const notice = useContext(PageNotice);
   const typingSideways = useTypingSideways();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
@@ -47,6 +51,7 @@ export function Page({header, footer, fixed, children}: Props): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {!typingSideways && header}
+      {!typingSideways && notice}
       <SafeAreaView
         edges={aboveTabs ? ['left', 'right'] : ['left', 'right', 'bottom']}
         style={styles.body}>

@@ -1,11 +1,11 @@
 import type {ReportedAnswers} from '@bidfinder/core/api/coach';
 import type {AdviserBookings, AdviserSlots, NewSlot} from '@bidfinder/core/api/scheduling';
-import {MINUTE_MS} from '@bidfinder/core/units/time';
+import {readMeetingUrl} from '@bidfinder/core/scheduling/scheduling';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {AxiosRequestConfig} from 'axios';
 import {queryClient} from '../cache/queryClient';
 import {request} from '../http/request';
-import {statusOf} from '../http/RequestError';
+import {codeOf, statusOf} from '../http/RequestError';
 import {PROFILE_KEY} from '../profile/profileApi';
 
 type Lists = AdviserBookings & AdviserSlots & ReportedAnswers;
@@ -25,7 +25,7 @@ export function useAdviserList<Name extends keyof Lists>(name: Name): UseQueryRe
   return useQuery({
     queryKey: ['adviser', name],
     queryFn: async () => (await adviserRequest<Lists>({url: `/adviser/${name}`}))[name],
-    refetchInterval: MINUTE_MS,
+    refetchOnMount: 'always',
   });
 }
 
@@ -36,8 +36,13 @@ function change(config: AxiosRequestConfig): Promise<unknown> {
   });
 }
 
+/** After a lost reply, the slot that a second try overlaps is the first try's own. */
 export const publishSlot = (data: NewSlot): Promise<unknown> =>
-  change({method: 'post', url: '/adviser/slots', data});
+  change({method: 'post', url: '/adviser/slots', data}).catch(async error => {
+    const {slots} = codeOf(error) === 'overlap' ? await adviserRequest<AdviserSlots>({url: '/adviser/slots'}) : {slots: []};
+    const meetingUrl = readMeetingUrl(data.meetingUrl);
+    return slots.find(slot => slot.startAt === data.startAt && slot.meetingUrl === meetingUrl) ?? Promise.reject(error);
+  });
 
 export const withdrawSlot = (id: string): Promise<unknown> =>
   change({method: 'delete', url: `/adviser/slots/${id}`});

@@ -1,9 +1,12 @@
 import type {Plan} from '@bidfinder/core/api/billing';
 import {isSubscription, PRODUCT_IDS, type ProductId} from '@bidfinder/core/billing/products';
 import type {StorePrice} from '../../../modules/store-billing/src/NativeStoreBilling';
+import {store} from '../../store/deviceStore';
+import {hasGuest} from '../../store/sessionSlice';
 import {reportHandledError} from '../crashReports/crashReports';
 import {RequestError} from '../http/RequestError';
 import {covers, sellsHere} from './offers';
+import {notePending, pendingPurchases} from './pendingPurchases';
 import {currentPlan} from './planApi';
 import {reconcile, type Verdict, type Verdicts} from './reconcile';
 import {promptly, storeFailureOf, type StoreFailure} from './storeCalls';
@@ -17,6 +20,7 @@ export type Outcome =
   | 'already_owned'
   | 'owned_but_inactive'
   | 'nothing_to_restore'
+  | 'already_active'
   | Exclude<Verdict, 'in_force'>
   | StoreFailure;
 
@@ -63,6 +67,9 @@ async function reasonNotToBuy(productId: ProductId): Promise<Outcome | undefined
   if (covers(plan, productId)) {
     return 'already_owned';
   }
+  if (pendingPurchases().length > 0) {
+    return 'pending';
+  }
   return sellsHere(plan) ? undefined : 'unavailable';
 }
 
@@ -75,6 +82,11 @@ async function openSheet(productId: ProductId, profileId: string): Promise<Outco
   if (receipt) {
     const verdict = (await reconcile(receipt)).get(receipt.id);
     return verdict === 'in_force' ? 'purchased' : (verdict ?? 'unconfirmed');
+  }
+  if (outcome === 'pending') {
+    await notePending(productId);
+    // Play lists the purchase while it waits.
+    await reconcile().catch(() => {});
   }
   return outcome === 'already_owned' ? 'owned_but_inactive' : outcome;
 }
@@ -99,15 +111,21 @@ async function purchase(productId: ProductId, profileId: string): Promise<Outcom
 async function restore(): Promise<Outcome> {
   // What the device already lists is worth sending even if the sync fails.
   const syncFailure = await storefront.syncWithStore().then(() => null, outcomeOfError);
+  const borrowed = hasGuest(store.getState().session) ? await promptly(storefront.getReceipts()) : [];
   const verdict = firstOf(
-    await reconcile(),
+    await reconcile(...borrowed),
     'unconfirmed',
     'unchecked',
     'in_force',
     'pending',
     'refused',
   );
-  return verdict === 'in_force' ? 'restored' : (verdict ?? syncFailure ?? 'nothing_to_restore');
+  const found = verdict === 'in_force' ? 'restored' : (verdict ?? syncFailure);
+  if (found) {
+    return found;
+  }
+  // It may have been bought on another device, or from the other store.
+  return (await currentPlan()).unlimitedQuestions ? 'already_active' : 'nothing_to_restore';
 }
 
 /** The App Store or Google Play on a phone, and the test store in a browser. */

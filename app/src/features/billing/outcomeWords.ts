@@ -8,6 +8,7 @@ export const OUTCOME_WORDS: Record<Outcome, [tone: Tone, message: string]> = {
     'green',
     'You already own this, so you were not charged again. It is ready to use.',
   ],
+  already_active: ['green', 'Your profile already has its purchase, and it is ready to use.'],
   cancelled: ['blue', 'Cancelled. You were not charged.'],
   nothing_to_restore: [
     'blue',

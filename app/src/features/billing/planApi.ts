@@ -17,6 +17,8 @@ export function usePlan(): UseQueryResult<Plan> {
   });
 }
 
+export const lastPlan = (): Plan | undefined => queryClient.getQueryData(PLAN_KEY);
+
 export function refreshPlan(): Promise<void> {
   return queryClient.invalidateQueries({queryKey: PLAN_KEY});
 }

@@ -1,9 +1,11 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import type {StoreReceipt} from '../../../modules/store-billing/src/NativeStoreBilling';
 import {store} from '../../store/deviceStore';
+import {hasGuest} from '../../store/sessionSlice';
 import {queryClient} from '../cache/queryClient';
 import {reportHandledError} from '../crashReports/crashReports';
 import {statusOf} from '../http/RequestError';
+import {dropLapsed, forgetPending, noteDeclined, notePending, pendingPurchases} from './pendingPurchases';
 import {claimPurchase} from './planApi';
 import {promptly} from './storeCalls';
 import {STORE_SOURCE, storefront} from './storefront';
@@ -37,24 +39,47 @@ async function judge({productId, proof, finished}: StoreReceipt): Promise<Verdic
   }
 }
 
+/** Whether this device's store account has paid for anything. */
+export async function holdsPurchase(): Promise<boolean> {
+  return (await promptly(storefront.getReceipts()).catch(() => [])).length > 0;
+}
+
 async function receiptsToSend(): Promise<Iterable<StoreReceipt>> {
   const listed = await promptly(storefront.getReceipts()).catch(error =>
     justBought.size > 0 ? [] : Promise.reject(error),
   );
-  return new Map([
-    ...justBought,
-    ...listed.map(receipt => [receipt.id, receipt] as const),
-  ]).values();
+  const pending = pendingPurchases();
+  // The store account on a borrowed phone is its owner's, so a guest gets only what they buy or restore.
+  const own = hasGuest(store.getState().session)
+    ? listed.filter(receipt => pending.some(({productId}) => productId === receipt.productId))
+    : listed;
+  // Play drops a declined purchase from its list, and then there is nothing to finish.
+  const awaited = pending.flatMap(({receipt}) => (receipt ? {...receipt, finished: true} : []));
+  return new Map([...awaited, ...justBought.values(), ...own].map(receipt => [receipt.id, receipt])).values();
+}
+
+async function followApproval(receipt: StoreReceipt, verdict: Verdict): Promise<void> {
+  const {id, productId} = receipt;
+  const awaited = pendingPurchases().find(pending => pending.productId === productId);
+  if (verdict === 'pending' && awaited?.receipt?.id !== id) {
+    await notePending(productId, receipt);
+  } else if (verdict === 'in_force' && awaited) {
+    await forgetPending(productId);
+  } else if ((verdict === 'ended' || verdict === 'refused') && awaited?.receipt?.id === id) {
+    await noteDeclined(productId);
+  }
 }
 
 async function sendReceipts(): Promise<Verdicts> {
   const verdicts: Verdicts = new Map();
+  const {token} = store.getState().session;
   for (const receipt of await receiptsToSend()) {
-    if (!store.getState().session.token) {
+    if (!token || token !== store.getState().session.token) {
       break;
     }
     const verdict = await judge(receipt);
     verdicts.set(receipt.id, verdict);
+    await followApproval(receipt, verdict);
     if (verdict !== 'unconfirmed') {
       justBought.delete(receipt.id);
     }
@@ -63,7 +88,11 @@ async function sendReceipts(): Promise<Verdicts> {
       await promptly(storefront.finish(receipt.id)).catch(() => reportHandledError('FinishFailed'));
     }
   }
-  queryClient.setQueryData(UNCONFIRMED_KEY, [...verdicts.values()].includes('unconfirmed'));
+  const unconfirmed = [...verdicts.values()].includes('unconfirmed');
+  if (!unconfirmed) {
+    await dropLapsed();
+  }
+  queryClient.setQueryData(UNCONFIRMED_KEY, unconfirmed);
   return verdicts;
 }
 
@@ -72,10 +101,8 @@ async function sendReceipts(): Promise<Verdicts> {
  * keeps offering an unfinished one, so it is the retry queue and nothing is kept on disk. One run goes at a
  * time, and calls made during it share the next. Rejects if the store cannot be read.
  */
-export function reconcile(fromSheet?: StoreReceipt): Promise<Verdicts> {
-  if (fromSheet) {
-    justBought.set(fromSheet.id, fromSheet);
-  }
+export function reconcile(...askedFor: StoreReceipt[]): Promise<Verdicts> {
+  askedFor.forEach(receipt => justBought.set(receipt.id, receipt));
   queued ??= running.then(() => {
     queued = null;
     return sendReceipts();

@@ -1,9 +1,13 @@
+import type {Plan} from '@bidfinder/core/api/billing';
 import type {ProductId} from '@bidfinder/core/billing/products';
+import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useDeviceState} from '../../store/deviceStore';
 import {useContractor} from '../profile/contractor';
 import {billingFor, type Outcome, type Product} from './billing';
+import {lastPlan, usePlan} from './planApi';
 import {useUnconfirmedPayment} from './reconcile';
-import {useAccessGain} from './useAccessGain';
 
 type Task = ProductId | 'restore';
 
@@ -12,6 +16,8 @@ export type Checkout = {
   start: (task: Task) => void;
   running: Task | null;
   outcome: Outcome | null;
+  /** False while an earlier payment is unsettled. */
+  mayBuy: boolean;
 };
 
 /** Never kept on the device: prices follow the store account's country. */
@@ -20,25 +26,35 @@ export function useProducts(enabled: boolean): UseQueryResult<Product[]> {
   return useQuery({queryKey: ['products'], queryFn: products, enabled});
 }
 
+/** What a plan gives. An outcome is old news once this has changed. */
+const accessOf = (plan: Plan | undefined): string => `${plan?.premium} ${plan?.unlimitedQuestions}`;
+
 export function useCheckout(onOutcome?: (outcome: Outcome) => void): Checkout {
   const billing = billingFor(useContractor().id);
   const unconfirmed = useUnconfirmedPayment();
-  const {
-    mutate,
-    reset,
-    isPending,
-    variables,
-    data = null,
-  } = useMutation({
-    mutationFn: (task: Task) => (task === 'restore' ? billing.restore() : billing.purchase(task)),
-    onSuccess: onOutcome,
+  const pending = useDeviceState(({plan}) => plan.pending.length > 0);
+  const access = accessOf(usePlan().data);
+  const focused = useIsFocused();
+  const {mutate, reset, isPending, variables, data} = useMutation({
+    async mutationFn(task: Task) {
+      const outcome = await (task === 'restore' ? billing.restore() : billing.purchase(task));
+      return {outcome, access: accessOf(lastPlan())};
+    },
+    onSuccess: ({outcome}) => onOutcome?.(outcome),
   });
-  useAccessGain(() => data === 'pending' && reset());
-  // Whether a payment is unconfirmed changes in the background, before a task as well as after it.
-  const settled = data === 'unconfirmed' ? null : data;
+  useEffect(() => {
+    if (data && !focused) {
+      reset();
+    }
+  }, [data, focused, reset]);
+
+  // These two change in the background, before a task as well as after it.
+  const waiting = unconfirmed ? 'unconfirmed' : pending ? 'pending' : null;
+  const isCurrent = data?.access === access && data.outcome !== 'unconfirmed' && data.outcome !== 'pending';
   return {
     start: task => isPending || mutate(task),
     running: isPending ? variables : null,
-    outcome: unconfirmed ? 'unconfirmed' : settled,
+    outcome: waiting ?? (isCurrent ? data.outcome : null),
+    mayBuy: waiting === null,
   };
 }

@@ -15,6 +15,10 @@ export function statusOf(error: unknown): number | null {
   return error instanceof RequestError ? error.status : null;
 }
 
+export function codeOf(error: unknown): string | null {
+  return error instanceof RequestError ? error.code : null;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof RequestError ? error.message : 'Something went wrong. Try again.';
 }

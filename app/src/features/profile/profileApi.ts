@@ -56,9 +56,9 @@ export async function changeProfile(change: ProfileChange): Promise<void> {
 let startingSession: Promise<void> | null = null;
 
 /** Starts an anonymous session unless there is one. A double tap starts only one. */
-export async function ensureSession(): Promise<void> {
+export async function ensureSession(params: {signInOnly?: true} = {}): Promise<void> {
   if (!store.getState().session.token) {
-    startingSession ??= request<Session>({method: 'post', url: '/sessions'})
+    startingSession ??= request<Session>({method: 'post', url: '/sessions', params})
       .then(adoptSession)
       .finally(() => (startingSession = null));
     await startingSession;

@@ -10,7 +10,9 @@ import {useMemo} from 'react';
 import {request} from '../http/request';
 import {defineCollection} from '../outbox/collection';
 
-export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string};
+export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string;
+ /** False while the status is only a stand-in for one that has not been fetched. */
+ known: boolean};
 
 type Registration = {
   steps: Step[];
@@ -38,10 +40,12 @@ export function useRegistration(): Registration {
       stepNo: index + 1,
       title,
       status: (records[`${index + 1}.status`] ?? 'not_started') as StepStatus,
+      known: loaded || `${index + 1}.status` in records,
       notes: records[`${index + 1}.notes`] ?? '',
     }));
-    return {steps, progress: progressOf(steps)};
-  }, [records]);
+    const progress = progressOf(steps);
+    return {steps, progress: loaded ? progress : {...progress, label: `?/${steps.length}`}};
+  }, [records, loaded]);
   return {...standing, loaded, query};
 }
 

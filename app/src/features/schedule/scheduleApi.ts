@@ -9,15 +9,19 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
 import {changeStored, keptOnDevice} from '../cache/storedQueries';
 import {request} from '../http/request';
+import {codeOf} from '../http/RequestError';
 
 const BOOKINGS_KEY = ['bookings'];
 const REFRESH_MS = 30_000;
+
+const fetchSlots = async (): Promise<OpenSlot[]> => (await request<OpenSlots>({url: '/slots'})).slots;
+const fetchBookings = async (): Promise<Booking[]> => (await request<Bookings>({url: '/bookings'})).bookings;
 
 /** `slots` is undefined unless the server has just given them, since an old list offers times that are gone. */
 export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryResult<OpenSlot[]>} {
   const query = useQuery({
     queryKey: ['slots'],
-    queryFn: async () => (await request<OpenSlots>({url: '/slots'})).slots,
+    queryFn: fetchSlots,
     refetchOnMount: 'always',
     refetchInterval: REFRESH_MS,
   });
@@ -30,9 +34,8 @@ export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryR
 export function useBookings(): UseQueryResult<Booking[]> {
   return useQuery({
     queryKey: BOOKINGS_KEY,
-    queryFn: async () => (await request<Bookings>({url: '/bookings'})).bookings,
+    queryFn: fetchBookings,
     persister: keptOnDevice,
-    refetchInterval: REFRESH_MS,
   });
 }
 
@@ -46,9 +49,20 @@ async function keep(booking: Booking): Promise<Booking> {
   return booking;
 }
 
-/** Safe to retry: the server answers a repeat with the booking that it already made. */
-export function bookSlot(data: NewBooking): Promise<Booking> {
-  return request<Booking>({method: 'post', url: '/bookings', data}).then(keep);
+/** Another adviser's slot at this time: the one that an earlier try has booked, or else an open one. */
+async function otherSlotAt(startAt: string): Promise<string | undefined> {
+  const held = (await fetchBookings()).find(call => call.startAt === startAt && call.status === 'booked');
+  return held?.slotId ?? (await fetchSlots()).find(slot => slot.startAt === startAt)?.id;
+}
+
+/** A contractor picks a time, not an adviser. Safe to retry: the server answers a repeat with the booking that it already made. */
+export async function bookTime({startAt, ...wanted}: NewBooking & {startAt: string}): Promise<Booking> {
+  const book = (slotId: string) =>
+    request<Booking>({method: 'post', url: '/bookings', data: {...wanted, slotId}}).then(keep);
+  return book(wanted.slotId).catch(async error => {
+    const other = codeOf(error) === 'slot_taken' && (await otherSlotAt(startAt));
+    return other ? book(other) : Promise.reject(error);
+  });
 }
 
 export function cancelBooking(id: string): Promise<Booking> {

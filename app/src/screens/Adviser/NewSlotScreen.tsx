@@ -83,10 +83,9 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
         {...fieldOf(form, 'meetingUrl')}
       />
       <Card>
-        {/* The picker's wheels take only a drag, so these serve a keyboard or a screen reader. */}
         <View style={styles.start}>
           <IconButton
-            icon={Minus}
+            repeats icon={Minus}
             label={`${SLOT_MINUTES} minutes earlier`}
             onPress={() => moveTo(startAt - SLOT_MS)}
           />
@@ -94,13 +93,13 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
             {callTime(startAt, zone)}
           </Announcement>
           <IconButton
-            icon={Plus}
+            repeats icon={Plus}
             label={`${SLOT_MINUTES} minutes later`}
             onPress={() => moveTo(startAt + SLOT_MS)}
           />
         </View>
         <Suspense fallback={<ActivityIndicator aria-label="Loading" color={palette.accent} />}>
-          <StartPicker startAt={startAt} onChange={moveTo} />
+          <StartPicker startAt={startAt} zone={zone} onChange={moveTo} />
         </Suspense>
       </Card>
     </Page>

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {Notices} from '../../components/Contractor/Notices';
 import {useKeptBids} from '../../features/bidDetail/useKeptBids';
 import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
 import {fetchUnloaded} from '../../features/outbox/collection';
@@ -33,7 +34,8 @@ export function ContractorNavigator(): ReactElement {
   useStoreReconciliation();
   useKeptBids();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenLayout}>
+    <Notices>
+<Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenLayout}>
       <Stack.Screen name="Tabs" component={ContractorTabs} />
       <Stack.Screen name="Bid" component={BidScreen} />
       <Stack.Screen name="Scorecard" component={ScorecardScreen} />
@@ -50,5 +52,6 @@ export function ContractorNavigator(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>
+</Notices>
   );
 }

@@ -8,6 +8,7 @@ import {useCrashReportUser} from '../../features/crashReports/useCrashReportUser
 import {ContractorContext, isSetUp} from '../../features/profile/contractor';
 import {useProfile} from '../../features/profile/profileApi';
 import {useDeviceState} from '../../store/deviceStore';
+import {hasGuest} from '../../store/sessionSlice';
 import {AdviserNavigator} from './AdviserNavigator';
 import {ContractorNavigator} from './ContractorNavigator';
 import {rootNavigation} from './rootNavigation';
@@ -15,8 +16,7 @@ import {SetupNavigator} from './SetupNavigator';
 
 const BROWSER_TITLE = {formatter: () => 'Federal Bid Finder'};
 
-/** Picks the first-run screens, the contractor's or the adviser's. */
-export function RoleSwitch(): ReactElement {
+function Screens(): ReactElement {
   const signedIn = useDeviceState(({session}) => session.token !== '');
   const {profile, query} = useProfile();
   useFreshScreens();
@@ -54,4 +54,9 @@ export function RoleSwitch(): ReactElement {
       {screens()}
     </NavigationContainer>
   );
+}
+
+/** Picks the first-run screens, the contractor's or the adviser's. They start afresh when a guest comes or goes. */
+export function RoleSwitch(): ReactElement {
+  return <Screens key={String(useDeviceState(({session}) => hasGuest(session)))} />;
 }

@@ -7,8 +7,8 @@ import {showSuccess} from '../../utils/toasts';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   // Any other profile takes the app to its own screens.
-  function finishSetUp(profile: Profile): void {
-    if (profile.role === 'contractor' && !isSetUp(profile)) {
+  function finishSetUp(profile: Profile, asGuest: boolean): void {
+    if (!asGuest && profile.role === 'contractor' && !isSetUp(profile)) {
       showSuccess('Signed in. Nothing is saved under this email yet, so pick your trade and ZIP.');
       navigation.goBack();
     }

@@ -5,14 +5,15 @@ import type {Step} from '../../../features/registration/registrationApi';
 import {useStepNotes} from '../../../features/registration/useStepNotes';
 import {TextField} from '../../ui/TextField';
 
-type Props = {step: Step};
+type Props = {step: Step; loaded: boolean};
 
-export function NotesField({step}: Props): ReactElement {
+export function NotesField({step, loaded}: Props): ReactElement {
   const [notes, setNotes] = useStepNotes(step);
   return (
     <TextField
       label="Your notes"
       multiline
+      placeholder={loaded ? undefined : 'Earlier notes have not loaded. These are added to them.'}
       value={notes}
       onChangeText={setNotes}
       // No maxLength: it would silently cut a pasted note, or two devices' joined ones.

@@ -18,7 +18,7 @@ export function StepsDoneBar({progress: {done, label}}: Props): ReactElement {
       aria-valuemin={0}
       aria-valuemax={STEP_COUNT}
       aria-valuenow={done}
-      aria-valuetext={`${done} of ${STEP_COUNT}`}
+      aria-valuetext={label.replace('/', ' of ')}
       style={styles.row}>
       <View style={styles.track}>
         <Svg width="100%" height={HEIGHT}>

@@ -8,7 +8,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {callTime, SAMPLE_WARNING} from '../../../features/schedule/callWords';
-import {useOpenSlots} from '../../../features/schedule/scheduleApi';
+import {useBookings, useOpenSlots} from '../../../features/schedule/scheduleApi';
 import {useNow} from '../../../hooks/useNow';
 import {useOnline} from '../../../hooks/useOnline';
 import {Banner} from '../../ui/Banner';
@@ -26,7 +26,8 @@ const onePerTime = (slots: OpenSlot[]): OpenSlot[] =>
 export function OpenTimes(): ReactElement {
   const navigation = useNavigation();
   const {now, zone} = useNow();
-  const {slots, query} = useOpenSlots();
+  const {slots: open, query} = useOpenSlots();
+  const calls = useBookings().data ?? [];
   if (!useOnline()) {
     return (
       <EmptyState
@@ -36,9 +37,12 @@ export function OpenTimes(): ReactElement {
       />
     );
   }
-  if (!slots) {
+  if (!open) {
     return <Waiting query={query} />;
   }
+  const slots = onePerTime(open).filter(
+    ({startAt}) => !calls.some(call => call.startAt === startAt && call.status === 'booked'),
+  );
   const noneThisWeek = slots.every(({startAt}) => Date.parse(startAt) > now + 7 * DAY_MS);
 
   return (
@@ -65,7 +69,7 @@ export function OpenTimes(): ReactElement {
           )}
         </EmptyState>
       )}
-      {groupByDay(onePerTime(slots), zone).map(({day, slots: ofDay}) => (
+      {groupByDay(slots, zone).map(({day, slots: ofDay}) => (
         <Card
           key={day}
           title={dayInWords(day, 'dddd, MMM D')}

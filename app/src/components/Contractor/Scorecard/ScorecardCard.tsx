@@ -4,6 +4,7 @@ import {FACTOR_LABELS, FACTORS} from '@bidfinder/core/scorecard/scorecard';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useScorecardsOf} from '../../../features/scorecards/scorecardsApi';
+import {useScorecardDraft} from '../../../features/scorecards/useScorecardDraft';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
@@ -22,10 +23,22 @@ export function ScorecardCard({situation}: Props): ReactElement | null {
   const {bid} = situation;
   const {start} = useBidMoves(bid.noticeId);
   const [latest] = useScorecardsOf(bid.jobId);
+  const [{step}] = useScorecardDraft(bid);
   if (isSettled(bid)) {
     return latest ? (
       <TextLink label="Your earlier Scorecards" onPress={() => start('ScorecardHistory')} />
     ) : null;
+  }
+  if (step > 0) {
+    const finished = step === FACTORS.length;
+    return (
+      <Card title="Scorecard" aside={latest && <ScorePill result={latest.result} />}>
+        <Txt kind="small" ink="muted">
+          {finished ? 'Your answers are not saved yet.' : `You have answered ${step} of ${FACTORS.length} questions.`}
+        </Txt>
+        <Button label={finished ? 'Review and save' : 'Continue scoring'} look="outline" onPress={() => start('Scorecard')} />
+      </Card>
+    );
   }
   if (!latest) {
     return (

@@ -1,8 +1,9 @@
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {FACTORS, type Answers} from '@bidfinder/core/scorecard/scorecard';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {saveScorecard, useScorecardsOf} from '../../../features/scorecards/scorecardsApi';
+import {useScorecardDraft} from '../../../features/scorecards/useScorecardDraft';
 import {useBidMoves} from '../Bid/bidMoves';
 import {TaskPage} from '../Bid/TaskPage';
 import {ButtonPair} from './ButtonPair';
@@ -17,14 +18,15 @@ export function ScorecardFlow({situation}: Props): ReactElement {
   const navigation = useNavigation();
   const {finish, beside} = useBidMoves(situation.bid.noticeId);
   const [latest] = useScorecardsOf(situation.bid.jobId);
-  const [step, setStep] = useState(0);
-  const [given, setGiven] = useState<Partial<Answers>>({});
-  const saved = useRef(false);
+  const [draft, setDraft] = useScorecardDraft(situation.bid);
+  // Keeps the result in sight while the screen leaves.
+  const [saved, setSaved] = useState<typeof draft | null>(null);
+  const {step, given, noticeId} = saved ?? draft;
 
-  const back = (): void => (step > 0 ? setStep(step - 1) : finish());
+  const back = (): void => (step > 0 ? setDraft({...draft, step: step - 1}) : finish());
   // On a screen of its own, Android's button and the iOS swipe go back one question too.
   usePreventRemove(step > 0 && !beside, ({data}) =>
-    saved.current ? navigation.dispatch(data.action) : back(),
+    saved ? navigation.dispatch(data.action) : back(),
   );
 
   const factor = FACTORS[step];
@@ -36,23 +38,17 @@ export function ScorecardFlow({situation}: Props): ReactElement {
         situation={situation}
         earlier={given[factor]}
         onBack={back}
-        onConfirm={answer => {
-          setGiven({...given, [factor]: answer});
-          setStep(step + 1);
-        }}
+        onConfirm={answer => setDraft({noticeId, given: {...given, [factor]: answer}, step: step + 1})}
       />
     );
   }
 
   const answers = given as Answers;
-  function retake(): void {
-    setGiven({});
-    setStep(0);
-  }
   async function save(): Promise<void> {
-    if (!saved.current) {
-      saved.current = true;
-      await saveScorecard(situation.bid, answers, latest);
+    if (!saved) {
+      setSaved(draft);
+      await saveScorecard({jobId: situation.bid.jobId, noticeId}, answers, latest);
+      setDraft(null);
       finish();
     }
   }
@@ -63,7 +59,7 @@ export function ScorecardFlow({situation}: Props): ReactElement {
       onBack={back}
       footer={
         <ButtonPair
-          first={{label: 'Retake', look: 'outline', onPress: retake}}
+          first={{label: 'Retake', look: 'outline', onPress: () => setDraft(null)}}
           second={{label: 'Save', onPress: save}}
         />
       }>

@@ -56,7 +56,7 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
   const payment = (
     <>
       <OutcomeBanner outcome={checkout.outcome} />
-      {chosen && checkout.outcome !== 'unconfirmed' && (
+      {chosen && checkout.mayBuy && (
         <>
           <Button
             label={buyLabel(chosen)}

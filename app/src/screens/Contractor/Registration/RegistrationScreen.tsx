@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
-import {STATUS_LOOKS} from '../../../components/Contractor/Registration/statusLooks';
+import {lookOf} from '../../../components/Contractor/Registration/statusLooks';
 import {StepsDoneBar} from '../../../components/Contractor/Registration/StepsDoneBar';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Button';
@@ -18,7 +18,7 @@ import {openExternal} from '../../../utils/openExternal';
 
 export function RegistrationScreen(): ReactElement {
   const navigation = useNavigation();
-  const {steps, progress, query} = useRegistration();
+  const {steps, progress, loaded, query} = useRegistration();
   const {nextStepNo} = progress;
   const open = (stepNo: number) => navigation.navigate('RegistrationStep', {stepNo});
 
@@ -42,7 +42,7 @@ export function RegistrationScreen(): ReactElement {
       {query.isError && (
         <Banner
           icon={CloudOff}
-          message="Offline. This is the progress kept on this device, and your changes are sent later."
+          message={loaded ? 'Offline. This is the progress kept on this device, and your changes are sent later.' : 'Your progress has not loaded on this device yet. What you enter now is added to it later.'}
           action={{label: 'Retry', onPress: query.refetch}}
         />
       )}
@@ -60,8 +60,9 @@ export function RegistrationScreen(): ReactElement {
         </Card>
       )}
       <Card>
-        {steps.map(({stepNo, title, status}) => {
-          const {label, ...look} = STATUS_LOOKS[status];
+        {steps.map(step => {
+ const {stepNo, title} = step;
+          const {label, ...look} = lookOf(step);
           return (
             <ListRow
               key={stepNo}

@@ -8,7 +8,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NotesField} from '../../../components/Contractor/Registration/NotesField';
-import {STATUS_LOOKS} from '../../../components/Contractor/Registration/statusLooks';
+import {lookOf} from '../../../components/Contractor/Registration/statusLooks';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Button';
 import {Card} from '../../../components/ui/Card';
@@ -33,9 +33,10 @@ export function RegistrationStepScreen({
   route,
 }: ScreenProps<'RegistrationStep'>): ReactElement {
   const {stepNo} = route.params;
-  const step = useRegistration().steps[stepNo - 1]!;
+  const {steps, loaded} = useRegistration();
+  const step = steps[stepNo - 1]!;
   const {first, ...tips} = STEP_TIPS[stepNo - 1]!;
-  const {label, tone} = STATUS_LOOKS[step.status];
+  const {label, tone} = lookOf(step);
 
   function markDone(): void {
     void saveStatus(step, 'done');
@@ -95,7 +96,7 @@ export function RegistrationStepScreen({
         icon={ExternalLink}
         onPress={() => openExternal('https://sam.gov')}
       />
-      <NotesField step={step} />
+      <NotesField step={step} loaded={loaded} />
     </Page>
   );
 }

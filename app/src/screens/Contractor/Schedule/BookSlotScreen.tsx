@@ -23,7 +23,7 @@ import {TopBar} from '../../../components/ui/TopBar';
 import {Txt} from '../../../components/ui/Txt';
 import {messageOf, statusOf} from '../../../features/http/RequestError';
 import {callTime} from '../../../features/schedule/callWords';
-import {bookSlot} from '../../../features/schedule/scheduleApi';
+import {bookTime} from '../../../features/schedule/scheduleApi';
 import {useDraft} from '../../../hooks/useDraft';
 import {useNow} from '../../../hooks/useNow';
 import type {ScreenProps} from '../../../types/routes';
@@ -40,7 +40,7 @@ export function BookSlotScreen({navigation, route}: ScreenProps<'BookSlot'>): Re
   const {now, zone} = useNow();
   const [contactName, keepName] = useDraft('booking.name');
   const [topic, keepTopic] = useDraft('booking.topic');
-  const booking = useMutation({mutationFn: bookSlot, onSuccess: () => keepTopic('')});
+  const booking = useMutation({mutationFn: bookTime, onSuccess: () => keepTopic('')});
 
   function onError(error: Error): void {
     if (statusOf(error) === 402) {
@@ -55,7 +55,7 @@ export function BookSlotScreen({navigation, route}: ScreenProps<'BookSlot'>): Re
     validationSchema: RULES,
     onSubmit: values =>
       booking.mutate(
-        {slotId, ...values},
+        {slotId, startAt, ...values},
         {onError, onSuccess: ({id}) => navigation.replace('Booking', {bookingId: id})},
       ),
   });

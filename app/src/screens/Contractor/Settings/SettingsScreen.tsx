@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
       </Card>
       <PlanCard />
       <ConsentSetting />
-      {email !== null && <AccountCard email={email} />}
+      {email !== null && <AccountCard email={email} onChangeEmail={() => navigation.navigate('LinkEmail')} />}
       <Card>
         {email === null && (
           <ListRow
