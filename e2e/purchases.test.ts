@@ -94,6 +94,17 @@ describe('purchases', needsChromium(), () => {
     await switchOutage(page);
     await tap(page, 'Try again');
     await choose(page, 'Pending');
+    await tap(page, SUBSCRIBE);
+    await sees(page, 'Waiting for payment approval');
+    await page.reload();
+    await openTab(page, 'Settings');
+    await tap(page, 'Get Premium');
+    await page.getByRole('radio', {name: 'Premium yearly'}).waitFor();
+    await sees(page, 'Waiting for payment approval');
+    assert.equal(await button(page, /^(Subscribe|Buy) for/).count(), 0);
+    await tap(page, 'Decline Premium monthly');
+    await sees(page, 'Your purchase was not approved');
+    await seesNo(page, 'Waiting for payment approval');
     await choose(page, 'Premium yearly');
     await tap(page, 'Subscribe for $119.99 a year');
     await sees(page, 'Waiting for payment approval');
@@ -145,11 +156,15 @@ describe('purchases', needsChromium(), () => {
 
   test("a kill between paying and the server's reply is made good at the next launch", async () => {
     const {page, contractor} = await openPaywall(server);
-    await onClaim(page, () => {});
-    await Promise.all([
-      page.waitForRequest(request => request.method() === 'POST'),
-      tap(page, SUBSCRIBE),
-    ]);
+    // Held inside the page: a request that Playwright holds is let go when the page closes.
+    await page.evaluate(() => {
+      const {send} = XMLHttpRequest.prototype;
+      XMLHttpRequest.prototype.send = function (body) {
+        return String(body).includes('"receipt"') ? (window.claimHeld = true) : send.call(this, body);
+      };
+    });
+    await tap(page, SUBSCRIBE);
+    await page.waitForFunction(() => window.claimHeld);
     assert.equal(await isFinished(page), false);
     await page.close();
     assert.equal(await isPremium(contractor), false);

@@ -4,6 +4,7 @@ import {noticeRow} from '../server/test/support/extract';
 import {eventually} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
 import {
+  button,
   checkScreen,
   closeBrowser,
   cutOff,
@@ -32,9 +33,10 @@ describe('the registration guide', needsChromium(), () => {
     const {page, contractor} = await openAsContractor(server);
     await openTab(page, 'Registration');
     await tap(page, 'Continue');
-    await tap(page, 'Mark done');
+    // The second tap of each would land on Continue, and on Reset.
+    await button(page, 'Mark done').dblclick({delay: 50});
     await tap(page, 'Continue');
-    await tap(page, 'Start');
+    await button(page, 'Start').dblclick({delay: 50});
     await sees(page, 'Do this first: create your Login.gov account');
     await checkScreen(page, 'registration-step');
     await tap(page, 'Go to step 3');

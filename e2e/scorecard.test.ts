@@ -166,4 +166,31 @@ describe('the Scorecard', needsChromium(), () => {
     await eventually(async () => (await resultsOf(contractor)) === '');
     await page.close();
   });
+
+  test('a double tap confirms one answer, and answers outlast a force-quit and Back on a tablet', async () => {
+    const {page, contractor} = await openBid(server, TITLE, {size: 'tablet'});
+    await tap(page, 'Score this bid');
+    await answer(page, 'Yes', 'Yes', 'Yes');
+    // Each earlier answer is chosen already, so a stray second tap would confirm it.
+    for (const count of ['3 of 4', '2 of 4']) {
+      await tap(page, 'Back a step');
+      await sees(page, count);
+    }
+    await button(page, 'Confirm').dblclick({delay: 30});
+    await sees(page, '3 of 4');
+    await page.reload();
+    await shown(page, TITLE).click();
+    await sees(page, 'You have answered 2 of 4 questions');
+    await tap(page, 'Continue scoring');
+    await answer(page, 'Yes', 'No');
+    await tap(page, 'Back');
+    await shown(page, TITLE).click();
+    await checkScreen(page, 'scorecard-unsaved');
+    await tap(page, 'Review and save');
+    await button(page, 'Save').last().dblclick({delay: 30});
+    await sees(page, 'Scored: No-go');
+    await button(page, 'History').waitFor();
+    await eventually(async () => (await resultsOf(contractor)) === 'no_go');
+    await page.close();
+  });
 });

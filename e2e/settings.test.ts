@@ -97,12 +97,14 @@ describe('settings', needsChromium(), () => {
     await page.reload();
     await openTab(page, 'Settings');
     await tap(page, /^Link an email/);
+    await confirm(page, code);
+    await sees(page, 'Bring in what is on this device?');
     await page.route('**/sessions/link', route => route.fetch().then(() => route.abort()), {
       times: 1,
     });
-    await confirm(page, code);
+    await tap(page, 'Yes, bring it in');
     await sees(page, "Can't reach the server");
-    await tap(page, 'Confirm');
+    await tap(page, 'Yes, bring it in');
     await sees(page, 'Signed in as');
     await openTab(page, 'Registration');
     await sees(page, '2/7');

@@ -46,7 +46,7 @@ export const ProfileChange = Type.Partial(
   Type.Object({
     trade: OneOf(TRADES),
     trades: Type.Array(OneOf(TRADES), {minItems: 1, maxItems: MAX_TRADES, uniqueItems: true}),
-    certifications: Nullable(Type.Array(OneOf(CERTIFICATIONS), {uniqueItems: true})),
+    certifications: Nullable(Type.Array(OneOf(CERTIFICATIONS), {uniqueItems: true, maxItems: CERTIFICATIONS.length})),
     zip: ZipText,
     crewSize: Nullable(Type.Integer({minimum: 0, maximum: MAX_CREW_SIZE})),
     bondingCapacityUsd: Nullable(Type.Integer({minimum: 0, maximum: MAX_USD})),
@@ -55,6 +55,7 @@ export const ProfileChange = Type.Partial(
     samActiveOn: Nullable(
       Type.String({
         pattern: '^20[0-9]{2}-[0-9]{2}-[0-9]{2}$',
+        format: 'date',
         description: 'YYYY-MM-DD: when the SAM registration became active or was last renewed',
       }),
     ),

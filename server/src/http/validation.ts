@@ -1,7 +1,11 @@
+import {fromWallClock} from '@bidfinder/core/units/time';
 import {Ajv} from 'ajv';
 import type {FastifySchemaCompiler, FastifySchemaValidationError} from 'fastify';
 
-const options = {removeAdditional: 'all', useDefaults: true, allowUnionTypes: true} as const;
+/** A day that the calendar has: `Date` would read 31 February as a day in March. */
+const date = (text: string): boolean => /^\d{4}-\d\d-\d\d$/.test(text) && fromWallClock(text, 'UTC').isValid();
+
+const options = {formats: {date}, removeAdditional: 'all', useDefaults: true, allowUnionTypes: true} as const;
 const exact = new Ajv(options);
 const fromText = new Ajv({...options, coerceTypes: true});
 

@@ -3,10 +3,7 @@ import type {ReactElement} from 'react';
 import {Notices} from '../../components/Contractor/Notices';
 import {useKeptBids} from '../../features/bidDetail/useKeptBids';
 import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
-import {fetchUnloaded} from '../../features/outbox/collection';
-import {sendOutbox} from '../../features/outbox/sendOutbox';
-import {saveAllDrafts} from '../../features/registration/noteDrafts';
-import {useWhenBack} from '../../hooks/useWhenBack';
+import {useSyncing} from '../../features/session/useSyncing';
 import type {ContractorRoutes} from '../../types/routes';
 import {BidScreen} from '../Contractor/Bid/BidScreen';
 import {ChecklistScreen} from '../Contractor/Bid/ChecklistScreen';
@@ -28,9 +25,7 @@ import {screenLayout} from './screenLayout';
 const Stack = createNativeStackNavigator<ContractorRoutes>();
 
 export function ContractorNavigator(): ReactElement {
-  useWhenBack(saveAllDrafts);
-  useWhenBack(sendOutbox);
-  useWhenBack(fetchUnloaded);
+  useSyncing();
   useStoreReconciliation();
   useKeptBids();
   return (

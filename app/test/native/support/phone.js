@@ -1,11 +1,11 @@
-// Runs the app's purchase code in Node as a phone would resolve it, so that it can meet the real server.
+// Runs parts of the app in Node as a phone would resolve them, so that they can meet the real server.
 const {EventEmitter} = require('node:events');
 const {join} = require('node:path');
 const {compileFunction} = require('node:vm');
 const axios = require('axios');
 const {buildSync} = require('esbuild');
 
-const ENTRY = `
+const PURCHASES = `
   import {QueryClientProvider} from '@tanstack/react-query';
   import {create} from 'react-test-renderer';
   import {useStoreReconciliation} from './features/billing/useStoreReconciliation';
@@ -19,31 +19,50 @@ const ENTRY = `
   export const mount = () =>
     create(<QueryClientProvider client={queryClient}><SignedIn /></QueryClientProvider>);
 `;
-const [{text}] = buildSync({
-  stdin: {contents: ENTRY, loader: 'jsx', resolveDir: join(__dirname, '../../../src')},
-  bundle: true,
-  write: false,
-  platform: 'node',
-  jsx: 'automatic',
-  define: {'process.env.NODE_ENV': '"production"'},
-  external: ['*react-native', 'react-native-*', '@react-native*', 'axios'],
-}).outputFiles;
 const GLOBALS = ['process', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'];
-const evaluate = compileFunction(text, ['module', 'require', ...GLOBALS]);
 
-const emptyDisk = {
-  getItem: async () => null,
-  getMany: async () => ({}),
-  setItem: async () => {},
-  setMany: async () => {},
-  clear: async () => {},
-};
+function compile(entry) {
+  const [{text}] = buildSync({
+    stdin: {contents: entry, loader: 'jsx', resolveDir: join(__dirname, '../../../src')},
+    bundle: true,
+    write: false,
+    platform: 'node',
+    jsx: 'automatic',
+    define: {'process.env.NODE_ENV': '"production"'},
+    external: ['*react-native', 'react-native-*', '@react-native*', 'axios'],
+  }).outputFiles;
+  return compileFunction(text, ['module', 'require', ...GLOBALS]);
+}
 
-/** A wait of seconds ends only when a test calls `waitOut` with its length. */
+/** A phone's storage. Each `open` is a new process, and what an earlier one still writes is lost. */
+function newDisk(stored = {}) {
+  const replies = {};
+  let newest;
+  function open() {
+    const process = (newest = {});
+    const storage = values => {
+      const setMany = async entries => process === newest && Object.assign(values, entries);
+      const removeMany = async keys => process === newest && keys.forEach(key => delete values[key]);
+      return {
+        getItem: async key => values[key] ?? null,
+        getMany: async () => ({...values}),
+        getAllKeys: async () => Object.keys(values),
+        setItem: (key, value) => setMany({[key]: value}),
+        setMany,
+        removeMany,
+        clear: () => removeMany(Object.keys(values)),
+      };
+    };
+    return {...storage(stored), createAsyncStorage: () => storage(replies)};
+  }
+  return {open};
+}
+
+/** A long wait ends only when a test calls `waitOut` with its length. */
 function heldTimers() {
   const held = new Set();
   function start(work, ms) {
-    const timer = ms >= 1000 ? {work, ms} : setTimeout(work, ms);
+    const timer = ms >= 500 ? {work, ms} : setTimeout(work, ms);
     held.add(timer);
     return timer;
   }
@@ -56,7 +75,7 @@ function heldTimers() {
  * A fresh process of the app. `network.before` and `network.after` see each request's config before it
  * goes and after the server has answered, and may throw or hang.
  */
-exports.loadApp = (OS, storeModule, serverUrl) => {
+function launch(evaluate, OS, storeModule, serverUrl, disk = newDisk().open()) {
   const device = new EventEmitter();
   const timers = heldTimers();
   const app = {device, waitOut: timers.waitOut, network: {}, toasts: [], reports: []};
@@ -88,10 +107,7 @@ exports.loadApp = (OS, storeModule, serverUrl) => {
       configure() {},
       addEventListener: listener => listen('connection', listener),
     },
-    '@react-native-async-storage/async-storage': {
-      ...emptyDisk,
-      createAsyncStorage: () => emptyDisk,
-    },
+    '@react-native-async-storage/async-storage': disk,
     '@bugsnag/react-native': {start() {}, setUser() {}, notify: ({name}) => app.reports.push(name)},
     'react-native-toast-message': {show: ({text1}) => app.toasts.push(text1)},
   };
@@ -100,4 +116,12 @@ exports.loadApp = (OS, storeModule, serverUrl) => {
   const {start, stop} = timers;
   evaluate(loaded, name => standIns[name] ?? require(name), {env}, start, stop, start, stop);
   return Object.assign(app, loaded.exports);
-};
+}
+
+/** Gives the function that launches `entry`, which is JSX that imports from the app's source. */
+function appLoader(entry) {
+  let evaluate;
+  return (...options) => launch((evaluate ??= compile(entry)), ...options);
+}
+
+module.exports = {appLoader, newDisk, loadApp: appLoader(PURCHASES)};

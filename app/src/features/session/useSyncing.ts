@@ -1,0 +1,11 @@
+import {useWhenBack} from '../../hooks/useWhenBack';
+import {fetchUnloaded} from '../outbox/collection';
+import {sendOutbox} from '../outbox/sendOutbox';
+import {saveAllDrafts} from '../registration/noteDrafts';
+
+/** Sends what the device has not sent, and fetches what it lacks, at each chance. Mount it once. */
+export function useSyncing(): void {
+  useWhenBack(saveAllDrafts);
+  useWhenBack(sendOutbox);
+  useWhenBack(fetchUnloaded);
+}
