@@ -106,7 +106,10 @@ describe('the adviser console', needsChromium(), () => {
   test('the calendar shows the month of the chosen day, and a call that has ended cannot be cancelled', async () => {
     const contractor = await server.newContractor();
     const startAt = '2027-01-31T15:00:00Z';
-    const slot = await adviser.post('/adviser/slots', {startAt, meetingUrl: 'https://example.com/2'});
+    const slot = await adviser.post('/adviser/slots', {
+      startAt,
+      meetingUrl: 'https://example.com/2',
+    });
     await contractor.post('/bookings', {slotId: slot.body.id, contactName: 'Lee'});
     server.clock.set('2027-01-31T16:00:00Z');
     const page = await openApp(server, {token: adviser.token});

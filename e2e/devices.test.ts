@@ -35,11 +35,14 @@ describe('several devices and several people', needsChromium(), () => {
     await page.evaluate(async () => {
       const unloaded = key => key.includes('registration');
       for (const {name} of await indexedDB.databases()) {
-        const db = await new Promise(opened => (indexedDB.open(name).onsuccess = ({target}) => opened(target.result)));
+        const db = await new Promise(
+          opened => (indexedDB.open(name).onsuccess = ({target}) => opened(target.result)),
+        );
         for (const table of db.objectStoreNames) {
           const writing = db.transaction(table, 'readwrite');
           const rows = writing.objectStore(table);
-          rows.getAllKeys().onsuccess = ({target}) => target.result.filter(unloaded).forEach(key => rows.delete(key));
+          rows.getAllKeys().onsuccess = ({target}) =>
+            target.result.filter(unloaded).forEach(key => rows.delete(key));
           await new Promise(done => (writing.oncomplete = done));
         }
       }
@@ -66,7 +69,11 @@ describe('several devices and several people', needsChromium(), () => {
 
   test("a guest signs in without the owner's data or purchase, which come back on signing out", async () => {
     const email = 'guest@example.com';
-    const guest = await signIn(server, email, await server.newContractor({trade: 'hvac', zip: '02108'}));
+    const guest = await signIn(
+      server,
+      email,
+      await server.newContractor({trade: 'hvac', zip: '02108'}),
+    );
     const {page, contractor: owner} = await openAsContractor(server);
     await openTab(page, 'Coach');
     await page.getByRole('textbox', {name: 'Ask the Coach'}).fill('Half a question');
@@ -94,7 +101,10 @@ describe('several devices and several people', needsChromium(), () => {
     await sees(page, /Denver/);
     await openTab(page, 'Coach');
     await sees(page, 'Unlimited questions');
-    assert.equal(await page.getByRole('textbox', {name: 'Ask the Coach'}).inputValue(), 'Half a question');
+    assert.equal(
+      await page.getByRole('textbox', {name: 'Ask the Coach'}).inputValue(),
+      'Half a question',
+    );
     assert.equal((await guest.get('/me')).body.premium, false);
     await page.close();
   });

@@ -35,7 +35,13 @@ describe('screens keep up with the server', needsChromium(), () => {
     await openTab(page, 'Settings');
     sam.publish([
       ...[moved, versionOf(moved, {ResponseDeadLine: '2027-02-17T14:00:00-07:00'})],
-      ...[dropped, versionOf(dropped, {Title: 'CANCELLED: Re-roof clinic', Description: 'This solicitation is cancelled.'})],
+      ...[
+        dropped,
+        versionOf(dropped, {
+          Title: 'CANCELLED: Re-roof clinic',
+          Description: 'This solicitation is cancelled.',
+        }),
+      ],
     ]);
     await server.refresh();
     await openTab(page, 'Bids');
@@ -54,7 +60,10 @@ describe('screens keep up with the server', needsChromium(), () => {
       await page.route('**', refuse);
       await whileDown();
       await sees(page, "Can't reach the server");
-      await Promise.all([page.waitForEvent('requestfailed', request => request.url().endsWith('/health')), page.clock.fastForward(4000)]);
+      await Promise.all([
+        page.waitForEvent('requestfailed', request => request.url().endsWith('/health')),
+        page.clock.fastForward(4000),
+      ]);
       await page.unroute('**', refuse);
       await page.clock.fastForward(4000);
       await seesNo(page, "Can't reach the server");
@@ -70,10 +79,15 @@ describe('screens keep up with the server', needsChromium(), () => {
   test("an adviser's cancellation and the end of Premium show on the screen in front, until dismissed", async () => {
     const adviser = await signInAdviser(server);
     const {page, contractor} = await openAsContractor(server);
-    const purchase = {source: 'local', productId: 'premium_monthly', receipt: `local:${crypto.randomUUID()}`};
+    const purchase = {
+      source: 'local',
+      productId: 'premium_monthly',
+      receipt: `local:${crypto.randomUUID()}`,
+    };
     await contractor.post('/entitlements', purchase);
     const slot = await adviser.publish(30);
-    const booking = (await contractor.post('/bookings', {slotId: slot.id, contactName: 'Pat'})).body;
+    const booking = (await contractor.post('/bookings', {slotId: slot.id, contactName: 'Pat'}))
+      .body;
     await page.clock.install();
     await page.reload();
     await page.waitForFunction(() => /hadPremium":"true/.test(localStorage['persist:plan']));

@@ -160,7 +160,9 @@ describe('purchases', needsChromium(), () => {
     await page.evaluate(() => {
       const {send} = XMLHttpRequest.prototype;
       XMLHttpRequest.prototype.send = function (body) {
-        return String(body).includes('"receipt"') ? (window.claimHeld = true) : send.call(this, body);
+        return String(body).includes('"receipt"')
+          ? (window.claimHeld = true)
+          : send.call(this, body);
       };
     });
     await tap(page, SUBSCRIBE);

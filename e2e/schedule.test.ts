@@ -22,7 +22,10 @@ const LINK = 'https://meet.example.com/j/8812345678?pwd=QmlkRmluZGVyQWR2aXNlckNh
 describe('the schedule', needsChromium(), () => {
   let server, adviser;
   before(async () => {
-    server = await startServer({rows: [noticeRow()], env: {ADVISER_EMAILS: `${ADVISER_EMAIL},${COLLEAGUE}`}});
+    server = await startServer({
+      rows: [noticeRow()],
+      env: {ADVISER_EMAILS: `${ADVISER_EMAIL},${COLLEAGUE}`},
+    });
     adviser = await signInAdviser(server);
   });
   after(() => closeBrowser().then(server.close));
@@ -136,11 +139,16 @@ describe('the schedule', needsChromium(), () => {
   test('two advisers at one time are one choice, which outlasts one being taken and goes once booked', async () => {
     const startAt = '2027-01-20T17:00:00Z';
     const colleague = await signInAdviser(server, COLLEAGUE);
-    await Promise.all([publish(startAt), colleague.post('/adviser/slots', {startAt, meetingUrl: LINK})]);
+    await Promise.all([
+      publish(startAt),
+      colleague.post('/adviser/slots', {startAt, meetingUrl: LINK}),
+    ]);
     const {page} = await openSchedule();
     await tap(page, 'Book Wed, Jan 20, 10:00 AM MST');
     const rival = await server.newContractor();
-    const shownSlot = (await rival.get('/slots')).body.slots.find(slot => slot.startAt.includes('01-20'));
+    const shownSlot = (await rival.get('/slots')).body.slots.find(slot =>
+      slot.startAt.includes('01-20'),
+    );
     const taken = await rival.post('/bookings', {slotId: shownSlot.id, contactName: 'Sam'});
     await page.getByLabel('Your name').fill('Pat');
     await tap(page, 'Confirm booking');

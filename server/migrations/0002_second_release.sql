@@ -33,6 +33,7 @@ CREATE TABLE "worksheets" (
 	CONSTRAINT "worksheets_profile_id_job_id_pk" PRIMARY KEY("profile_id","job_id")
 );
 --> statement-breakpoint
+ALTER TABLE "purchases" ADD COLUMN "test_ends_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "outcome" text DEFAULT 'answered' NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "choices" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "subject" text;--> statement-breakpoint
@@ -46,7 +47,9 @@ ALTER TABLE "profiles" ADD COLUMN "email_updates" boolean DEFAULT false NOT NULL
 ALTER TABLE "profiles" ADD COLUMN "digest_sent_on" date;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "digest_failures" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "sam_active_on" date;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "sign_in_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "saved_bids" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "mail_due" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -54,6 +57,7 @@ CREATE INDEX "award_notices_job_id_index" ON "award_notices" USING btree ("job_i
 CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "worksheets_job_id_index" ON "worksheets" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "job_events_untold_index" ON "job_events" USING btree ("published") WHERE is_news and not is_told;--> statement-breakpoint
+CREATE INDEX "bookings_mail_due_index" ON "bookings" USING btree ("mail_due") WHERE mail_due;--> statement-breakpoint
 -- SAM.gov's "workspace" address may ask for a sign-in, and a job that has left the feed is never built again.
 UPDATE "jobs" SET "card" = replace("card", '"solicitationUrl":"https://sam.gov/workspace/contract/opp/', '"solicitationUrl":"https://sam.gov/opp/');--> statement-breakpoint
 UPDATE "listings" SET "card" = replace("card", '"solicitationUrl":"https://sam.gov/workspace/contract/opp/', '"solicitationUrl":"https://sam.gov/opp/');

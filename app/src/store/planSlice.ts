@@ -10,7 +10,10 @@ export const planSlice = createSlice({
   initialState: {pending: [] as PendingPurchase[], hadPremium: false},
   reducers: {
     awaited(state, {payload}: PayloadAction<PendingPurchase>) {
-      state.pending = [...state.pending.filter(({productId}) => productId !== payload.productId), payload];
+      state.pending = [
+        ...state.pending.filter(({productId}) => productId !== payload.productId),
+        payload,
+      ];
     },
     decided(state, {payload}: PayloadAction<string>) {
       state.pending = state.pending.filter(({productId}) => productId !== payload);

@@ -51,7 +51,9 @@ const drawn = () => new Promise(resolve => setTimeout(resolve, 2));
 let server, eventually, bid;
 before(async () => {
   ({eventually} = await support('scratch'));
-  server = await (await support('server')).startServer({rows: [(await support('extract')).noticeRow()]});
+  server = await (
+    await support('server')
+  ).startServer({rows: [(await support('extract')).noticeRow()]});
   [bid] = (await server.get('/bids?trade=roofing&radius=any')).body.bids;
 });
 after(() => server.close());
@@ -103,7 +105,8 @@ const MOVES = {
   save: ({app}, _typed, _step, choice) => app.setSaved(bid, choice % 2 === 0),
   setCrew: ({app}, _typed, _step, choice) => app.setPreference('crewSize', choice),
   setLink: (device, _typed, _step, choice) => (device.link = ['up', 'cut', 'lossy'][choice % 3]),
-  comeBack: ({app}) => ['background', 'active'].forEach(state => app.device.emit('appState', state)),
+  comeBack: ({app}) =>
+    ['background', 'active'].forEach(state => app.device.emit('appState', state)),
   wait: device => eventually(() => device.requests === 0),
   forceQuit: device => device.launch(),
 };
@@ -135,35 +138,46 @@ async function storedFor(contractor) {
 }
 
 test('two devices end equal through cuts, lost replies and force-quits, and no typed text is lost', async () => {
-  const property = fc.asyncProperty(moves, fc.constantFrom('up', 'cut'), async (script, firstLink) => {
-    const contractor = await server.newContractor();
-    await contractor.put('/registration/1/notes', {notes: 'old.'});
-    const devices = [await newDevice(contractor.token, 'up'), await newDevice(contractor.token, firstLink)];
-    let count = 0;
-    const typed = {
-      wanted: [new Set(['old.']), new Set()],
-      next: step => [...typed.wanted[step].add(`w${count++}.`)].at(-1),
-    };
-    for (const {move, device, step, choice} of script) {
-      await MOVES[move](devices[device], typed, step, choice);
-      await drawn();
-    }
-
-    let stored;
-    await eventually(async () => {
-      for (const device of devices) {
-        device.link = 'up';
-        MOVES.comeBack(device);
-        await device.app.refreshNow();
+  const property = fc.asyncProperty(
+    moves,
+    fc.constantFrom('up', 'cut'),
+    async (script, firstLink) => {
+      const contractor = await server.newContractor();
+      await contractor.put('/registration/1/notes', {notes: 'old.'});
+      const devices = [
+        await newDevice(contractor.token, 'up'),
+        await newDevice(contractor.token, firstLink),
+      ];
+      let count = 0;
+      const typed = {
+        wanted: [new Set(['old.']), new Set()],
+        next: step => [...typed.wanted[step].add(`w${count++}.`)].at(-1),
+      };
+      for (const {move, device, step, choice} of script) {
+        await MOVES[move](devices[device], typed, step, choice);
+        await drawn();
       }
-      stored = await storedFor(contractor);
-      return devices.every(
-        device => device.requests + device.app.unsent().length === 0 && isDeepStrictEqual(shownOn(device), stored),
+
+      let stored;
+      await eventually(async () => {
+        for (const device of devices) {
+          device.link = 'up';
+          MOVES.comeBack(device);
+          await device.app.refreshNow();
+        }
+        stored = await storedFor(contractor);
+        return devices.every(
+          device =>
+            device.requests + device.app.unsent().length === 0 &&
+            isDeepStrictEqual(shownOn(device), stored),
+        );
+      }, 20_000).catch(() => assert.deepEqual(devices.map(shownOn), [stored, stored]));
+      const lost = typed.wanted.flatMap((words, step) =>
+        [...words].filter(word => !stored.steps[step][1].includes(word)),
       );
-    }, 20_000).catch(() => assert.deepEqual(devices.map(shownOn), [stored, stored]));
-    const lost = typed.wanted.flatMap((words, step) => [...words].filter(word => !stored.steps[step][1].includes(word)));
-    assert.deepEqual(lost, []);
-    devices.forEach(device => (device.app = null));
-  });
+      assert.deepEqual(lost, []);
+      devices.forEach(device => (device.app = null));
+    },
+  );
   await fc.assert(property, {seed: SEED, numRuns: RUNS, endOnFailure: true});
 });

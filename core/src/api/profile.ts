@@ -46,7 +46,9 @@ export const ProfileChange = Type.Partial(
   Type.Object({
     trade: OneOf(TRADES),
     trades: Type.Array(OneOf(TRADES), {minItems: 1, maxItems: MAX_TRADES, uniqueItems: true}),
-    certifications: Nullable(Type.Array(OneOf(CERTIFICATIONS), {uniqueItems: true, maxItems: CERTIFICATIONS.length})),
+    certifications: Nullable(
+      Type.Array(OneOf(CERTIFICATIONS), {uniqueItems: true, maxItems: CERTIFICATIONS.length}),
+    ),
     zip: ZipText,
     crewSize: Nullable(Type.Integer({minimum: 0, maximum: MAX_CREW_SIZE})),
     bondingCapacityUsd: Nullable(Type.Integer({minimum: 0, maximum: MAX_USD})),

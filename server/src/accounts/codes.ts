@@ -118,7 +118,12 @@ export async function checkCode(db: Db, claim: Claim, code: string, now: Date): 
     );
   }
   // The right code may have to be sent again, with the answer to a question.
-  await db.update(signInCodes).set({tries: sql`${signInCodes.tries} - 1`}).where(and(eq(signInCodes.profileId, claim.profileId), eq(signInCodes.proofHash, pending.proofHash)));
+  await db
+    .update(signInCodes)
+    .set({tries: sql`${signInCodes.tries} - 1`})
+    .where(
+      and(eq(signInCodes.profileId, claim.profileId), eq(signInCodes.proofHash, pending.proofHash)),
+    );
 }
 
 /** A code works once, also when two requests bring it together. */

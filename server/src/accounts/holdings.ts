@@ -1,8 +1,8 @@
-import {tradesOfRow, type ProfileRow} from '../profiles/profiles';
 import {TRADE_LABELS} from '@bidfinder/core/profile/trades';
 import {sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError} from '../http/errors';
+import {tradesOfRow, type ProfileRow} from '../profiles/profiles';
 
 /** Every profile that is signing in has these. */
 const BOOKKEEPING = ['sessions', 'sign_in_codes'];
@@ -50,12 +50,19 @@ function businessOf(profile: ProfileRow): string | null {
 }
 
 /** Says what joining `owner` would change for the caller, who has just proved that profile's address. */
-export async function emailTaken(db: Db, caller: ProfileRow, owner: ProfileRow): Promise<HttpError> {
+export async function emailTaken(
+  db: Db,
+  caller: ProfileRow,
+  owner: ProfileRow,
+): Promise<HttpError> {
   const tables = await tablesHeld(db, caller.id);
   const held = Object.keys(NAMES).flatMap(table => (tables.includes(table) ? NAMES[table]! : []));
   const [theirs, ours] = [businessOf(owner), businessOf(caller)];
   const joining = [
-    theirs && ours && theirs !== ours && `It is set to ${theirs}, which takes the place of ${ours}.`,
+    theirs &&
+      ours &&
+      theirs !== ours &&
+      `It is set to ${theirs}, which takes the place of ${ours}.`,
     held.length > 0 && `This device holds ${inWords.format(held)}.`,
   ];
   const sentences = [`${owner.email} already has a profile.`, ...(caller.email ? [] : joining)];

@@ -13,7 +13,12 @@ import {mergeProfiles} from './merge';
 type Linked = {row: ProfileRow; newToken?: string};
 
 /** Gives the caller the profile of an address that they have just proved. A refusal leaves the code unspent. */
-export function linkEmail(db: Db, {profileId, email}: Claim, ifTaken: IfTaken, now: Date): Promise<Linked> {
+export function linkEmail(
+  db: Db,
+  {profileId, email}: Claim,
+  ifTaken: IfTaken,
+  now: Date,
+): Promise<Linked> {
   return db.transaction(async tx => {
     // An address that no profile has yet has no row to lock.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('email'), hashtext(${email}))`);
@@ -33,7 +38,10 @@ export function linkEmail(db: Db, {profileId, email}: Claim, ifTaken: IfTaken, n
       await tx.update(profiles).set({email}).where(eq(profiles.id, profileId));
       return {row: {...caller, email}};
     }
-    if (ifTaken === 'refuse' || (ifTaken === 'join_if_empty' && (await holdsAnything(tx, caller)))) {
+    if (
+      ifTaken === 'refuse' ||
+      (ifTaken === 'join_if_empty' && (await holdsAnything(tx, caller)))
+    ) {
       throw await emailTaken(tx, caller, owner);
     }
     // Two linked profiles may be two people's, so they are never merged.

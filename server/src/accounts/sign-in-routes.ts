@@ -1,6 +1,12 @@
 import {CodeSent, EmailProof, Session} from '@bidfinder/core/api/profile';
 import {ErrorReply} from '@bidfinder/core/api/schema';
-import {CODE_HINT, CODE_LIFE_MINUTES, EMAIL_HINT, readCode, readEmail} from '@bidfinder/core/profile/sign-in';
+import {
+  CODE_HINT,
+  CODE_LIFE_MINUTES,
+  EMAIL_HINT,
+  readCode,
+  readEmail,
+} from '@bidfinder/core/profile/sign-in';
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import {isPremium} from '../billing/access';
 import type {Api} from '../http/api';
@@ -20,7 +26,11 @@ const CODES = {
   windowMs: HOUR_MS,
   message: 'Too many codes were asked for from this network. Try again in an hour.',
 };
-const RETURNING_CODES = {...CODES, limit: 5, message: 'Too many codes were asked for. Try again in an hour.'};
+const RETURNING_CODES = {
+  ...CODES,
+  limit: 5,
+  message: 'Too many codes were asked for. Try again in an hour.',
+};
 
 const changedMail = (to: string, email: string): Mail => ({
   to,

@@ -21,5 +21,7 @@ export async function limitChecks(services: LimitNeeds, request: FastifyRequest)
   const hasBought = (await purchasesOf(services.db, id)).length > 0;
   await (hasBought
     ? limitByProfile(services, id, CHECKS)
-    : limitByProfile(services, id, FIRST_CHECKS).catch(() => limitByAddress(services, request, CHECKS)));
+    : limitByProfile(services, id, FIRST_CHECKS).catch(() =>
+        limitByAddress(services, request, CHECKS),
+      ));
 }

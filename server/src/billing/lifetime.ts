@@ -16,12 +16,17 @@ export const RENEWAL_LEEWAY_MS = 6 * HOUR_MS;
 const SANDBOX_LIFE_MS = 7 * DAY_MS;
 
 /** Counted from when a sandbox purchase is first seen, or is bought again after it has ended. */
-export function endOfTest(said: Standing & Pick<PurchaseRow, 'sandbox'>, stored?: PurchaseRow): Date | null {
+export function endOfTest(
+  said: Standing & Pick<PurchaseRow, 'sandbox'>,
+  stored?: PurchaseRow,
+): Date | null {
   if (!said.sandbox || said.source === 'local') {
     return null;
   }
   const boughtAgain = said.state === 'active' && stored?.state === 'expired';
-  return (!boughtAgain && stored?.testEndsAt) || new Date(said.checkedAt.getTime() + SANDBOX_LIFE_MS);
+  return (
+    (!boughtAgain && stored?.testEndsAt) || new Date(said.checkedAt.getTime() + SANDBOX_LIFE_MS)
+  );
 }
 
 /** The end that the user is told. */

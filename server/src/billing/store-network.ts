@@ -19,11 +19,20 @@ export function storeFetch({origin}: StoreNetwork): typeof fetch {
 }
 
 /** One limit for a whole check, which takes several calls. Apple's library alone waits 30 seconds to hear of a revocation. */
-export function answeringInTime<Real extends Store>(store: Real, {timeoutMs = TIMEOUT_MS}: StoreNetwork): Real {
+export function answeringInTime<Real extends Store>(
+  store: Real,
+  {timeoutMs = TIMEOUT_MS}: StoreNetwork,
+): Real {
   const verify: Store['verify'] = (productId, receipt) =>
     new Promise((resolve, reject) => {
-      const timer = setTimeout(() => reject(new StoreUnavailable('The check took too long')), timeoutMs);
-      store.verify(productId, receipt).then(resolve, reject).finally(() => clearTimeout(timer));
+      const timer = setTimeout(
+        () => reject(new StoreUnavailable('The check took too long')),
+        timeoutMs,
+      );
+      store
+        .verify(productId, receipt)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
     });
   return {...store, verify};
 }

@@ -26,9 +26,15 @@ export function createStores(
   const play = readPlaySettings(env);
   return {
     app_store:
-      apple && once(async () => answeringInTime((await import('./app-store')).createAppStore(apple, network), network)),
+      apple &&
+      once(async () =>
+        answeringInTime((await import('./app-store')).createAppStore(apple, network), network),
+      ),
     play_store:
-      play && once(async () => answeringInTime((await import('./play-store')).createPlayStore(play, network), network)),
+      play &&
+      once(async () =>
+        answeringInTime((await import('./play-store')).createPlayStore(play, network), network),
+      ),
     local: production ? undefined : async () => createLocalStore(clock),
   };
 }

@@ -3,9 +3,15 @@ import {Ajv} from 'ajv';
 import type {FastifySchemaCompiler, FastifySchemaValidationError} from 'fastify';
 
 /** A day that the calendar has: `Date` would read 31 February as a day in March. */
-const date = (text: string): boolean => /^\d{4}-\d\d-\d\d$/.test(text) && fromWallClock(text, 'UTC').isValid();
+const date = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && fromWallClock(text, 'UTC').isValid();
 
-const options = {formats: {date}, removeAdditional: 'all', useDefaults: true, allowUnionTypes: true} as const;
+const options = {
+  formats: {date},
+  removeAdditional: 'all',
+  useDefaults: true,
+  allowUnionTypes: true,
+} as const;
 const exact = new Ajv(options);
 const fromText = new Ajv({...options, coerceTypes: true});
 
@@ -16,7 +22,9 @@ function compileForText(schema: object): ReturnType<FastifySchemaCompiler<object
     if (!validate(values)) {
       return {error: validate.errors as FastifySchemaValidationError[]};
     }
-    const [endless] = Object.entries(values ?? {}).find(([, value]) => value === Infinity || value === -Infinity) ?? [];
+    const [endless] =
+      Object.entries(values ?? {}).find(([, value]) => value === Infinity || value === -Infinity) ??
+      [];
     return endless ? {error: new Error(`${endless} must be a finite number`)} : true;
   };
 }

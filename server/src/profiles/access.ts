@@ -13,7 +13,10 @@ declare module 'fastify' {
   }
 }
 
-async function admit(services: Needs<'db' | 'clock' | 'settings'>, request: FastifyRequest): Promise<void> {
+async function admit(
+  services: Needs<'db' | 'clock' | 'settings'>,
+  request: FastifyRequest,
+): Promise<void> {
   const account = await findCaller(services, request);
   if (!account) {
     throw new HttpError(401, 'unauthorized', 'This session has ended.');

@@ -17,7 +17,11 @@ const SIGN_IN_PROFILES = {...NEW_PROFILES, name: 'sign-in profiles', limit: 3000
 
 const SIGN_IN_ROUTES = ['GET /me', 'POST /sessions/link'];
 
-export function limitNewProfile(services: LimitNeeds, caller: Caller, signInOnly: boolean): Promise<void> {
+export function limitNewProfile(
+  services: LimitNeeds,
+  caller: Caller,
+  signInOnly: boolean,
+): Promise<void> {
   return limitByAddress(services, caller, signInOnly ? SIGN_IN_PROFILES : NEW_PROFILES);
 }
 

@@ -32,7 +32,20 @@ export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<v
 
   api.post(
     '/sessions',
-    {config: PUBLIC, schema: {summary: 'Start an anonymous profile', querystring: Type.Object({signInOnly: Type.Optional(Type.Boolean({description: 'It counts as a new profile only once it does more than sign in'}))}), response: {200: Session}}},
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Start an anonymous profile',
+        querystring: Type.Object({
+          signInOnly: Type.Optional(
+            Type.Boolean({
+              description: 'It counts as a new profile only once it does more than sign in',
+            }),
+          ),
+        }),
+        response: {200: Session},
+      },
+    },
     async request => {
       const {signInOnly = false} = request.query;
       await limitNewProfile(services, request, signInOnly);

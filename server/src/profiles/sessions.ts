@@ -32,7 +32,11 @@ const insertProfileWithSession = builtOnce(db => {
 });
 
 /** A new anonymous profile, and its token. */
-export async function startProfile(db: Db, now: Date, signInOnly: boolean): Promise<{row: ProfileRow; token: string}> {
+export async function startProfile(
+  db: Db,
+  now: Date,
+  signInOnly: boolean,
+): Promise<{row: ProfileRow; token: string}> {
   const token = newToken();
   const values = {id: randomUUID(), tokenHash: hashOf(token), now, signInOnly};
   const [row] = await insertProfileWithSession(db).execute(values);
@@ -48,7 +52,9 @@ export async function closeSession(db: Db, token: string): Promise<void> {
 }
 
 export async function closeOtherSessions(db: Db, profileId: string, token: string): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.profileId, profileId), ne(sessions.tokenHash, hashOf(token))));
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.profileId, profileId), ne(sessions.tokenHash, hashOf(token))));
 }
 
 const profileOfToken = builtOnce(db =>

@@ -43,7 +43,10 @@ export async function bookSlot(
       .where(and(eq(slots.id, slotId), isBookable(settings, now)))
       .returning();
     if (!slot) {
-      return {booking: await rewordHeld(tx, {profileId, slotId}, {contactName, topic}), isNew: false};
+      return {
+        booking: await rewordHeld(tx, {profileId, slotId}, {contactName, topic}),
+        isNew: false,
+      };
     }
     const month = allowanceMonth(now, timeZone);
     const free = !(await accessOf(tx, profileId, now)).unlimitedBookings;
@@ -78,7 +81,13 @@ async function rewordHeld(
   const [held] = await tx
     .update(bookings)
     .set({...words, topic: words.topic ?? undefined})
-    .where(and(eq(bookings.slotId, slotId), eq(bookings.profileId, profileId), eq(bookings.status, 'booked')))
+    .where(
+      and(
+        eq(bookings.slotId, slotId),
+        eq(bookings.profileId, profileId),
+        eq(bookings.status, 'booked'),
+      ),
+    )
     .returning();
   if (!held) {
     throw new HttpError(409, 'slot_taken', 'That time was just taken');

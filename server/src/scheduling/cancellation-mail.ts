@@ -19,7 +19,12 @@ const cancelledMail = (to: string, when: string): Mail => ({
 /** Mails each adviser's cancellation once, where the contractor has linked an address. A failure stays due until a day after the call. */
 export async function mailCancellations({db, clock, log, mailer}: MailNeeds): Promise<void> {
   const due = await db
-    .select({id: bookings.id, startAt: slots.startAt, email: profiles.email, zone: profiles.timeZone})
+    .select({
+      id: bookings.id,
+      startAt: slots.startAt,
+      email: profiles.email,
+      zone: profiles.timeZone,
+    })
     .from(bookings)
     .innerJoin(slots, eq(slots.id, bookings.slotId))
     .innerJoin(profiles, eq(profiles.id, bookings.profileId))

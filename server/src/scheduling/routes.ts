@@ -154,7 +154,9 @@ function adviserRoutes(api: Api, services: MailNeeds & Needs<'settings'>): void 
       const allowed = isInCareOf(account.id, settings);
       const booking = await cancelBooking(services, params.id, {by: 'adviser', allowed});
       // The adviser does not wait on the mail server.
-      mailCancellations(services).catch(err => services.log.warn({err}, 'Cancellations are not mailed yet'));
+      mailCancellations(services).catch(err =>
+        services.log.warn({err}, 'Cancellations are not mailed yet'),
+      );
       return booking;
     },
   );

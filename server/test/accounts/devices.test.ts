@@ -23,7 +23,8 @@ after(() => server.close());
 
 const signIn = (email, client?) => signInFrom(server, email, client);
 const mailsTo = email => mails.filter(({to}) => to === email);
-const newDevice = async (query = '') => createClient(server.url, (await server.post(`/sessions${query}`)).body.token);
+const newDevice = async (query = '') =>
+  createClient(server.url, (await server.post(`/sessions${query}`)).body.token);
 
 /** Asks for a code, and gives the function that confirms it. */
 async function startProof(client, email, asking = {}) {
@@ -33,7 +34,10 @@ async function startProof(client, email, asking = {}) {
 }
 
 test("on somebody else's phone, sign-in says what it holds, and can leave all of it as it was", async () => {
-  const guest = await signIn('guest@example.com', await server.newContractor({trade: 'hvac', zip: '02108'}));
+  const guest = await signIn(
+    'guest@example.com',
+    await server.newContractor({trade: 'hvac', zip: '02108'}),
+  );
   const phone = await server.newContractor();
   const {used} = await useEverything(server, phone);
   const confirm = await startProof(phone, 'guest@example.com');
@@ -56,7 +60,10 @@ test("on somebody else's phone, sign-in says what it holds, and can leave all of
 
 test('an empty device is not asked, and a row in a table of any name counts as held', async t => {
   await signIn('any@example.com');
-  assert.equal((await (await startProof(await newDevice(), 'any@example.com'))('join_if_empty')).status, 200);
+  assert.equal(
+    (await (await startProof(await newDevice(), 'any@example.com'))('join_if_empty')).status,
+    200,
+  );
 
   const device = await newDevice();
   const {id} = (await device.get('/me')).body;
@@ -70,7 +77,9 @@ test('a lost phone is signed out, and the email is changed to one that no other 
   const [kept, lost] = [await signIn('old@example.com'), await signIn('old@example.com')];
   const other = await signIn('taken@example.com');
   assert.equal((await kept.delete('/sessions/others')).status, 204);
-  const statuses = await Promise.all([kept, lost, other].map(async each => (await each.get('/me')).status));
+  const statuses = await Promise.all(
+    [kept, lost, other].map(async each => (await each.get('/me')).status),
+  );
   assert.deepEqual(statuses, [200, 401, 200]);
 
   assert.equal((await (await startProof(kept, 'taken@example.com'))('refuse')).status, 409);
@@ -86,14 +95,20 @@ test('on a network that has used up its limits, a returning user signs in and no
   while ((await server.post('/sessions')).status === 200) {
     await stranger.post('/sessions/link', {email: `${randomUUID()}@example.com`});
   }
-  const [device, other] = [await newDevice('?signInOnly=true'), await newDevice('?signInOnly=true')];
+  const [device, other] = [
+    await newDevice('?signInOnly=true'),
+    await newDevice('?signInOnly=true'),
+  ];
   assert.equal((await device.post('/sessions/link', {email: 'back@example.com'})).status, 429);
 
   const confirm = await startProof(device, 'back@example.com', {returning: true});
   assert.equal((await confirm()).body.profile.id, profile.id);
   assert.equal((await device.get('/registration')).status, 200);
 
-  const unknown = await other.post('/sessions/link', {email: 'unknown@example.com', returning: true});
+  const unknown = await other.post('/sessions/link', {
+    email: 'unknown@example.com',
+    returning: true,
+  });
   assert.deepEqual([unknown.status, mailsTo('unknown@example.com')], [202, []]);
   assert.equal((await other.post('/coach', {text: 'What is a bond?'})).status, 429);
   server.clock.advance(DAY_MS);

@@ -212,10 +212,15 @@ test('with no notifications, the store is asked before premium is taken away', a
 });
 
 test('a sandbox purchase lasts seven days however often it is sent, and again when it is bought again', async () => {
-  const unlock = await subscriber({environment: 'Sandbox', productId: 'coach_unlock', expiresDate: undefined});
+  const unlock = await subscriber({
+    environment: 'Sandbox',
+    productId: 'coach_unlock',
+    expiresDate: undefined,
+  });
   const {user, purchase, claim} = await subscriber({environment: 'Sandbox'});
   const daysLeft = ({expiresAt}) => Math.round((Date.parse(expiresAt) - inDays(0)) / DAY_MS);
-  const sendAgain = async ({user: buyer, claim: sent}) => (await buyer.post('/entitlements', sent)).body.entitlement;
+  const sendAgain = async ({user: buyer, claim: sent}) =>
+    (await buyer.post('/entitlements', sent)).body.entitlement;
   server.clock.advance(6 * DAY_MS);
   assert.deepEqual([daysLeft(await sendAgain(unlock)), await isPremium(user)], [1, true]);
   server.clock.advance(DAY_MS);

@@ -22,7 +22,9 @@ function learn(value, name?) {
   if (typeof value === 'string') {
     known[name] = [...new Set([...(known[name] ?? []), value])].slice(0, 20);
   } else if (value && typeof value === 'object') {
-    Object.entries(value).forEach(([field, part]) => learn(part, Array.isArray(value) ? name : field));
+    Object.entries(value).forEach(([field, part]) =>
+      learn(part, Array.isArray(value) ? name : field),
+    );
   }
 }
 
@@ -36,13 +38,16 @@ before(async () => {
   await Promise.all([adviser.publish(24), adviser.publish(48)]);
   owner = await signIn(server, EMAIL, await server.newContractor());
   const {receipt} = await useEverything(server, owner);
-  routes = Object.entries((await server.get('/openapi.json')).body.paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([verb, operation]) => {
-      const method = verb.toUpperCase();
-      return {...operation, method, path, name: `${method} ${path}`};
-    }),
+  routes = Object.entries((await server.get('/openapi.json')).body.paths).flatMap(
+    ([path, operations]) =>
+      Object.entries(operations).map(([verb, operation]) => {
+        const method = verb.toUpperCase();
+        return {...operation, method, path, name: `${method} ${path}`};
+      }),
   );
-  for (const {path} of routes.filter(route => route.method === 'GET' && !route.path.includes('{'))) {
+  for (const {path} of routes.filter(
+    route => route.method === 'GET' && !route.path.includes('{'),
+  )) {
     learn((await (path.startsWith('/adviser') ? adviser : owner).get(path)).body);
   }
   const {id} = (await owner.get('/slots')).body.slots[0];
@@ -71,7 +76,11 @@ function sampleOf(route) {
     const [, address, body] = requestsTo(route, target)[0];
     const {pathname, searchParams} = new URL(address, server.url);
     const pattern = new RegExp(`^${route.path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
-    return {path: {...pattern.exec(pathname).groups}, query: Object.fromEntries(searchParams), body};
+    return {
+      path: {...pattern.exec(pathname).groups},
+      query: Object.fromEntries(searchParams),
+      body,
+    };
   } catch {
     return null;
   }
@@ -112,7 +121,8 @@ test('no route gives 5xx for any value', async () => {
 
 test('a number without end, a day that does not exist and a slot in the year 9999 are refused', async () => {
   const contractor = await server.newContractor();
-  const slotAt = startAt => adviser.post('/adviser/slots', {startAt, meetingUrl: 'https://example.com/a'});
+  const slotAt = startAt =>
+    adviser.post('/adviser/slots', {startAt, meetingUrl: 'https://example.com/a'});
   const answers = {noticeId: NOTICE_ID, geography: true, crew: true, bonding: true, timeline: true};
   const replies = await Promise.all([
     contractor.put('/registration/Infinity', {status: 'done'}),
@@ -120,5 +130,8 @@ test('a number without end, a day that does not exist and a slot in the year 999
     slotAt('2027-02-31T10:00:00Z'),
     slotAt('9999-12-31T23:45:00Z'),
   ]);
-  assert.deepEqual(replies.map(({status}) => status), [400, 400, 400, 400]);
+  assert.deepEqual(
+    replies.map(({status}) => status),
+    [400, 400, 400, 400],
+  );
 });

@@ -42,7 +42,8 @@ export function valuesFor(schema, name, known) {
   const ofType = {
     null: () => fc.constant(null),
     boolean: () => fc.boolean(),
-    integer: () => fc.integer({min: schema.minimum ?? -9, max: within(schema.maximum, 2 ** 53 - 1)}),
+    integer: () =>
+      fc.integer({min: schema.minimum ?? -9, max: within(schema.maximum, 2 ** 53 - 1)}),
     number: () => fc.double({min: schema.minimum, max: schema.maximum, noNaN: true}),
     array: () =>
       fc.array(valuesFor(items, name, known), {
@@ -52,7 +53,10 @@ export function valuesFor(schema, name, known) {
     object: () =>
       fc.record(
         Object.fromEntries(
-          Object.entries(properties ?? {}).map(([field, part]) => [field, valuesFor(part, field, known)]),
+          Object.entries(properties ?? {}).map(([field, part]) => [
+            field,
+            valuesFor(part, field, known),
+          ]),
         ),
         {requiredKeys: required, noNullPrototype: true},
       ),
@@ -60,7 +64,9 @@ export function valuesFor(schema, name, known) {
       const made = pattern
         ? fc.stringMatching(new RegExp(pattern))
         : fc.string({unit: 'binary', maxLength: within(schema.maxLength, 30)});
-      return known[name] ? fc.oneof(made, {weight: 6, arbitrary: fc.constantFrom(...known[name])}) : made;
+      return known[name]
+        ? fc.oneof(made, {weight: 6, arbitrary: fc.constantFrom(...known[name])})
+        : made;
     },
   };
   if (schema.enum || 'const' in schema) {
@@ -81,7 +87,8 @@ export function* spoiled(schema, value) {
     }
   }
   if (schema.items) {
-    const [first = fc.sample(valuesFor(schema.items, '', {}), {seed: 1, numRuns: 1})[0]] = value ?? [];
+    const [first = fc.sample(valuesFor(schema.items, '', {}), {seed: 1, numRuns: 1})[0]] =
+      value ?? [];
     yield [first, first];
     for (const odd of spoiled(schema.items, first)) {
       yield [odd];

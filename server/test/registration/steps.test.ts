@@ -46,9 +46,12 @@ test('an edit that began from an older version keeps both notes and the further 
   const edit = async (base, notes) => (await user.put('/registration/1/notes', {base, notes})).body;
   await edit('', 'Ask the bank\nFind the EIN');
   await user.put('/registration/1', {base: 'not_started', status: 'done'});
-  assert.equal((await edit('Ask the bank\nFind the EIN', 'Ask the bank Monday\nFind the EIN')).clash, false);
+  assert.equal(
+    (await edit('Ask the bank\nFind the EIN', 'Ask the bank Monday\nFind the EIN')).clash,
+    false,
+  );
 
-  for (const _try of [1, 2]) {
+  for (let sent = 0; sent < 2; sent++) {
     const {notes, clash} = await edit('Ask the bank\nFind the EIN', 'Ask the bank, then Jo');
     assert.deepEqual([notes, clash], ['Ask the bank Monday\nAsk the bank, then Jo', true]);
   }

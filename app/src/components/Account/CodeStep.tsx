@@ -16,7 +16,13 @@ import {TextField} from '../ui/TextField';
 import {TextLink} from '../ui/TextLink';
 import {BringInQuestion, type BringIn} from './BringInQuestion';
 
-type Props = {email: string; sending: CodeSending; changing: boolean; onLinked: (profile: Profile, asGuest: boolean) => void; onChangeEmail: () => void};
+type Props = {
+  email: string;
+  sending: CodeSending;
+  changing: boolean;
+  onLinked: (profile: Profile, asGuest: boolean) => void;
+  onChangeEmail: () => void;
+};
 
 const RULES = object({
   code: string().test('code', CODE_HINT, (text = '') => readCode(text) !== null),
@@ -43,7 +49,8 @@ export function CodeStep({email, sending, changing, onLinked, onChangeEmail}: Pr
   const form = useFormik({
     initialValues: {code: ''},
     validationSchema: RULES,
-    onSubmit: ({code}) => confirming.mutate({email, code, ifTaken: changing ? 'refuse' : 'join_if_empty'}),
+    onSubmit: ({code}) =>
+      confirming.mutate({email, code, ifTaken: changing ? 'refuse' : 'join_if_empty'}),
   });
   const resending = useMutation({
     mutationFn: () => askForCode(email),

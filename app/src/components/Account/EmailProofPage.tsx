@@ -8,10 +8,13 @@ import {Txt} from '../ui/Txt';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 
-type Props = {title: string; why: string;
- /** The address is to replace the profile's own, so one that has a profile is refused. */
- changing?: boolean;
- onLinked: (profile: Profile, asGuest: boolean) => void};
+type Props = {
+  title: string;
+  why: string;
+  /** The address is to replace the profile's own, so one that has a profile is refused. */
+  changing?: boolean;
+  onLinked: (profile: Profile, asGuest: boolean) => void;
+};
 
 /** Asks for an address, and then for the code that was mailed to it. */
 export function EmailProofPage({title, why, changing = false, onLinked}: Props): ReactElement {
@@ -31,10 +34,12 @@ export function EmailProofPage({title, why, changing = false, onLinked}: Props):
       ) : (
         <>
           <Txt kind="small">{why}</Txt>
-          <EmailStep onNext={(email, how) => {
- setSending(how);
- setSentTo(email);
-}} />
+          <EmailStep
+            onNext={(email, how) => {
+              setSending(how);
+              setSentTo(email);
+            }}
+          />
         </>
       )}
     </Page>

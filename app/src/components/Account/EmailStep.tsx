@@ -19,7 +19,10 @@ const RULES = object({
 });
 
 export function EmailStep({onNext}: Props): ReactElement {
-  const asking = useMutation({mutationFn: askForCode, onSuccess: (how, email) => onNext(email, how)});
+  const asking = useMutation({
+    mutationFn: askForCode,
+    onSuccess: (how, email) => onNext(email, how),
+  });
   const form = useFormik({
     initialValues: {email: ''},
     validationSchema: RULES,

@@ -23,9 +23,18 @@ export function StartPicker({startAt, zone, onChange}: Props): ReactElement {
   const start = inZone(startAt, zone);
   const [hour, minute] = [start.hour(), start.minute()];
   const rows = {
-    Hour: HOURS.map(each => ({label: String(each || 12), to: {hour: each + hour - (hour % 12), minute}})),
-    Minute: MINUTES.map(each => ({label: `:${String(each).padStart(2, '0')}`, to: {hour, minute: each}})),
-    'AM or PM': ['AM', 'PM'].map((text, half) => ({label: text, to: {hour: (hour % 12) + 12 * half, minute}})),
+    Hour: HOURS.map(each => ({
+      label: String(each || 12),
+      to: {hour: each + hour - (hour % 12), minute},
+    })),
+    Minute: MINUTES.map(each => ({
+      label: `:${String(each).padStart(2, '0')}`,
+      to: {hour, minute: each},
+    })),
+    'AM or PM': ['AM', 'PM'].map((text, half) => ({
+      label: text,
+      to: {hour: (hour % 12) + 12 * half, minute},
+    })),
   };
   return (
     <>

@@ -14,7 +14,9 @@ import {remember, useDeviceState} from '../../store/deviceStore';
 import {Banner} from '../ui/Banner';
 import {PageNotice} from '../ui/Page';
 
-type Notice = Pick<ComponentProps<typeof Banner>, 'icon' | 'tone' | 'message'> & {dismiss: () => void};
+type Notice = Pick<ComponentProps<typeof Banner>, 'icon' | 'tone' | 'message'> & {
+  dismiss: () => void;
+};
 
 function NoticeBar({dismiss, ...notice}: Notice): ReactElement | null {
   return useIsFocused() ? (
@@ -40,7 +42,11 @@ function useNotice(): Notice | null {
     };
   }
   return premium.ended
-    ? {icon: Clock, message: 'Your Premium has ended. Settings shows your plan.', dismiss: premium.dismiss}
+    ? {
+        icon: Clock,
+        message: 'Your Premium has ended. Settings shows your plan.',
+        dismiss: premium.dismiss,
+      }
     : null;
 }
 

@@ -1,5 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {createContext, useContext, useRef, type ComponentRef, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,

@@ -49,14 +49,20 @@ async function sendEverything(): Promise<void> {
   await sendOutbox();
 }
 
-export async function confirmCode({email, code, ifTaken}: Proof): Promise<{profile: Profile; asGuest: boolean}> {
+export async function confirmCode({
+  email,
+  code,
+  ifTaken,
+}: Proof): Promise<{profile: Profile; asGuest: boolean}> {
   await ensureSession({signInOnly: true});
   // The server can say what this device holds only once it has all of it, and never sees the store account.
   await sendEverything();
   const mustAsk = ifTaken === 'join_if_empty' && (await holdsPurchase());
-  const session = await sendProof<Session>({email, code, ifTaken: mustAsk ? 'refuse' : ifTaken}).catch(
-    error => sessionIfLinked(email, error),
-  );
+  const session = await sendProof<Session>({
+    email,
+    code,
+    ifTaken: mustAsk ? 'refuse' : ifTaken,
+  }).catch(error => sessionIfLinked(email, error));
   const asGuest = ifTaken === 'switch' && session.token !== store.getState().session.token;
   store.dispatch(draftsSlice.actions.typed({key: SENT_TO_DRAFT, text: ''}));
   await (asGuest ? startGuestSession(session.token) : adoptSession(session));

@@ -39,9 +39,15 @@ function change(config: AxiosRequestConfig): Promise<unknown> {
 /** After a lost reply, the slot that a second try overlaps is the first try's own. */
 export const publishSlot = (data: NewSlot): Promise<unknown> =>
   change({method: 'post', url: '/adviser/slots', data}).catch(async error => {
-    const {slots} = codeOf(error) === 'overlap' ? await adviserRequest<AdviserSlots>({url: '/adviser/slots'}) : {slots: []};
+    const {slots} =
+      codeOf(error) === 'overlap'
+        ? await adviserRequest<AdviserSlots>({url: '/adviser/slots'})
+        : {slots: []};
     const meetingUrl = readMeetingUrl(data.meetingUrl);
-    return slots.find(slot => slot.startAt === data.startAt && slot.meetingUrl === meetingUrl) ?? Promise.reject(error);
+    return (
+      slots.find(slot => slot.startAt === data.startAt && slot.meetingUrl === meetingUrl) ??
+      Promise.reject(error)
+    );
   });
 
 export const withdrawSlot = (id: string): Promise<unknown> =>

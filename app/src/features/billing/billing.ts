@@ -111,7 +111,9 @@ async function purchase(productId: ProductId, profileId: string): Promise<Outcom
 async function restore(): Promise<Outcome> {
   // What the device already lists is worth sending even if the sync fails.
   const syncFailure = await storefront.syncWithStore().then(() => null, outcomeOfError);
-  const borrowed = hasGuest(store.getState().session) ? await promptly(storefront.getReceipts()) : [];
+  const borrowed = hasGuest(store.getState().session)
+    ? await promptly(storefront.getReceipts())
+    : [];
   const verdict = firstOf(
     await reconcile(...borrowed),
     'unconfirmed',

@@ -5,7 +5,13 @@ import {hasGuest} from '../../store/sessionSlice';
 import {queryClient} from '../cache/queryClient';
 import {reportHandledError} from '../crashReports/crashReports';
 import {statusOf} from '../http/RequestError';
-import {dropLapsed, forgetPending, noteDeclined, notePending, pendingPurchases} from './pendingPurchases';
+import {
+  dropLapsed,
+  forgetPending,
+  noteDeclined,
+  notePending,
+  pendingPurchases,
+} from './pendingPurchases';
 import {claimPurchase} from './planApi';
 import {promptly} from './storeCalls';
 import {STORE_SOURCE, storefront} from './storefront';
@@ -55,7 +61,9 @@ async function receiptsToSend(): Promise<Iterable<StoreReceipt>> {
     : listed;
   // Play drops a declined purchase from its list, and then there is nothing to finish.
   const awaited = pending.flatMap(({receipt}) => (receipt ? {...receipt, finished: true} : []));
-  return new Map([...awaited, ...justBought.values(), ...own].map(receipt => [receipt.id, receipt])).values();
+  return new Map(
+    [...awaited, ...justBought.values(), ...own].map(receipt => [receipt.id, receipt]),
+  ).values();
 }
 
 async function followApproval(receipt: StoreReceipt, verdict: Verdict): Promise<void> {

@@ -9,4 +9,5 @@ export {default as storefront} from '../../../modules/store-billing/src/NativeSt
 export const STORE_SOURCE: StoreSource = Platform.OS === 'ios' ? 'app_store' : 'play_store';
 
 /** The App Store never says that an Ask to Buy request was declined, and drops it after a day. */
-export const mayStillBeApproved = ({since}: PendingPurchase): boolean => serverNow() < since + DAY_MS;
+export const mayStillBeApproved = ({since}: PendingPurchase): boolean =>
+  serverNow() < since + DAY_MS;

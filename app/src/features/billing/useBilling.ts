@@ -50,7 +50,8 @@ export function useCheckout(onOutcome?: (outcome: Outcome) => void): Checkout {
 
   // These two change in the background, before a task as well as after it.
   const waiting = unconfirmed ? 'unconfirmed' : pending ? 'pending' : null;
-  const isCurrent = data?.access === access && data.outcome !== 'unconfirmed' && data.outcome !== 'pending';
+  const isCurrent =
+    data?.access === access && data.outcome !== 'unconfirmed' && data.outcome !== 'pending';
   return {
     start: task => isPending || mutate(task),
     running: isPending ? variables : null,

@@ -10,9 +10,11 @@ import {useMemo} from 'react';
 import {request} from '../http/request';
 import {defineCollection} from '../outbox/collection';
 
-export type Step = Omit<RegistrationStep, 'updatedAt'> & {title: string;
- /** False while the status is only a stand-in for one that has not been fetched. */
- known: boolean};
+export type Step = Omit<RegistrationStep, 'updatedAt'> & {
+  title: string;
+  /** False while the status is only a stand-in for one that has not been fetched. */
+  known: boolean;
+};
 
 type Registration = {
   steps: Step[];

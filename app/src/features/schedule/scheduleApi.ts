@@ -14,8 +14,10 @@ import {codeOf} from '../http/RequestError';
 const BOOKINGS_KEY = ['bookings'];
 const REFRESH_MS = 30_000;
 
-const fetchSlots = async (): Promise<OpenSlot[]> => (await request<OpenSlots>({url: '/slots'})).slots;
-const fetchBookings = async (): Promise<Booking[]> => (await request<Bookings>({url: '/bookings'})).bookings;
+const fetchSlots = async (): Promise<OpenSlot[]> =>
+  (await request<OpenSlots>({url: '/slots'})).slots;
+const fetchBookings = async (): Promise<Booking[]> =>
+  (await request<Bookings>({url: '/bookings'})).bookings;
 
 /** `slots` is undefined unless the server has just given them, since an old list offers times that are gone. */
 export function useOpenSlots(): {slots: OpenSlot[] | undefined; query: UseQueryResult<OpenSlot[]>} {
@@ -51,12 +53,17 @@ async function keep(booking: Booking): Promise<Booking> {
 
 /** Another adviser's slot at this time: the one that an earlier try has booked, or else an open one. */
 async function otherSlotAt(startAt: string): Promise<string | undefined> {
-  const held = (await fetchBookings()).find(call => call.startAt === startAt && call.status === 'booked');
+  const held = (await fetchBookings()).find(
+    call => call.startAt === startAt && call.status === 'booked',
+  );
   return held?.slotId ?? (await fetchSlots()).find(slot => slot.startAt === startAt)?.id;
 }
 
 /** A contractor picks a time, not an adviser. Safe to retry: the server answers a repeat with the booking that it already made. */
-export async function bookTime({startAt, ...wanted}: NewBooking & {startAt: string}): Promise<Booking> {
+export async function bookTime({
+  startAt,
+  ...wanted
+}: NewBooking & {startAt: string}): Promise<Booking> {
   const book = (slotId: string) =>
     request<Booking>({method: 'post', url: '/bookings', data: {...wanted, slotId}}).then(keep);
   return book(wanted.slotId).catch(async error => {

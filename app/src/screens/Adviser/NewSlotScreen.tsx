@@ -85,7 +85,8 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
       <Card>
         <View style={styles.start}>
           <IconButton
-            repeats icon={Minus}
+            repeats
+            icon={Minus}
             label={`${SLOT_MINUTES} minutes earlier`}
             onPress={() => moveTo(startAt - SLOT_MS)}
           />
@@ -93,7 +94,8 @@ export function NewSlotScreen({navigation}: ScreenProps<'NewSlot'>): ReactElemen
             {callTime(startAt, zone)}
           </Announcement>
           <IconButton
-            repeats icon={Plus}
+            repeats
+            icon={Plus}
             label={`${SLOT_MINUTES} minutes later`}
             onPress={() => moveTo(startAt + SLOT_MS)}
           />

@@ -30,23 +30,23 @@ export function ContractorNavigator(): ReactElement {
   useKeptBids();
   return (
     <Notices>
-<Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenLayout}>
-      <Stack.Screen name="Tabs" component={ContractorTabs} />
-      <Stack.Screen name="Bid" component={BidScreen} />
-      <Stack.Screen name="Scorecard" component={ScorecardScreen} />
-      <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
-      <Stack.Screen name="Checklist" component={ChecklistScreen} />
-      <Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
-      <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
-      <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
-      <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />
-      <Stack.Screen name="BookSlot" component={BookSlotScreen} />
-      <Stack.Screen name="Booking" component={BookingScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-    </Stack.Navigator>
-</Notices>
+      <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={ContractorTabs} />
+        <Stack.Screen name="Bid" component={BidScreen} />
+        <Stack.Screen name="Scorecard" component={ScorecardScreen} />
+        <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
+        <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
+        <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
+        <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />
+        <Stack.Screen name="BookSlot" component={BookSlotScreen} />
+        <Stack.Screen name="Booking" component={BookingScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+    </Notices>
   );
 }

@@ -42,7 +42,8 @@ function newDisk(stored = {}) {
     const process = (newest = {});
     const storage = values => {
       const setMany = async entries => process === newest && Object.assign(values, entries);
-      const removeMany = async keys => process === newest && keys.forEach(key => delete values[key]);
+      const removeMany = async keys =>
+        process === newest && keys.forEach(key => delete values[key]);
       return {
         getItem: async key => values[key] ?? null,
         getMany: async () => ({...values}),

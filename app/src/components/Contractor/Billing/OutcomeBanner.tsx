@@ -15,13 +15,16 @@ export function OutcomeBanner({outcome}: Props): ReactElement | null {
   }
   const [tone, message] = OUTCOME_WORDS[outcome];
   // The App Store does not tell the app of a refusal, so the user may.
-  const unheard = outcome === 'pending' && STORE_SOURCE === 'app_store' ? pendingPurchases()[0] : undefined;
+  const unheard =
+    outcome === 'pending' && STORE_SOURCE === 'app_store' ? pendingPurchases()[0] : undefined;
   return (
     <Banner
       icon={tone === 'green' ? CircleCheck : Info}
       tone={tone}
       message={message}
-      action={unheard && {label: 'It was declined', onPress: () => forgetPending(unheard.productId)}}
+      action={
+        unheard && {label: 'It was declined', onPress: () => forgetPending(unheard.productId)}
+      }
     />
   );
 }

@@ -34,9 +34,15 @@ export function ScorecardCard({situation}: Props): ReactElement | null {
     return (
       <Card title="Scorecard" aside={latest && <ScorePill result={latest.result} />}>
         <Txt kind="small" ink="muted">
-          {finished ? 'Your answers are not saved yet.' : `You have answered ${step} of ${FACTORS.length} questions.`}
+          {finished
+            ? 'Your answers are not saved yet.'
+            : `You have answered ${step} of ${FACTORS.length} questions.`}
         </Txt>
-        <Button label={finished ? 'Review and save' : 'Continue scoring'} look="outline" onPress={() => start('Scorecard')} />
+        <Button
+          label={finished ? 'Review and save' : 'Continue scoring'}
+          look="outline"
+          onPress={() => start('Scorecard')}
+        />
       </Card>
     );
   }

@@ -38,7 +38,9 @@ export function ScorecardFlow({situation}: Props): ReactElement {
         situation={situation}
         earlier={given[factor]}
         onBack={back}
-        onConfirm={answer => setDraft({noticeId, given: {...given, [factor]: answer}, step: step + 1})}
+        onConfirm={answer =>
+          setDraft({noticeId, given: {...given, [factor]: answer}, step: step + 1})
+        }
       />
     );
   }

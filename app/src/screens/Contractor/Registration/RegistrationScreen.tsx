@@ -42,7 +42,11 @@ export function RegistrationScreen(): ReactElement {
       {query.isError && (
         <Banner
           icon={CloudOff}
-          message={loaded ? 'Offline. This is the progress kept on this device, and your changes are sent later.' : 'Your progress has not loaded on this device yet. What you enter now is added to it later.'}
+          message={
+            loaded
+              ? 'Offline. This is the progress kept on this device, and your changes are sent later.'
+              : 'Your progress has not loaded on this device yet. What you enter now is added to it later.'
+          }
           action={{label: 'Retry', onPress: query.refetch}}
         />
       )}
@@ -61,7 +65,7 @@ export function RegistrationScreen(): ReactElement {
       )}
       <Card>
         {steps.map(step => {
- const {stepNo, title} = step;
+          const {stepNo, title} = step;
           const {label, ...look} = lookOf(step);
           return (
             <ListRow

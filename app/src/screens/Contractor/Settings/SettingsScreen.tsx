@@ -59,7 +59,9 @@ export function SettingsScreen(): ReactElement {
       </Card>
       <PlanCard />
       <ConsentSetting />
-      {email !== null && <AccountCard email={email} onChangeEmail={() => navigation.navigate('LinkEmail')} />}
+      {email !== null && (
+        <AccountCard email={email} onChangeEmail={() => navigation.navigate('LinkEmail')} />
+      )}
       <Card>
         {email === null && (
           <ListRow
