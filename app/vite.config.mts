@@ -73,6 +73,8 @@ export default defineConfig({
   build: {
     outDir: '../dist',
     emptyOutDir: true,
+    // As a chunk that both pages share, it would cost the app one more request before it starts.
+    modulePreload: {polyfill: false},
     rolldownOptions: {input: [page('index.html'), page('print.html')]},
   },
   plugins: [toastJsx, react(), sheetWorklets, offlineWorker],

@@ -6,9 +6,9 @@
 <h2>What we keep, and why</h2>
 <ul>
   <li>
-    <b>Your profile,</b> to match bids: a random id, your trade, your search radius, and the ZIP
-    that you typed, with its city, state, time zone and center point. Also your crew size and
-    bonding capacity, if you give them.
+    <b>Your profile,</b> to match bids: a random id, your trades, your search radius, and the ZIP
+    that you typed, with its city, state, time zone and center point. Also your crew size, bonding
+    capacity and certifications, if you give them.
   </li>
   <li>
     <b>Your work,</b> so that you can come back to it: saved bids, Scorecards, checklists,
