@@ -26,6 +26,13 @@ CREATE TABLE "award_states" (
 	"revision" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "document_parts" (
+	"document_id" text NOT NULL,
+	"number" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "document_parts_document_id_number_pk" PRIMARY KEY("document_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "worksheets" (
 	"profile_id" uuid NOT NULL,
 	"job_id" text NOT NULL,
@@ -37,6 +44,11 @@ ALTER TABLE "purchases" ADD COLUMN "test_ends_at" timestamp (3) with time zone;-
 ALTER TABLE "coach_exchanges" ADD COLUMN "outcome" text DEFAULT 'answered' NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "choices" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "subject" text;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "size" integer;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "digest" text;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "ahead" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "is_passed_over" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "documents" ADD COLUMN "ocr_pages" integer[];--> statement-breakpoint
 ALTER TABLE "job_events" ADD COLUMN "added_urls" jsonb;--> statement-breakpoint
 ALTER TABLE "job_events" ADD COLUMN "published" bigint;--> statement-breakpoint
 ALTER TABLE "job_events" ADD COLUMN "is_told" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -51,11 +63,13 @@ ALTER TABLE "profiles" ADD COLUMN "sign_in_only" boolean DEFAULT false NOT NULL;
 ALTER TABLE "saved_bids" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "mail_due" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
+ALTER TABLE "document_parts" ADD CONSTRAINT "document_parts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "award_notices_job_id_index" ON "award_notices" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "worksheets_job_id_index" ON "worksheets" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "documents_awaiting_ocr_index" ON "documents" USING btree ("notice_id") WHERE ocr_pages is not null;--> statement-breakpoint
 CREATE INDEX "job_events_untold_index" ON "job_events" USING btree ("published") WHERE is_news and not is_told;--> statement-breakpoint
 CREATE INDEX "bookings_mail_due_index" ON "bookings" USING btree ("mail_due") WHERE mail_due;--> statement-breakpoint
 -- SAM.gov's "workspace" address may ask for a sign-in, and a job that has left the feed is never built again.

@@ -2,6 +2,7 @@ import type {TypeBoxTypeProvider} from '@fastify/type-provider-typebox';
 import Fastify, {LogController, type FastifyBaseLogger} from 'fastify';
 import {addAreas} from './areas';
 import type {Api} from './http/api';
+import {limitSendingTime, SLOW_BODY_MS} from './http/body-time';
 import {notFound, replyWithError} from './http/errors';
 import {publishOpenApi} from './http/openapi';
 import {HTTPS_ONLY_HEADERS, SECURITY_HEADERS} from './http/security-headers';
@@ -14,7 +15,6 @@ import {shippedFile} from './runtime/paths';
 import type {Services} from './services';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
-const REQUEST_TIMEOUT_MS = 30_000;
 
 function logEachReply(api: Api): void {
   api.addHook('onResponse', async ({log, method, routeOptions}, {statusCode, elapsedTime}) => {
@@ -32,7 +32,7 @@ export async function buildApp(services: Services): Promise<Api> {
     // Fastify's own request lines hold the URL, and so a ZIP or coordinates.
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: SLOW_BODY_MS,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: replyWithError,
   }).withTypeProvider<TypeBoxTypeProvider>();
@@ -54,6 +54,7 @@ export async function buildApp(services: Services): Promise<Api> {
   if (settings.logLevel === 'debug') {
     logEachReply(api);
   }
+  limitSendingTime(api);
   dropUnusedConnectionsOnClose(api);
   requireAccess(api, services);
   await publishOpenApi(api);

@@ -49,3 +49,6 @@ export function formatHour(time: string): string {
 export function hasPassed(day: string | null, today: string): boolean {
   return day !== null && day < today;
 }
+
+export const nextUtcMidnight = (now: Date): Date =>
+  new Date((Math.floor(now.getTime() / DAY_MS) + 1) * DAY_MS);

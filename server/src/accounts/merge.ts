@@ -3,6 +3,7 @@ import {movePurchases} from '../billing/move-data';
 import {checklistTicks} from '../checklist/tables';
 import {moveCoachData} from '../coach/move-data';
 import type {Db} from '../database/database';
+import {moveAddedFiles} from '../documents/added/added-files';
 import {moveRowsOf} from '../profiles/owned-rows';
 import {tradeColumns, tradesOfRow, type ProfileRow} from '../profiles/profiles';
 import {profiles, sessions} from '../profiles/tables';
@@ -27,6 +28,7 @@ const MOVES = [
   moveRowsOf(savedBids),
   moveRowsOf(checklistTicks),
   moveWorksheets,
+  moveAddedFiles,
   moveCoachData,
   movePurchases,
   moveBookings,

@@ -1,17 +1,19 @@
 import {createHash} from 'node:crypto';
 import type {Job} from '@bidfinder/core/api/bids';
 import type {Facts} from '@bidfinder/core/api/facts';
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, ne, or, sql} from 'drizzle-orm';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
 import {withEveryFact} from '../facts/read-facts';
 import {documents} from './tables';
 
+const HAS_ARRIVED = or(ne(documents.origin, 'contractor'), isNotNull(documents.digest));
+
 const documentsOfJob = builtOnce(db =>
   db
     .select()
     .from(documents)
-    .where(eq(documents.jobId, sql.placeholder('jobId')))
+    .where(and(eq(documents.jobId, sql.placeholder('jobId')), HAS_ARRIVED))
     .orderBy(documents.name, documents.id),
 );
 
@@ -22,6 +24,8 @@ export type Attachment = Omit<Row, 'name' | 'facts' | 'changedAt' | 'jobId' | 'n
   name: string;
   facts: Facts | null;
   position: number;
+  /** false while `name` is only a stand-in. */
+  isNamed: boolean;
   /** null until a contractor has opened the job. */
   changedAt: Date | null;
 };
@@ -39,15 +43,23 @@ const UNOPENED = {
   shownAs: null,
   pageCount: null,
   skippedPages: 0,
+  size: null,
+  digest: null,
+  ahead: false,
+  isPassedOver: false,
+  ocrPages: null,
+  isNamed: false,
 } as const;
 
-const documentId = ({jobId}: Job, url: string): string =>
-  createHash('sha256').update(`${jobId}\n${url}`).digest('hex').slice(0, 32);
+/** From a job's id and a link, or a ZIP's id and a path inside it. */
+export const documentIdOf = (holderId: string, place: string): string =>
+  createHash('sha256').update(`${holderId}\n${place}`).digest('hex').slice(0, 32);
 
 function toAttachment(row: Row, position: number): Attachment {
   return {
     ...row,
     position,
+    isNamed: row.name !== null,
     facts: row.facts && withEveryFact(row.facts),
     name: row.name ?? `Attachment ${position + 1}`,
   };
@@ -63,7 +75,7 @@ export async function everyonesAttachments(db: Db, job: Job): Promise<Attachment
       .flatMap(row => withContents(toAttachment(row, file.position))),
   ];
   const linked = [...new Set(job.attachmentUrls)].map((url, position): Attachment => {
-    const id = documentId(job, url);
+    const id = documentIdOf(job.jobId, url);
     const row = rows.find(stored => stored.id === id);
     return row
       ? toAttachment(row, position)

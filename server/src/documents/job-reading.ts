@@ -23,13 +23,13 @@ const NOTICE: BidDocument = {
   sourceUrl: null,
 };
 
-function toDocument(attachment: Attachment, links: ViewerLinks): BidDocument {
+export function toDocument(attachment: Attachment, links: ViewerLinks): BidDocument {
   const {id, name, state, pageCount, skippedPages, shownAs, url, origin, parentId, ownerId} =
     attachment;
   return {
     id,
     name,
-    state: state === 'naming' ? 'reading' : state,
+    state: state === 'naming' || attachment.ocrPages ? 'reading' : state,
     pageCount,
     skippedPages,
     viewerPath: shownAs && links.pathTo(id),
@@ -82,7 +82,13 @@ export async function versionOfPages(db: Db, job: StoredJob, viewerId: ViewerId)
     'sha1',
     JSON.stringify([
       job.description,
-      ready.map(({id, name, readerVersion}) => [id, name, readerVersion]),
+      ready.map(({id, name, role, readerVersion, ocrPages}) => [
+        id,
+        name,
+        role,
+        readerVersion,
+        ocrPages,
+      ]),
     ]),
   );
 }

@@ -2,6 +2,8 @@ import type {DocumentOrigin, DocumentState} from '@bidfinder/core/api/documents'
 import type {Facts} from '@bidfinder/core/api/facts';
 import {sql} from 'drizzle-orm';
 import {
+  boolean,
+  customType,
   index,
   integer,
   jsonb,
@@ -34,6 +36,16 @@ export const documents = pgTable(
     role: text().$type<Role>(),
     /** `naming` comes before the choice between `reading` and `unread`. */
     state: text().$type<DocumentState | 'naming'>().notNull(),
+    /** In bytes, for a file that has no link. */
+    size: integer(),
+    /** Of an added file's bytes. It has none while they are arriving. */
+    digest: text(),
+    /** It was put in line with nobody waiting, and nobody has opened the job since. */
+    ahead: boolean().notNull().default(false),
+    /** An `unread` file without this mark is put up for choosing again. */
+    isPassedOver: boolean().notNull().default(false),
+    /** The pages, from 1, that wait for OCR. null when none does. */
+    ocrPages: integer().array(),
     attempts: integer().notNull().default(0),
     changedAt: instant().notNull(),
     /** How the viewer shows it; null when it cannot. */
@@ -57,19 +69,39 @@ export const documents = pgTable(
     index('documents_unfinished_index')
       .on(table.noticeId)
       .where(sql`state in ('naming', 'reading')`),
+    index('documents_awaiting_ocr_index')
+      .on(table.noticeId)
+      .where(sql`ocr_pages is not null`),
   ],
 );
+
+const partOfDocument = () =>
+  text()
+    .notNull()
+    .references(() => documents.id, {onDelete: 'cascade'});
 
 export const documentPages = pgTable(
   'document_pages',
   {
-    documentId: text()
-      .notNull()
-      .references(() => documents.id, {onDelete: 'cascade'}),
+    documentId: partOfDocument(),
     /** From 1. */
     number: integer().notNull(),
     /** JSON: PageContent */
     content: text().notNull(),
+  },
+  table => [primaryKey({columns: [table.documentId, table.number]})],
+);
+
+const bytea = customType<{data: Uint8Array}>({dataType: () => 'bytea'});
+
+/** The bytes of private files. */
+export const documentParts = pgTable(
+  'document_parts',
+  {
+    documentId: partOfDocument(),
+    /** From 0. */
+    number: integer().notNull(),
+    bytes: bytea().notNull(),
   },
   table => [primaryKey({columns: [table.documentId, table.number]})],
 );

@@ -1,23 +1,27 @@
 import {hash} from 'node:crypto';
-import {DAY_MS, HOUR_MS, inZone} from '@bidfinder/core/units/time';
-import {and, count, desc, eq, gt, isNotNull} from 'drizzle-orm';
+import {DAY_MS, HOUR_MS, inZone, MINUTE_MS, nextUtcMidnight} from '@bidfinder/core/units/time';
+import {isNotNull} from 'drizzle-orm';
 import {isAmong} from '../database/among';
 import type {Db} from '../database/database';
 import {SAM_ZONE} from '../jobs/dates';
+import {jobsByDemand} from '../jobs/demand';
 import {readFeedState, saveFeedState} from '../jobs/feed-state';
 import {type Notice} from '../jobs/notice';
-import {jobs, listings, noticeIds} from '../jobs/tables';
+import {jobs, noticeIds} from '../jobs/tables';
 import {giveOneBack, takeOne} from '../limits/counters';
 import {FeedError} from './feed-error';
 import {loadNotices} from './load';
 import type {LoadServices} from './load-services';
 import type {ApiSettings} from './sam-settings';
-import {nextUtcMidnight, QuotaError, search, type ApiRound} from './search-api';
+import {KeyError, QuotaError, search, type ApiRound} from './search-api';
 
 /** Solicitations, combined ones, presolicitations and sources sought. */
 const LISTED_TYPES = 'o,k,p,r';
 /** Of the day's calls, the part that may go to older jobs' links. The rest is kept for new notices. */
 const CATCH_UP_SHARE = 0.4;
+/** Until the day's last hours, half of those are held for contractors who have yet to come. */
+const LAST_HOURS_MS = 2 * HOUR_MS;
+const FIRST_PAUSE_MS = 5 * MINUTE_MS;
 const CALLS_PER_LOOK_AT_NEW_NOTICES = 2;
 const CODES_PER_ROUND = 10;
 /** The API refuses a window of more than 364 days. */
@@ -31,16 +35,27 @@ function intervalOf({dailyCalls}: ApiSettings): number {
   return Math.min(DAY_MS, Math.max(HOUR_MS, Math.round(DAY_MS / looks)));
 }
 
-/** The NAICS codes of listed jobs whose links are unknown, the one with most such jobs first. */
-async function codesWantingLinks(db: Db, now: Date): Promise<string[]> {
-  const rows = await db
-    .select({code: jobs.linksWantedFor})
-    .from(jobs)
-    .innerJoin(listings, eq(listings.jobId, jobs.id))
-    .where(and(isNotNull(jobs.linksWantedFor), gt(jobs.deadlineAt, now)))
-    .groupBy(jobs.linksWantedFor)
-    .orderBy(desc(count()), jobs.linksWantedFor);
-  return rows.flatMap(({code}) => code ?? []);
+/** Five minutes after one failure, and three times as long after each further one, since every try costs a call. */
+function pauseAfter(error: FeedError, failures: number, {api, now}: ApiRound): Date {
+  const growing = error instanceof KeyError ? Infinity : FIRST_PAUSE_MS * 3 ** (failures - 1);
+  return error instanceof QuotaError
+    ? error.until
+    : new Date(now.getTime() + Math.min(growing, intervalOf(api)));
+}
+
+type Code = {ncode: string; demand: number; jobCount: number};
+
+/** The NAICS codes of listed jobs whose links are unknown: those that contractors want most, then those with most jobs. */
+async function codesWantingLinks(db: Db, now: Date): Promise<Code[]> {
+  const codes = new Map<string, Code>();
+  for (const job of await jobsByDemand(db, now, isNotNull(jobs.linksWantedFor))) {
+    const ncode = job.linksWantedFor!;
+    const {demand, jobCount} = codes.get(ncode) ?? {demand: 0, jobCount: 0};
+    codes.set(ncode, {ncode, demand: demand + job.demand, jobCount: jobCount + 1});
+  }
+  return [...codes.values()].sort(
+    (a, b) => b.demand - a.demand || b.jobCount - a.jobCount || a.ncode.localeCompare(b.ncode),
+  );
 }
 
 /** Every count is in the database, so the budget holds across restarts and servers. */
@@ -51,13 +66,17 @@ async function spendBudget(db: Db, round: ApiRound, keyId: string): Promise<void
   const take = (name: string, limit: number, resetsAt = nextUtcMidnight(now)) =>
     takeOne(db, {key: counter(name), limit, now, resetsAt});
   const mayCall = () => take('calls', api.dailyCalls);
+  const catchUpCalls = Math.floor(api.dailyCalls * CATCH_UP_SHARE);
+  const isLate = nextUtcMidnight(now).getTime() - nowMs <= LAST_HOURS_MS;
   let catchingUp = true;
-  const mayCatchUp = async () =>
+  const mayCatchUp = async ({demand}: Code) =>
     (catchingUp =
-      (await take('catch-up', Math.floor(api.dailyCalls * CATCH_UP_SHARE))) && (await mayCall()));
+      (demand > 0 || isLate || (await take('unwanted', Math.ceil(catchUpCalls / 2)))) &&
+      (await take('catch-up', catchUpCalls)) &&
+      (await mayCall()));
 
   /** Runs a search unless it has had its turn. One that fails gets its turn back. */
-  async function inTurn(name: string, until: Date, run: () => Promise<void>): Promise<boolean> {
+  async function inTurn(name: string, until: Date, run: () => Promise<unknown>): Promise<boolean> {
     if (!(await take(name, 1, until))) {
       return false;
     }
@@ -80,12 +99,19 @@ async function spendBudget(db: Db, round: ApiRound, keyId: string): Promise<void
     rdlto: apiDay(nowMs + WINDOW_MS),
   };
   let asked = 0;
-  for (const ncode of await codesWantingLinks(db, now)) {
+  for (const code of await codesWantingLinks(db, now)) {
     if (!catchingUp || asked === CODES_PER_ROUND) {
       break;
     }
-    const run = () => search(round, {...stillOpen, ncode}, mayCatchUp);
-    asked += Number(await inTurn(`code-${ncode}`, nextUtcMidnight(now), run));
+    const name = `code-${code.ncode}`;
+    const run = async (): Promise<void> => {
+      const query = {...stillOpen, ncode: code.ncode};
+      // A code that got no call keeps its turn, for when somebody wants it.
+      if (!(await search(round, query, () => mayCatchUp(code)))) {
+        await giveOneBack(db, counter(name));
+      }
+    };
+    asked += Number(await inTurn(name, nextUtcMidnight(now), run));
   }
 }
 
@@ -124,10 +150,11 @@ export async function syncWithApi(
       if (!(error instanceof FeedError)) {
         throw error;
       }
-      const until = error instanceof QuotaError ? error.until : now.getTime() + intervalOf(api);
+      const failures =
+        (state?.apiTrouble?.keyId === keyId ? (state.apiTrouble.failures ?? 1) : 0) + 1;
       const problem = `SAM.gov's API cannot be used: ${error.message}.`;
       log.warn(problem);
-      return {keyId, problem, until: new Date(until).toISOString()};
+      return {keyId, problem, failures, until: pauseAfter(error, failures, round).toISOString()};
     },
   );
   if (round.found.size > 0) {

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@bidfinder/core/units/time';
+import {DAY_MS, nextUtcMidnight} from '@bidfinder/core/units/time';
 import {type Notice} from '../jobs/notice';
 import {readSearchPage, type SearchPage} from './api-reply';
 import {FeedError} from './feed-error';
@@ -15,6 +15,9 @@ export class QuotaError extends FeedError {
   }
 }
 
+/** Trying again soon would not help. */
+export class KeyError extends FeedError {}
+
 /** One round of calls. `search` adds to `found` as it goes, so a failure loses no page that was paid for. */
 export type ApiRound = {
   api: ApiSettings;
@@ -24,9 +27,6 @@ export type ApiRound = {
   /** `offset` has meant both pages and records. This is the meaning that last worked. */
   offsetCountsRecords: boolean;
 };
-
-export const nextUtcMidnight = (now: Date): Date =>
-  new Date((Math.floor(now.getTime() / DAY_MS) + 1) * DAY_MS);
 
 /** From a body's "2026-Apr-17 00:00:00+0000 UTC", else Retry-After, else the daily reset. */
 function quotaReturnsAt(body: string, headers: Headers, now: Date): Date {
@@ -64,7 +64,7 @@ async function fetchPage(
     throw new QuotaError(quotaReturnsAt(body, reply.headers, now));
   }
   if (reply.status === 401 || reply.status === 403) {
-    throw new FeedError('it refused SAM_API_KEY, which expires every 90 days');
+    throw new KeyError('it refused SAM_API_KEY, which expires every 90 days');
   }
   // The reference gives 404 for no matches. A search under one code may have none; a whole day's never does.
   if (reply.status === 404 && query.ncode) {
@@ -73,12 +73,12 @@ async function fetchPage(
   throw new FeedError(`it answered HTTP ${reply.status}`);
 }
 
-/** Reads the pages of one search for as long as `mayCall` grants calls. */
+/** Reads the pages of one search for as long as `mayCall` grants calls. Says whether it got the first. */
 export async function search(
   round: ApiRound,
   query: Record<string, string>,
   mayCall: () => Promise<boolean>,
-): Promise<void> {
+): Promise<boolean> {
   const seen = new Set<string>();
   let skipped = 0;
 
@@ -99,7 +99,7 @@ export async function search(
 
   const first = await read(0);
   if (!first) {
-    return;
+    return false;
   }
   const {total} = first;
   const size = first.added + skipped;
@@ -107,7 +107,7 @@ export async function search(
   for (let page = 1; size > 0 && page * size < total;) {
     const next = await read(round.offsetCountsRecords ? page * size : page);
     if (!next) {
-      return;
+      return true;
     }
     // Under the wrong meaning the second page is empty, a stray record, or the first moved along by one.
     const isWrong = page === 1 && next.added <= 1 && total - size > 2;
@@ -124,4 +124,5 @@ export async function search(
   if (seen.size + skipped < Math.floor(total * COMPLETE_SHARE)) {
     throw new FeedError(`its pages held only ${seen.size} of ${total} notices`);
   }
+  return true;
 }

@@ -15,6 +15,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, a route needs a token. */
     access?: 'public' | 'adviser';
+    /** The body is a file, which may take minutes to send. */
+    hasSlowBody?: true;
   }
 }
 

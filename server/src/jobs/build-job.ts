@@ -32,12 +32,6 @@ function siteOf(versions: Notice[]): Notice {
   });
 }
 
-function linkOf({id, link}: Notice): string {
-  return /^https:\/\/sam\.gov\/[\w/-]+$/.test(link) && link.includes(id)
-    ? link
-    : `https://sam.gov/opp/${id}/view`;
-}
-
 /** An award or a cancellation may come as a notice of another type, after the last that took offers. */
 function statusOf(newest: Notice, since: Notice[]): Job['status'] {
   if ([newest, ...since].some(saysCancelled)) {
@@ -74,7 +68,7 @@ export function buildJob(
     matches: matchTrades({title, naicsCode, productCode, description}),
     card: {
       noticeId: newest.id,
-      solicitationUrl: sample ? OPPORTUNITIES_PAGE : linkOf(newest),
+      solicitationUrl: sample ? OPPORTUNITIES_PAGE : `https://sam.gov/opp/${newest.id}/view`,
       jobId: newest.jobId,
       solicitationNumber: newest.solicitationNumber,
       title: readableTitle(title),

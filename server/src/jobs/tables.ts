@@ -111,7 +111,7 @@ export const feedStates = pgTable('feed_states', {
   /** The last good download, or null when the list came from elsewhere. */
   download: jsonb().$type<LastDownload>(),
   /** Why the API is being left alone, and until when. */
-  apiTrouble: jsonb().$type<{keyId: string; problem: string; until: string}>(),
+  apiTrouble: jsonb().$type<{keyId: string; problem: string; until: string; failures?: number}>(),
   apiOffsetCountsRecords: boolean().notNull().default(false),
 });
 

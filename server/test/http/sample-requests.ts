@@ -22,6 +22,7 @@ const QUERIES = {
   'GET /bids/{noticeId}/awards': 'trade=roofing',
   'GET /bids': 'trade=roofing&radius=any',
   'GET /geocode': 'zip=80202',
+  'POST /bids/{noticeId}/documents': 'name=Scope.txt',
 };
 
 /** The bodies to send to each route that takes one, filled with what belongs to somebody. */

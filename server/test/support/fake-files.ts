@@ -102,6 +102,16 @@ export function noticeFilesWithLinks(rows) {
   return [writeExtract(rows), reply];
 }
 
+/** Adds a contractor's own file to a bid. */
+export async function addFile({url, token}, noticeId, name, bytes) {
+  const reply = await fetch(`${url}/bids/${noticeId}/documents?${new URLSearchParams({name})}`, {
+    method: 'POST',
+    headers: {authorization: `Bearer ${token}`, 'content-type': 'application/octet-stream'},
+    body: bytes,
+  });
+  return {status: reply.status, body: await reply.json()};
+}
+
 /** Opens a bid as the app does, and gives its detail once no document is being read. */
 export const untilRead = (contractor, noticeId) =>
   eventually(async () => {

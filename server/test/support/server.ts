@@ -69,6 +69,7 @@ function movableClock(start) {
 export const TEST_ENV = {
   PORT: '0',
   RATE_LIMITS: 'off',
+  DOCUMENT_READ_AHEAD_JOBS: '0',
   SAM_EXTRACT_URL: 'http://127.0.0.1:1/extract.csv',
   SAM_API_URL: 'http://127.0.0.1:1/search',
   SAM_FILE_HOSTS: 'http://127.0.0.1:1',

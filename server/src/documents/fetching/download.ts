@@ -1,11 +1,13 @@
 import {unescape} from 'node:querystring';
 import contentDisposition from 'content-disposition';
+import {tidyName} from '../file-name';
 import {MAX_REDIRECTS, type DocumentSettings} from '../limits';
 import {Unreadable} from '../unreadable';
 
 export type DownloadedFile = {name: string | null; bytes: Uint8Array};
 
-const MAX_NAME_LENGTH = 200;
+/** A firewall answers 403 for a while, as well as SAM.gov for a controlled file, so it is tried again first. */
+export class PassingRefusal extends Error {}
 
 function fileNameIn(header: string): string | undefined {
   try {
@@ -19,8 +21,7 @@ function fileNameIn(header: string): string | undefined {
 /** SAM.gov writes names as form data, with + for a space. */
 function nameOf(reply: Response): string | null {
   const name = fileNameIn(reply.headers.get('content-disposition') ?? '') ?? '';
-  const plain = unescape(name.replaceAll('+', ' ')).slice(0, MAX_NAME_LENGTH);
-  return plain.replace(/[\p{C}\s]+/gu, ' ').trim() || null;
+  return tidyName(unescape(name.replaceAll('+', ' ')));
 }
 
 /** Every request goes through here, and follows no redirect by itself. */
@@ -48,16 +49,17 @@ function refusalOf({status, headers}: Response, name: string | null, hop: number
   }
   // From the file store, a 403 only means that the signed address has lapsed.
   if ([401, 403].includes(status) && hop === 0) {
-    return new Unreadable('locked');
+    return status === 401 ? new Unreadable('locked') : new PassingRefusal('The link answered 403');
   }
   const isErrorPage = name === null && headers.get('content-type')?.includes('html');
   return status === 200 && !isErrorPage ? null : new Error(`The file host answered ${status}`);
 }
 
-async function bodyOf(reply: Response, maxBytes: number): Promise<Uint8Array> {
+async function bodyOf(reply: Response, maxBytes: number, onBytes: () => void): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of reply.body ?? []) {
+    onBytes();
     size += chunk.length;
     if (size > maxBytes || Number(reply.headers.get('content-length')) > maxBytes) {
       throw new Unreadable('oversized');
@@ -67,20 +69,22 @@ async function bodyOf(reply: Response, maxBytes: number): Promise<Uint8Array> {
   return Buffer.concat(chunks);
 }
 
-export async function download(
+async function follow(
   link: string,
   {origins, maxBytes}: DocumentSettings,
   signal: AbortSignal,
+  onBytes: () => void,
 ): Promise<DownloadedFile> {
   let url = URL.parse(link);
   let name: string | null = null;
   for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
     const reply = await ask(url, origins, signal);
     const location = reply.status >= 300 && reply.status < 400 && reply.headers.get('location');
+    onBytes();
     name ??= nameOf(reply);
     const refusal = refusalOf(reply, name, hop);
     if (!refusal) {
-      return {name, bytes: await bodyOf(reply, maxBytes)};
+      return {name, bytes: await bodyOf(reply, maxBytes, onBytes)};
     }
     await reply.body?.cancel();
     if (!location) {
@@ -89,4 +93,20 @@ export async function download(
     url = URL.parse(location, reply.url);
   }
   throw new Unreadable('failed');
+}
+
+/** Gives up on a host that goes quiet, long before the time that a large file may take. */
+export async function download(
+  link: string,
+  settings: DocumentSettings,
+  signal: AbortSignal,
+): Promise<DownloadedFile> {
+  const stalled = new AbortController();
+  const timer = setTimeout(() => stalled.abort(), settings.stallMs);
+  try {
+    const inTime = AbortSignal.any([signal, stalled.signal]);
+    return await follow(link, settings, inTime, () => timer.refresh());
+  } finally {
+    clearTimeout(timer);
+  }
 }

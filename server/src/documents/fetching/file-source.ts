@@ -12,7 +12,7 @@ export type FileSource = {
   file(url: string, signal: AbortSignal): Promise<DownloadedFile>;
 };
 
-const NAMES_AT_ONCE = 4;
+const NAMES_AT_ONCE = 6;
 
 const isSampleUrl = (url: string): boolean => url.startsWith('sample:');
 
@@ -32,8 +32,14 @@ export function createFileSource(settings: DocumentSettings, clock: Clock): File
   return {
     names(urls, signal) {
       const inTurn = pLimit(NAMES_AT_ONCE);
-      return withinTime(settings.timeLimitMs / 2, signal, inTime =>
-        Promise.all(urls.map(url => inTurn(nameOf, url, inTime).catch(() => null))),
+      return withinTime(settings.timeLimitMs / 4, signal, inTime =>
+        Promise.all(
+          urls.map(url =>
+            inTurn(withinTime<string | null>, settings.stallMs / 3, inTime, soon =>
+              nameOf(url, soon),
+            ).catch(() => null),
+          ),
+        ),
       );
     },
     file: (url, signal) =>

@@ -9,11 +9,6 @@ import {MAX_TEXT_LENGTH, OCR} from './limits';
 import type {Extracted, FileToRead, FileToRecognise, Reading, StoredPages} from './reading';
 import {withoutRunningHeads} from './running-heads';
 
-type Parsed<T> = Omit<T, 'pages'> & {pages?: PageContent[]};
-type ParsedReading = Parsed<Omit<Reading, 'opening'>>;
-type ParsedPages = Parsed<StoredPages>;
-export type {FileToRead, ParsedReading as Reading, ParsedPages as StoredPages};
-
 const OPENING_LENGTH = 4000;
 
 const factsOf = (

@@ -1,17 +1,21 @@
+import {Readable} from 'node:stream';
 import {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
 import fastifyStatic from '@fastify/static';
 import {Type} from '@sinclair/typebox';
 import contentDisposition from 'content-disposition';
 import {and, eq, isNotNull} from 'drizzle-orm';
+import type {FastifyReply} from 'fastify';
 import pLimit from 'p-limit';
+import type {Db} from '../../database/database';
 import {PUBLIC, type Api} from '../../http/api';
 import {HttpError, notFound} from '../../http/errors';
 import {serveFolder} from '../../http/static-files';
 import type {Needs} from '../../needs';
 import {shippedFile} from '../../runtime/paths';
 import {textOfPage} from '../../text/pages';
+import {readParts} from '../added/parts';
 import {storedPages} from '../page-store';
-import type {DocumentTools} from '../queue/reader';
+import type {DocumentTools} from '../queue/file-reader';
 import {documents} from '../tables';
 import type {ViewerLinks} from './links';
 
@@ -26,6 +30,8 @@ const ONE_DOCUMENT = {
 };
 
 type Asked = {params: {documentId: string}; query: {key?: string}};
+
+type Row = typeof documents.$inferSelect;
 
 const REFETCHES_AT_ONCE = 4;
 
@@ -42,47 +48,47 @@ const VIEWER_POLICY = [
   "frame-ancestors 'self'",
 ].join('; ');
 
+/** pdf.js asks for one closed range at a time. Anything else gets the whole file. */
+function sendPrivate(db: Db, {id, size}: Row, range: string, reply: FastifyReply): FastifyReply {
+  const [, first, last] = /^bytes=(\d+)-(\d+)$/.exec(range) ?? [];
+  const asked = {start: Number(first), end: Math.min(Number(last) + 1, size!)};
+  const {start, end} = asked.start < asked.end ? asked : {start: 0, end: size!};
+  if (asked.start < asked.end) {
+    reply.code(206).header('content-range', `bytes ${start}-${end - 1}/${size}`);
+  }
+  return reply
+    .headers({'accept-ranges': 'bytes', 'content-length': end - start})
+    .send(Readable.from(readParts(db, id, {start, end}), {objectMode: false}));
+}
+
 /** The viewer page and what it loads. SAM.gov's files are public here as they are there. */
 export async function viewerRoutes(
   api: Api,
   {db, log}: Needs<'db' | 'log'>,
-  {source, cache, links}: DocumentTools & {links: ViewerLinks},
+  {bytes: files, cache, links}: DocumentTools & {links: ViewerLinks},
 ): Promise<void> {
   const stopping = new AbortController();
   const inTurn = pLimit(REFETCHES_AT_ONCE);
   const refetches = new Map<string, Promise<Uint8Array>>();
 
-  async function requireShown({
-    params: {documentId: id},
-    query,
-  }: Asked): Promise<ViewedDocument & {url: string | null}> {
+  async function requireShown({params: {documentId: id}, query}: Asked): Promise<Row> {
     const [row] = await db
-      .select({
-        name: documents.name,
-        url: documents.url,
-        shownAs: documents.shownAs,
-        state: documents.state,
-        ownerId: documents.ownerId,
-      })
+      .select()
       .from(documents)
       .where(and(eq(documents.id, id), isNotNull(documents.shownAs)));
     if (!row || (row.ownerId !== null && !links.admits(id, query.key))) {
       throw notFound('document');
     }
-    return {
-      name: row.name ?? '',
-      url: row.url,
-      isPdf: row.shownAs === 'pdf',
-      hasText: row.state === 'ready',
-    };
+    return row;
   }
 
   /** For a file that another server read, or that the cache has dropped. */
-  function refetch(id: string, url: string): Promise<Uint8Array> {
+  function refetch(row: Row): Promise<Uint8Array> {
+    const {id} = row;
     const bytes =
       refetches.get(id) ??
       inTurn(async () => {
-        const file = await source.file(url, stopping.signal).catch((err: unknown) => {
+        const file = await files.of(row, stopping.signal).catch((err: unknown) => {
           log.warn({err, documentId: id}, 'A document could not be fetched again');
           throw new HttpError(
             502,
@@ -118,7 +124,10 @@ export async function viewerRoutes(
         response: {200: ViewedDocument},
       },
     },
-    request => requireShown(request),
+    async request => {
+      const {name, shownAs, state} = await requireShown(request);
+      return {name: name ?? '', isPdf: shownAs === 'pdf', hasText: state === 'ready'};
+    },
   );
 
   api.get(
@@ -132,7 +141,7 @@ export async function viewerRoutes(
       },
     },
     async request => {
-      if (!(await requireShown(request)).hasText) {
+      if ((await requireShown(request)).state !== 'ready') {
         throw notFound('text');
       }
       return {pages: (await storedPages(db, request.params.documentId)).map(textOfPage)};
@@ -143,17 +152,20 @@ export async function viewerRoutes(
     '/documents/:documentId/file',
     {config: PUBLIC, schema: {summary: 'A PDF that has been read', ...ONE_DOCUMENT}},
     async (request, reply) => {
-      const id = request.params.documentId;
-      const {name, url, isPdf} = await requireShown(request);
-      if (!isPdf || url === null) {
+      const row = await requireShown(request);
+      const {id, name, shownAs, ownerId} = row;
+      if (shownAs !== 'pdf') {
         throw notFound('file');
       }
-      const bytes = (await cache.has(id)) ? null : await refetch(id, url);
+      const bytes = ownerId !== null || (await cache.has(id)) ? null : await refetch(row);
       reply.type('application/pdf').headers({
-        'content-disposition': contentDisposition(name),
+        'content-disposition': contentDisposition(name ?? undefined),
         'content-security-policy': "default-src 'none'; sandbox",
-        'cache-control': 'private, max-age=86400',
+        'cache-control': ownerId === null ? 'private, max-age=86400' : 'no-store',
       });
+      if (ownerId !== null) {
+        return sendPrivate(db, row, request.headers.range ?? '', reply);
+      }
       return (await cache.has(id)) || !bytes ? reply.sendFile(id) : reply.send(bytes);
     },
   );
