@@ -1,8 +1,12 @@
 import type {Bid, BidList, ListedBid, TradeFit} from '../api/bids';
 import {milesToBid, type Point} from '../places/distance';
 import type {Trade} from '../profile/trades';
+import type {Reserved} from './eligibility';
 
 export type Sort = 'deadline' | 'distance';
+
+/** All that decides where a job stands for a firm. Jobs that are alike in it share one object. */
+export type JobKind = Reserved & {isOtherWork: boolean};
 
 /** A bid with what filtering and sorting need worked out once. */
 export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = {
@@ -10,6 +14,8 @@ export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = {
   miles: number | null;
   /** Later than any date while the deadline is withdrawn. */
   dueAt: number;
+  abroad: boolean;
+  kind: JobKind;
   /** The trade whose list it came from. */
   trade?: Trade;
 };
@@ -21,25 +27,48 @@ export type Ordered = (sort: Sort) => readonly Entry[];
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
+const kinds = new Map<string, JobKind>();
+
+function kindOf({setAside, whoMayBid, fit}: Bid & Partial<TradeFit>): JobKind {
+  const isOtherWork = fit === 'other_work';
+  const key = `${setAside} ${whoMayBid} ${isOtherWork}`;
+  if (!kinds.has(key)) {
+    kinds.set(key, {setAside, whoMayBid, isOtherWork});
+  }
+  return kinds.get(key)!;
+}
+
 export function toEntry<Card extends Bid>(bid: Card, home: Point, trade?: Trade): Entry<Card> {
   const dueAt = bid.deadlineWithdrawn ? LAST : Date.parse(bid.deadlineAt);
-  return {bid, miles: milesToBid(home, bid), dueAt, trade};
+  return {
+    bid,
+    miles: milesToBid(home, bid),
+    dueAt,
+    abroad: !!bid.popCountry,
+    kind: kindOf(bid),
+    trade,
+  };
 }
 
 const FIT_RANKS: Record<TradeFit['fit'], number> = {likely: 0, unclear: 2, other_work: 4};
 
+type Listing = {bid: ListedBid; trade: Trade; rank: number};
+
+function better(first: Listing, second: Listing): Listing {
+  const [fitter, other] = second.rank < first.rank ? [second, first] : [first, second];
+  const {fit, why, postedAt} = fitter.bid;
+  return other.bid.postedAt > postedAt ? {...fitter, bid: {...other.bid, fit, why}} : fitter;
+}
+
 /** One entry for each job, under the trade that it fits best and in the newest version at hand. */
 export function mergeLists(lists: readonly TradeList[], home: Point): Entry[] {
-  const best = new Map<string, {bid: ListedBid; trade: Trade; rank: number}>();
+  const best = new Map<string, Listing>();
   for (const {trade, list} of lists) {
     [list.bids, list.related].forEach((cards, underOtherCode) => {
       for (const bid of cards) {
         const found = {bid, trade, rank: FIT_RANKS[bid.fit] + underOtherCode};
-        const rival = best.get(bid.jobId) ?? found;
-        const [fitter, other] = found.rank < rival.rank ? [found, rival] : [rival, found];
-        const {fit, why} = fitter.bid;
-        const isBehind = other.bid.postedAt > fitter.bid.postedAt;
-        best.set(bid.jobId, isBehind ? {...fitter, bid: {...other.bid, fit, why}} : fitter);
+        const rival = best.get(bid.jobId);
+        best.set(bid.jobId, rival ? better(rival, found) : found);
       }
     });
   }
@@ -48,7 +77,7 @@ export function mergeLists(lists: readonly TradeList[], home: Point): Entry[] {
 
 type Comparison = (a: Entry<Bid>, b: Entry<Bid>) => number;
 
-const foreignLast: Comparison = (a, b) => Number(!!a.bid.popCountry) - Number(!!b.bid.popCountry);
+const foreignLast: Comparison = (a, b) => Number(a.abroad) - Number(b.abroad);
 const byDeadline: Comparison = (a, b) => a.dueAt - b.dueAt;
 const byDistance: Comparison = (a, b) => (a.miles ?? LAST) - (b.miles ?? LAST);
 

@@ -1,7 +1,7 @@
 import {isWithinRadius, RADIUS_CHOICES, type Radius} from '../places/distance';
 import type {HeldCertifications} from '../profile/certifications';
 import {eligibilityOf} from './eligibility';
-import type {Entry, Ordered, Sort} from './entries';
+import type {Entry, JobKind, Ordered, Sort} from './entries';
 import {matchesSearch} from './search';
 
 export type ListChoices = {
@@ -42,10 +42,13 @@ function widerRadius(beyond: (number | null)[]): Arrangement['wider'] {
   return more > 0 ? {radius, more, nearestMiles} : null;
 }
 
-const FOLD_OF_VERDICT: Partial<Record<string, Fold>> = {
-  uncertified: 'uncertified',
-  closed: 'leads',
-};
+type Place = {fold: Fold | null; unasked: boolean};
+
+function placeOf(kind: JobKind, certifications: HeldCertifications): Place {
+  const {verdict} = eligibilityOf(kind, certifications);
+  const ruledOut = verdict === 'closed' ? 'leads' : verdict === 'uncertified' ? verdict : null;
+  return {fold: kind.isOtherWork ? 'otherWork' : ruledOut, unasked: verdict === 'unasked'};
+}
 
 /** What the list shows at `now` for the user's choices, and what those choices leave out. */
 export function arrange(
@@ -54,6 +57,7 @@ export function arrange(
   now: number,
 ): Arrangement {
   const isFound = matchesSearch(search);
+  const places = new Map<JobKind, Place>();
   const shown: Entry[] = [];
   const folded: Arrangement['folded'] = {uncertified: [], leads: [], otherWork: []};
   const beyond: (number | null)[] = [];
@@ -65,8 +69,11 @@ export function arrange(
     if (entry.dueAt <= now) {
       continue;
     }
-    const {verdict} = eligibilityOf(entry.bid, certifications);
-    const fold = entry.bid.fit === 'other_work' ? 'otherWork' : FOLD_OF_VERDICT[verdict];
+    let place = places.get(entry.kind);
+    if (!place) {
+      places.set(entry.kind, (place = placeOf(entry.kind, certifications)));
+    }
+    const {fold, unasked} = place;
     const inRange = isWithinRadius(entry.miles, radius);
     unsearched += Number(inRange && !fold);
     if (!isFound(entry.bid)) {
@@ -74,7 +81,7 @@ export function arrange(
     }
     if (inRange) {
       (fold ? folded[fold] : shown).push(entry);
-      firstUnasked ??= !fold && verdict === 'unasked' ? entry : null;
+      firstUnasked ??= !fold && unasked ? entry : null;
     } else if (fold) {
       foldedBeyond++;
     } else {

@@ -2,34 +2,30 @@ import type {Bid} from '../api/bids';
 import {STATE_NAMES} from '../places/states';
 
 /** "Reroof" holds the word "roof", though "repair" does not hold "pair". */
-const DONE_AGAIN = /^re(?=roof|paint|pip|pav|wir|coat|seal|surfac|shingl|floor|carpet|lamp|point)/;
+const DONE_AGAIN = / re(?=roof|paint|pip|pav|wir|coat|seal|surfac|shingl|floor|carpet|lamp|point)/g;
 const SHORTEST_NUMBER_PART = 4;
 
-/** Lower case with no accents. Each word is left as its parts: "Re-roof" is `re` and `roof`. */
-function wordsOf(text: string): string[][] {
-  return (
-    text
-      .toLowerCase()
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f'’]/g, '')
-      // As one word, so that "Virginia" does not find it.
-      .replace(/\bwest\s+virginia/g, 'westvirginia')
-      .split(/\s+/)
-      .map(word => word.split(/[^a-z0-9]+/).filter(Boolean))
-      .filter(parts => parts.length > 0)
-  );
-}
+/** Lower case, with no accents or apostrophes. West Virginia is one word, so that "Virginia" does not find it. */
+const plain = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/west\s+virginia/g, 'westvirginia');
 
-/** Each place where a word or a part of one starts, after a space and joined to the parts that follow. */
+/** Each word is left as its parts: "Re-roof" is `re` and `roof`. */
+const wordsOf = (text: string): string[][] =>
+  plain(text)
+    .split(/\s+/)
+    .map(word => word.split(/[^a-z0-9]+/).filter(Boolean))
+    .filter(parts => parts.length > 0);
+
+/** The words after a space each: once in their parts, and once whole. */
 function startsIn(text: string): string {
-  let starts = '';
-  for (const parts of wordsOf(text)) {
-    parts.forEach((part, index) => {
-      starts += ` ${parts.slice(index).join('')}`;
-      starts += DONE_AGAIN.test(part) ? ` ${part.slice(2)}` : '';
-    });
-  }
-  return starts;
+  const words = ` ${plain(text)}`;
+  return (
+    words.replace(/[^a-z0-9 ]/g, ' ').replace(DONE_AGAIN, ' ') + words.replace(/[^a-z0-9 ]/g, '')
+  );
 }
 
 type Searched = {starts: string; number: string};

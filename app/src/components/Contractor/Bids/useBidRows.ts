@@ -1,6 +1,6 @@
 import {toEntry} from '@bidfinder/core/bids/entries';
 import {arrange, type Arrangement, type Fold, type ListChoices} from '@bidfinder/core/bids/list';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import type {OpenBids} from '../../../features/bids/useOpenBids';
 import {useContractor} from '../../../features/profile/contractor';
 import type {SavedCard} from '../../../features/saved/savedApi';
@@ -18,6 +18,7 @@ type BidRows = {
 };
 
 const NONE: [] = [];
+const SETTLE_MS = 500;
 
 /** The list's rows for the user's choices. With `saved`, those bids show in place of the open ones. */
 export function useBidRows(
@@ -43,6 +44,14 @@ export function useBidRows(
     () => ordered && arrange(ordered, choices, now),
     [ordered, choices, now],
   );
+  // The other order is made ready once the list is drawn, so that a tap does not wait for it.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => ordered?.(sort === 'deadline' ? 'distance' : 'deadline'),
+      SETTLE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [ordered, sort]);
   const isWhole = missing.length === 0;
   const rows = useMemo(() => {
     if (saved) {
