@@ -27,7 +27,7 @@ const isWithin = (a: Found<'value'>, b: Found<'value'>): boolean =>
   (a.lowUsd ?? 0) >= (b.lowUsd ?? 0) && (a.highUsd ?? Infinity) <= (b.highUsd ?? Infinity);
 
 /** A job for contract holders may be set aside among them, and each program's firms are small. */
-function narrows(a: BidderLimit, b: BidderLimit): boolean {
+export function narrows(a: BidderLimit, b: BidderLimit): boolean {
   const isNarrower = BIDDER_LIMITS.indexOf(a) < BIDDER_LIMITS.indexOf(b);
   const isGate = a === 'holders' || (a === 'sole_source' && b !== 'anyone');
   return isNarrower && (isGate || b === 'small' || (a === 'sdvosb' && b === 'vosb'));

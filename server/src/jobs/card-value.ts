@@ -1,6 +1,7 @@
 import type {Bid} from '@bidfinder/core/api/bids';
-import {BIDDER_LIMITS, type BidderLimit} from '@bidfinder/core/api/facts';
+import type {BidderLimit} from '@bidfinder/core/api/facts';
 import {topOfRange, type UsdRange} from '@bidfinder/core/units/money';
+import {narrows} from '../facts/comparisons';
 import type {Findings} from '../facts/findings';
 
 type Marks = Pick<Bid, 'whoMayBid' | 'mandatoryVisitOn' | 'deadlineWithdrawn'>;
@@ -23,8 +24,8 @@ const LIMIT_OF_CODE: [RegExp, BidderLimit][] = [
 /** The narrower of what the text and the feed's code say. */
 function narrowerLimit(said: BidderLimit | undefined, setAside: string | null): BidderLimit | null {
   const coded = LIMIT_OF_CODE.find(([code]) => code.test(setAside?.toUpperCase() ?? ''))?.[1];
-  const isBroad = !said || said === 'small' || said === 'anyone';
-  return isBroad ? (BIDDER_LIMITS.find(each => each === said || each === coded) ?? null) : said;
+  const codeIsNarrower = coded && (!said || said === 'anyone' || narrows(coded, said));
+  return codeIsNarrower ? coded : (said ?? null);
 }
 
 function valueFields(range: UsdRange | null): ValueFields {

@@ -51,3 +51,10 @@ export async function pdfPages(bytes) {
   await pdf.destroy();
   return pages;
 }
+
+/** A fact without its quote and place. */
+export const fieldsOf = fact =>
+  fact &&
+  Object.fromEntries(
+    Object.entries(fact).filter(([name]) => name !== 'quote' && name !== 'source'),
+  );

@@ -24,7 +24,7 @@ const CUES = {
   visit: VISIT,
   conference: CONFERENCE,
   questions: QUESTIONS,
-  offers: String.raw`\b(?:proposal|quot(?:e|ation)|offer|bid|response|capabilit(?:y|ies))s?\b|\b(?:solicitation|rf[qp]) (?:clos|due|is extended|has been extended|extended)|\bclosing\b`,
+  offers: String.raw`\b(?:proposal|quot(?:e|ation)|offer|bid|response|capabilit(?:y|ies))s?\b|\b(?:solicitation|rf[qp]) (?:clos|due|is extended|has been extended|extended)|\bclosing\b(?<!(?:questions?|inquir\w+|rfis?)(?: period| system[^.]{0,40})? closing)`,
   other: String.raw`\banswer(?:s|ed)\b|\brespond\b|\bposted\b|\bpublished\b|\bissued?\b|\breleased?\b|\baward|\bas of\b|\bdated\b|\beffective\b|\bamendment|\bsee attach|\bsign[ -]?in\b|\bminutes\b(?<!\d minutes)|\bnotes\b|\bweek of\b|\bstart date|\bcompletion\b|\bdelivery\b|\bperformance\b|\bdistributed\b|\buploaded\b|\brev(?:ision|\.)? ?\d|\bupdated?:? $`,
 };
 type Cue = keyof typeof CUES;
@@ -39,17 +39,17 @@ const ANCHOR = new RegExp(
   `${VISIT}|${QUESTIONS}|${CONFERENCE}|postpone|suspend|further notice|extend`,
   'gi',
 );
-const A_VISIT = new RegExp(`${VISIT}|${CONFERENCE}|\\bthe visit\\b`, 'i');
+const A_VISIT = new RegExp(`${VISIT}|\\bthe visit\\b`, 'i');
 
 /** Words that name an event only to say what another is about, or when it falls. */
 const ASIDE = new RegExp(
   [
-    String.raw`(?<=(?:${QUESTIONS})\b.{0,120})\b(?:regarding|concerning|about|on|for|to|with|of|from|following|after|during) (?:(?:th(?:is|e)|your|an?) )?(?:[\w/-]+ ){0,2}?(?:request for )?(?:proposals?|quot(?:e|ation)s?|bids?|offers?|site visit|amendment)\b(?! (?:due|date|deadline|is due|on\b|held|conducted)|(?<=s) (?:are due|must be received)\b)`,
+    String.raw`\b(?:regarding|concerning|about|on|for|to|with|of|from|following|after|during) (?:(?:th(?:is|e)|your|an?) )?(?:[\w/-]+ ){0,2}?(?:request for )?(?:proposals?|quot(?:e|ation)s?|bids?|offers?|site visit|amendment)\b(?! (?:due|date|deadline|is due|on\b|held|conducted)|(?<=s) (?:are due|must be received)\b)(?<=(?:${QUESTIONS})\b.{0,160})`,
     String.raw`\b(?:not (?:be )?(?:\w+ (?:or|and) )?(?:answered|responded)|(?:and|&|\/) ?answers?\b(?=.{0,20}(?:period|deadline)| due))`,
     String.raw`\b(?:to|before|prior to) (?:submit(?:ting)?|prepar(?:e|ing)) (?:an?|their|your) (?:proposal|quote|bid|offer)\b`,
     String.raw`\bpre[- ]{0,2}(?:bid|proposal|quot(?:e|ation)|award)\b(?! (?:visit|walk|tour|meeting))`,
-    String.raw`(?<=(?:${VISIT}) ?(?:and|&|\/|with) ?(?:an? |the )?(?:pre[- ]{0,2}\w+ )?)(?:conference|meeting)`,
-    String.raw`(?<=inquir.{0,60})\bclosing\b|\brequest for (?:proposal|quot(?:e|ation))s?\b|\bto (?:ensure|allow|receive|permit) (?:\w+ ){0,4}(?:responses?|answers?|respond)\b|\S{1,64}@\S+|\bbidder inquiry key|\brelease of\b`,
+    String.raw`\b(?=conference|meeting)(?<=(?:${VISIT}) ?(?:and|&|\/|with) ?(?:an? |the )?(?:pre[- ]{0,2}\w+ )?)\w+`,
+    String.raw`\brequest for (?:proposal|quot(?:e|ation))s?\b|\bto (?:ensure|allow|receive|permit) (?:\w+ ){0,4}(?:responses?|answers?|respond)\b|(?<!\S)[^\s@]{1,64}@\S+|["“][^"“”]{3,80}["”]|\bbidder inquiry key|\brelease of\b`,
   ].join('|'),
   'gi',
 );
@@ -74,9 +74,9 @@ const ASKING_PERIOD =
 
 /** A line that gives a date and leaves its event to the words above it. */
 const CARRIES_ON =
-  /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)[^.]{0,90}$/i;
+  /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|(?:please )?(?:send|submit|e-?mail) (?:them|these|this|it|the (?:above )?information)\b|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)[^.]{0,90}$/i;
 const NAMED_NEXT =
-  /^(?:,? (?:at|@) [\w:. ]{3,20}?)?(?:,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
+  /^(?:,? (?:at|@|by) [\w:. ]{3,20}?)?(?:,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
 const HEADING_REACH = 420;
 
 export const isDuringTheWork = (lead: string): boolean => DURING_THE_WORK.test(lead);
@@ -112,7 +112,7 @@ function asksByThen({word, lead, gap}: Named): boolean {
   return isDeadline && !isTheNotice && !NOT_A_BIDDERS_QUESTION.test(lead.slice(-70));
 }
 
-function isSignUp(words: string, {prose, start, after}: Mention, gap = words): boolean {
+function isSignUp(words: string, {prose, start, before, after}: Mention, gap = words): boolean {
   const isDeadline =
     DEADLINE.test(gap) ||
     BY.test(gap) ||
@@ -123,7 +123,7 @@ function isSignUp(words: string, {prose, start, after}: Mention, gap = words): b
     );
   return (
     isDeadline &&
-    (SIGN_UP.test(words) || forAVisit) &&
+    (SIGN_UP.test(words) || forAVisit || (words !== gap && SIGN_UP.test(before))) &&
     A_VISIT.test(prose.text.slice(Math.max(0, start - 1100), start + 200))
   );
 }
@@ -184,7 +184,9 @@ function eventNamedNext({after}: Mention): {event: EventName | null; length: num
   const signsUp = /^ (?:regist|rsvp|sign|request)/i.test(next.gap);
   const events = {
     visit: signsUp ? 'signUp' : 'visit',
-    questions: /^ (?:are )?(?:due|deadline|close)/i.test(next.gap) ? 'questions' : null,
+    questions: /^(?: \([^)]{1,30}\))? (?:are )?(?:due|deadline|close|must)/i.test(next.gap)
+      ? 'questions'
+      : null,
     offers: 'offers',
     conference: null,
     other: null,
@@ -221,14 +223,17 @@ export function findEvents(prose: Prose): DatedEvent[] {
     let words = own;
     let found = isRow ? undefined : eventOf(own, mention);
     const next: ReturnType<typeof eventNamedNext> =
-      !found && (isRow || /^\W*(?:(?:on|the) )?(?:\w+day,? )?$|: $/i.test(own))
+      !found && (isRow || /^\W*(?:(?:on|the) )?(?:\w+day,? )?$|(?::|\bthe) $/i.test(own))
         ? eventNamedNext(mention)
         : undefined;
     if (!found && !next) {
       words = wordsAbove(mention, own, sincePrevious);
       found = words === own ? undefined : eventOf(words, mention);
     }
-    const event = (found ?? next)?.event;
+    const isInSchedule =
+      date.start - (events.at(-1)?.end ?? -Infinity) < 40 &&
+      /^ ?(?:questions|rfis?):? $/i.test(own);
+    const event = isInSchedule ? 'questions' : (found ?? next)?.event;
     if (event && date.day && speaksOfTheJob(mention)) {
       const hour = hourBeside(text, date);
       const start = found ? date.start - words.length + found.at : date.start;
@@ -248,7 +253,7 @@ export function findEvents(prose: Prose): DatedEvent[] {
 
 /** Where to look when a date's own words name no event: its question, the rest of its sentence, or its heading. */
 function wordsAbove(
-  {prose, start, before, answers}: Mention,
+  {prose, start, before, after, answers}: Mention,
   own: string,
   sincePrevious: number,
 ): string {
@@ -257,7 +262,7 @@ function wordsAbove(
   }
   if (own.length < before.length) {
     const goesOn =
-      /^,? (?:by|no later than|nlt)\b|\b(?:re-?scheduled|moved|changed|extended|postponed|will now|is now)\b/i.test(
+      /^,? (?:by|no later than|nlt|are due|(?:must|shall) be)\b|\b(?:re-?scheduled|moved|changed|extended|postponed|will now|is now)\b/i.test(
         own,
       );
     return goesOn
@@ -266,7 +271,8 @@ function wordsAbove(
         )
       : own;
   }
-  return CARRIES_ON.test(own)
+  const headsARow = own.trim() === '' && /^[^.]{0,25}(?<!\d): /.test(after);
+  return !headsARow && CARRIES_ON.test(own)
     ? textBefore(prose.text, start, Math.min(sincePrevious, HEADING_REACH))
     : own;
 }

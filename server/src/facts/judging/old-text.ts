@@ -6,7 +6,7 @@ const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extensio
 
 /** Words that tell of a change that was made, and not of one that may be. */
 export const CHANGE = new RegExp(
-  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:to|should|now) reads?|in error)\b(?! order)`,
+  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:to|should|now) reads?|in error|erroneous(?:ly)?)\b(?! order)`,
   'i',
 );
 const JUST_CHANGED = new RegExp(String.raw`\b(?:${CHANGE_WORDS})(?: as follows)?:? $`, 'i');
@@ -27,12 +27,17 @@ const IS_A_RANGE = /\b(?:rang(?:e|es|ing)|runs?|is|are|be|held|open|lasts?|days)
 const NO_LONGER =
   /\b(?:in lieu of|instead of|rather than|vice|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|, not) /gi;
 const REPLACED =
-  /\b(?:is|are|was|has been|have been) (?:hereby |now )?(?:(?:changed|revised|corrected|amended|extended|moved|re-?scheduled|increased|reduced) (?:to|for|until)|(?:deleted|removed|struck|rescinded|replaced|superseded))\b|\bshould (?:now )?read\b/gi;
+  /\b(?:is|are|was|has been|have been) (?:hereby |now )?(?:(?:changed|revised|corrected|amended|extended|moved|re-?scheduled|increased|reduced) (?:to|for|until)|(?:deleted|removed|struck|rescinded|replaced|superseded))\b|\bshould (?:now )?read\b|\b(?:and|but) (?:is|are) now\b/gi;
 const STRUCK =
   /\b(?:delete|strike|remove|replace)s?:? (?:the (?:\w+ ){1,2})?(["“][^"“”]{3,400}["”])/gi;
 
+const MISTAKE =
+  /\b(?:in error|erroneous|mistaken|by mistake|incorrect|inadvertent|wrongly|a typo)/gi;
+const WHAT_WAS_TOLD =
+  /\b(?!(?:marked|checked) (?:in error|by mistake|incorrectly))(?:stat(?:e[sd]|ing|ement)|sa(?:ys|id|ying)|show(?:s|ed|ing|n)|indicat(?:e[sd]|ing)|list(?:s|ed)|marked|checked|reads?|gave|given)\b(.{3,200}?)(?=,? (?:(?:is|was|were) (?:\w+ )?(?:in error|erroneous|incorrect|a mistake|a typo)|in error|by mistake)|[;,] (?:however|but|and|the correct|it should)|; |\.?$)/i;
+
 const OLD_LABEL =
-  /\b(?:(?:[Cc]hanged? |CHANGED? )?(?:FROM|From)|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten))\s?:/g;
+  /:(?<=\b(FROM|From|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten)) ?:)/g;
 const NEW_LABEL =
   /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?:new|revised|corrected)(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
 const LONGEST_OLD_BLOCK = 2500;
@@ -80,13 +85,25 @@ function replacedWords(text: string): Span[] {
   return [...dropped, ...replaced, ...struck];
 }
 
+/** "Box 13b wrongly states that …" and "The statement that … was in error". */
+function mistakes(text: string): Span[] {
+  return matchesOf(MISTAKE, text).flatMap(({index}) => {
+    const start = sentenceStart(text, index);
+    const sentence = text.slice(start, sentenceEnd(text, index));
+    const told = WHAT_WAS_TOLD.exec(sentence);
+    return told ? {start: start + endOf(told) - told[1]!.length, end: start + endOf(told)} : [];
+  });
+}
+
 /** "FROM: … TO: …" */
 function oldBlocks(text: string): Span[] {
   return matchesOf(OLD_LABEL, text).flatMap((label, index, labels) => {
     const limit = Math.min(endOf(label) + LONGEST_OLD_BLOCK, labels[index + 1]?.index ?? Infinity);
     const block = text.slice(endOf(label), limit);
     const turn = NEW_LABEL.exec(block)?.index;
-    const isPeriod = /(?:performance|period|term)\W{0,3}$/i.test(textBefore(text, label.index, 16));
+    const isPeriod = /(?:ance|period|term)\W{0,3}$/i.test(
+      textBefore(text, label.index, 21).slice(0, -label[1]!.length),
+    );
     return turn && !isPeriod ? {start: label.index, end: endOf(label) + turn} : [];
   });
 }
@@ -115,6 +132,7 @@ function oldColumns(lined: string): Span[] {
 export const findOldText = ({text, lined}: Printed): Span[] => [
   ...changedFrom(text),
   ...replacedWords(text),
+  ...mistakes(text),
   ...oldBlocks(text),
   ...oldColumns(lined),
 ];

@@ -12,15 +12,15 @@ export type Exchange = Span & {
   reply: 'yes' | 'no' | 'required' | 'not_required' | null;
 };
 
-const ANSWER_LABEL = String.raw`(?:\b(?:Gov(?:ernmen|['’])?t\.?|GOVERNMENT|[A-Z]{2,6})(?:['’][sS])? )?\b(?:Answer|ANSWER|Response|RESPONSE|Reply|REPLY|Ans)(?: ?#? ?\d{1,3})? ?(?::|[–-] |\.(?<=\d\.))|(?<= )[AR](?: ?#?\d{1,3}[:.)]|:) ?`;
+const ANSWER_LABEL = String.raw`\b(?:Answer|ANSWER|Response|RESPONSE|Reply|REPLY|Ans)(?: ?#? ?\d{1,3})? ?(?::|[–-] |\.(?<=\d\.))|\b[AR](?<= .)(?: ?#?\d{1,3}[:.)]|:) ?`;
 /** The extract writes "?" for characters that it lost, so a question mark must end a word. */
 const END_OF_QUESTION = new RegExp(
-  String.raw`(${ANSWER_LABEL})|(?<=[a-zA-Z\d)%”"])\?(?= [^a-z]|$)|\b(?:Please|PLEASE) (?:confirm|clarify) (?:that|whether|if|the)\b`,
+  String.raw`(${ANSWER_LABEL})|\?(?<=[a-zA-Z\d)%”"]\?)(?= [^a-z]|$)|\b(?:Please|PLEASE) (?:confirm|clarify) (?:that|whether|if|the)\b`,
   'g',
 );
 const LABELLED = new RegExp(ANSWER_LABEL);
 const QUESTION_LABEL =
-  /\b(?:(?:Question|QUESTION|RFI|PPI)(?: ?#? ?\d{1,3} ?[:.–-]?| ?:)|Q ?#?\d{0,3}[:.)])/;
+  /\b(?:(?:Question|QUESTION|RFI|PPI)(?: ?#? ?\d{1,3} ?[:.–-]?| ?:)|Q ?#?\d{0,3}[:.)])/g;
 const ITEM_NUMBER = /(?<=^|[.?] )\d{1,3} ?[.)] (?=[A-Z])/;
 const ASKS = /\?|\b(?:please|confirm|clarify|request(?:ed|ing)?|question)\b|\bQ ?\d{0,3}[:.]/i;
 const LONGEST_QUESTION = 900;
@@ -45,7 +45,8 @@ const REPLIES: [Exchange['reply'], RegExp][] = [
 function toExchange(text: string, start: number, end: number, answerStart: number): Exchange {
   const opening = answerStart + Number(text[answerStart] === ' ');
   const answerEnd = sentenceEnd(text, opening);
-  const answer = text.slice(opening, answerEnd);
+  const answer = text.slice(opening, answerEnd).replace(/^(?:[☒☑]|\[x\]) ?/i, '');
+  const asksSeveral = /\? (?!If (?:so|yes|not)\b)[^?]*\?/.test(text.slice(start, end));
   return {
     start,
     end,
@@ -54,7 +55,7 @@ function toExchange(text: string, start: number, end: number, answerStart: numbe
     subject: text
       .slice(Math.max(start, end - 240), end)
       .replace(/\$?\d[\d,./:]*(?: (?:calendar )?days)?|[?.]/g, ''),
-    reply: REPLIES.find(([, pattern]) => pattern.test(answer))?.[0] ?? null,
+    reply: asksSeveral ? null : (REPLIES.find(([, pattern]) => pattern.test(answer))?.[0] ?? null),
   };
 }
 
@@ -62,11 +63,11 @@ function toExchange(text: string, start: number, end: number, answerStart: numbe
 function questionStart(text: string, from: number, label: number): number | null {
   const earliest = Math.max(from, label - LONGEST_QUESTION);
   const lead = text.slice(earliest, label);
-  const marked = (QUESTION_LABEL.exec(lead) ?? ITEM_NUMBER.exec(lead))?.index;
-  const start = marked === undefined ? sentenceStart(text, label - 2) : earliest + marked;
-  return ASKS.test(text.slice(start, label)) || QUESTION_LABEL.test(lead)
-    ? Math.max(from, start)
-    : null;
+  const labelled = matchesOf(QUESTION_LABEL, lead).at(-1);
+  const marked = (labelled ?? ITEM_NUMBER.exec(lead))?.index;
+  const start =
+    marked === undefined ? sentenceStart(text, Math.max(0, label - 16)) : earliest + marked;
+  return ASKS.test(text.slice(start, label)) || labelled ? Math.max(from, start) : null;
 }
 
 export function findExchanges(text: string): Exchange[] {
@@ -88,7 +89,7 @@ export function findExchanges(text: string): Exchange[] {
     ) {
       const end = mark[0] === '?' ? endOf(mark) : sentenceEnd(text, endOf(mark));
       const label = LABELLED.exec(text.slice(end, end + 40));
-      const answerStart = end + (label && label.index <= 1 ? endOf(label) : 0);
+      const answerStart = end + (label && label.index <= 14 ? endOf(label) : 0);
       const start = Math.max(sentenceStart(text, mark.index), exchanges.at(-1)?.end ?? 0, answered);
       exchanges.push(toExchange(text, start, end, answerStart));
     }

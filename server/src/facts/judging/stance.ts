@@ -1,28 +1,33 @@
 import {readAmounts} from '../../text/amount-ranges';
 import {sentenceOf, type Mention} from '../mentions';
-import {afterLast, endOf} from '../spans';
+import {afterLast, endOf, matchesOf} from '../spans';
 
 /** Where one statement of a sentence ends and the next begins. */
 const TURN =
-  /; ?|,? (?:but|however|whereas|although|though|while),? |(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional))(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)|(?<=: ?(?:yes|no|none|n\/a|required|not required)) (?=[\w -]{3,30}:)/gi;
+  /; ?|,? (?:but|however|whereas|although|though|while),? |(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional),?(?: and)? )| (?=[\w &/-]{3,40}:)(?<=: ?(?:[☒☑] )?(?:yes|no|none|n\/a|required|not required) )/gi;
 
 /** The part of a sentence that speaks of the mention. */
-export function statementOf({before, after}: Mention): {before: string; after: string} {
-  TURN.lastIndex = 0;
-  const turn = TURN.exec(after)?.index;
-  return {before: afterLast(before, TURN) ?? before, after: after.slice(0, turn)};
+export function statementOf({before, word, after}: Mention): {before: string; after: string} {
+  const turns = matchesOf(TURN, before + word + after);
+  const end = before.length + word.length;
+  const previous = turns.findLast(turn => endOf(turn) <= before.length);
+  const next = turns.find(({index}) => index >= end);
+  return {
+    before: before.slice(previous ? endOf(previous) : 0),
+    after: after.slice(0, next && next.index - end),
+  };
 }
 
 const NOT = String.raw`(?:\bnot|n['’]t|\bcannot|\bnever|\bno longer)\b(?! (?:later|less|more|only|limited|(?:to )?exceed|be (?:less|more)))`;
 const DENIED_BEFORE = new RegExp(
-  String.raw`\b(?:no(?! later| less| more|\.| \d)|neither|nor|waive[sd]?|waiving|exempt from|remov(?:e[sd]?|ing)|delet(?:e[sd]?|ing)|eliminat\w+|rescind\w*|other than)\b(?: [\w/&()-]+,?){0,8}? $|${NOT}(?: [\w/&()'’-]+,?){0,14} $`,
+  String.raw`\b(?:no(?! later| less| more|\.| \d)|neither|nor|waive[sd]?|waiving|exempt from|remov(?:e[sd]?|ing)|delet(?:e[sd]?|ing)|eliminat\w+|prohibits?|rescind\w*|other than)\b(?: [\w/&()-]+,?){0,8}? $|${NOT}(?: [\w/&()'’-]+,?){0,14} $`,
   'i',
 );
 /** A denial reaches no further than the next verb that has a subject of its own. */
 const NEW_STATEMENT =
   /\b(?:and|so|therefore|because|since|as),? (?:\S+ ){0,4}(?:is|are|shall|must|will)\b|\b(?:shall|must|please)\b(?! not)|: /gi;
 const DENIED_AFTER = new RegExp(
-  String.raw`^(?:[^.:]{0,110}?(?:${NOT} (?:be |being |been |going to be )?(?:\w+ly )?(?:requir|need|necessar|applica|apply|accept|allow|permit|authoriz|use[d ]|utiliz|assess|impos|includ|consider|retriev|a requirement)|\b(?:is|are|was|been|be) (?:hereby |now )?(?:waived|deleted|removed|rescinded|prohibited|unnecessary|inapplicable|unacceptable|optional))|s?(?: \([^)]{1,30}\))?(?: (?:is )?required| requirements?| applies)? ?[:?–-]? ?(?:[☒☑] ?|\[x\] ?)?(?:no(?=[,.;]| ?$| [A-Z☒☑])|none|n\/a|not applicable|waived)(?![a-z]))`,
+  String.raw`^(?:[^.:]{0,110}?(?:${NOT} (?:be |being |been |going to be )?(?:\w+ly )?(?:requir|need|necessar|applica|apply|accept|allow|permit|authoriz|use[d ]|utiliz|assess|impos|includ|consider|retriev|a requirement)|\b(?:is|are|was|been|be) (?:hereby |now )?(?:waived|deleted|removed|rescinded|prohibited|unnecessary|inapplicable|unacceptable|optional))|s?(?: \([^)]{1,30}\))?(?: (?:is )?required| requirements?| applies)? ?[:?–-]? ?(?:[☒☑] ?|\[x\] ?)?(?:(?<=[:?–☒☑\]-] ?|required )no(?=[,;]|\.(?! ?\d)| ?$| [A-Z☒☑])|none|n\/a|not (?:applicable|required)|waived)(?![a-z]))`,
   'i',
 );
 const AFFIRMED_FIRST =
@@ -53,9 +58,9 @@ export function isDenied(mention: Mention): boolean {
 }
 
 const CONDITION_BEFORE =
-  /\b(?:if(?! (?:awarded|selected|successful|interested|you|your (?:firm|company) (?:is|wish)))|when(?! (?:submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right)\b/i;
+  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right)\b/i;
 const CONDITION_AFTER =
-  /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where)\b|upon request|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
+  /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
 const POSSIBILITY =
   /\b(?:may|might|could) (?:also |or may not )?(?:be (?:required|requested|needed|set|used|assessed|subject|asked)|require|request|apply|result|set)\b/i;
 
@@ -70,7 +75,7 @@ export function isConditional(mention: Mention): boolean {
 }
 
 const APPLICABILITY =
-  /\b(?:appli(?:es|cable)|apply|used|required|included?|insert(?:ed)?|only)\b[^.]{0,25}\b(?:to|on|in|for|where|when|if)\b[^.]{0,90}$|\b(?:sub)?(?:contracts|orders|acquisitions|awards|solicitations|procurements|actions|projects)\b[^.]{0,70}$/i;
+  /\b(?:appli(?:es|cable)|apply|used|required|included?|insert(?:ed)?|only)\b[^.]{0,25}\b(?:to|on|in|for|where|when|if)\b[^.]{0,90}$|\b(?:sub)?(?:contracts|orders|acquisitions|awards|solicitations|procurements|actions|projects|(?:each|any) (?:project|contract))\b[^.]{0,70}$/i;
 const COMPARED_BEFORE =
   /\b(?:than|over|above|exceed\w*|excess of|at least|below|under)\b[^.]{0,12}$/i;
 const COMPARED_AFTER = /^[^.]{0,25}?\b(?:or|and) (?:more|greater|longer|above|over|less|higher)\b/i;
@@ -96,7 +101,7 @@ export function priceCondition(mention: Mention): number | undefined {
 }
 
 const DEMANDED_BEFORE =
-  /\b(?:(?:shall|must|required to|needs? to|ha(?:ve|s) to|are to|is to|will|should|please|sure to) (?:also |each )?(?:furnish|provide|submit|include|obtain|post|deliver|execute|contain|carry)|requires?|requiring|accompanied by|(?:adds?|adding) (?:an? |the )?requirement for|there will be)\b[^;]{0,90}$|^ ?(?:furnish|provide|submit|include|enclose|attach)\b[^;]{0,70}$/i;
+  /\b(?:(?:shall|must|required to|needs? to|ha(?:ve|s) to|are to|is to|will|should|please|sure to) (?:also |each |still |then )?(?:furnish|provide|submit|include|obtain|post|deliver|execute|contain|carry)|requires?|requiring|accompanied by|(?:adds?|adding) (?:an? |the )?requirement for|there will be)\b[^;]{0,90}$|^ ?(?:furnish|provide|submit|include|enclose|attach)\b[^;]{0,70}$/i;
 const DEMANDED_AFTER =
   /^(?:[^;]{0,130}?\b(?:(?:is|are|be) (?:[☒☑,] ?)*(?:also |still |hereby |now |therefore )?(?:required?|mandatory|needed|due)|is,? required|(?:shall|must|are to|is to) (?:be (?:furnished|provided|submitted|included|received|delivered|executed)|accompany))\b|s?(?: \([^)]{1,30}\))?(?: requirements?)?:? (?:[-–☒☑] ?)?(?:required|applies|apply)\b|s?(?: required| requirements?)? ?[:?–-] ?(?:[☒☑] ?|\[x\] ?)?yes\b)/i;
 /** A question about how to meet a demand does not ask whether there is one. */
@@ -111,7 +116,9 @@ function answeredStance(mention: Mention): boolean | null {
   const sentence = sentenceOf(mention);
   if (
     reply === null ||
-    !/requir|need|necessary|mandatory|waive|appl(?:y|ies|icable)|will there be/i.test(sentence)
+    !/requir|need|necessary|mandatory|waive|appl(?:y|ies|icable)|will there be|have to|must/i.test(
+      sentence,
+    )
   ) {
     return null;
   }
@@ -124,6 +131,32 @@ function answeredStance(mention: Mention): boolean | null {
   return reply === 'yes' || (ASKS_HOW.test(sentence) ? null : false);
 }
 
+const LIFTED_BEFORE = new RegExp(
+  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b)|\bneed not\b|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
+  'i',
+);
+const LIFTED_AFTER = new RegExp(
+  String.raw`${NOT} (?:be |going to be )?(?:requir|need|necessar|applica|apply|assess|a requirement)|\b(?:waived|deleted|removed|rescinded|unnecessary|inapplicable|optional|none|n\/a)\b|^[^.]{0,25}(?:[:?–☒☑\]-]|required) ?no\b`,
+  'i',
+);
+const NONE_IS = /^[^.]{0,80}\b(?:requir|need|necessary|appl[iy]|requested|assessed)|^s?\.?$/i;
+/** Not needed yet, or not in some form, is no answer to whether it is needed. */
+const QUALIFIED =
+  /\b(?:until|at this (?:time|stage)|phase (?:one|1|i)\b|original|hard ?cop|wet\b|raised|seal\b|notariz|separate|additional|subcontractors?|options?\b|(?:under|below|less than) the)|\$/i;
+
+/** Whether a denial says that the thing is not needed. "Faxed bonds are not accepted" does not. */
+function isLifted(mention: Mention): boolean {
+  const {before, after} = statementOf(mention);
+  const lead = before.slice(-130);
+  const isSaid =
+    LIFTED_BEFORE.test(lead) ||
+    LIFTED_AFTER.test(after.slice(0, 130)) ||
+    (/\b(?:no|neither|nor)\b/i.test(lead) && NONE_IS.test(after));
+  return (
+    isSaid && !QUALIFIED.test(lead.slice(-70) + after.slice(0, 110)) && !isConditional(mention)
+  );
+}
+
 export type Stance = {required: boolean; aboveUsd?: number};
 
 /** Whether the thing mentioned is demanded of this job, or said not to be; null when the words settle neither. */
@@ -134,8 +167,7 @@ export function stanceOf(mention: Mention, isDemanded = false): Stance | null {
   }
   const {before, after} = statementOf(mention);
   if (isDenied(mention)) {
-    // "Not required under $35,000" leaves the question open.
-    return (before + after).includes('$') || isConditional(mention) ? null : {required: false};
+    return isLifted(mention) ? {required: false} : null;
   }
   if (
     !isDemanded &&

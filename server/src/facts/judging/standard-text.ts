@@ -24,8 +24,7 @@ const FALLBACK =
 const STOCK_SENTENCE = new RegExp(
   [
     'sealed envelopes? (?:or packages|containing offers)|sealed offers in original',
-    'offers may be submitted on the sf|as a minimum,? (?:offers|quotes) must show',
-    'a technical description of the items being offered in sufficient detail to evaluate compliance with the requirements in the solicitation\\.',
+    'offers may be submitted on the sf',
     'when included as an evaluation factor|if it was transmitted through an electronic commerce',
     'best value after evaluation in accordance with the factors',
     'may (?:reject any or all|accept other than the lowest)',

@@ -44,7 +44,7 @@ export function standingOf(mention: Mention): Standing {
   const isAmended =
     tellsOfChange(mention) ||
     matchesOf(AMENDMENT_NOTE, near).length > 0 ||
-    /\bin error\b/i.test(near);
+    /\bin error\b|erroneous/i.test(near);
   return isAmended || mention.asked || mention.answers ? 'changed' : 'stated';
 }
 

@@ -6,7 +6,7 @@ import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
 export const TICK = String.raw`[☒☑✓✔✗✘⊠■]|\[ ?(?:[xX✓✔]|XX) ?\]|\( ?X ?\)|_{1,6} ?(?:[xX✓✔]|XX) ?_{1,6}`;
 const EMPTY_BOX = String.raw`[☐□❏❑]|\[ ?_{0,4} ?\]|\( \)`;
 /** A line to mark counts as a box only before a listed clause or a range, since a blank to fill in looks the same. */
-const EMPTY_LINE = String.raw`(?<![_$xX])_{2,8}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))`;
+const EMPTY_LINE = String.raw`(?<![_$xX])_{2,8}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))|(?<=[ :])_{2,3}(?= [A-Z])`;
 
 const BOX = new RegExp(`(${TICK})|${EMPTY_BOX}|${EMPTY_LINE}`, 'g');
 const LONGEST_CAPTION = 260;
@@ -45,7 +45,7 @@ const trails = (text: string, box: RegExpExecArray): boolean =>
 
 /** The captions of empty boxes, which are choices that the buyer did not make. */
 export function findUnticked(printed: Printed): Span[] {
-  const {text} = printed;
+  const {text, lined} = printed;
   const boxes = matchesOf(BOX, text);
   const unticked = boxes.flatMap((box, index) => {
     if (box[1]) {
@@ -55,6 +55,17 @@ export function findUnticked(printed: Printed): Span[] {
     if (trails(text, box) || (previous && trails(text, previous))) {
       const word = YES_OR_NO.exec(textBefore(text, box.index, 4))?.[0] ?? '';
       return {start: box.index - word.length, end: endOf(box)};
+    }
+    const endsItsLine = (each?: RegExpExecArray): boolean =>
+      each !== undefined &&
+      /^(?:[\n\r]|$)/.test(lined.slice(endOf(each), endOf(each) + 1)) &&
+      /[\t ]/.test(lined[each.index - 1] ?? '');
+    if (
+      endsItsLine(box) &&
+      (lined[box.index - 1] === '\t' || endsItsLine(previous) || endsItsLine(next))
+    ) {
+      const caption = textBefore(lined, box.index - 1, LONGEST_CAPTION).replace(/^[^]*[\n\r:]/, '');
+      return {start: box.index - 1 - caption.length, end: endOf(box)};
     }
     const end = captionAfter(printed, endOf(box), next?.index ?? text.length);
     const isUnchosenPair = next && !next[1] && end >= next.index - 1 && end - box.index < 12;

@@ -25,33 +25,34 @@ const SIGNS: {words: string; basis: Basis; rank: number; needs?: RegExp}[] = [
     words: String.raw`trade[ -]?offs?\b|\bppto?\b|highest technically rated`,
     basis: 'best_value',
     rank: 3,
-    needs: /best[ -]value|award|source selection|process|procedure|basis|evaluat/i,
+    needs:
+      /best[ -]value|award|source selection|offs? (?:process|procedure|basis|method|approach|analysis)|evaluat|non-?price/i,
   },
   {
-    words: String.raw`(?:significantly |slightly )?(?:more|less) important than|(?:approximately )?equal (?:in importance )?to (?:cost or )?price|comparative (?:evaluation|analysis)`,
+    words: String.raw`other than the lowest[ -]price|(?:more|less) important than|equal (?:in importance )?to (?:cost or )?price|comparative (?:evaluation|analysis)`,
     basis: 'best_value',
     rank: 2,
     needs: /price|cost|quot|offer/i,
   },
   {
-    words: String.raw`(?<!other than the |next |second |not the )\blow(?:est)?[ -](?:(?:total|overall|evaluated|aggregate|reasonable|responsive|responsible|acceptable|and),? ){0,4}(?:price[d]?|cost|bid(?:der)?|offer(?:or)?|quot(?:e|er|ation))\b`,
+    words: String.raw`\blow(?<!(?:other than the|next|second|not the) low)(?:est)?[ -](?:(?:total|overall|evaluated|aggregate|reasonable|responsive|responsible|acceptable|and),? ){0,4}(?:price[d]?|cost|bid(?:der)?|offer(?:or)?|quot(?:e|er|ation))\b`,
     basis: 'lowest_price',
     rank: 2,
     needs:
       /\baward(?:ed)?\b[^.]{0,140}\b(?:to|on|upon|for)\b[^.]{0,120}\blow|\blow[^.]{0,120}\b(?:receive|be selected for|win|be awarded) |basis (?:of|for) award/i,
   },
   {
-    words: String.raw`price (?:alone|only)\b|(?:only|solely(?: on)?) (?:the )?price\b|price (?:is|will be) the (?:only|sole)|price and (?:the |other )?price[ -]related factors`,
+    words: String.raw`price (?:alone|only)\b|(?:only|solely(?: on)?) (?:the )?price\b|price (?:is|will be) the (?:only|sole)|price and (?:the |other )?price[ -]related factors|based on price(?=\.)`,
     basis: 'lowest_price',
     rank: 2,
     needs: OF_THE_AWARD,
   },
   {
-    words: String.raw`invitation (?:for|to) bids?\b|sealed bid(?:ding)?\b`,
+    words: String.raw`invitation (?:for|to) bids?\b|sealed bid(?:s|ding)?\b`,
     basis: 'lowest_price',
     rank: 1,
     needs:
-      /\b(?:is|be|issued|issuing|as|using|use|utiliz\w+|under)\b (?:\S+ ){0,4}(?:invitation|sealed)/i,
+      /\b(?:is|be|issued|issuing|as|using|use|utiliz\w+|under)\b (?:\S+ ){0,8}(?:invitation|sealed)|^\W*sealed bids/i,
   },
   {
     words: String.raw`best[ -](?:overall )?value|most advantageous|price and other factors`,
@@ -60,7 +61,7 @@ const SIGNS: {words: string; basis: Basis; rank: number; needs?: RegExp}[] = [
     needs: OF_THE_AWARD,
   },
 ];
-const ANCHOR = new RegExp(SIGNS.map(({words}) => words).join('|'), 'gi');
+const ANCHOR = new RegExp(String.raw`\b(?:${SIGNS.map(({words}) => words).join('|')})`, 'gi');
 const PATTERNS = SIGNS.map(({words}) => new RegExp(words, 'iy'));
 
 /** "Award may go to other than the lowest price" and "a tradeoff will not be made" each tell of the other basis, and are left to plainer words. */

@@ -27,6 +27,8 @@ const NO_STATEMENT =
 const PERCENT = /(?<![\d.])(\d{1,2}(?:\.\d)?)[)_ ]{0,6}(?:%|percent|per cent)/i;
 const STATES_AN_AMOUNT =
   /^s?(?: \([^)]{1,20}\))?(?: (?:amount )?(?:shall|must|will) be (?:in the amount of |at least |equal to |not less than )?| amount(?: is|:) |: )[a-z _(]{0,12}\d{1,3}\)?[ _]{0,6}(?:%|percent)/i;
+const WITH_THE_OFFER =
+  /\b(?:with (?:the |your )?|at (?:the )?time of |prior to )(?:bid|offer|proposal|quot|award|submission)/i;
 const BOX_IN_ERROR = /\b(?:box|block|item) 13 ?\(?b\b/gi;
 
 type Statement = {mention: Mention; kinds: string; stance: Stance};
@@ -46,27 +48,45 @@ function readStatement(mention: Mention): Statement | null {
   const own = statementOf(mention);
   if (
     !named ||
-    isClauseTitle(mention) ||
+    (isClauseTitle(mention) && !/\b(?:remov|delet)/i.test(before.slice(-50))) ||
     NO_STATEMENT.test(own.before.slice(-60) + own.after.slice(0, 45))
   ) {
     return null;
   }
-  const stance = stanceOf(mention, STATES_AN_AMOUNT.test(after));
-  return stance && {mention, kinds: named, stance};
+  const {answers} = mention;
+  const isNamedInAnswer =
+    answers &&
+    /\b(?:what|which) (?:\S+ ){0,3}bond/i.test(answers.subject) &&
+    mention.start - answers.answerStart < 40;
+  const stance = stanceOf(mention, STATES_AN_AMOUNT.test(after) || isNamedInAnswer);
+  // These bonds are never due with the offer, so that says nothing of the contract.
+  const isNotYet =
+    /perf|pay/.test(named) &&
+    !/bid|offer/.test(named) &&
+    stance?.required === false &&
+    WITH_THE_OFFER.test(own.after);
+  return stance && !isNotYet ? {mention, kinds: named, stance} : null;
 }
 
 const isFinal = ({kinds}: Statement): boolean => /perf|pay|p ?&/.test(kinds);
 const quoted = ({end, after}: Mention) => ({end: end + Math.min(after.length, 200)});
 
-function toGuarantee(statement: Statement): Reading<Found<'bidGuarantee'>> {
-  const {mention, stance} = statement;
+/** One sentence may give the price above which it is needed, and the next its amount. */
+function toGuarantee(statement: Statement, previous?: Statement): Reading<Found<'bidGuarantee'>> {
+  const {mention} = statement;
+  const isNear = previous && mention.start - previous.mention.start < 150;
+  const condition =
+    isNear && previous.stance.aboveUsd && statement.stance.required ? previous : statement;
+  const stance = {...condition.stance, ...statement.stance};
+  const start =
+    condition.mention.start - (stance.aboveUsd ? Math.min(condition.mention.before.length, 60) : 0);
   const ownWords = `${mention.before.slice(-25)} ${statementOf(mention)
     .after.split(/\b(?:payment|performance)\b/i)[0]!
     .slice(0, 140)}`;
   const written = stance.required && !isFinal(statement) ? PERCENT.exec(ownWords)?.[1] : undefined;
   const percent = Number(written) || null;
   const standing = percent ? standingOfFigure(mention) : standingOf(mention);
-  return readingOf(mention, {...stance, percent}, {...quoted(mention), standing});
+  return readingOf(mention, {...stance, percent}, {...quoted(mention), start, standing});
 }
 
 /** "Performance bond not required, payment bond required" is two answers, and one fact. */
@@ -142,7 +162,7 @@ export function readBonds(prose: Prose): {
   return {
     bonds: finals.map(statement => toBonds(statement, finals)),
     bidGuarantee: [
-      ...guarantees.map(toGuarantee),
+      ...guarantees.map((each, index) => toGuarantee(each, guarantees[index - 1])),
       ...answeredPercents(prose),
       ...boxesInError(prose),
     ],

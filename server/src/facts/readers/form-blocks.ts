@@ -17,7 +17,10 @@ const GUARANTEE = new RegExp(
   String.raw`[Oo]ffer guarantee.{0,16}?${MARK}is( not)?\b.{0,20}?required`,
   'g',
 );
-const SEALED_BID = new RegExp(String.raw`${MARK}(?:SEALED BID|IFB\b|INVITATION FOR BID)`, 'g');
+const SEALED_BID = new RegExp(
+  String.raw`(?:SEALED BID|IFB\b|INVITATION FOR BID)(?<=${MARK}(?:SEALED BID|IFB|INVITATION FOR BID))`,
+  'g',
+);
 
 /** SF 1449 and SF 18 */
 const SET_ASIDE_BLOCK = /\b10\. ?TH(?:IS|E) ACQUISITION IS\b.{0,1200}?(?=\b11\. ?DELIVERY|$)/g;

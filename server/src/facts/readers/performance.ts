@@ -23,16 +23,16 @@ const FINISH = new RegExp(
 const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z (*_:-]{0,45}$/i;
 
 const OTHER_COUNT =
-  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby $|\d ?(?:-|–|to|and) ?$/i;
+  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby (?:an? )?$|\d ?(?:-|–|to|and) ?$/i;
 const OTHER_COUNT_FOLLOWS =
-  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)|\?$/i;
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)/i;
 /** In "starts at award and runs for 90 days", the start is no part of the count. */
 const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
 const OTHER_TASK =
   /task orders?|punch ?list items|deficienc|submittal|registration|training|warranty/i;
 
 const OF_OTHER_JOBS =
-  /\ballow\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
+  /\ballow\b|\beach project\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
 
 const NAMED_PERIOD = /period of performance|performance period|contract duration/gi;
 const OTHER_MEASURE =

@@ -27,7 +27,7 @@ const NONE_AFTER =
   /^(?::? (?:none|n\/?a)\b| (?:will|is|has|are) not (?:be |been |being )?(?:held|scheduled|conducted|offered|planned|available))/i;
 const CALLED_OFF =
   /^[^;]{0,70}?\b(?:is|been|was) (?:hereby )?(cancell?ed|postponed)\b(?! (?:to|until) (?!a |further))/i;
-const ONE_MORE = /\b(?:second|2nd|third|3rd|additional|another|new|follow-?up) (?:\S+ ){0,2}$/i;
+const ONE_MORE = /\b(?:second|2nd|third|3rd|additional|another|new|follow-?up) (?:\S+ ){0,3}$/i;
 
 type Said = Pick<Visit, 'date' | 'time' | 'offered'> &
   Span & {mention: Mention; standing: Standing};

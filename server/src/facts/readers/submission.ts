@@ -14,20 +14,20 @@ const PORTALS: [RegExp, string][] = [
   [/^(?:unison|fedbid)/i, 'Unison Marketplace'],
   [/^dod safe/i, 'DoD SAFE'],
   [/^asfi/i, 'ASFI'],
-  [/^(?:ecms|vendor portal)/i, 'the Vendor Portal'],
+  [/^coupa/i, 'Coupa'],
 ];
 const CHANNEL =
-  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|vendor portal)\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\bpaper (?:form|cop\w+)/gi;
-const BY_MAIL = /^(?:e-?mail|electronic mail|@)/i;
+  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|coupa|portal)\b|\belectronically to\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|\bby (?:u\.?s\.? )?(?:mail|hand|courier)\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\bpaper (?:form|cop\w+)/gi;
+const BY_MAIL = /^(?:e-?mail|electronic|@)/i;
 
 const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)(?:s|\(s\))?(?![a-z])(?<!(?:pre-|for |in |of (?:the|this) |with (?:the|your|their) )\w+)(?! (?:bond|guarant|opening|schedule|number|due date))`;
 const SENT =
   'submitted|sent|received|accepted|provided|delivered|uploaded|transmitted|returned|forwarded|directed|made|due|required';
 const OFFER_IS_SENT = new RegExp(
   [
-    String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:are|is)(?: required)? to|needs? to)(?: only| also)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
-    String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
-    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid) submitted(?= (?:through|via|in)[^.]{0,60}\b(?:counts|constitutes|is the official)|))`,
+    String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:(?:are|is)(?: required)? |needs? )?to)(?: only| also)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
+    String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit|provide|address|accepts?) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
+    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
   ].join('|'),
   'gi',
 );
@@ -38,12 +38,25 @@ const ONLY_A_DETAIL =
   /^ ?(?:address(?:es)?(?! (?:for|below|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;
 const ONLY_WAY = /\b(?:only|official|must|shall|required)\b/i;
 
+/** Addresses, and questions that go the same way as the offer. */
+const SHARED_WAY =
+  /\S+@\S*|\bquestions,? (?:and|&) (?=(?:e-?mail |all )*(?:proposal|quot|offer|bid))|(?<=(?:proposal|quot(?:e|ation)|offer|bid|response)s?)(?:,| and| &|\/) ?questions(?: or inquiries)?/gi;
+
 type Submission = Reading<Found<'submission'>>;
+
+const portalOf = (word: string): string | null =>
+  PORTALS.find(([name]) => name.test(word))?.[1] ?? null;
 
 function readChannel(mention: Mention): Submission | null {
   const {before, word, after, start} = mention;
   const isMail = BY_MAIL.test(word);
-  const context = leadOf(mention, false);
+  const isOfThem = /^ ?(?:they|it) (?:must|shall|should) /i.test(before);
+  const context = isOfThem
+    ? leadOf(mention, true).replace(
+        /(?:shall|must|will|may) (?:not )?be[^.]*\. (?:they|it) /i,
+        all => ' '.repeat(all.length),
+      )
+    : leadOf(mention, false);
   const opensOrder = /^e-?mail(?:ing)?$/i.test(word)
     ? matchesOf(OFFER_IS_SENT, word + after.slice(0, 70))[0]?.index === 0
     : false;
@@ -53,21 +66,31 @@ function readChannel(mention: Mention): Submission | null {
   }
   const from = opensOrder ? context.length : sent!.index;
   // A paragraph that ends in an address has no full stop, so its subject must not carry over.
-  const subject = context.slice(Math.max(0, from - 40), from).replace(/^.*@\S*|^.*[;:]/, '');
+  const subject = context
+    .slice(Math.max(0, from - 40), from)
+    .replace(/^.*@\S*|^.*[;:]|^.*\d{4}/, '');
   const lead = subject + context.slice(from) + (opensOrder ? after.slice(0, 30) : '');
+  const own = {
+    ...mention,
+    before: before.slice(from - context.length - 80),
+    after: word === '@' ? '' : after,
+  };
+  const isInALink =
+    /https?:\S*$|www\.\S*$/.test(before) && !/(?:via|through|at|to):? \(?\S*$/i.test(before);
   const isAnotherMatter =
-    NOT_THE_OFFER.test(lead.replace(/\S+@\S*|\bquestions and (?=proposal|quot|offer)/gi, '')) ||
+    isInALink ||
+    NOT_THE_OFFER.test(lead.replace(SHARED_WAY, '')) ||
     (/^e-?mail$/i.test(word) && !opensOrder && ONLY_A_DETAIL.test(after)) ||
-    (sent && !opensOrder && context.length - endOf(sent) > 220);
+    (sent && !opensOrder && context.length - endOf(sent) > (isMail ? 220 : 130));
   if (
     isAnotherMatter ||
-    isDenied(mention) ||
+    isDenied(own) ||
     /\b(?:no|not|cannot)\b(?! later|\.| exceed)/i.test(lead) ||
-    isConditional(mention)
+    isConditional(own)
   ) {
     return null;
   }
-  const isPaper = !isMail && /^(?:hand|mailed|sealed|hard|paper)/i.test(word);
+  const isPaper = !isMail && /^(?:hand|mailed|by |sealed|hard|paper)/i.test(word);
   const standing = standingByOwnWords(mention);
   const held = {
     start: mention.answers ? mention.answers.start : start - (context.length - from),
@@ -75,11 +98,11 @@ function readChannel(mention: Mention): Submission | null {
   } as const;
   const firmness = ONLY_WAY.test(lead) ? 0.25 : 0;
   if (!isMail) {
-    const to = PORTALS.find(([name]) => name.test(word))?.[1] ?? null;
+    const to = portalOf(word);
     return readingOf(
       mention,
-      {method: to ? 'portal' : 'paper', to},
-      {...held, rank: (to ? 2.5 : 1) + firmness},
+      {method: isPaper ? 'paper' : 'portal', to},
+      {...held, rank: (to ? 2.5 : isPaper ? 1 : 2) + firmness},
     );
   }
   const lastWord = word === '@' ? before.slice(before.lastIndexOf(' ') + 1) : '';
@@ -87,6 +110,15 @@ function readChannel(mention: Mention): Submission | null {
     /question|inquir|invoic/i,
   )[0]!;
   const to = addressIn(ahead);
+  if (/^electronically/i.test(word) && !to) {
+    const isToAPerson =
+      /^ (?:\S+ ){0,2}(?:pocs?|points? of contact|contract(?:ing)? (?:officer|specialist))/i.test(
+        after,
+      );
+    return isToAPerson
+      ? readingOf(mention, {method: 'email', to}, {...held, standing: 'implied'})
+      : null;
+  }
   const end = to ? start - lastWord.length + ahead.indexOf(to) + to.length : mention.end;
   return readingOf(
     mention,
@@ -97,16 +129,24 @@ function readChannel(mention: Mention): Submission | null {
 
 /** "Email may be used to transmit the proposal", "Emailed quotes are accepted". */
 const WAY_FIRST =
-  /^(?: may| shall| must| will) be used (?:to (?:transmit|submit|send)|for) (?:the |your |all )?(?:proposal|quot|offer|bid)|^ (?:proposal|quot(?:e|ation)|offer|bid|submission)s? (?:are|will be|is) (?:acceptable|accepted|required|preferred|authorized)/i;
+  /^(?: may| shall| must| will) be used (?:to (?:transmit|submit|send)|for) (?:the |your |all )?(?:proposal|quot|offer|bid)|^ (?:proposal|quot(?:e|ation)|offer|bid|submission)s? (?:are|will be|is) (?:acceptable|accepted|required|preferred|authorized)|^\)?(?: \w+){0,2} (?:to|is the only (?:\w+ )?(?:way|method|means) (?:to|for|of)) (?:submit(?:ting)?|send|upload) (?:an? |the |your |their )?(?:proposal|quot|offer|bid)/i;
 
-const readWayFirst = (mention: Mention): Submission | null =>
-  BY_MAIL.test(mention.word) && WAY_FIRST.test(mention.after) && !isDenied(mention)
+function readWayFirst(mention: Mention): Submission | null {
+  const {before, word, after, end} = mention;
+  const isMail = BY_MAIL.test(word);
+  const to = isMail ? addressIn(after) : portalOf(word);
+  const isTheWay =
+    WAY_FIRST.test(after) &&
+    (isMail || to !== null) &&
+    !/\b(?:regist|role|account|access|how)/i.test(before);
+  return isTheWay && !isDenied(mention) && !isConditional(mention)
     ? readingOf(
         mention,
-        {method: 'email', to: addressIn(mention.after)},
-        {rank: 2, standing: 'stated', end: mention.end + Math.min(mention.after.length, 200)},
+        {method: isMail ? 'email' : 'portal', to},
+        {rank: 2, standing: 'stated', end: end + Math.min(after.length, 200)},
       )
     : null;
+}
 
 export const readSubmission = (prose: Prose): Submission[] =>
   readMentions(

@@ -8,13 +8,13 @@ import {endOf, matchesOf} from '../spans';
 
 const ITEMS: Record<SendItem, string> = {
   price: String.raw`pric(?:e|ing) (?:proposal|schedule|sheet|breakdown|volume|template|form|documentation|worksheet)|(?:bid|clin) schedule|schedule of (?:items|prices)|cost (?:breakdown|proposal)`,
-  technical: String.raw`technical (?:proposal|approach|volume|narrative|description|quot(?:e|ation)|submi(?:ssion|ttal)|capabilit(?:y|ies)|plan|response|solution|information|package)s?|(?:work|management) (?:plan|approach)|plan of action|(?<=(?:volume|vol\.?|factor|tab|part) \w{1,4}\W{1,4})technical|describe how|demonstrates? (?:the |its |their )?(?:ability|capability) to (?:meet|perform)|salient characteristics(?= matching)`,
-  past_performance: String.raw`past[ -]performance|(?:relevant|corporate|project|past|prior|previous|specialized|similar) (?:\w+ )?experience|(?:\d\)?|three|two|five|of|customer|client|project) references|(?:similar|relevant|comparable|recent) (?:projects|contracts|jobs)`,
-  schedule: String.raw`(?:project|construction|progress|work|proposed|preliminary|milestone|performance|cpm|delivery|detailed) (?:schedule|time ?line)|schedule (?:narrative|of work)|gantt|lead[ -]?times?|(?:estimated|proposed) (?:delivery|completion) (?:date|time)|(?<=, (?:and )?)(?:schedule|timeline)(?=[.,])`,
+  technical: String.raw`technical (?:proposal|approach|volume|narrative|description|quot(?:e|ation)|submi(?:ssion|ttal)|capabilit(?:y|ies)|plan|response|solution|information|package)s?|(?:work|management) (?:plan|approach)|plan of action|technical(?<=(?:volume|vol\.?|factor|tab|part) \w{1,4}\W{1,4}technical)|technical (?:documentation|acceptability narrative)|(?:method|means) of (?:accomplishing|performing)|describe how|demonstrates? (?:the |its |their )?(?:ability|capability) to (?:meet|perform)|salient characteristics(?= matching)`,
+  past_performance: String.raw`past[ -]performance|(?:relevant|corporate|project|past|prior|previous|specialized|similar) (?:\w+ )?experience|(?:\d\)?|three|two|five|of|customer|client|project) references|(?:similar|relevant|comparable|recent) (?:projects|contracts|jobs)|(?:projects|contracts) (?:of |that are )?similar`,
+  schedule: String.raw`(?:project|construction|progress|work|proposed|preliminary|milestone|performance|cpm|delivery|detailed) (?:schedule|time ?line)|schedule (?:narrative|of work)|gantt|lead[ -]?times?|(?:estimated|proposed) (?:delivery|completion) (?:date|time)|(?:schedule|timeline)(?<=(?:, (?:and )?|(?:factor|tab) \w{1,4}\W{1,4})\w+)(?! of)|delivery time(?:frame)?`,
   bid_guarantee: String.raw`(?:bid|offer) (?:bond|guarantee)`,
   subcontracting_limit: String.raw`limitations? on subcontracting`,
   safety_record: String.raw`experience modif\w+ (?:rat\w+|factor)|\bemr\b|osha (?:form )?300|\bdart\b(?= rate|\))|safety (?:record|history|performance)`,
-  licence: String.raw`(?<!driver['’]?s?['’]? |software |drivers )licen[sc](?:es?|ure|ing)\b(?! (?:plate|tag|agreement|fee|key|rights))|said permits`,
+  licence: String.raw`licen(?<!(?:driver['’?]?s?['’]?|driver s|software) licen)[sc](?:es?|ure|ing)\b(?! (?:plate|tag|agreement|fee|key|rights))|said permits`,
   key_personnel: String.raw`r[eé]sum[eé]s?\b(?! work| operations)|key personnel`,
   bonding_letter: String.raw`bonding (?:capacity|capability|letter)|letter from (?:a|your|the|their|its) (?:surety|bonding)`,
   insurance: String.raw`(?:certificate|proof|evidence) of (?:\w+ )?insurance`,
@@ -27,12 +27,12 @@ const PATTERNS = SEND_ITEMS.map(item => new RegExp(ITEMS[item], 'iy'));
 
 const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|volume)s?(?! schedule| item)`;
 const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
-const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|be accompanied)`;
+const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|utilize|detail|explain|outline|be accompanied)`;
 const MUST = String.raw`(?:shall|must|should|(?:is|are|will be) (?:required|requested|asked) to|(?:is|are) to|needs? to|will(?= (?:submit|provide|include)))(?: also| each| clearly|,? at a minimum,?| only)?`;
-const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} ${GIVE}`;
+const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} (?:[^.:]{0,60}? and(?:\/or)? )?${GIVE}`;
 const BIDDER_MUST = new RegExp(DEMAND, 'i');
 const ORDER = new RegExp(
-  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish)\b[^.]{0,150}$`,
+  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] |\(\w{1,2}\) |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish|e-?mail|send)\b[^.]{0,150}$`,
   'i',
 );
 const WITH_THE_OFFER = new RegExp(
@@ -42,7 +42,7 @@ const WITH_THE_OFFER = new RegExp(
 const IS_SENT =
   /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed)/i;
 const LIST_DEMAND = new RegExp(
-  String.raw`${DEMAND}[^.:]{0,110}(?::|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
+  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
   'gi',
 );
 const LIST_ENDS =
@@ -51,7 +51,7 @@ const LIST_REACH = 700;
 const IS_A_VOLUME = /\b(?:volume|vol\.?|tab) \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i;
 
 const AFTER_AWARD =
-  /\b(?:after|upon|following|days of) (?:the )?(?:contract |date of |receipt of )?(?:award|notice to proceed|ntp)|\b(?:prior to|before) (?:the )?(?:start|commenc|beginning|mobiliz|performing|any work)|pre-?construction|\b(?:successful|selected|awarded) (?:offeror|bidder|contractor|vendor)|\bawardee|\beach (?:task|delivery) order|\bmonthly|\bweekly|site visit/i;
+  /\b(?:after|upon|following|days of) (?:the )?(?:contract |date of |receipt of )?(?:award|notice to proceed|ntp)|\b(?:prior to|before) (?:the )?(?:start|commenc|begin|mobiliz|performing|(?:any )?work)|pre-?construction|\b(?:successful|selected|awarded) (?:offeror|bidder|contractor|vendor)|\bawardee|\beach (?:task|delivery) order|\bmonthly|\bweekly|site visit/i;
 const BY_THE_BUYER =
   /\b(?:government|contracting officer|evaluators?|agency)(?:['’]s)? (?:will|may|shall|reserves|intends)\b[^.]{0,120}$|\b(?:without|lacks?|no) (?:a )?(?:record|relevant|recent)/i;
 /** Items whose names are common in other senses need a word of their own beside them. */
@@ -72,7 +72,7 @@ export function listDemandOf(mention: Mention): number | null {
   const isItem =
     list.length <= mention.before.length ||
     mention.before.length < 70 ||
-    /(?:\(?\w{1,2}[.)]|[:,;]) (?:\S+ ){0,4}$/.test(mention.before);
+    /(?:\(?\w{1,3}[.)]|[:,;]) (?:\S+ ){0,4}$/.test(mention.before);
   return isItem && !LIST_ENDS.test(list.replace(/^[^.:]{0,60}:/, ''))
     ? mention.start - lead.length + demand.index
     : null;
@@ -106,9 +106,17 @@ function firmnessOf(mention: Mention, item: SendItem): number {
   if (isDemanded) {
     return 2;
   }
+  if (
+    /^\W{1,3}(?:the )?(?:government|evaluat|will be (?:evaluated|rated))/i.test(after) ||
+    /\bdata obtained|\bcpars|\bsprs/i.test(sentence)
+  ) {
+    return 0;
+  }
   const isOrdered =
-    (ORDER.test(before) || /^describe/i.test(word)) &&
-    new RegExp(String.raw`\b(?:${BIDDER}|factor|quot(?:e|ation)|proposal)`, 'i').test(
+    (ORDER.test(before) ||
+      /^describe/i.test(word) ||
+      /^: (?:_{3}|(?:please )?(?:provide|submit)\b)/i.test(after)) &&
+    new RegExp(String.raw`\b(?:${BIDDER}|factor|quot(?:e|ation)|proposal|solicitation)`, 'i').test(
       backward(mention, 300) + after,
     );
   return Number(isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null);
@@ -131,14 +139,16 @@ function pageLimitOf(mention: Mention): ToSend['pageLimit'] {
 /** The VA's certificate is a clause that the offeror fills in, and an offer without it is not considered. */
 const isCertificate = (mention: Mention): boolean =>
   /^\W{1,3}certificate of compliance/i.test(mention.after) &&
-  /852\.219[-–]7[56]/.test(backward(mention, 60)) &&
+  /852\.219[-–]7[5-8]/.test(backward(mention, 60)) &&
   !/^[^.]{0,120}\.{4}/.test(mention.prose.text.slice(mention.end, mention.end + 130));
 
 export function readToSend(prose: Prose): ToSend[] {
   const mentions = readMentions(prose, {anchor: ANCHOR}, mention => {
     const item = SEND_ITEMS[whichAt(PATTERNS, mention)]!;
     const isStock =
-      (clauseOf(mention) && item === 'representations') || /\bSD-\d\d $/.test(mention.before);
+      (clauseOf(mention) &&
+        (item === 'representations' || /being offered in sufficient detail/.test(mention.after))) ||
+      /\bSD-\d\d $/.test(mention.before);
     return {
       mention,
       item,

@@ -12,9 +12,9 @@ type WhoMayBid = Reading<Found<'whoMayBid'>>;
 const PROGRAMS: [BidderLimit, string][] = [
   ['8a', String.raw`\b8 ?\(a\)|\b8a\b`],
   ['hubzone', String.raw`hub ?zone|historically underutilized`],
-  ['sdvosb', String.raw`\bsdvo(?:sb)?c?s?\b|service[ –-]{1,3}disabled(?:[ ,-]{1,3}veteran)?`],
-  ['vosb', String.raw`\bvosbs?\b|veteran[ -]owned`],
-  ['wosb', String.raw`\b(?:ed)?wosbs?\b|wom[ae]n[ -]owned`],
+  ['sdvosb', String.raw`\bsdvo(?:sb)?c?s?\b|service[ ?–‑-]{1,3}disabled(?:[ ,-]{1,3}veteran)?`],
+  ['vosb', String.raw`\bvosbs?\b|veteran[ ?‑-]owned`],
+  ['wosb', String.raw`\b(?:ed)?wosbs?\b|wom[ae]n[ ?‑-]owned`],
   [
     'native',
     String.raw`\bi(?:sb)?ees?\b|indian (?:small business )?economic|buy indian|indian[ -]owned|native american[ -]owned`,
@@ -27,17 +27,17 @@ const PROGRAMS: [BidderLimit, string][] = [
 const PROGRAM = new RegExp(PROGRAMS.map(([, words]) => `(${words})`).join('|'), 'gi');
 
 const SET_ASIDE =
-  /\bset[ –-]{0,3}aside\b|\b(?:restricted|limited|reserved|open only|only open|available only|only available) (?:\S+ ){0,2}?(?:to|for)\b|\bsolicited (?:only )?from\b|\bonly (?:offers|quotes|proposals|bids) from\b|\b100 ?%(?= (?:total )?(?:small|sdvo|wosb|hub|8))|\bcompetitive 8 ?\(a\)|\b8 ?\(a\) competiti/gi;
+  /\bset[ ?–‑-]{0,3}asides?\b|\b(?:restricted|limited|reserved|open only|only open|available only|only available) (?:\S+ ){0,2}?(?:to|for)\b|\bsolicited (?:only )?from\b|\bonly (?:offers|quotes|proposals|bids) (?:from|submitted by)\b|\b100 ?%(?= (?:total )?(?:small|sdvo|wosb|hub|8))|\bonly(?= [^.]{0,80}\b(?:are|will be|is) (?:eligible|considered|accepted)|[^.]{0,80} may (?:submit|bid|compete|respond|quote))|\bcompetitive 8 ?\(a\)|\b8 ?\(a\) competiti/gi;
 const OPEN_TO_ALL =
   /\bfull (?:and|&) open\b|\bunrestricted\b|\bopen to all (?:\w+ )?(?:businesses|business sizes|offerors|firms|contractors|sources|vendors)/gi;
 const SOLE_SOURCE =
-  /\b(?:sole|single)[ -]source\b|\bonly one (?:responsible )?source\b|\bnon-?competitive (?:contract|award|basis)|\bdirect award\b/gi;
+  /\b(?:sole|single)[ -]sourced?\b|\bonly one (?:responsible )?source\b|\bnon-?competitive (?:contract|award|basis)|\bdirect award\b/gi;
 const VEHICLE = String.raw`(?:matoc|macc?|satoc|idiq|boa|bpa|joc|saber|mascc?|multiple[ -]award|basic ordering|(?:gsa|federal supply) schedule|pool)s?`;
 const HOLDERS = new RegExp(String.raw`\b(?:holders?|awardees|hold an?|${VEHICLE})\b`, 'gi');
 const FOR_HOLDERS = new RegExp(
   [
-    String.raw`\b(?:only|limited|restricted|exclusively|solely|reserved|must (?:be|hold|have))\b[^.]{0,110}?\b(?:(?:contract|${VEHICLE})\)? (?:contract )?(?:holders?|awardees)|(?:holders|awardees) (?:of|under|on)|holds? an? [^.]{0,50}(?:contract|${VEHICLE})|(?:contractors|firms|vendors|offerors) (?:\w+ ){0,3}(?:under|on|in|within) (?:[^.]{0,60} )?\(?${VEHICLE}\b|under ${VEHICLE} (?:numbers?|nos?\b|contracts?)|${VEHICLE}\)? (?:contractors|pool))`,
-    String.raw`\b(?:holders?|awardees|${VEHICLE}\)? (?:contractors|pool)(?: identified| listed)?) only\b`,
+    String.raw`\b(?:only|limited|restricted|exclusively|solely|reserved|must (?:be|hold|have))\b[^.]{0,110}?\b(?:(?:contract|${VEHICLE})\)? (?:contract )?(?:holders?|awardees)|(?:holders|awardees) (?:of|under|on)|holds? an? [^.]{0,50}(?:contract|${VEHICLE})|(?:contractors|firms|vendors|offerors) (?:\w+ ){0,3}(?:under|on|in|within) (?:[^.]{0,60} )?\(?${VEHICLE}\b|under ${VEHICLE} (?:numbers?|nos?\b|contracts?)|${VEHICLE}\)? (?:contract )?(?:contractors|pool))`,
+    String.raw`\b(?:holders?|awardees|${VEHICLE}\)? (?:\S+ ){0,3}?(?:contractors|pool)(?: identified| listed)?) only\b`,
     String.raw`\b(?:competed|solicited|issued|open|available|offered|is for|intended for) (?:\w+ ){0,2}(?:among(?:st)?|to|for|between) [^.]{0,80}?(?:(?:contract|${VEHICLE})\)? (?:holders|awardees)|${VEHICLE}\)? contractors)`,
     String.raw`\bthis (?:\w+ ){0,5}task order[^.]{0,80}\b(?:under|against|off) [^.]{0,100}\b${VEHICLE}\b`,
   ].join('|'),
@@ -46,7 +46,7 @@ const FOR_HOLDERS = new RegExp(
 
 /** Market research, and what was done on another contract, say nothing of who may bid on this one. */
 const UNDECIDED =
-  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation)|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|indicate|status|subcontract\w*|task orders? may|preference|partial(?:ly)?)\b/i;
+  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
 
 const toReading = (
   mention: Mention,
@@ -91,7 +91,10 @@ function readListedNotice(mention: Mention, limit: BidderLimit): WhoMayBid | nul
     /(?:^|[^)] |[☒☑\]X_] ?\(\d+\)(?:\(i\))? )(?:FAR |VAAR |RFO )?8?52\.219[-–](?:3|6|27|29|30|73|74)\b[^.]{0,70}(?:\. ?[^.]{0,60})?$/.test(
       lead,
     );
-  return number
+  const isInAList =
+    (backward(mention, 300) + onward(mention, 300)).split(/notice of[^.]{0,70}set-aside/i).length >
+    3;
+  return number && !isInAList
     ? toReading(mention, limit, 'implied', {end: mention.end + Math.min(mention.after.length, 90)})
     : null;
 }
@@ -108,7 +111,10 @@ function readSetAside(mention: Mention): WhoMayBid | null {
     const program = isSetAside ? programBeside(title) : null;
     return program && readListedNotice(mention, program.limit);
   }
-  if (clauseOf(mention)?.includes('.219') || !isSettled(mention)) {
+  const isOfAPart = /\b(?:subcontract\w*|preference|partial(?:ly)?)\b/i.test(
+    before.slice(-80) + after.slice(0, 30),
+  );
+  if (clauseOf(mention)?.includes('.219') || isOfAPart || !isSettled(mention)) {
     return null;
   }
   const program = programBeside(mention);
@@ -152,7 +158,7 @@ function readOpenToAll(mention: Mention): WhoMayBid | null {
 function readSoleSource(mention: Mention): WhoMayBid | null {
   const sentence = sentenceOf(mention);
   const isMeant =
-    /\bintends?\b|\bintent\b|\banticipates\b|\b(?:will|shall) (?:be )?(?:award|issue|negotiate|procure|solicit|made)|\b(?:this|it) (?:\w+ )?(?:is|will be) (?:an? |being )|\bis being\b|on an? (?:sole|single)[ -]source basis/i.test(
+    /\bintends?\b|\bintent\b|\banticipates\b|\b(?:will|shall) (?:be )?(?:award|issue|negotiate|procure|solicit|made)|\b(?:this|it) (?:\w+ )?(?:is|will be) (?:an? |being )|\bis being\b|\bis sole[ -]sourced\b|on an? (?:sole|single)[ -]source basis/i.test(
       sentence,
     );
   const isOfAProduct =

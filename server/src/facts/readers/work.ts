@@ -1,30 +1,44 @@
 import {sentenceEnd} from '../../text/sentences';
 import {clauseOf} from '../judging/standard-text';
-import {mentionAt, speaksOfTheJob} from '../mentions';
+import {mentionAt, sentenceOf, speaksOfTheJob, type Mention} from '../mentions';
 import type {Prose} from '../prose';
 import {isQuotable, quoteOf, type Quoted} from '../quotes';
 import {endOf, matchesOf} from '../spans';
 
 /** A scope is stated near the top. Further down, "the work includes" begins one section among many. */
 const OPENING = 30_000;
+const SHORT_NOTICE = 2500;
 const ENOUGH = 150;
 const MOST = 380;
 
-const NAMES_THE_SCOPE = String.raw`\b(?:(?:work|project|scope|requirement|contract|services|effort)(?: \w+){0,4}? (?:consists? of|includes?|involves?|entails?|comprises?|is (?:to|for)|will (?:include|consist|involve|provide|replace|repair))|(?:scope|description|summary) of (?:the )?(?:work|project|requirement|services)(?: \(sow\))?:|(?:project|work) (?:description|scope|summary):|(?:purpose|objective|intent) of this (?:project|contract|requirement|work) is)`;
-const STATES_A_NEED = String.raw`\b(?:(?:has|have) an? (?:\w+ )?(?:requirement|need|project)|requires|is (?:seeking|soliciting|requesting|looking)|seeks|in need of|contractor (?:shall|will|must|is to|to)(?= (?:be responsible for |be required to )?(?:provid|furnish|perform|suppl|re[mpn]|install|construct|demoli|design))|(?:solicitation|rf[pq]\)?|quot(?:e|ation)s?|proposals?|contract|order) (?:is )?for|intends to)\b`;
-const ORDERS_WORK = String.raw`(?<=^|[.:] )(?:Provide|Furnish|Remove|Replace|Install|Repair|Construct|Renovate|Demolish)\b`;
+const NAMES_THE_SCOPE = String.raw`\b(?:(?:work|project|scope|requirement|contract|services|effort)(?: \w+){0,4}? (?:consists? of|includes?|involves?|entails?|comprises?|is (?:to|for)|will (?!be\b|result|not)\w+|is an? [\w-]+ (?:project |contract )?to)|(?:scope|description|summary) of (?:the )?(?:work|project|requirement|services)(?: \(sow\))?:|(?:project|work) (?:description|scope|summary):|(?:purpose|objective|intent) of this (?:project|contract|requirement|work) is)`;
+const STATES_A_NEED = String.raw`\b(?:(?:has|have) an? (?:\w+ )?(?:requirement|need|project)|requires|is (?:seeking|soliciting|requesting|looking)|seeks|in need of|contractor (?:shall|will|must|is to|to)(?= (?:be responsible for |be required to )?(?:provid|furnish|perform|suppl|re[mpn]|install|construct|demoli|design|conduct|complete))|(?:solicitation|rf[pq]\)?|quot(?:e|ation)s?|proposals?|contract|order) (?:is )?(?:for|to)|(?:intends|proposes) to|(?:anticipates|has) a requirement)\b`;
+const ORDERS_WORK = String.raw`\b(?:provide|furnish|remove|replace|install|repair|construct|renovate|demolish)\b(?<=(?:^|[.:] )\w+)`;
 const OPENER = new RegExp(`(${NAMES_THE_SCOPE})|${STATES_A_NEED}|${ORDERS_WORK}`, 'gi');
 
 const WORK =
-  /\b(?:re-?(?:plac|pair|novat|mov|model|roof|pav|surfac|stor|habilitat|furbish|build|paint|coat|locat)|install|construct(?!ion (?:contract|project|services|wage))|demoli|upgrad|paint|maint(?:ain|enance)|clean|inspect|abat|fabricat|dredg|excavat|moderniz|convert|alter(?:ation|ing)|seal|design|deliver|purchase of|supply)\w*/gi;
+  /\b(?:re-?(?:plac|pair|novat|mov|model|roof|pav|surfac|stor|habilitat|furbish|build|paint|coat|locat|construct|condition)|nourish|fenc|roofing|improve|install|construct(?!ion (?:contract|project|services|wage))|demoli|upgrad|paint|maint(?:ain|enance)|clean|inspect|abat|fabricat|dredg|excavat|moderniz|convert|alter(?:ation|ing)|seal|design|deliver|purchase of|supply)\w*/gi;
 const PROCEDURE =
-  /\b(?:far|dfars|naics|set[ -]?aside|sam\.gov|system for award|size standard|offerors?|bidders?|amendment|site visit|due date|questions?|clauses?|provisions|sources sought|market research|registered|magnitude|wage|bonds?|invoic\w+|evaluat\w+|capabilit\w+|submit\w*|only solicitation|see attach\w+|e-?mail)\b|@|\.{4}/gi;
+  /\b(?:far|dfars|naics|set[ -]?aside|sam\.gov|system for award|size standard|offerors?|bidders?|amendment|site visit|due date|questions?|clauses?|provisions|sources sought|market research|registered|magnitude|wage|bonds?|invoic\w+|evaluat\w+|capabilit\w+|submit\w*|only solicitation|see attach\w+|e-?mail)\b|\bparagraph \d|\bspecification (?:section )?\d|@|\.{4}/gi;
 const STOCK_PHRASE =
-  /\ball (?:\w+,? ){0,3}(?:labor|materials|management|personnel|plant)|in accordance with|\biaw\b/gi;
+  /\ball (?:\w+,? ){0,3}(?:labor|materials|management|personnel|plant)|in accordance with|\biaw\b|\bin addition\b|\balso\b|\bintent of this solicitation|firm[ -]fixed/gi;
 
 function scoreOf(words: string): number {
   const count = (pattern: RegExp): number => matchesOf(pattern, words).length;
   return Math.min(count(WORK), 3) - 3 * count(PROCEDURE) - 0.5 * count(STOCK_PHRASE);
+}
+
+/** A short notice may simply name the work. */
+function firstOnTheWork(prose: Prose): Mention | undefined {
+  return (prose.text.length < SHORT_NOTICE ? matchesOf(WORK, prose.text).slice(0, 10) : [])
+    .map(word => mentionAt(prose, word.index, endOf(word)))
+    .find(
+      mention =>
+        sentenceOf(mention).length >= 35 &&
+        scoreOf(sentenceOf(mention)) >= 1 &&
+        !mention.asked &&
+        !/\bupload|\battach/i.test(sentenceOf(mention)),
+    );
 }
 
 /** The sentences that best say what is to be done, and not how it is bought. */
@@ -44,7 +58,7 @@ export function readWork(prose: Prose): Quoted | null {
         !clauseOf(mention);
       return isUsable ? {mention, score: own + (opener[1] ? 1.5 : 0) - index * 0.6} : [];
     });
-  const mention = candidates.sort((a, b) => b.score - a.score)[0]?.mention;
+  const mention = candidates.sort((a, b) => b.score - a.score)[0]?.mention ?? firstOnTheWork(prose);
   if (!mention) {
     return null;
   }
