@@ -92,7 +92,9 @@ describe('purchases', needsChromium(), () => {
     await tap(page, 'Get Premium');
     await sees(page, "Prices didn't load");
     await switchOutage(page);
-    await tap(page, 'Try again');
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await seesNo(page, "Prices didn't load");
     await choose(page, 'Pending');
     await tap(page, SUBSCRIBE);
     await sees(page, 'Waiting for payment approval');

@@ -39,7 +39,7 @@ export async function closeBrowser() {
 /** A freshly installed app on a device in Denver. With `token`, it is already signed in. */
 export async function openApp(
   server,
-  {size = 'phone', token, textScale = 1, ...contextOptions} = {},
+  {size = 'phone', token, textScale = 1, path = '', ...contextOptions} = {},
 ) {
   const context = await (
     await launchBrowser()
@@ -72,7 +72,7 @@ export async function openApp(
       await context.newCDPSession(page)
     ).send('Page.setFontSizes', {fontSizes: {standard: 16 * textScale}});
   }
-  await page.goto(server.url);
+  await page.goto(server.url + path);
   return page;
 }
 

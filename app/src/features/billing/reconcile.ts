@@ -59,18 +59,20 @@ async function receiptsToSend(): Promise<Iterable<StoreReceipt>> {
   const own = hasGuest(store.getState().session)
     ? listed.filter(receipt => pending.some(({productId}) => productId === receipt.productId))
     : listed;
-  // Play drops a declined purchase from its list, and then there is nothing to finish.
-  const awaited = pending.flatMap(({receipt}) => (receipt ? {...receipt, finished: true} : []));
+  const awaited = pending.flatMap(({receipt}) => receipt ?? []);
   return new Map(
     [...awaited, ...justBought.values(), ...own].map(receipt => [receipt.id, receipt]),
   ).values();
 }
 
-async function followApproval(receipt: StoreReceipt, verdict: Verdict): Promise<void> {
-  const {id, productId} = receipt;
+async function followApproval(
+  {id, productId, proof}: StoreReceipt,
+  verdict: Verdict,
+): Promise<void> {
   const awaited = pendingPurchases().find(pending => pending.productId === productId);
   if (verdict === 'pending' && awaited?.receipt?.id !== id) {
-    await notePending(productId, receipt);
+    // Play drops a declined purchase from its list, and then there is nothing to finish.
+    await notePending(productId, {id, productId, proof, finished: true});
   } else if (verdict === 'in_force' && awaited) {
     await forgetPending(productId);
   } else if ((verdict === 'ended' || verdict === 'refused') && awaited?.receipt?.id === id) {
