@@ -8,7 +8,7 @@ const AREAS = [
   ...['profiles', 'jobs', 'awards'],
   ...['feed', 'documents', 'wages'],
   ...['billing', 'registration', 'saved', 'scorecards', 'checklist', 'worksheets', 'bids'],
-  ...['scheduling', 'calendar', 'coach', 'legal'],
+  ...['scheduling', 'calendar', 'updates', 'coach', 'legal'],
   'accounts',
 ];
 

@@ -1,9 +1,11 @@
 import {accountRoutes} from './accounts/routes';
 import {bidDetailRoutes} from './bids/detail-routes';
 import {bidRoutes} from './bids/routes';
+import {keepListCurrent} from './bids/served-list';
 import {isPremium} from './billing/access';
 import {billingRoutes} from './billing/routes';
 import {calendarRoutes} from './calendar/routes';
+import {subscriptionRoutes} from './calendar/subscription-routes';
 import {checklistRoutes} from './checklist/routes';
 import {packageOf} from './coach/evidence';
 import {coachRoutes} from './coach/routes';
@@ -12,6 +14,7 @@ import type {Api} from './http/api';
 import type {StoredJob} from './jobs/job-store';
 import {legalRoutes} from './legal/routes';
 import {placeRoutes} from './places/routes';
+import type {ProfileRow} from './profiles/profiles';
 import {profileRoutes} from './profiles/routes';
 import {registrationRoutes} from './registration/routes';
 import {savedRoutes} from './saved/routes';
@@ -20,6 +23,8 @@ import {scorecardRoutes} from './scorecards/routes';
 import type {Services} from './services';
 import {wageRoutes} from './wages/routes';
 import {worksheetRoutes} from './worksheets/routes';
+import {followProfileChange} from './updates/profile-changes';
+import {updateRoutes} from './updates/routes';
 
 const AREAS = [
   placeRoutes,
@@ -34,6 +39,8 @@ const AREAS = [
   registrationRoutes,
   billingRoutes,
   calendarRoutes,
+  subscriptionRoutes,
+  updateRoutes,
   coachRoutes,
   schedulingRoutes,
   legalRoutes,
@@ -45,6 +52,8 @@ export async function addAreas(api: Api, services: Services): Promise<void> {
   const offered = {
     ...services,
     library: await openLibrary(api, services),
+    served: keepListCurrent(api, services),
+    onProfileChange: (before: ProfileRow, after: ProfileRow) => followProfileChange(services, before, after),
     isPremium: (profileId: string) => isPremium(services, profileId),
     // The Coach is beside the bid's page, and its first question should not wait for the split.
     onRead: (job: StoredJob, profileId: string) => packageOf(services.db, job, profileId),

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {movePurchases} from '../billing/move-data';
+import {calendarAddresses} from '../calendar/tables';
 import {checklistTicks} from '../checklist/tables';
 import {moveCoachData} from '../coach/move-data';
 import type {Db} from '../database/database';
@@ -12,6 +13,7 @@ import {savedBids} from '../saved/tables';
 import {moveBookings} from '../scheduling/move-data';
 import {scorecards} from '../scorecards/tables';
 import {moveWorksheets} from '../worksheets/store';
+import {moveUpdates} from '../updates/move-data';
 
 /** The device's token goes on working, so a lost reply or a request in flight cannot sign it out. */
 async function moveSessions(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {
@@ -32,6 +34,8 @@ const MOVES = [
   moveCoachData,
   movePurchases,
   moveBookings,
+  moveUpdates,
+  moveRowsOf(calendarAddresses),
 ];
 
 function fillBlanks(linked: ProfileRow, anonymous: ProfileRow): Partial<ProfileRow> {

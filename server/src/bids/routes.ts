@@ -7,15 +7,14 @@ import {awardRoutes} from './award-routes';
 import {listBody, type Freshness} from './list-body';
 import {dropBlankArea, readArea, sendOnce, sendWhole} from './send-list';
 import {keepAwardsCurrent} from './served-awards';
-import {keepListCurrent} from './served-list';
+import type {ServedList} from './served-list';
 import {wholeList} from './whole-list';
 
 export async function bidRoutes(
   api: Api,
-  services: Needs<'db' | 'exclusively' | 'clock' | 'log' | 'settings'> & {feed: Feed},
+  services: Needs<'db' | 'exclusively' | 'clock' | 'log' | 'settings'> & {feed: Feed; served: Readonly<ServedList>},
 ): Promise<void> {
-  const {feed, clock} = services;
-  const served = keepListCurrent(api, services);
+  const {feed, clock, served} = services;
   const awards = keepAwardsCurrent(api, services, served);
   awardRoutes(api, services, awards);
   const freshness = (): Freshness => ({

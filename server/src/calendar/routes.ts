@@ -4,7 +4,7 @@ import type {Library} from '../documents/library';
 import {PUBLIC, type Api} from '../http/api';
 import {requireJob} from '../jobs/job-store';
 import type {Needs} from '../needs';
-import {bidCalendar} from './bid-calendar';
+import {bidEntries, toCalendar} from './entries';
 
 export async function calendarRoutes(
   api: Api,
@@ -21,7 +21,7 @@ export async function calendarRoutes(
     },
     async (request, reply) => {
       const bid = await library.detailOf(await requireJob(db, request.params.noticeId), null);
-      const calendar = await bidCalendar(bid, clock.now());
+      const calendar = await toCalendar(bidEntries(bid), clock.now());
       return reply
         .type('text/calendar; charset=utf-8')
         .header('content-disposition', 'attachment; filename="bid-dates.ics"')

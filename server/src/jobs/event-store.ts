@@ -84,3 +84,20 @@ export function amendmentsOf(events: Told[]): Amendment[] {
   }
   return [...amendments.values()];
 }
+
+/** Adds to a version's amendment what its files turned out to say. The caller does the telling. */
+export async function recordToldChange(
+  tx: Db,
+  noticeId: string,
+  {what, from, to}: Amendment['changes'][number],
+  now: Date,
+): Promise<void> {
+  await tx.execute(sql`
+    insert into job_events (job_id, key, notice_id, kind, what, "from", "to", posted_at, recorded_at, is_news, is_told)
+    select job_id, ${`${noticeId} ${what} ${now.getTime()}`}, notice_id, 'changed', ${what}, ${from}, ${to},
+      posted_at, recorded_at, true, true
+    from job_events
+    where job_id = (select job_id from notice_ids where id = ${noticeId}) and notice_id = ${noticeId}
+    order by id desc limit 1
+    on conflict do nothing`);
+}

@@ -5,7 +5,15 @@ import {readEmail} from '@bidfinder/core/profile/sign-in';
 import {readEnv, StartupError, textSetting, urlSetting} from '../runtime/env';
 import {type Settings} from '../runtime/settings';
 
-export type Mail = {to: string; subject: string; text: string};
+export type Mail = {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+  messageId?: string;
+  /** A `prepared` value is sent as it is, on one line. */
+  headers?: Record<string, string | {prepared: true; value: string}>;
+};
 export type Mailer = {send(mail: Mail): Promise<void>};
 
 type Sender = {name: string; address: string};

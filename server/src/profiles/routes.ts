@@ -1,8 +1,10 @@
 import {Profile, ProfileChange, Session} from '@bidfinder/core/api/profile';
+import {canBeActiveOn} from '@bidfinder/core/updates/timing';
 import {Type} from '@sinclair/typebox';
 import {eq} from 'drizzle-orm';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError, profileGone} from '../http/errors';
+import {requirePublicUrl} from '../http/public-url';
 import type {Needs} from '../needs';
 import {requireZip} from '../places/require-zip';
 import {timeZoneOfZip} from '../places/zip-table';
@@ -13,6 +15,7 @@ import {profiles} from './tables';
 
 type ProfileNeeds = Needs<'db' | 'clock' | 'settings'> & {
   isPremium(profileId: string): Promise<boolean>;
+  onProfileChange(before: ProfileRow, after: ProfileRow): Promise<void>;
 };
 
 /** `trade` alone replaces the first trade, and leaves the others. */
@@ -25,6 +28,18 @@ function changedTrades(
   }
   const chosen = trades ?? (trade && [trade, ...otherTrades]);
   return chosen ? tradeColumns(chosen) : {};
+}
+
+function checkUpdateChoices(
+  {clock, settings}: ProfileNeeds,
+  {emailUpdates, samActiveOn}: ProfileChange,
+): void {
+  if (samActiveOn && !canBeActiveOn(samActiveOn, clock.now())) {
+    throw new HttpError(400, 'invalid', 'samActiveOn must be a real day, and not one to come.');
+  }
+  if (emailUpdates) {
+    requirePublicUrl(settings);
+  }
 }
 
 export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<void> {
@@ -62,6 +77,7 @@ export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<v
     '/me',
     {schema: {summary: 'Change the profile', body: ProfileChange, response: {200: Profile}}},
     async ({account, body: {trade, trades, ...body}}) => {
+      checkUpdateChoices(services, body);
       const place = body.zip === undefined ? null : requireZip(body.zip, 422);
       const [row] = await db
         .update(profiles)
@@ -76,6 +92,7 @@ export async function profileRoutes(api: Api, services: ProfileNeeds): Promise<v
       if (!row) {
         throw profileGone();
       }
+      await services.onProfileChange(account, row);
       return toProfile(toAccount(row, settings), await isPremium(row.id));
     },
   );

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {BLANK_WORKSHEET, withCrew} from '@bidfinder/core/pricing/worksheet';
+import {dayAfter} from '@bidfinder/core/updates/timing';
 import {sql} from 'drizzle-orm';
 
 const ONLY_WHILE_ANSWERING = 'coach_holds';
@@ -46,6 +47,9 @@ export async function useEverything(server, contractor, words = 'private words')
       `/worksheets/${noticeId}`,
       {worksheet: withCrew(BLANK_WORKSHEET, 'row', {name: words, baseUsd: 20, fringeUsd: 5})},
     ],
+    // Its year is nearly over, which makes an update.
+    ['PATCH', '/me', {samActiveOn: dayAfter(server.clock.now().toISOString(), -350)}],
+    ['POST', '/calendar'],
     ['POST', '/coach/consent', {granted: true}],
     ['POST', '/coach', {text: `Do I need a bond? ${words}`, noticeId}],
     ['POST', '/bookings', {slotId: slot.id, contactName: words, topic: words}],

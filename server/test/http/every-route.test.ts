@@ -23,6 +23,10 @@ const PUBLIC_ROUTES = [
   'GET /documents/{documentId}/file',
   'GET /documents/{documentId}/text',
   'GET /guide/{entryId}',
+  // These have a secret in their address.
+  'GET /calendar/{secret}/dates.ics',
+  'GET /unsubscribe/{id}/{signature}',
+  'POST /unsubscribe/{id}/{signature}',
   'GET /terms',
   'GET /privacy',
   'GET /delete-data',

@@ -14,6 +14,8 @@ const PARAMETERS = {
   entryId: 'bonds-when',
   itemId: 'sam',
   stepNo: 1,
+  secret: 'c'.repeat(32),
+  signature: 'd'.repeat(32),
   environment: 'production',
 };
 
@@ -43,6 +45,7 @@ const BODIES = {
   'POST /test-store/events': ({receipt}) => [{receipt, event: 'refunded'}],
   'POST /notifications/app-store/{environment}': ({id}) => [{signedPayload: id}],
   'POST /notifications/play-store': ({id}) => [{message: {data: id}}],
+  'POST /updates/seen': () => [{ids: ['1', '2', '3']}],
   'POST /bookings': ({id}) => [{slotId: id, contactName: 'Sam'}],
   'POST /adviser/slots': () => [
     {startAt: '2027-02-01T17:00:00Z', meetingUrl: 'https://meet.example.com/other'},
