@@ -8,6 +8,7 @@ import './screens/account';
 import './screens/bids';
 import './screens/coach';
 import './screens/tabs';
+import './screens/updates';
 import {declaredRoutes, visitedRoutes} from './support/phone';
 
 // React Native reports misuse on the console.

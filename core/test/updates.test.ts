@@ -8,17 +8,31 @@ import {dayAfter, nextDigestTime, renewalWarningOn} from '../src/updates/timing'
 import {sumOfChanges} from '../src/updates/updates';
 
 const SEEDED = {seed: 17};
-const ZONES = ['America/Denver', 'America/Phoenix', 'America/New_York', 'Pacific/Guam', 'Pacific/Pago_Pago'];
+const ZONES = [
+  'America/Denver',
+  'America/Phoenix',
+  'America/New_York',
+  'Pacific/Guam',
+  'Pacific/Pago_Pago',
+];
 
 test('the next digest is the first 6:00 to come, also across a clock change', () => {
-  const instants = fc.integer({min: 0, max: 365 * 48}).map(halves => Date.parse('2027-01-01') + (halves * HOUR_MS) / 2);
+  const instants = fc
+    .integer({min: 0, max: 365 * 48})
+    .map(halves => Date.parse('2027-01-01') + (halves * HOUR_MS) / 2);
   fc.assert(
     fc.property(instants, fc.constantFrom(...ZONES), (now, zone) => {
       const due = nextDigestTime(now, zone);
       assert.equal(inZone(due, zone).format('HH:mm'), '06:00');
       assert.ok(+due > now && inZone(due, zone).subtract(1, 'day').valueOf() <= now);
     }),
-    {...SEEDED, examples: [[Date.parse('2027-03-13T13:00:00Z'), ZONES[0]], [Date.parse('2027-11-06T12:00:00Z'), ZONES[0]]]},
+    {
+      ...SEEDED,
+      examples: [
+        [Date.parse('2027-03-13T13:00:00Z'), ZONES[0]],
+        [Date.parse('2027-11-06T12:00:00Z'), ZONES[0]],
+      ],
+    },
   );
 });
 
@@ -30,7 +44,9 @@ test('renewal warnings begin 60 and 30 days before the end, and stop at it', () 
 test('a run of changes comes to its first and last value, or to nothing', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom('SBA', '8A', null), {minLength: 2}), values => {
-      const steps = values.slice(1).map((to, index) => ({what: 'setAside', from: values[index], to}));
+      const steps = values
+        .slice(1)
+        .map((to, index) => ({what: 'setAside', from: values[index], to}));
       const [from, to] = [values[0], values.at(-1)];
       assert.deepEqual(
         sumOfChanges([...steps, {what: 'description', from: null, to: null}]),

@@ -26,11 +26,42 @@ CREATE TABLE "award_states" (
 	"revision" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_addresses" (
+	"secret" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"made" bigint DEFAULT nextval('moments') NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "document_parts" (
 	"document_id" text NOT NULL,
 	"number" integer NOT NULL,
 	"bytes" "bytea" NOT NULL,
 	CONSTRAINT "document_parts_document_id_number_pk" PRIMARY KEY("document_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "stories" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"key" text NOT NULL,
+	"job_id" text,
+	"notice_id" text,
+	"story" jsonb NOT NULL,
+	"published" bigint,
+	"is_pending" boolean DEFAULT false NOT NULL,
+	"awaits" text,
+	"added_urls" jsonb,
+	"is_overtaken" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stories_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "updates" (
+	"profile_id" uuid NOT NULL,
+	"story_id" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"seen" boolean DEFAULT false NOT NULL,
+	"mail_at" timestamp (3) with time zone,
+	"mailed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "updates_profile_id_story_id_pk" PRIMARY KEY("profile_id","story_id")
 );
 --> statement-breakpoint
 CREATE TABLE "worksheets" (
@@ -63,11 +94,20 @@ ALTER TABLE "profiles" ADD COLUMN "sign_in_only" boolean DEFAULT false NOT NULL;
 ALTER TABLE "saved_bids" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "mail_due" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "scorecards" ADD COLUMN "kept_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint
+ALTER TABLE "calendar_addresses" ADD CONSTRAINT "calendar_addresses_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_parts" ADD CONSTRAINT "document_parts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stories" ADD CONSTRAINT "stories_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "updates" ADD CONSTRAINT "updates_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "updates" ADD CONSTRAINT "updates_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worksheets" ADD CONSTRAINT "worksheets_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "award_notices_job_id_index" ON "award_notices" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "award_notices_revision_index" ON "award_notices" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "calendar_addresses_profile_id_index" ON "calendar_addresses" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "stories_job_id_index" ON "stories" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "stories_unfinished_index" ON "stories" USING btree ("id") WHERE is_pending or awaits is not null;--> statement-breakpoint
+CREATE INDEX "updates_story_id_index" ON "updates" USING btree ("story_id");--> statement-breakpoint
+CREATE INDEX "updates_mail_at_index" ON "updates" USING btree ("mail_at") WHERE mail_at is not null;--> statement-breakpoint
 CREATE INDEX "worksheets_job_id_index" ON "worksheets" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "documents_awaiting_ocr_index" ON "documents" USING btree ("notice_id") WHERE ocr_pages is not null;--> statement-breakpoint
 CREATE INDEX "job_events_untold_index" ON "job_events" USING btree ("published") WHERE is_news and not is_told;--> statement-breakpoint

@@ -21,10 +21,10 @@ import {savedRoutes} from './saved/routes';
 import {schedulingRoutes} from './scheduling/routes';
 import {scorecardRoutes} from './scorecards/routes';
 import type {Services} from './services';
-import {wageRoutes} from './wages/routes';
-import {worksheetRoutes} from './worksheets/routes';
 import {followProfileChange} from './updates/profile-changes';
 import {updateRoutes} from './updates/routes';
+import {wageRoutes} from './wages/routes';
+import {worksheetRoutes} from './worksheets/routes';
 
 const AREAS = [
   placeRoutes,
@@ -53,7 +53,8 @@ export async function addAreas(api: Api, services: Services): Promise<void> {
     ...services,
     library: await openLibrary(api, services),
     served: keepListCurrent(api, services),
-    onProfileChange: (before: ProfileRow, after: ProfileRow) => followProfileChange(services, before, after),
+    onProfileChange: (before: ProfileRow, after: ProfileRow) =>
+      followProfileChange(services, before, after),
     isPremium: (profileId: string) => isPremium(services, profileId),
     // The Coach is beside the bid's page, and its first question should not wait for the split.
     onRead: (job: StoredJob, profileId: string) => packageOf(services.db, job, profileId),

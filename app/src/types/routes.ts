@@ -28,6 +28,9 @@ export type ContractorRoutes = {
   RegistrationStep: {stepNo: number};
   BookSlot: {slotId: string; startAt: string};
   Booking: {bookingId: string};
+  Updates: undefined;
+  Delivery: undefined;
+  MailAddress: undefined;
   EditProfile: undefined;
   LinkEmail: undefined;
   About: undefined;

@@ -56,7 +56,7 @@ export const ProfileChange = Type.Partial(
     emailUpdates: Type.Boolean(),
     samActiveOn: Nullable(
       Type.String({
-        pattern: '^20[0-9]{2}-[0-9]{2}-[0-9]{2}$',
+        pattern: '^20',
         format: 'date',
         description: 'YYYY-MM-DD: when the SAM registration became active or was last renewed',
       }),

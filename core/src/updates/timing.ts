@@ -45,6 +45,6 @@ export function renewalWarningOn(today: string, activeOn: string): number | null
   return daysLeft < 0 ? null : (RENEWAL_WARNING_DAYS.find(days => daysLeft <= days) ?? null);
 }
 
-/** A real day, and not one still to come anywhere on Earth. */
+/** A day of slack covers every zone. */
 export const canBeActiveOn = (day: string, now: Instant): boolean =>
-  Date.parse(day) <= new Date(now).getTime() + DAY_MS && dayAfter(day, 0) === day;
+  Date.parse(day) <= new Date(now).getTime() + DAY_MS;

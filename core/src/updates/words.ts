@@ -62,7 +62,9 @@ function nearLines(date: FirmDate, zone: string): string[] {
 
 function awardLine([award, ...others]: Award[]): string {
   if (!award?.winner || others.length > 0) {
-    return others.length > 0 ? 'The job was awarded, in more than one contract.' : 'The job was awarded.';
+    return others.length > 0
+      ? 'The job was awarded, in more than one contract.'
+      : 'The job was awarded.';
   }
   const {winner, amountUsd, isCeiling} = award;
   const sum = amountUsd ? ` for ${isCeiling ? 'up to ' : ''}${formatUsd(amountUsd)}` : '';

@@ -11,7 +11,9 @@
         max-width: 30rem;
         padding: 20px;
         color: #2d2d2d;
-        font: 1rem/1.6 system-ui, sans-serif;
+        font:
+          1rem/1.6 system-ui,
+          sans-serif;
       }
       button {
         width: 100%;

@@ -12,8 +12,8 @@ import {moveRegistration} from '../registration/move-data';
 import {savedBids} from '../saved/tables';
 import {moveBookings} from '../scheduling/move-data';
 import {scorecards} from '../scorecards/tables';
-import {moveWorksheets} from '../worksheets/store';
 import {moveUpdates} from '../updates/move-data';
+import {moveWorksheets} from '../worksheets/store';
 
 /** The device's token goes on working, so a lost reply or a request in flight cannot sign it out. */
 async function moveSessions(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {

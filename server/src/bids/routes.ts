@@ -12,7 +12,10 @@ import {wholeList} from './whole-list';
 
 export async function bidRoutes(
   api: Api,
-  services: Needs<'db' | 'exclusively' | 'clock' | 'log' | 'settings'> & {feed: Feed; served: Readonly<ServedList>},
+  services: Needs<'db' | 'exclusively' | 'clock' | 'log' | 'settings'> & {
+    feed: Feed;
+    served: Readonly<ServedList>;
+  },
 ): Promise<void> {
   const {feed, clock, served} = services;
   const awards = keepAwardsCurrent(api, services, served);

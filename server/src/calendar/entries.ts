@@ -46,7 +46,10 @@ function timingOf(date: FirmDate): {hour: string | null; when: When} {
 function notesOf(date: FirmDate): string[] {
   return date.kind === 'deadline'
     ? ['The deadline as SAM.gov lists it.']
-    : [`“${date.quote}” (${describeSource(date.source)})`, ...(date.isDisputed ? [DISPUTED_DATE] : [])];
+    : [
+        `“${date.quote}” (${describeSource(date.source)})`,
+        ...(date.isDisputed ? [DISPUTED_DATE] : []),
+      ];
 }
 
 export function bidEntries(bid: BidDetail): Entry[] {
@@ -59,7 +62,11 @@ export function bidEntries(bid: BidDetail): Entry[] {
       revision,
       title: `${bid.sample ? 'Sample. ' : ''}${label}: ${bid.title}`,
       when,
-      notes: [...notesOf(date), 'An amendment can move this date. Check SAM.gov.', bid.solicitationUrl],
+      notes: [
+        ...notesOf(date),
+        'An amendment can move this date. Check SAM.gov.',
+        bid.solicitationUrl,
+      ],
       isCancelled: bid.status === 'cancelled',
       alarm: {description: 'Tomorrow', trigger: {days: 1}},
     };
@@ -91,7 +98,9 @@ export async function toCalendar(entries: Entry[], now: Date, calName?: string):
     // The library escapes \n but lets a lone \r through, which some calendars take for a new line.
     title: oneLine(`${isCancelled ? 'Cancelled. ' : ''}${title}`),
     description: notes.map(oneLine).join('\n'),
-    alarms: isCancelled ? [] : [{...alarm, action: 'display', trigger: {...alarm.trigger, before: true}}],
+    alarms: isCancelled
+      ? []
+      : [{...alarm, action: 'display', trigger: {...alarm.trigger, before: true}}],
   })) as EventAttributes[];
   const {createEvents} = await import('ics');
   const {value, error} = createEvents(events, {productId: 'Federal Bid Finder', calName});

@@ -55,7 +55,8 @@ const withdrawAddresses = (db: Db, profileId: string) =>
 
 export async function subscriptionRoutes(api: Api, services: SubscriptionNeeds): Promise<void> {
   const {db, clock, settings} = services;
-  const urlOf = (secret: string): string => `${publicUrlOf(api, settings)}/calendar/${secret}/dates.ics`;
+  const urlOf = (secret: string): string =>
+    `${publicUrlOf(api, settings)}/calendar/${secret}/dates.ics`;
 
   api.get(
     '/calendar',
@@ -72,7 +73,12 @@ export async function subscriptionRoutes(api: Api, services: SubscriptionNeeds):
 
   api.post(
     '/calendar',
-    {schema: {summary: 'Make a calendar address. Any earlier one stops working.', response: {200: CalendarAddress}}},
+    {
+      schema: {
+        summary: 'Make a calendar address. Any earlier one stops working.',
+        response: {200: CalendarAddress},
+      },
+    },
     async ({account}) => {
       requirePublicUrl(settings);
       const secret = randomBytes(24).toString('base64url');

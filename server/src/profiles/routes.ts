@@ -35,7 +35,7 @@ function checkUpdateChoices(
   {emailUpdates, samActiveOn}: ProfileChange,
 ): void {
   if (samActiveOn && !canBeActiveOn(samActiveOn, clock.now())) {
-    throw new HttpError(400, 'invalid', 'samActiveOn must be a real day, and not one to come.');
+    throw new HttpError(400, 'invalid', 'The day of activation cannot be in the future.');
   }
   if (emailUpdates) {
     requirePublicUrl(settings);

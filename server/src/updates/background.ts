@@ -50,6 +50,12 @@ export function keepMakingUpdates(api: Api, services: MakerNeeds): void {
   repeat('follow up news', followUp);
   // After a stop, the first load may move the dates that are stored.
   repeat('remind of dates', async stopping => served.ready && remind(stopping));
-  repeat('warn of renewals', oncePer(clock, HOUR_MS, () => warnOfRenewals(services)));
-  repeat('prune updates', oncePer(clock, HOUR_MS, stopping => pruneUpdates(services, stopping)));
+  repeat(
+    'warn of renewals',
+    oncePer(clock, HOUR_MS, () => warnOfRenewals(services)),
+  );
+  repeat(
+    'prune updates',
+    oncePer(clock, HOUR_MS, stopping => pruneUpdates(services, stopping)),
+  );
 }

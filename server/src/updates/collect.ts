@@ -74,7 +74,10 @@ function statesOf(tx: Db, jobIds: string[]): Promise<JobState[]> {
   const toldVisit = sql<string | null>`(
     select "to" from job_events where job_id = jobs.id and what = 'siteVisit' and is_told
     order by id desc limit 1)`;
-  return tx.select({id, status, card, awaitedUntil, toldVisit}).from(jobs).where(isAmong(id, jobIds));
+  return tx
+    .select({id, status, card, awaitedUntil, toldVisit})
+    .from(jobs)
+    .where(isAmong(id, jobIds));
 }
 
 /** The extract may file a notice from the API under another job. Its story moves there, and is not told anew. */

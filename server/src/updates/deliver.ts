@@ -116,7 +116,8 @@ async function pendingStories(db: Db): Promise<{forKeepers: number[]; newJobs: n
     .select({id: stories.id, isNewJob: IS_NEW_JOB})
     .from(stories)
     .where(sql`${stories.isPending}`);
-  const idsOf = (wanted: boolean) => rows.flatMap(({id, isNewJob}) => (isNewJob === wanted ? [id] : []));
+  const idsOf = (wanted: boolean) =>
+    rows.flatMap(({id, isNewJob}) => (isNewJob === wanted ? [id] : []));
   return {forKeepers: idsOf(false), newJobs: idsOf(true)};
 }
 

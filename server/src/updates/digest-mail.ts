@@ -43,7 +43,10 @@ function subjectOf(told: OwnUpdate[]): string {
 export async function createComposer(
   links: MailLinks,
 ): Promise<(profile: ProfileRow, told: OwnUpdate[]) => Mail> {
-  const [text, html] = await Promise.all([readMailTemplate('digest.txt'), readMailTemplate('digest.html')]);
+  const [text, html] = await Promise.all([
+    readMailTemplate('digest.txt'),
+    readMailTemplate('digest.html'),
+  ]);
   return ({id, email}, told) => {
     const [home, unsubscribe, subject] = [links.home(), links.unsubscribe(id), subjectOf(told)];
     const view = {...viewOf(told), home, unsubscribe, subject};

@@ -66,7 +66,10 @@ async function sendDigest(services: DigestNeeds, profileId: string): Promise<boo
     }
   } catch (err) {
     log.warn({err, profileId}, 'A digest was not sent, and will be tried again');
-    await db.update(profiles).set({digestFailures: profile.digestFailures + 1}).where(isThem);
+    await db
+      .update(profiles)
+      .set({digestFailures: profile.digestFailures + 1})
+      .where(isThem);
     await lookAgainAt(retryTime(profile, clock.now()));
     return false;
   }
@@ -74,9 +77,15 @@ async function sendDigest(services: DigestNeeds, profileId: string): Promise<boo
     if (told.length > 0) {
       await tx.update(profiles).set({digestSentOn: today, digestFailures: 0}).where(isThem);
     }
-    const done = isUpdateOf(profileId, rows.map(({id}) => id));
+    const done = isUpdateOf(
+      profileId,
+      rows.map(({id}) => id),
+    );
     // One that was given afresh while the mail was on its way has more to say.
-    await tx.update(updates).set({mailAt: null, mailed: true}).where(and(done, lt(updates.createdAt, dueAt)));
+    await tx
+      .update(updates)
+      .set({mailAt: null, mailed: true})
+      .where(and(done, lt(updates.createdAt, dueAt)));
     await lookAgainAt(nextDigestTime(now, timeZone), tx);
   });
   return true;
@@ -92,7 +101,7 @@ export async function sendDigests(services: DigestNeeds, stopping: AbortSignal):
     const signal = AbortSignal.any([stopping, lost]);
     const inTurn = pLimit(MAILS_AT_ONCE);
     const send = (id: string) => inTurn(() => !signal.aborted && sendDigest(services, id));
-    for (let anyWent = true; anyWent; ) {
+    for (let anyWent = true; anyWent;) {
       const sends = (await dueProfileIds(db, clock.now())).map(send);
       // The lock is held until every mail has gone or failed, also when the database fails for one.
       anyWent = (await Promise.allSettled(sends).then(() => Promise.all(sends))).includes(true);

@@ -75,16 +75,23 @@ export const isUpdateOf = (profileId: string, storyIds: number[]) =>
   and(eq(updates.profileId, profileId), inArray(updates.storyId, storyIds));
 
 export async function markSeen(db: Db, profileId: string, ids: string[]): Promise<void> {
-  await db.update(updates).set({seen: true}).where(isUpdateOf(profileId, ids.map(Number)));
+  await db
+    .update(updates)
+    .set({seen: true})
+    .where(isUpdateOf(profileId, ids.map(Number)));
 }
 
 /** A few stories at a time, since each takes its updates with it. */
-export async function pruneUpdates({db, clock}: Needs<'db' | 'clock'>, stopping: AbortSignal): Promise<void> {
+export async function pruneUpdates(
+  {db, clock}: Needs<'db' | 'clock'>,
+  stopping: AbortSignal,
+): Promise<void> {
   const old = db
     .select({id: stories.id})
     .from(stories)
     .where(lt(stories.createdAt, new Date(clock.now().getTime() - UPDATES_KEPT_DAYS * DAY_MS)))
     .limit(STORIES_PER_PRUNING);
-  const pruneSome = () => db.delete(stories).where(inArray(stories.id, old)).returning({id: stories.id});
+  const pruneSome = () =>
+    db.delete(stories).where(inArray(stories.id, old)).returning({id: stories.id});
   while (!stopping.aborted && (await pruneSome()).length === STORIES_PER_PRUNING) {}
 }

@@ -2,7 +2,11 @@ import {sql} from 'drizzle-orm';
 import type {Db} from '../database/database';
 
 /** An update that both profiles have is kept once, as seen or mailed if either's was. */
-export async function moveUpdates(tx: Db, fromProfileId: string, toProfileId: string): Promise<void> {
+export async function moveUpdates(
+  tx: Db,
+  fromProfileId: string,
+  toProfileId: string,
+): Promise<void> {
   await tx.execute(sql`
     insert into updates (profile_id, story_id, created_at, seen, mail_at, mailed)
     select ${toProfileId}, story_id, created_at, seen, mail_at, mailed

@@ -17,9 +17,11 @@ const changesOf = ({story}: StoryRow): Change[] => (story.kind === 'changed' ? s
 async function movedByFiles(
   {db, clock, library}: VisitNeeds,
   row: StoryRow,
+  keeperId: string,
 ): Promise<Change | null | 'reading'> {
   const job = await requireJob(db, row.noticeId!);
-  const {documents, facts} = await library.open(job, null);
+  await library.open(job, keeperId);
+  const {documents, facts} = await library.detailOf(job, null);
   if (documents.some(({state}) => state === 'reading')) {
     return 'reading';
   }
@@ -54,14 +56,16 @@ export async function followNewFiles(services: VisitNeeds, stopping: AbortSignal
   const waiting = await services.db
     .select({
       row: stories,
-      isKept: sql<boolean>`exists (select from updates where story_id = stories.id)`,
+      keeperId: sql<
+        string | null
+      >`(select profile_id from updates where story_id = stories.id limit 1)`,
     })
     .from(stories)
     .where(and(eq(stories.awaits, 'files'), not(stories.isPending)));
-  for (const {row, isKept} of waiting) {
+  for (const {row, keeperId} of waiting) {
     stopping.throwIfAborted();
     const isSaid = changesOf(row).some(({what}) => what === 'siteVisit');
-    const moved = isKept ? await movedByFiles(services, row) : null;
+    const moved = keeperId ? await movedByFiles(services, row, keeperId) : null;
     if (moved !== 'reading') {
       await settle(services, row, isSaid ? null : moved);
     }

@@ -50,7 +50,11 @@ async function markOvertaken(db: Db, dated: DatedJob[]): Promise<void> {
 }
 
 /** The stories of dates that are near in some zone, which may be a day ahead of SAM.gov's or behind it. */
-async function storiesOfNearDates(db: Db, dated: DatedJob[], now: Date): Promise<Map<number, FirmDate>> {
+async function storiesOfNearDates(
+  db: Db,
+  dated: DatedJob[],
+  now: Date,
+): Promise<Map<number, FirmDate>> {
   const [yesterday, tomorrow] = [now.getTime() - DAY_MS, now.getTime() + DAY_MS];
   const isNearSomewhere = (date: FirmDate): boolean =>
     isAhead(date, yesterday, SAM_ZONE) &&

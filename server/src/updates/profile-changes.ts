@@ -39,7 +39,9 @@ export async function followProfileChange(
     const isUnheard = and(not(updates.seen), not(updates.mailed));
     await db
       .update(updates)
-      .set({mailAt: sql`least(${updates.mailAt}, ${nextDigestTime(clock.now(), after.timeZone).toISOString()}::text::timestamptz)`})
+      .set({
+        mailAt: sql`least(${updates.mailAt}, ${nextDigestTime(clock.now(), after.timeZone).toISOString()}::text::timestamptz)`,
+      })
       .where(and(isOwn, or(isUnheard, isNotNull(updates.mailAt))));
   }
 }

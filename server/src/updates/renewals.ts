@@ -39,7 +39,9 @@ export async function warnOfRenewals(
   const rows = await db
     .select({profileId: id, activeOn: samActiveOn, timeZone, emailUpdates})
     .from(profiles)
-    .where(and(between(samActiveOn, oldest, newest), onlyProfileId ? eq(id, onlyProfileId) : undefined));
+    .where(
+      and(between(samActiveOn, oldest, newest), onlyProfileId ? eq(id, onlyProfileId) : undefined),
+    );
   const storyIds = new Map<string, number>();
   const recipients: Recipient[] = [];
   for (const {activeOn, ...recipient} of rows) {

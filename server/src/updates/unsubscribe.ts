@@ -49,7 +49,10 @@ export async function serveUnsubscribe(
       PATH,
       {config: PUBLIC, schema: {summary: 'Stop the digest, as RFC 8058 has it', params}},
       async (request, reply) => {
-        await db.update(profiles).set({emailUpdates: false}).where(eq(profiles.id, request.params.id));
+        await db
+          .update(profiles)
+          .set({emailUpdates: false})
+          .where(eq(profiles.id, request.params.id));
         return show(reply, true);
       },
     );

@@ -9,7 +9,16 @@ import {createDatabase, needsPostgres, startPostgres} from '../support/postgres'
 import {spawnServer} from '../support/process';
 import {eventually, scratchFolder} from '../support/scratch';
 import {startServer, writeExtract} from '../support/server';
-import {amended, FAR_AWAY, MOVED, NEWS_ON_ITS_WAY, PAINTING, save, untilNoRows, updatesOf} from '../updates/support';
+import {
+  amended,
+  FAR_AWAY,
+  MOVED,
+  NEWS_ON_ITS_WAY,
+  PAINTING,
+  save,
+  untilNoRows,
+  updatesOf,
+} from '../updates/support';
 
 const saved = noticeRow({Title: 'Roof saved'});
 const nextDay = {PostedDate: '2027-01-07 08:00:00.000-05'};
@@ -20,7 +29,11 @@ const LATER_ROWS = [
   noticeRow({...nextDay, ...FAR_AWAY}),
   noticeRow({...nextDay, ...PAINTING}),
 ];
-const [DAY_TWO, DAY_THREE, THAT_EVENING] = ['2027-01-07T16:00:00Z', '2027-01-08T16:00:00Z', '2027-01-08T23:00:00Z'];
+const [DAY_TWO, DAY_THREE, THAT_EVENING] = [
+  '2027-01-07T16:00:00Z',
+  '2027-01-08T16:00:00Z',
+  '2027-01-08T23:00:00Z',
+];
 const MAIL_IN_LINE = 'select from updates where mail_at is not null';
 
 /** One contractor who asked for mail and one who did not. Gives their tokens. */
@@ -58,7 +71,10 @@ test('four restarts over three days make two updates and one digest', async t =>
   for (const now of [DAY_TWO, DAY_TWO, DAY_THREE, THAT_EVENING]) {
     await server.close();
     server = await startServer({rows: LATER_ROWS, now, env: smtp.env, storage: server.storage});
-    await untilNoRows(server.db, `${NEWS_ON_ITS_WAY} union all ${MAIL_IN_LINE} and mail_at < '${now}'`);
+    await untilNoRows(
+      server.db,
+      `${NEWS_ON_ITS_WAY} union all ${MAIL_IN_LINE} and mail_at < '${now}'`,
+    );
     await assertTwoUpdatesEach(server, tokens);
     assert.equal(smtp.digestsTo().length, Number(now !== DAY_TWO));
   }
@@ -76,11 +92,18 @@ describe('two servers on PostgreSQL', needsPostgres(), () => {
     const watcher = new pg.Client(DATABASE_URL).on('error', () => {});
     await watcher.connect();
     const servers = [];
-    t.after(() => Promise.all([...servers.map(server => server.stop('SIGKILL')), smtp.close(), watcher.end()]));
+    t.after(() =>
+      Promise.all([...servers.map(server => server.stop('SIGKILL')), smtp.close(), watcher.end()]),
+    );
     async function start(now, rows = LATER_ROWS) {
       const server = await spawnServer({
         args: ['--notices', writeExtract(rows), '--now', now],
-        env: {...smtp.env, DATABASE_URL, DATA_DIR: scratchFolder(), PUBLIC_URL: 'https://bids.example.com'},
+        env: {
+          ...smtp.env,
+          DATABASE_URL,
+          DATA_DIR: scratchFolder(),
+          PUBLIC_URL: 'https://bids.example.com',
+        },
       });
       servers.push(server);
       await server.untilReady();
@@ -98,7 +121,9 @@ describe('two servers on PostgreSQL', needsPostgres(), () => {
     const {smtp, watcher, start, tokens, hasRows, untilNone} = await setScene(t);
     await watcher.query('begin; lock table updates in share mode');
     const doomed = await start(DAY_TWO);
-    await eventually(() => hasRows("select from pg_locks where relation = 'updates'::regclass and not granted"));
+    await eventually(() =>
+      hasRows("select from pg_locks where relation = 'updates'::regclass and not granted"),
+    );
     await eventually(() => hasRows('select from stories where is_pending'));
     const survivor = await start(DAY_TWO);
     await doomed.stop('SIGKILL');
@@ -133,14 +158,25 @@ describe('two servers on PostgreSQL', needsPostgres(), () => {
 
   test('production starts without PUBLIC_URL, says so, and offers no digest or calendar', async t => {
     const sam = await startFakeSam([saved]);
-    const env = {...sam.env, SMTP_URL: 'smtp://127.0.0.1:1', COACH_BASE_URL: 'none', SAM_API_KEY: 'none'};
+    const env = {
+      ...sam.env,
+      SMTP_URL: 'smtp://127.0.0.1:1',
+      COACH_BASE_URL: 'none',
+      SAM_API_KEY: 'none',
+    };
     const storage = {DATABASE_URL: await createDatabase(postgres.url), DATA_DIR: scratchFolder()};
     const server = await startServer({flags: {production: true}, env, storage});
     t.after(() => server.close().then(sam.close));
     const contractor = await server.newContractor();
     assert.match(server.logLines.join(), /PUBLIC_URL is not set/);
     assert.deepEqual((await contractor.get('/updates')).body, {updates: [], offersDelivery: false});
-    const refusals = [await contractor.patch('/me', {emailUpdates: true}), await contractor.post('/calendar')];
-    assert.deepEqual(refusals.map(({body}) => body.code), ['not_offered', 'not_offered']);
+    const refusals = [
+      await contractor.patch('/me', {emailUpdates: true}),
+      await contractor.post('/calendar'),
+    ];
+    assert.deepEqual(
+      refusals.map(({body}) => body.code),
+      ['not_offered', 'not_offered'],
+    );
   });
 });

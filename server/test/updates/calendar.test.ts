@@ -46,7 +46,10 @@ test('saved jobs and booked calls are in the feed, and a moved deadline keeps it
     [Date.parse(slot.startAt), booking.meetingUrl, '2027-01-27T21:00:00Z', '2027-01-12', []],
   );
   assert.equal(deadline.summary, `Offers due: ${title.replace(/\s+/g, ' ')}`);
-  assert.deepEqual(await entriesAt(`${server.url}/bids/${row.NoticeId}/calendar.ics`), [deadline, visit]);
+  assert.deepEqual(await entriesAt(`${server.url}/bids/${row.NoticeId}/calendar.ics`), [
+    deadline,
+    visit,
+  ]);
 
   await load(server, [amended(row, 5, MOVED)]);
   const [, moved] = await entriesAt(url);

@@ -22,7 +22,10 @@ after(() => server.close().then(smtp.close));
 /** Moves the clock, and waits until all that is then due has been looked at. */
 async function goTo(instant) {
   server.clock.set(instant);
-  await untilNoRows(server.db, `select from updates where mail_at <= '${new Date(instant).toISOString()}'`);
+  await untilNoRows(
+    server.db,
+    `select from updates where mail_at <= '${new Date(instant).toISOString()}'`,
+  );
 }
 
 const roof = Title => noticeRow({Title});
@@ -30,7 +33,11 @@ const headerOf = (mail, name) => mail.headerLines.find(({key}) => key === name).
 
 test("a digest goes at 6:00 in the ZIP's zone, once, to a proved address that asked", async () => {
   await smtp.newContractor(server, 'denver@example.com', WANTS_MAIL);
-  await smtp.newContractor(server, 'boston@example.com', {...WANTS_MAIL, zip: '02108', radiusMiles: null});
+  await smtp.newContractor(server, 'boston@example.com', {
+    ...WANTS_MAIL,
+    zip: '02108',
+    radiusMiles: null,
+  });
   await smtp.newContractor(server, 'unasked@example.com');
   await smtp.newContractor(server, 'quiet@example.com', {...WANTS_MAIL, trade: 'fencing'});
   const unproved = await server.newContractor(WANTS_MAIL);
@@ -46,7 +53,9 @@ test("a digest goes at 6:00 in the ZIP's zone, once, to a proved address that as
   assert.deepEqual(addresses(), ['boston', 'denver']);
   await goTo('2027-01-09T20:00:00Z');
   assert.deepEqual(
-    smtp.digestsTo().map(({subject, text}) => [subject.slice(0, 9), text.match(/Roof \w+/g).sort()]),
+    smtp
+      .digestsTo()
+      .map(({subject, text}) => [subject.slice(0, 9), text.match(/Roof \w+/g).sort()]),
     [
       ['2 new job', ['Roof one', 'Roof two']],
       ['3 new job', ['Roof one', 'Roof three', 'Roof two']],
@@ -63,7 +72,10 @@ test("SAM.gov's words stay text, and only a POST unsubscribes", async () => {
   const [mail] = smtp.digestsTo('text@example.com');
   assert.match(mail.text, /^New job: Roof <img src=x> & "gutters" Bcc: /);
   assert.doesNotMatch(mail.html, /<img/);
-  assert.equal(headerOf(mail, 'list-unsubscribe-post'), 'List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+  assert.equal(
+    headerOf(mail, 'list-unsubscribe-post'),
+    'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+  );
   const [, link] = /^List-Unsubscribe: <(\S+)>$/.exec(headerOf(mail, 'list-unsubscribe'));
   assert.ok(link.startsWith(`${PUBLIC_URL}/unsubscribe/`));
   assert.ok(mail.text.includes(link) && mail.html.includes(`href="${link}"`));
@@ -106,7 +118,11 @@ test('a refusal delays one digest and no other, and an unsubscribe ends one that
 });
 
 test('PUBLIC_URL is a plain web address', () => {
-  for (const url of ['bids.example.com', 'https://pat:pw@example.com', 'https://example.com/?a=1']) {
+  for (const url of [
+    'bids.example.com',
+    'https://pat:pw@example.com',
+    'https://example.com/?a=1',
+  ]) {
     assert.throws(() => readSettings({}, {PUBLIC_URL: url}), /PUBLIC_URL must be/);
   }
 });

@@ -47,7 +47,11 @@ async function keeperOf(rows, records = []) {
 test('a new job reaches those whose list would show it, and who may bid on it', async () => {
   const roofer = await server.newContractor();
   const uncertified = await server.newContractor({certifications: []});
-  const roving = await server.newContractor({trade: 'hvac', trades: ['hvac', 'painting'], radiusMiles: null});
+  const roving = await server.newContractor({
+    trade: 'hvac',
+    trades: ['hvac', 'painting'],
+    radiusMiles: null,
+  });
   const near = titled('Roof near');
   await load(server, [
     near,
@@ -93,7 +97,8 @@ test('what was listed before a profile, its radius or its save is no news, howev
 });
 
 test('one amendment is one update with each old and new value, for a save or a last Go', async () => {
-  const visit = day => `Replace the roof. A site visit will be held on January ${day}, 2027 at 10:00 AM.`;
+  const visit = day =>
+    `Replace the roof. A site visit will be held on January ${day}, 2027 at 10:00 AM.`;
   const row = titled('Roof', {Description: visit(12)});
   const saver = await keeperOf([row]);
   const [scorer, doubter] = [await server.newContractor(), await server.newContractor()];
@@ -119,7 +124,11 @@ test('one amendment is one update with each old and new value, for a save or a l
   await server.db.update(jobs).set({fingerprint: 'older rules'});
   await server.db.update(feedStates).set({rules: 'older rules'});
   await load(server, [second, reworded, amended(reworded, 6)]);
-  assert.equal((await updatesOf(saver)).length, 1, 'not for a return, new rules, rewording or a repost');
+  assert.equal(
+    (await updatesOf(saver)).length,
+    1,
+    'not for a return, new rules, rewording or a repost',
+  );
 });
 
 test('a version that the feed drops and brings back is told each time that the deadline moves', async () => {
@@ -153,21 +162,38 @@ test('a notice from the API is not told again when the extract brings it', async
   const older = amended(plain, 5, MOVED);
   await load(server, [kept, second, older, plain, refiled, unplaced]);
   await eventually(async () => (await titlesOf(keeper)).includes('Roof unplaced'));
-  assert.deepEqual(await titlesOf(keeper), ['Roof kept', 'Roof plain', 'Roof refiled', 'Roof unplaced']);
+  assert.deepEqual(await titlesOf(keeper), [
+    'Roof kept',
+    'Roof plain',
+    'Roof refiled',
+    'Roof unplaced',
+  ]);
 });
 
 test('a job that opens is news once, and its cancellation or award goes to its keepers', async () => {
-  const [soon, doomed, won] = [titled('Roof soon', {Type: 'Presolicitation'}), titled('Roof doomed'), titled('Roof won')];
+  const [soon, doomed, won] = [
+    titled('Roof soon', {Type: 'Presolicitation'}),
+    titled('Roof doomed'),
+    titled('Roof won'),
+  ];
   const keeper = await keeperOf([soon, doomed, won]);
   const watcher = await server.newContractor();
-  const award = {Type: 'Award Notice', Awardee: 'Summit Roofing LLC', Award$: '120000', AwardDate: '2027-01-05'};
+  const award = {
+    Type: 'Award Notice',
+    Awardee: 'Summit Roofing LLC',
+    Award$: '120000',
+    AwardDate: '2027-01-05',
+  };
   await load(server, [
     amended(soon, 5, {Type: 'Solicitation', ...MOVED}),
     amended(doomed, 5, {Description: 'This solicitation is cancelled.', ...MOVED}),
     amended(won, 5, award),
   ]);
 
-  assert.match((await textsOf(watcher)).join('|'), /^Now open for bids: Roof soon\. [^|]+Feb 3[^|]+$/);
+  assert.match(
+    (await textsOf(watcher)).join('|'),
+    /^Now open for bids: Roof soon\. [^|]+Feb 3[^|]+$/,
+  );
   assert.deepEqual((await textsOf(keeper)).sort(), [
     'Awarded: Roof won. The job was awarded to Summit Roofing LLC for $120,000.',
     'Cancelled: Roof doomed. The notice says that the job is cancelled.',
@@ -178,12 +204,18 @@ test('a job that opens is news once, and its cancellation or award goes to its k
 test("a new file that moves the visit joins its amendment's update, and the notice's echo is none", async () => {
   const file = (name, text) => host.linkTo({name, bytes: Buffer.from(text)});
   const row = titled('Roof');
-  const links = [file('Solicitation.txt', 'A site visit will be held on January 12, 2027 at 10:00 AM.')];
+  const links = [
+    file('Solicitation.txt', 'A site visit will be held on January 12, 2027 at 10:00 AM.'),
+  ];
   const keeper = await keeperOf([row], [apiRecord(row, links)]);
   const second = amended(row, 5);
-  links.push(file('Amendment 0001.txt', 'The site visit is rescheduled to January 20, 2027 at 9:00 AM.'));
+  links.push(
+    file('Amendment 0001.txt', 'The site visit is rescheduled to January 20, 2027 at 9:00 AM.'),
+  );
   await load(server, [row, second], [apiRecord(second, links)]);
-  const third = amended(row, 6, {Description: 'Amendment 1 moved the site visit to January 20, 2027.'});
+  const third = amended(row, 6, {
+    Description: 'Amendment 1 moved the site visit to January 20, 2027.',
+  });
   await load(server, [row, second, third]);
 
   assert.deepEqual(await linesOf(keeper), [
@@ -197,7 +229,8 @@ test("a new file that moves the visit joins its amendment's update, and the noti
 test('each near date is told once, and says so when it has moved', async t => {
   t.after(() => server.clock.set(TEST_NOW));
   const row = titled('Roof', {
-    Description: 'A mandatory site visit will be held on January 12, 2027 at 10:00 AM. Questions are due by January 15, 2027.',
+    Description:
+      'A mandatory site visit will be held on January 12, 2027 at 10:00 AM. Questions are due by January 15, 2027.',
   });
   const keeper = await keeperOf([row]);
   const inHawaii = await server.newContractor({zip: '96813'});
@@ -229,7 +262,11 @@ test('a registration is warned of at 60 and 30 days, and old updates are pruned'
   }
   const contractor = await server.newContractor({samActiveOn: '2026-03-08'});
   assert.deepEqual(await updatesOf(contractor), [], '61 days are left');
-  for (const [days, count] of [[1, 1], [30, 2], [31, 1]]) {
+  for (const [days, count] of [
+    [1, 1],
+    [30, 2],
+    [31, 1],
+  ]) {
     server.clock.advance(days * DAY_MS);
     await eventually(async () => (await updatesOf(contractor)).length === count);
   }

@@ -17,8 +17,8 @@ export const MOVED = {ResponseDeadLine: '2027-02-03T14:00:00-07:00'};
 
 /** A later version of a row, posted on that day of January. */
 export function amended(row, day, columns = {}) {
-  const {NoticeId: _id, Link: _link, ...same} = row;
-  return noticeRow({...same, PostedDate: `2027-01-0${day} 10:00:00.000-05`, ...columns});
+  const {NoticeId, Link} = noticeRow();
+  return {...row, NoticeId, Link, PostedDate: `2027-01-0${day} 10:00:00.000-05`, ...columns};
 }
 
 /** A query that has a row while any update is still on its way. */
@@ -31,10 +31,7 @@ export const untilNoRows = (db, query) =>
 
 /** Publishes these rows and API records as the whole list, as a restart with --notices would. */
 export async function publish(server, rows, records = []) {
-  const paths = [
-    writeExtract([FILLER, ...rows]),
-    writeScratch('reply.json', searchReply(records)),
-  ];
+  const paths = [writeExtract([FILLER, ...rows]), writeScratch('reply.json', searchReply(records))];
   const input = {files: paths.map(path => ({path, name: 'The file'})), notices: []};
   const accept = () => ({updatedAt: server.clock.now()});
   await loadNotices(server.services, {input, keeps: 'none', accept}, new AbortController().signal);

@@ -22,7 +22,13 @@ export function useProfile(): {profile: Profile | null; query: UseQueryResult<un
 
 /** Works offline: it shows at once and reaches the server when it can. */
 export function setPreference<
-  Field extends 'radiusMiles' | 'crewSize' | 'bondingCapacityUsd' | 'certifications',
+  Field extends
+    | 'radiusMiles'
+    | 'crewSize'
+    | 'bondingCapacityUsd'
+    | 'certifications'
+    | 'emailUpdates'
+    | 'samActiveOn',
 >(field: Field, value: Profile[Field]): Promise<void> {
   return fields.write(field, value, {method: 'patch', url: '/me', data: {[field]: value}});
 }

@@ -19,6 +19,9 @@ import {BookSlotScreen} from '../Contractor/Schedule/BookSlotScreen';
 import {AboutScreen} from '../Contractor/Settings/AboutScreen';
 import {EditProfileScreen} from '../Contractor/Settings/EditProfileScreen';
 import {LinkEmailScreen} from '../Contractor/Settings/LinkEmailScreen';
+import {DeliveryScreen} from '../Contractor/Updates/DeliveryScreen';
+import {MailAddressScreen} from '../Contractor/Updates/MailAddressScreen';
+import {UpdatesScreen} from '../Contractor/Updates/UpdatesScreen';
 import {ContractorTabs} from './ContractorTabs';
 import {screenLayout} from './screenLayout';
 
@@ -42,6 +45,9 @@ export function ContractorNavigator(): ReactElement {
         <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />
         <Stack.Screen name="BookSlot" component={BookSlotScreen} />
         <Stack.Screen name="Booking" component={BookingScreen} />
+        <Stack.Screen name="Updates" component={UpdatesScreen} />
+        <Stack.Screen name="Delivery" component={DeliveryScreen} />
+        <Stack.Screen name="MailAddress" component={MailAddressScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -7,6 +7,7 @@ import {useContractor} from '../../../features/profile/contractor';
 import {countOf} from '../../../utils/plural';
 import {IconButton} from '../../ui/IconButton';
 import {TabHeader} from '../../ui/TabHeader';
+import {UpdatesBell} from '../Updates/UpdatesBell';
 
 type Props = {
   arranged: Arrangement | undefined;
@@ -30,13 +31,16 @@ export function ListHeading({arranged, savedCount, onToggleSaved, children}: Pro
         savedOnly ? 'kept on this device for offline use' : `${range} ${city},\u00a0${state}`
       }
       aside={
-        <IconButton
-          icon={Bookmark}
-          ink="onAccent"
-          filled={savedOnly}
-          label={savedOnly ? 'Show all bids' : 'Show saved bids'}
-          onPress={onToggleSaved}
-        />
+        <>
+          <UpdatesBell />
+          <IconButton
+            icon={Bookmark}
+            ink="onAccent"
+            filled={savedOnly}
+            label={savedOnly ? 'Show all bids' : 'Show saved bids'}
+            onPress={onToggleSaved}
+          />
+        </>
       }>
       {children}
     </TabHeader>

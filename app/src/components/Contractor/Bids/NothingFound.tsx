@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {setPreference} from '../../../features/profile/profileApi';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
+import {TellMe} from '../Updates/TellMe';
 
 type Props = {
   choices: ListChoices;
@@ -50,7 +51,7 @@ export function NothingFound({choices, arranged, savesLoaded, onClearSearch}: Pr
       {widen && (
         <Button label={widen.label} onPress={() => setPreference('radiusMiles', widen.radius)} />
       )}
-      {showAll}
+      {showAll || <TellMe />}
     </EmptyState>
   );
 }

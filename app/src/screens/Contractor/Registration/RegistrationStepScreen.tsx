@@ -9,6 +9,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NotesField} from '../../../components/Contractor/Registration/NotesField';
 import {lookOf} from '../../../components/Contractor/Registration/statusLooks';
+import {RenewalCard} from '../../../components/Contractor/Updates/RenewalCard';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Button';
 import {Card} from '../../../components/ui/Card';
@@ -96,6 +97,7 @@ export function RegistrationStepScreen({
         icon={ExternalLink}
         onPress={() => openExternal('https://sam.gov')}
       />
+      {stepNo === STEP_COUNT && <RenewalCard />}
       <NotesField step={step} loaded={loaded} />
     </Page>
   );

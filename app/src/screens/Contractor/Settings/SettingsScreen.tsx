@@ -15,6 +15,7 @@ import {DeleteData} from '../../../components/Account/DeleteData';
 import {ManageLinks} from '../../../components/Contractor/Billing/ManageLinks';
 import {PlanCard} from '../../../components/Contractor/Billing/PlanCard';
 import {ConsentSetting} from '../../../components/Contractor/Coach/ConsentSetting';
+import {DeliveryRow} from '../../../components/Contractor/Updates/DeliveryRow';
 import {Button} from '../../../components/ui/Button';
 import {Card} from '../../../components/ui/Card';
 import {ListRow} from '../../../components/ui/ListRow';
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
         />
         <Button label="Edit details" onPress={() => navigation.navigate('EditProfile')} />
       </Card>
+      <DeliveryRow />
       <PlanCard />
       <ConsentSetting />
       {email !== null && (
