@@ -20,7 +20,10 @@
     questions or notes.
   </li>
   <li><b>Bookings:</b> the time, and the name and topic that you give.</li>
-  <li><b>Your email address,</b> only if you link one. We use it to send sign-in codes.</li>
+  <li>
+    <b>Your email address,</b> only if you link one. We use it to send sign-in codes, and to tell
+    you when an adviser cancels your call or the address is changed.
+  </li>
   <li>
     <b>Purchases:</b> the store's reference, the product, its state and its end date. We never see
     your card.
@@ -62,7 +65,7 @@
     <b>Bugsnag</b> may get a report when the phone app fails. A report holds where the code failed,
     technical details of the app and the phone, and your profile's random id.
   </li>
-  <li><b>Our mail provider</b> gets your email address and the code when you ask for one.</li>
+  <li><b>Our mail provider</b> gets your email address and each message that we send you.</li>
 </ul>
 <p>A link to SAM.gov or to a video call opens another site, under its own privacy policy.</p>
 

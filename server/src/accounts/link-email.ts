@@ -38,14 +38,15 @@ export function linkEmail(
       await tx.update(profiles).set({email}).where(eq(profiles.id, profileId));
       return {row: {...caller, email}};
     }
+    // Two linked profiles may be two people's, so they are never merged.
+    const joins = caller.email === null && ifTaken !== 'switch';
     if (
       ifTaken === 'refuse' ||
-      (ifTaken === 'join_if_empty' && (await holdsAnything(tx, caller)))
+      (ifTaken === 'join_if_empty' && joins && (await holdsAnything(tx, caller)))
     ) {
       throw await emailTaken(tx, caller, owner);
     }
-    // Two linked profiles may be two people's, so they are never merged.
-    return caller.email === null && ifTaken !== 'switch'
+    return joins
       ? {row: await mergeProfiles(tx, caller, owner)}
       : {row: owner, newToken: await openSession(tx, owner.id, now)};
   });

@@ -2,11 +2,11 @@ import {BidDetail} from '@bidfinder/core/api/documents';
 import {NoticeId} from '@bidfinder/core/api/schema';
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import {Type} from '@sinclair/typebox';
+import {limitUse} from '../billing/payer-limits';
 import type {Library} from '../documents/library';
 import {DocumentId} from '../documents/viewer/routes';
 import {PUBLIC, type Api} from '../http/api';
 import {requireJob, type StoredJob} from '../jobs/job-store';
-import {limitByAddress} from '../limits/per-address';
 import type {Needs} from '../needs';
 import {findCaller} from '../profiles/sessions';
 
@@ -66,7 +66,7 @@ export async function bidDetailRoutes(api: Api, services: DetailNeeds): Promise<
     async request => {
       const {noticeId, documentId} = request.params;
       const job = await requireJob(db, noticeId);
-      await limitByAddress(services, request, READ_REQUESTS);
+      await limitUse(services, request, READ_REQUESTS);
       await library.read(job, request.account.id, documentId);
       return library.detailOf(job, request.account.id);
     },

@@ -1,9 +1,9 @@
 import {Claim, ClaimReply, Plan} from '@bidfinder/core/api/billing';
 import type {Api} from '../http/api';
 import {planOf, toEntitlement} from './access';
-import {limitChecks} from './check-limits';
 import type {BillingNeeds} from './needs';
 import {notificationRoutes} from './notification-routes';
+import {limitChecks} from './payer-limits';
 import {keepPurchasesCurrent} from './recheck';
 import {recordPurchase} from './record';
 import {ReceiptRefused, requireProduct, StoreUnavailable} from './store';

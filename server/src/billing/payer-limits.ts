@@ -1,9 +1,9 @@
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import type {FastifyRequest} from 'fastify';
-import type {LimitNeeds} from '../limits/counters';
+import type {Limit, LimitNeeds} from '../limits/counters';
 import {limitByAddress} from '../limits/per-address';
 import {limitByProfile} from '../limits/per-profile';
-import {purchasesOf} from './access';
+import {accessOf, purchasesOf} from './access';
 
 // Each check spends some of the operator's quota at the store.
 const CHECKS = {
@@ -24,4 +24,15 @@ export async function limitChecks(services: LimitNeeds, request: FastifyRequest)
     : limitByProfile(services, id, FIRST_CHECKS).catch(() =>
         limitByAddress(services, request, CHECKS),
       ));
+}
+
+/** Counts a payer by profile, and anyone else by network address. */
+export async function limitUse(
+  services: LimitNeeds,
+  request: FastifyRequest,
+  rule: Limit,
+): Promise<void> {
+  const {id} = request.account;
+  const pays = (await accessOf(services.db, id, services.clock.now())).unlimitedQuestions;
+  await (pays ? limitByProfile(services, id, rule) : limitByAddress(services, request, rule));
 }
