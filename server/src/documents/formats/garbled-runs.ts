@@ -15,7 +15,7 @@ const SHIFTED_MARKS: Record<string, string> = {
 
 const STRAY = /[^\P{Cc}\t\n]|[\p{Co}\ufffd]/gu;
 const WORD_OR_NUMBER =
-  /^[(“"]?(?:[A-Z]?[a-z'’/-]+|[A-Z'’/-]+|\$?\d[\d,./:%-]*(?:[ap]m)?)[)”"]?[.,:;?]?$/;
+  /^[(“"]?(?:[A-Z]?[a-z'’/-]+|[A-Z\d'’/&-]+|\$?\d[\d,./:%-]*(?:[ap]m)?)[)”"]?[.,:;?]?$/;
 const COMMON_WORDS = /\b(?:the|and|for|with|shall|will|of|to|is|are|be|not)\b/g;
 
 const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
@@ -28,12 +28,13 @@ export function unshift(text: string): string {
   }).join('');
 }
 
-/** Whether text reads as words and numbers once it is shifted back, and better so than it does now. */
-export function isShifted(text: string): boolean {
+/** Whether runs of text read as words and numbers once they are shifted back, and better so than they do now. */
+export function isShifted(...runs: string[]): boolean {
+  const text = runs.join('');
   if (/[a-z]/.test(text) || count(text, STRAY) === 0) {
     return false;
   }
-  const decoded = unshift(text);
+  const decoded = runs.map(unshift).join(' ');
   const tokens = decoded.split(' ').filter(Boolean);
   const likelyLetters = /[etaoinsrhld\d]/gi;
   return (

@@ -40,6 +40,7 @@ export function judgePage(page: string): Legibility {
 export function tidyText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
+    .replace(/(?<=\d)\u00ad/g, '-')
     .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
     .replace(/[^\P{Cc}\n\t]|[\p{Cs}\p{Zs}]/gu, ' ')
     .normalize();

@@ -55,7 +55,7 @@ function headsAt(pages: PageContent[], side: 'top' | 'foot'): Line[][] {
     const isHead = (line: Line): boolean =>
       runs(line, page) || (PAGE_NUMBER.test(line.text) && /page|of|-/i.test(line.text));
     const body = lines.findIndex(line => !isHead(line));
-    return lines.slice(0, body < 0 ? undefined : body);
+    return lines.filter((line, at) => body < 0 || at < body || /^page \d+ of \d+$/i.test(line.text));
   });
 }
 
@@ -67,10 +67,11 @@ export function withoutRunningHeads(pages: PageContent[]): PageContent[] {
   const [tops, feet] = [headsAt(pages, 'top'), headsAt(pages, 'foot')];
   return pages.map((page, index) => {
     const heads = new Set([...(index === 0 ? [] : tops[index]!), ...feet[index]!]);
-    const isHeadingRow = (line: Line, at: number): boolean =>
-      line.text.includes('\t') &&
-      Boolean(page.lines[at + 1]?.text.includes('\t')) &&
-      !heads.has(page.lines[at + 1]!);
+    const isHeadingRow = (line: Line, at: number): boolean => {
+      const next = page.lines.slice(at + 1, at + 3).find(({text}) => text !== '');
+      const columns = line.text.split('\t').length;
+      return columns > 1 && next?.text.split('\t').length === columns && !heads.has(next) && !/\d/.test(line.text);
+    };
     const moved = page.lines.filter(
       (line, at) => heads.has(line) && !FORM_NUMBER.test(line.text) && !isHeadingRow(line, at),
     );

@@ -12,9 +12,10 @@ const PITCH = {closest: 1.15, widestUsual: 1.5, widestInSentence: 2.6};
 const endsSentence = (text: string): boolean => /[.:;!?]["”)]?$/.test(text);
 const startsLow = (text: string): boolean => /^\p{Ll}(?![.)])/u.test(text);
 
-export const joined = (parts: (Rect & {text: string})[], glue: string): Rect & {text: string} => ({
+/** Wrapped lines as one. */
+export const joined = (parts: (Rect & {text: string})[]): Rect & {text: string} => ({
   ...around(parts),
-  text: parts.map(({text}) => text).join(glue),
+  text: parts.map(({text}) => text).join('\n').replace(/(?<=\w-)\n/g, '').replaceAll('\n', ' '),
 });
 
 /** Lines of running text fill their column, and their sentences run on from one to the next. */
@@ -86,7 +87,7 @@ function wrapInto(cells: Phrase[], row: Row): Phrase[] | null {
   }
   return cells.map((cell, index) => {
     const rest = row.phrases[places.indexOf(index)];
-    return rest ? {...cell, ...joined([cell, rest], ' ')} : cell;
+    return rest ? {...cell, ...joined([cell, rest])} : cell;
   });
 }
 

@@ -52,7 +52,7 @@ function readTableRow(cells: Region[]): Passage[] {
   if (cells.some(cell => 'stack' in cell && cell.stack.some(part => 'cells' in part))) {
     return filled;
   }
-  const texts = contents.map(cell => joined(cell.filter(isText), ' ').text.replaceAll('\t', ' '));
+  const texts = contents.map(cell => joined(cell.filter(isText)).text.replaceAll('\t', ' '));
   return [{...around(filled), text: texts.join('\t').trimEnd()}];
 }
 

@@ -11,7 +11,7 @@ export type Row = {y: number; size: number; phrases: Phrase[]};
 const SAME_BASELINE = 0.2;
 const SAME_LINE = 0.6;
 const WORD_GAP = {unspaced: 0.14, spaced: 0.03};
-const CELL_GAP = 1.1;
+const CELL_GAP = 1.3;
 
 const BLANK = /^_{2,}$/;
 const LIST_MARKER =

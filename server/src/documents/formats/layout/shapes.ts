@@ -57,6 +57,14 @@ export const between = (x1: number, y1: number, x2: number, y2: number): Rect =>
   bottom: Math.max(y1, y2),
 });
 
+/** Its sides are crossed where the two do not meet. */
+export const commonPart = (a: Rect, b: Rect): Rect => ({
+  left: Math.max(a.left, b.left),
+  top: Math.max(a.top, b.top),
+  right: Math.min(a.right, b.right),
+  bottom: Math.min(a.bottom, b.bottom),
+});
+
 export const edgesOf = (rect: Rect): Rect[] => [
   {...rect, bottom: rect.top},
   {...rect, top: rect.bottom},

@@ -1,5 +1,6 @@
 import {AnnotationMode, OPS, type PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
+  commonPart,
   heightOf,
   holdsMiddleOf,
   isTickSized,
@@ -10,18 +11,18 @@ import {
 import {codingsOf, type Glyph} from './codings';
 import {filledIn} from './filled-in';
 import {createTypesetter, type Font, type Pen} from './glyphs';
-import {IDENTITY, moved, placed, times, type Matrix} from './matrix';
-import {addPath} from './paths';
+import {IDENTITY, moved, placed, times, type Corners, type Matrix} from './matrix';
+import {shapesOfPath} from './paths';
 import {tickIn, type Picture} from './tick-pictures';
 
 /** `pictured` is the share of the page that pictures cover. */
 export type PageDrawing = Drawing & {pictured: number};
 
-type State = Pen & {line: Matrix; leading: number; fill: string; stroke: string};
+type State = Pen & {line: Matrix; leading: number; clip: Rect; fill: string; stroke: string};
 
 const WHITE = '#ffffff';
 const FILLS = new Set([OPS.fill, OPS.eoFill]);
-const PAINTS_NOTHING = OPS.endPath;
+const CLIPS = new Set([OPS.clip, OPS.eoClip]);
 
 /** Fonts and pictures arrive apart from the list that uses them. Those that pages share start with "g_". */
 const objectOf = <T>(page: PDFPageProxy, id: string): Promise<T | null> =>
@@ -34,6 +35,7 @@ const objectOf = <T>(page: PDFPageProxy, id: string): Promise<T | null> =>
 async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
   const {fnArray, argsArray} = await page.getOperatorList({annotationMode: AnnotationMode.DISABLE});
   const {transform, width, height} = page.getViewport({scale: 1});
+  const sheet = {left: 0, top: 0, right: width, bottom: height};
   const codings = codingsOf(fnArray, argsArray);
   const {words, show} = createTypesetter();
   const drawing: Drawing = {words, rules: [], marks: [], ticks: []};
@@ -52,11 +54,24 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
     stretch: 1,
     rise: 0,
     leading: 0,
+    clip: sheet,
     fill: '',
     stroke: '',
   };
   const startLine = (line: Matrix): void => {
     state.text = state.line = line;
+  };
+  const addPath = (operator: number, path: ArrayLike<number>): void => {
+    const paint = FILLS.has(operator) ? 'fill' : 'stroke';
+    if (operator !== OPS.endPath && state[paint] !== WHITE) {
+      const {rules, marks} = shapesOfPath(path, state.page, paint);
+      // A table that runs on to the next page is often drawn whole, and cut off at the margin.
+      rules
+        .map(rule => commonPart(rule, state.clip))
+        .filter(rule => widthOf(rule) > -1 && heightOf(rule) > -1)
+        .forEach(rule => drawing.rules.push(rule));
+      marks.forEach(mark => drawing.marks.push(mark));
+    }
   };
   const addPicture = (picture?: string | Picture): void => {
     const rect = placed(state.page, 0, 0, 1, 1);
@@ -132,13 +147,12 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
       case OPS.setStrokeRGBColor:
         state.stroke = args[0];
         break;
-      case OPS.constructPath: {
-        const paint = FILLS.has(args[0]) ? 'fill' : 'stroke';
-        if (args[0] !== PAINTS_NOTHING && state[paint] !== WHITE && args[1][0]) {
-          addPath(drawing, args[1][0], state.page, paint);
+      case OPS.constructPath:
+        addPath(args[0], args[1][0] ?? []);
+        if (CLIPS.has(fnArray[index - 1]!) && args[2]) {
+          state.clip = commonPart(state.clip, placed(state.page, ...(args[2] as Corners)));
         }
         break;
-      }
       case OPS.paintImageXObject:
       case OPS.paintInlineImageXObject:
         addPicture(args[0]);
@@ -154,7 +168,6 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
     const ticked = decoded && tickIn(decoded);
     drawing.ticks.push(...(ticked === null ? [] : [{...rect, ticked}]));
   }
-  const sheet = {left: 0, top: 0, right: width, bottom: height};
   const shown = words.filter(word => holdsMiddleOf(sheet, word) && heightOf(word) > 0);
   return {...drawing, words: shown, pictured};
 }

@@ -1,7 +1,7 @@
 import type {PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {typedText, type Annotation} from '../form-fields';
 import {heightOf, middleY, widthOf, type Drawing, type Rect, type Word} from '../layout/shapes';
-import {placed, type Matrix} from './matrix';
+import {placed, type Corners, type Matrix} from './matrix';
 
 const USUAL_SIZE = 9;
 const LETTER_WIDTH = 0.5;
@@ -33,7 +33,7 @@ export async function filledIn(
   const matrix = page.getViewport({scale: 1}).transform as Matrix;
   const filled: Pick<Drawing, 'words' | 'ticks'> = {words: [], ticks: []};
   for (const field of (await page.getAnnotations()) as Annotation[]) {
-    const rect = placed(matrix, ...(field.rect as [number, number, number, number]));
+    const rect = placed(matrix, ...(field.rect as Corners));
     const value = typedText(field);
     if (field.hidden || heightOf(rect) === 0) {
       continue;

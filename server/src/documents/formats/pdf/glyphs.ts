@@ -26,6 +26,8 @@ const ASCENT = 0.8;
 const LETTER_GAP = 0.1;
 const PLAIN = /^[!-~]*$/;
 const BOX_SIGN = /[□❏❐❑❒✓✔✗✘✕✖☑]/;
+/** A character map often leaves out the space, which is a font's third glyph, or calls the hyphen a soft one. */
+const SHOWN_AS: Record<string, string> = {'\x03': ' ', '\u00ad': '-'};
 const STANDS_ALONE = /[☒☐]/;
 
 function characterOf(
@@ -38,14 +40,17 @@ function characterOf(
     const hasMeaning = code > 0xff && (code < 0xf000 || code > 0xf0ff);
     return hasMeaning ? withPlainTicks(unicode) : symbolOf(code, name);
   }
+  // The bullet of the Symbol font, where only the glyph's number is known.
+  if (unicode === 'x' && name.includes('Symbol') && !name.includes('Segoe')) {
+    return '•';
+  }
   if (coding === 'shifted') {
     return unshift(unicode);
   }
   if (PLAIN.test(unicode) || coding === 'scrambled') {
     return unicode;
   }
-  // The third glyph of a font is its space, which a character map often leaves out.
-  return unicode === '\x03' ? ' ' : normalizeUnicode(unicode).replace(BOX_SIGN, withPlainTicks);
+  return SHOWN_AS[unicode] ?? normalizeUnicode(unicode).replace(BOX_SIGN, withPlainTicks);
 }
 
 /** Quarter turns clockwise, or null for slanting text such as a watermark. */

@@ -2,6 +2,8 @@ import {between, type Rect} from '../layout/shapes';
 
 export type Matrix = [number, number, number, number, number, number];
 
+export type Corners = [number, number, number, number];
+
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** `inner` applies first. */

@@ -42,16 +42,16 @@ const thicknessOf = (rect: Rect): number => Math.min(widthOf(rect), heightOf(rec
 const lengthOf = (rect: Rect): number => Math.max(widthOf(rect), heightOf(rect));
 const isStraight = (stroke: Rect): boolean => thicknessOf(stroke) < 1;
 
-export const isRule = (rect: Rect): boolean =>
+const isRule = (rect: Rect): boolean =>
   thicknessOf(rect) <= THICKEST_RULE && lengthOf(rect) > Math.max(2, thicknessOf(rect) * 2);
 
-/** Adds the ruled lines and the marks that a painted path makes. */
-export function addPath(
-  {rules, marks}: Drawing,
+/** The ruled lines and the marks that a painted path makes. */
+export function shapesOfPath(
   path: ArrayLike<number>,
   matrix: Matrix,
   paint: 'stroke' | 'fill',
-): void {
+): Pick<Drawing, 'rules' | 'marks'> {
+  const [rules, marks]: [Rect[], Rect[]] = [[], []];
   const figures = figuresOf(path, matrix);
   for (const {points, strokes, isCurved} of figures) {
     const bounds = around(points);
@@ -72,4 +72,5 @@ export function addPath(
       marks.push(bounds);
     }
   }
+  return {rules, marks};
 }
