@@ -55,7 +55,9 @@ function headsAt(pages: PageContent[], side: 'top' | 'foot'): Line[][] {
     const isHead = (line: Line): boolean =>
       runs(line, page) || (PAGE_NUMBER.test(line.text) && /page|of|-/i.test(line.text));
     const body = lines.findIndex(line => !isHead(line));
-    return lines.filter((line, at) => body < 0 || at < body || /^page \d+ of \d+$/i.test(line.text));
+    return lines.filter(
+      (line, at) => body < 0 || at < body || /^page \d+ of \d+$/i.test(line.text),
+    );
   });
 }
 
@@ -70,7 +72,12 @@ export function withoutRunningHeads(pages: PageContent[]): PageContent[] {
     const isHeadingRow = (line: Line, at: number): boolean => {
       const next = page.lines.slice(at + 1, at + 3).find(({text}) => text !== '');
       const columns = line.text.split('\t').length;
-      return columns > 1 && next?.text.split('\t').length === columns && !heads.has(next) && !/\d/.test(line.text);
+      return (
+        columns > 1 &&
+        next?.text.split('\t').length === columns &&
+        !heads.has(next) &&
+        !/\d/.test(line.text)
+      );
     };
     const moved = page.lines.filter(
       (line, at) => heads.has(line) && !FORM_NUMBER.test(line.text) && !isHeadingRow(line, at),

@@ -14,9 +14,18 @@ const WINGDINGS_2: Boxes = {
   unticked: [0x2a, 0x30, 0x35, 0xa3],
 };
 
+const ZAPF_DINGBATS: Boxes = {
+  ticked: [0x33, 0x34, 0x35, 0x36, 0x37, 0x38],
+  unticked: [0x6f, 0x70, 0x71, 0x72],
+};
+const FONTS: [RegExp, Boxes][] = [
+  [/wingdings.?2/i, WINGDINGS_2],
+  [/dingbats/i, ZAPF_DINGBATS],
+];
+
 /** What a character of a symbol font shows. Word stores these at U+F000 and up, or under their bare codes. */
 export function symbolOf(code: number, fontName: string): string {
-  const {ticked, unticked} = /wingdings.?2/i.test(fontName) ? WINGDINGS_2 : WINGDINGS;
+  const {ticked, unticked} = FONTS.find(([name]) => name.test(fontName))?.[1] ?? WINGDINGS;
   const place = code % 0x100;
   if (place === 0x20) {
     return ' ';
@@ -27,7 +36,7 @@ export function symbolOf(code: number, fontName: string): string {
   return unticked.includes(place) ? UNTICKED : BULLET;
 }
 
-export const isSymbolFont = (fontName: string): boolean => /wingdings/i.test(fontName);
+export const isSymbolFont = (fontName: string): boolean => /wingdings|dingbats/i.test(fontName);
 
 /** Every way of writing a tick box with characters becomes ☒ or ☐. */
 export const withPlainTicks = (text: string): string =>

@@ -15,7 +15,11 @@ const startsLow = (text: string): boolean => /^\p{Ll}(?![.)])/u.test(text);
 /** Wrapped lines as one. */
 export const joined = (parts: (Rect & {text: string})[]): Rect & {text: string} => ({
   ...around(parts),
-  text: parts.map(({text}) => text).join('\n').replace(/(?<=\w-)\n/g, '').replaceAll('\n', ' '),
+  text: parts
+    .map(({text}) => text)
+    .join('\n')
+    .replace(/(?<=\w-)\n/g, '')
+    .replaceAll('\n', ' '),
 });
 
 /** Lines of running text fill their column, and their sentences run on from one to the next. */

@@ -41,13 +41,18 @@ function readForm(region: Region): Passage[] {
     return parts.flatMap(part => [...readForm(part), null]);
   }
   return flow(withWholeCaptions(rowsOf(region.words)))
-    .filter((line, index, lines) => line !== null || /\w{2}\.$/.test(lines[index - 1]?.text ?? ''))
+    .filter(
+      (line, index, lines) => line !== null || /[a-z]{2}\.$/.test(lines[index - 1]?.text ?? ''),
+    )
     .map(line => line && {...line, text: line.text.replaceAll('\t', ' ')});
 }
 
 function readTableRow(cells: Region[]): Passage[] {
   const contents = cells.map(read);
   const filled = contents.flat().filter(isText);
+  if (filled.length === 0) {
+    return [];
+  }
   // Where a cell spans several rows, they follow it.
   if (cells.some(cell => 'stack' in cell && cell.stack.some(part => 'cells' in part))) {
     return filled;

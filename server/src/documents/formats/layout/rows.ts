@@ -57,21 +57,26 @@ function linesOf(words: Word[]): Baseline[] {
 
 /** Drops a blank that is filled in, and the second printing by which some programs make bold. */
 function visible(words: Word[]): Word[] {
-  return words.sort(inOrder).filter((word, index) => {
-    if (BLANK.test(word.text)) {
-      return !words.some(
-        other => !BLANK.test(other.text) && overlapX(word, other) > widthOf(other) * 0.3,
-      );
-    }
-    const last = words[index - 1];
-    return !(last?.text === word.text && word.left - last.left < widthOf(word) * 0.3);
-  });
+  const blanks = words.filter(({text}) => BLANK.test(text));
+  const fills = (word: Word, blank: Word): boolean =>
+    !BLANK.test(word.text) && overlapX(word, blank) > widthOf(word) * 0.3;
+  return words
+    .sort(inOrder)
+    .filter((word, index) => {
+      const last = words[index - 1];
+      const isReprint = last?.text === word.text && word.left - last.left < widthOf(word) * 0.3;
+      return !isReprint && !(blanks.includes(word) && words.some(other => fills(other, word)));
+    })
+    .map(word => (blanks.some(blank => fills(word, blank)) ? {...word, typed: true} : word));
 }
 
 function phrasesOf(words: Word[], size: number): Phrase[] {
   const startsNew = (word: Word, run: Word[]): boolean => {
     const last = run.at(-1)!;
     const gap = (word.left - last.right) / size;
+    if (word.text === '' || last.text === '') {
+      return false;
+    }
     if (isTick(word.text) || isTick(last.text)) {
       return isTick(word.text) ? !isTick(last.text) : gap > 3;
     }
@@ -85,7 +90,7 @@ function phrasesOf(words: Word[], size: number): Phrase[] {
       const least = heightOf(word) * WORD_GAP[word.spaced ? 'spaced' : 'unspaced'];
       const gap = last ? word.left - last.right : 0;
       const isApart = last && (word.typed || last.typed || gap > least || gap < -size / 2);
-      text += isApart ? ` ${word.text}` : word.text;
+      text += isApart && word.text !== '' && text !== '' ? ` ${word.text}` : word.text;
     });
     return {...around(run), text, size, typed: run.some(({typed}) => typed)};
   });
@@ -93,8 +98,6 @@ function phrasesOf(words: Word[], size: number): Phrase[] {
 
 /** Lines from top to bottom, whatever the order in which their words were drawn. */
 export const rowsOf = (words: Word[]): Row[] =>
-  linesOf(words).map(({y, size, words: line}) => ({
-    y,
-    size,
-    phrases: phrasesOf(visible(line), size),
-  }));
+  linesOf(words)
+    .map(({y, size, words: line}) => ({y, size, phrases: phrasesOf(visible(line), size)}))
+    .filter(({phrases}) => phrases.some(({text}) => text !== ''));

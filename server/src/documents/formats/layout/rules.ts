@@ -59,7 +59,7 @@ function wordsAlong(rule: Rect, words: Word[], from: number, to: number): Word[]
     : [];
 }
 
-/** Takes out underlines, which part nothing, and words that are struck through, which no longer count. */
+/** Takes out underlines, which part nothing, and empties words that are struck through, which no longer count. */
 export function withoutTextLines(words: Word[], rules: Rect[]): {words: Word[]; rules: Rect[]} {
   const struck = new Set<Word>();
   const upright = rules.filter(rule => !isLevel(rule));
@@ -78,5 +78,5 @@ export function withoutTextLines(words: Word[], rules: Rect[]): {words: Word[]; 
     through.forEach(word => struck.add(word));
     return through.length === 0 && wordsAlong(rule, words, 0.78, 1.1).length === 0;
   });
-  return {words: words.filter(word => !struck.has(word)), rules: kept};
+  return {words: words.map(word => (struck.has(word) ? {...word, text: ''} : word)), rules: kept};
 }

@@ -85,7 +85,7 @@ const LARGEST_TICK = 20;
 
 export function isTickSized(rect: Rect): boolean {
   const [short, long] = [Math.min, Math.max].map(pick => pick(widthOf(rect), heightOf(rect)));
-  return short! >= SMALLEST_TICK && long! <= LARGEST_TICK && long! <= short! * 1.5;
+  return short! >= SMALLEST_TICK && long! <= LARGEST_TICK && long! <= short! * 1.9;
 }
 
 /** Splits a list before each item for which `startsNew` holds. */

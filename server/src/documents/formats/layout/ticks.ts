@@ -15,7 +15,7 @@ import {
 } from './shapes';
 
 const NEAR = 1.6;
-const TICK_LETTER = /^[xX×☒]$/;
+const TICK_LETTER = /^[xX×•●■☒]$/;
 /** More than any form has. A drawing's hatching is not searched for boxes. */
 const MOST_SHAPES = 1500;
 

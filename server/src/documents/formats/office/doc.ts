@@ -8,5 +8,6 @@ export async function readDoc(bytes: Uint8Array): Promise<string> {
   return [document.getBody(), boxes, document.getFootnotes()]
     .join('\n')
     .replace(/(?<!\t)\n+/g, '\n\n')
-    .replaceAll('\t\n', '\n');
+    .replaceAll('\t\n', '\n')
+    .replace(/\n{3,}/g, '\n\n');
 }

@@ -1,6 +1,8 @@
+import JSZip from 'jszip';
 import mammoth from 'mammoth';
 import {TICKED, UNTICKED} from '../../../text/pages';
 import {isSymbolFont, symbolOf} from '../symbols';
+import {withFormsInOrder} from './drawn-forms';
 
 /** A node of mammoth's document tree. */
 type Element = {
@@ -58,11 +60,19 @@ function textOf(element: Element): string {
 const referencesIn = (element: Element): Element[] =>
   element.type === 'noteReference' ? [element] : (element.children ?? []).flatMap(referencesIn);
 
+const BODY = 'word/document.xml';
+
+async function readied(bytes: Uint8Array): Promise<Buffer> {
+  const archive = await JSZip.loadAsync(bytes);
+  const xml = withFormsInOrder((await archive.file(BODY)?.async('string')) ?? '');
+  return xml ? archive.file(BODY, xml).generateAsync({type: 'nodebuffer'}) : Buffer.from(bytes);
+}
+
 /** From mammoth's tree, since its raw text has no tick boxes or rows, and runs words together at a line break. */
 export async function readDocx(bytes: Uint8Array): Promise<string> {
   let text = '';
   await mammoth.convertToHtml(
-    {buffer: Buffer.from(bytes)},
+    {buffer: await readied(bytes)},
     {
       includeEmbeddedStyleMap: false,
       transformDocument(document: Element) {
@@ -74,5 +84,5 @@ export async function readDocx(bytes: Uint8Array): Promise<string> {
       },
     },
   );
-  return text.replace(/ {2,}/g, ' ');
+  return text.replace(/ {2,}/g, ' ').replace(/\n{3,}/g, '\n\n');
 }

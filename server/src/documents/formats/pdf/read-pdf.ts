@@ -20,6 +20,7 @@ const WITHOUT_PAINTING = {
   // Enough for the picture of a tick box.
   maxImageSize: 256 * 256,
   disableFontFace: false,
+  useSystemFonts: true,
   ownerDocument: NO_BROWSER as never,
 };
 
