@@ -3,7 +3,15 @@ import {after, before, describe, test} from 'node:test';
 import {noticeRow} from '../server/test/support/extract';
 import {startServer} from '../server/test/support/server';
 import {ADVISER_EMAIL, mailedCode, signInAdviser} from '../server/test/support/sign-in';
-import {checkScreen, closeBrowser, needsChromium, openApp, sees, tap} from './support/browser';
+import {
+  checkScreen,
+  closeBrowser,
+  needsChromium,
+  openApp,
+  sees,
+  seesNo,
+  tap,
+} from './support/browser';
 
 describe('the adviser console', needsChromium(), () => {
   let server, adviser;
@@ -47,6 +55,7 @@ describe('the adviser console', needsChromium(), () => {
     await sees(page, 'That time has already passed');
     await tap(page, '14');
     await sees(page, 'Thu, Jan 14, 10:00 AM EST');
+    await seesNo(page, 'That time has already passed');
     await checkScreen(page, 'adviser-new-slot');
 
     for (const choice of [':45', '12', 'PM', ':00']) {
@@ -117,11 +126,12 @@ describe('the adviser console', needsChromium(), () => {
     assert.equal(await page.getByRole('button', {name: 'Cancel booking'}).count(), 0);
     await tap(page, 'New slot');
     await sees(page, 'Mon, Feb 1, 10:00 AM');
+    await page.getByRole('radio', {name: ':30'}).click();
     await tap(page, '10');
-    await sees(page, 'Wed, Feb 10, 10:00 AM');
+    await sees(page, 'Wed, Feb 10, 10:30 AM');
     await page.getByTestId('btn-next').click();
     await tap(page, '31');
-    await sees(page, 'Wed, Mar 31, 10:00 AM');
+    await sees(page, 'Wed, Mar 31, 10:30 AM');
     await page.close();
   });
 

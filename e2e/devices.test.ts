@@ -15,6 +15,7 @@ import {
   openTab,
   sees,
   shown,
+  SIZES,
   tap,
 } from './support/browser';
 
@@ -78,6 +79,7 @@ describe('several devices and several people', needsChromium(), () => {
     await confirm(page, email);
     await sees(page, 'HVAC near 02108, which takes the place of Roofing near 80202');
     await sees(page, 'This device holds a purchase');
+    await page.setViewportSize(SIZES.narrow);
     await checkScreen(page, 'sign-in-bring-in');
     await tap(page, 'No, leave it');
     await sees(page, /Boston/);

@@ -16,7 +16,7 @@ const READ_REQUESTS = {
   name: 'document reads',
   limit: 300,
   windowMs: HOUR_MS,
-  message: 'Many files have been asked for from your network. Try again in an hour.',
+  message: 'Many files have been asked for. Try again in an hour.',
 };
 
 type DetailNeeds = Needs<'db' | 'clock' | 'settings'> & {

@@ -1,7 +1,7 @@
 import {fromWallClock, localDay} from '@bidfinder/core/units/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 import {corners, palette, TOUCH_TARGET, typefaces} from '../../constants/theme';
@@ -17,6 +17,11 @@ const ARROWS = {
 export function DayPicker({day, latest, zone, onPick}: Props): ReactElement {
   const noonOf = (each: string) => fromWallClock(`${each}T12:00`, zone);
   const chosen = noonOf(day);
+  // The library keeps the first `onChange` that it is given.
+  const pick = useRef(onPick);
+  useEffect(() => {
+    pick.current = onPick;
+  });
   // Left to itself, the calendar opens on the device's month and does not follow the chosen day.
   return (
     <DateTimePicker
@@ -28,7 +33,7 @@ export function DayPicker({day, latest, zone, onPick}: Props): ReactElement {
       year={chosen.year()}
       date={chosen.toDate()}
       maxDate={latest && noonOf(latest).toDate()}
-      onChange={({date}) => onPick(localDay(Number(date), zone))}
+      onChange={({date}) => pick.current(localDay(Number(date), zone))}
       components={ARROWS}
       styles={calendar}
     />

@@ -18,5 +18,6 @@ export function useStepNotes({stepNo, notes}: Step): [string, (text: string) => 
     },
     [stepNo],
   );
-  return [draft ?? notes, text => typeNotes(stepNo, text, notes)];
+  const shown = draft ?? notes;
+  return [shown, text => typeNotes(stepNo, text, shown)];
 }
