@@ -42,13 +42,13 @@ export type SampleJob = Omit<JobEntry, 'agency' | 'site'> & {
   today: string;
 };
 
-const readData = <T>(name: string): T =>
+export const readSampleData = <T>(name: string): T =>
   JSON.parse(readFileSync(shippedFile(`data/samples/${name}.json`), 'utf8'));
 
-export function sampleJobs(today: string): SampleJob[] {
-  const agencies = readData<Record<string, Agency>>('agencies');
-  const sites = readData<Record<string, Site>>('sites');
-  return readData<JobEntry[]>('jobs').map(entry => {
+export function withAgencyAndSite(entries: JobEntry[], today: string): SampleJob[] {
+  const agencies = readSampleData<Record<string, Agency>>('agencies');
+  const sites = readSampleData<Record<string, Site>>('sites');
+  return entries.map(entry => {
     const agency = agencies[entry.agency];
     const site = sites[entry.site];
     if (!agency || !site) {
@@ -57,6 +57,9 @@ export function sampleJobs(today: string): SampleJob[] {
     return {...entry, agency, site, office: entry.agency, today};
   });
 }
+
+export const sampleJobs = (today: string): SampleJob[] =>
+  withAgencyAndSite(readSampleData<JobEntry[]>('jobs'), today);
 
 export function takesOffers({type = 'Solicitation'}: SampleJob): boolean {
   return type.endsWith('Solicitation');

@@ -1,6 +1,7 @@
 import {describeSetAside} from '@bidfinder/core/bids/set-asides';
 import {THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
 import type {SampleJob} from './sample-jobs';
+import {sampleDetermination} from './sample-wages';
 import {
   amendmentText,
   CONTACT_EMAIL,
@@ -164,11 +165,9 @@ export function wagePages(job: SampleJob): SamplePage[] {
     [
       cover(job, 'Wage sheet'),
       ['Which rules apply', wageSentence(job)],
-      [
-        'Rates',
-        'A real wage determination lists an hourly rate and fringe benefits for each class of worker in the county. This sample gives no rates, so that nobody prices a job from it. Real determinations are published on SAM.gov.',
-      ],
+      ['Invented rates', 'The rates on the next page are made up, so price no real job from them. Real determinations are published on SAM.gov.'],
     ],
+    [['Sample wage determination', ...sampleDetermination(job)]],
   ];
 }
 

@@ -1,0 +1,87 @@
+import type {WageRate} from '@bidfinder/core/api/wages';
+import type {Situation} from '@bidfinder/core/bids/known-bid';
+import {sumsOf} from '@bidfinder/core/pricing/sums';
+import {hasRoomForCrew, withCrew} from '@bidfinder/core/pricing/worksheet';
+import {describeUnreadable, formatCents} from '@bidfinder/core/pricing/worksheet-words';
+import {useNavigation} from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {v4 as uuid} from 'uuid';
+import {corners, palette} from '../../../constants/theme';
+import {useWages} from '../../../features/price/wagesApi';
+import {useWorksheet} from '../../../features/price/worksheetApi';
+import {PRICE_TABS, type PriceTab, type ScreenProps} from '../../../types/routes';
+import {showFailure} from '../../../utils/toasts';
+import {Banner} from '../../ui/Banner';
+import {Page} from '../../ui/Page';
+import {SegmentedTabs} from '../../ui/SegmentedTabs';
+import {TopBar} from '../../ui/TopBar';
+import {Txt} from '../../ui/Txt';
+import {Waiting} from '../../ui/Waiting';
+import {SimilarAwards} from '../Awards/SimilarAwards';
+import {Wages} from './Wages';
+import {WorksheetForm} from './WorksheetForm';
+
+type Props = {situation: Situation; firstTab: PriceTab};
+
+export function PricePage({situation, firstTab}: Props): ReactElement {
+  const {bid} = situation;
+  const navigation = useNavigation<ScreenProps<'Price'>['navigation']>();
+  const [tab, setTab] = useState(firstTab);
+  const wages = useWages(bid);
+  const worksheet = useWorksheet(bid);
+  const sums = sumsOf(worksheet.sheet);
+
+  function addRow(rate?: WageRate): void {
+    if (hasRoomForCrew(worksheet.sheet)) {
+      worksheet.change(sheet => withCrew(sheet, uuid(), rate));
+    } else {
+      showFailure('The worksheet is full. Remove a row first.');
+    }
+    setTab('Worksheet');
+  }
+
+  const header = (
+    <>
+      <TopBar title="What should I charge?" />
+      <SegmentedTabs tabs={PRICE_TABS} current={tab} onChange={setTab} />
+    </>
+  );
+  const total = (
+    <View style={styles.total}>
+      <Txt kind="strong" ink="onDark">
+        Total {formatCents(sums.total)}
+      </Txt>
+      {sums.unreadable > 0 && (
+        <Txt kind="caption" ink="onDark">
+          {describeUnreadable(sums.unreadable)}
+        </Txt>
+      )}
+    </View>
+  );
+  return (
+    <Page header={header} footer={tab === 'Worksheet' && total} scrollKey={tab}>
+      <Txt kind="smallStrong" numberOfLines={2}>
+        {bid.title}
+      </Txt>
+      {bid.sample && tab !== 'Past awards' && (
+        <Banner icon={FlaskConical} tone="blue" message="Sample bid: its wage rates are invented." />
+      )}
+      {tab === 'Wages' &&
+        (wages.data ? (
+          <Wages wages={wages.data} onOpen={passage => navigation.push('Bid', {noticeId: bid.noticeId, passage})} onAdd={addRow} />
+        ) : (
+          <Waiting query={wages} />
+        ))}
+      {tab === 'Past awards' && <SimilarAwards bid={bid} />}
+      {tab === 'Worksheet' && (
+        <WorksheetForm {...worksheet} sums={sums} situation={situation} wages={wages.data} onPickRate={() => setTab('Wages')} onAddRow={() => addRow()} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {alignItems: 'center', paddingHorizontal: 16, paddingVertical: 10, borderRadius: corners.button, backgroundColor: palette.ink},
+});
