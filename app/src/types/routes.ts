@@ -15,6 +15,9 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+export const PRICE_TABS = ['Wages', 'Past awards', 'Worksheet'] as const;
+export type PriceTab = (typeof PRICE_TABS)[number];
+
 export type ContractorRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `passage` opens the documents there; `question` opens the Coach with it typed in. */
@@ -22,6 +25,8 @@ export type ContractorRoutes = {
   Scorecard: {noticeId: string};
   ScorecardHistory: {noticeId: string};
   Checklist: {noticeId: string};
+  Price: {noticeId: string; tab: PriceTab};
+  Awards: undefined;
   CoachHistory: undefined;
   CoachThread: {threadId: string};
   GuideEntry: {entryId: string};

@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {WorksheetState} from '../../../features/price/worksheetApi';
-import {useTextScale} from '../../../utils/textScale';
+import {textScale} from '../../../utils/textScale';
 import {Banner} from '../../ui/Banner';
 import {Card} from '../../ui/Card';
 import {ConfirmDialog} from '../../ui/ConfirmDialog';
@@ -24,7 +24,7 @@ const NARROWEST_FIELD = 96;
 
 export function CrewCard({row, cents, wages, change}: Props): ReactElement {
   const [asking, setAsking] = useState(false);
-  const flexBasis = NARROWEST_FIELD * useTextScale();
+  const flexBasis = NARROWEST_FIELD * textScale();
   const name = row.name.trim() || 'this row';
   const check = checkWage(row, wages);
   const typeIn = (field: CrewField) => (text: string) =>

@@ -3,7 +3,7 @@ import {leadsAmong} from '@bidfinder/core/pricing/award-prices';
 import {LEADS_MEANING, SAMPLE_AWARDS} from '@bidfinder/core/pricing/award-words';
 import {tradeInSentence} from '@bidfinder/core/profile/trades';
 import {countOf} from '@bidfinder/core/units/counts';
-import {deviceZone, localDay} from '@bidfinder/core/units/time';
+import {localDay} from '@bidfinder/core/units/time';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -36,7 +36,8 @@ export function AwardsScreen(): ReactElement {
   const [trade, setTrade] = useState(firstTrade);
   const query = useNearbyAwards(trade);
   const general = useNearbyAwards('general').data;
-  const leads = leadsAmong(general?.awards ?? [], localDay(useNow(), deviceZone()));
+  const {now, zone} = useNow();
+  const leads = leadsAmong(general?.awards ?? [], localDay(now, zone));
   const own = query.data;
   const area = radiusMiles === null ? 'anywhere' : `within ${radiusMiles} miles of ${city}`;
   return (
