@@ -35,7 +35,7 @@ function fieldOf(header: WageLine[], label: RegExp): string | null {
   const text = oneLine(
     [header[at]!.text.replace(label, ''), ...below.slice(0, end < 0 ? 0 : end)].join(' '),
   );
-  return shorten(text.replace(/\.( .*)?$(?<!\bSte?\..*)/, ''), LONGEST_FIELD) || null;
+  return shorten(text.replace(/(?<!\bSte?)\.( .*)?$/, ''), LONGEST_FIELD) || null;
 }
 
 /** Today's "Texas Counties of Harris" becomes "Harris County in Texas", as it used to be written. */

@@ -26,6 +26,8 @@ type Props = {
   footer?: ReactNode;
   /** The children fill the page and do their own scrolling. */
   fixed?: boolean;
+  /** The page starts from its top again when this changes. */
+  scrollKey?: string;
   children: ReactNode;
 };
 
@@ -35,7 +37,7 @@ export const PageNotice = createContext<ReactNode>(null);
 const ROOM_FOR_A_HINT = 48;
 
 /** Every screen's frame. It keeps content clear of the keyboard, the notch and the home bar. */
-export function Page({header, footer, fixed, children}: Props): ReactElement {
+export function Page({header, footer, fixed, scrollKey, children}: Props): ReactElement {
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const notice = useContext(PageNotice);
   const typingSideways = useTypingSideways();
@@ -66,6 +68,7 @@ export function Page({header, footer, fixed, children}: Props): ReactElement {
           children
         ) : (
           <ScrollView
+            key={scrollKey}
             ref={scroller}
             onLayout={showFocusedField}
             tabIndex={0}

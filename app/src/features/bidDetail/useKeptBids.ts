@@ -3,6 +3,7 @@ import {useWhenBack} from '../../hooks/useWhenBack';
 import {store} from '../../store/deviceStore';
 import {queryClient} from '../cache/queryClient';
 import {forgetStored} from '../cache/storedQueries';
+import {PRICE_KEY, wagesQuery} from '../price/wagesApi';
 import {useSaves, type SavedCard} from '../saved/savedApi';
 import {DETAIL_KEY, detailQuery, isBehind} from './bidDetailApi';
 
@@ -11,7 +12,9 @@ const MOST_UNSAVED_KEPT = 50;
 async function dropOldCopies(saved: SavedCard[]): Promise<void> {
   const lastOpened = Object.keys(store.getState().list.opened).slice(-MOST_UNSAVED_KEPT);
   const wanted = new Set<unknown>([...lastOpened, ...saved.map(({jobId}) => jobId)]);
-  await forgetStored(DETAIL_KEY, ([, jobId]) => !wanted.has(jobId));
+  for (const name of [DETAIL_KEY, PRICE_KEY]) {
+    await forgetStored(name, ([, jobId]) => !wanted.has(jobId));
+  }
 }
 
 /** One at a time, and each version once. What fails is tried on the next return or reconnection. */
@@ -22,6 +25,8 @@ async function copySaved(saved: SavedCard[], copied: Set<string>): Promise<void>
       const detail = await queryClient.fetchQuery(detailQuery(card)).catch(() => null);
       if (!detail || isBehind(detail, card)) {
         copied.delete(card.noticeId);
+      } else {
+        await queryClient.prefetchQuery(wagesQuery(card));
       }
     }
   }

@@ -5,6 +5,7 @@ import {useKeptBids} from '../../features/bidDetail/useKeptBids';
 import {useStoreReconciliation} from '../../features/billing/useStoreReconciliation';
 import {useSyncing} from '../../features/session/useSyncing';
 import type {ContractorRoutes} from '../../types/routes';
+import {AwardsScreen} from '../Contractor/Awards/AwardsScreen';
 import {BidScreen} from '../Contractor/Bid/BidScreen';
 import {ChecklistScreen} from '../Contractor/Bid/ChecklistScreen';
 import {ScorecardHistoryScreen} from '../Contractor/Bid/ScorecardHistoryScreen';
@@ -13,6 +14,7 @@ import {PaywallScreen} from '../Contractor/Billing/PaywallScreen';
 import {CoachHistoryScreen} from '../Contractor/Coach/CoachHistoryScreen';
 import {CoachThreadScreen} from '../Contractor/Coach/CoachThreadScreen';
 import {GuideEntryScreen} from '../Contractor/Coach/GuideEntryScreen';
+import {PriceScreen} from '../Contractor/Price/PriceScreen';
 import {RegistrationStepScreen} from '../Contractor/Registration/RegistrationStepScreen';
 import {BookingScreen} from '../Contractor/Schedule/BookingScreen';
 import {BookSlotScreen} from '../Contractor/Schedule/BookSlotScreen';
@@ -39,7 +41,9 @@ export function ContractorNavigator(): ReactElement {
         <Stack.Screen name="Scorecard" component={ScorecardScreen} />
         <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
-        <Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
+        <Stack.Screen name="Price" component={PriceScreen} />
+<Stack.Screen name="Awards" component={AwardsScreen} />
+<Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
         <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
         <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
         <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />

@@ -9,6 +9,8 @@ import type {BidState} from '../../../features/bidDetail/useBid';
 import {useOnline} from '../../../hooks/useOnline';
 import {Banner} from '../../ui/Banner';
 import {Card} from '../../ui/Card';
+import {Winner} from '../Awards/Winner';
+import {PriceCard} from '../Price/PriceCard';
 import {ScorecardCard} from '../Scorecard/ScorecardCard';
 import {Amendments} from './Amendments';
 import {Attachments} from './Attachments';
@@ -46,6 +48,7 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
         </Card>
       )}
       <BidNotices situation={situation} state={state} />
+      {situation.bid.status === 'awarded' && <Winner bid={situation.bid} />}
       {columns > 1 && scorecard}
       <Summary situation={situation} onOpen={onOpen} onRead={read} />
       <KeyDates situation={situation} onOpen={onOpen} />
@@ -56,6 +59,7 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
       {(detail || state.query.isError) && <KeyFacts situation={situation} onOpen={onOpen} />}
       {detail && (
         <>
+          <PriceCard bid={situation.bid} />
           <MailDrafts situation={situation} />
           {detail.amendments.length > 0 && (
             <Amendments amendments={detail.amendments} zone={situation.zone} />

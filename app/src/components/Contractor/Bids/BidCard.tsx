@@ -21,6 +21,7 @@ import {useDeviceState} from '../../../store/deviceStore';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 import {colorOf, Txt} from '../../ui/Txt';
+import {Winner} from '../Awards/Winner';
 import {SamplePill, ScorePill, StagePill, WhoMayBidPill} from './BidPills';
 import type {CardEntry} from './listRows';
 
@@ -117,6 +118,7 @@ export const BidCard = memo(function Card({
           {sample && <SamplePill />}
         </View>
       )}
+      {bid.status === 'awarded' && <Winner bid={bid} most={1} />}
       {warning && (
         <Txt kind="captionLabel" ink={warning === 'visitPassed' ? 'red' : 'amber'}>
           {CARD_WARNINGS[warning]}

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {setPreference} from '../../../features/profile/profileApi';
 import {countOf} from '../../../utils/plural';
 import {TextLink} from '../../ui/TextLink';
+import {AwardsNearby} from '../Awards/AwardsNearby';
 
 type Props = {arranged: Arrangement; onRefresh: () => void};
 
@@ -24,6 +25,7 @@ export function ListFoot({arranged: {shown, wider, unplaced}, onRefresh}: Props)
           onPress={() => setPreference('radiusMiles', null)}
         />
       )}
+      <AwardsNearby />
       <TextLink icon={RefreshCw} ink="muted" label="Check for new bids" onPress={onRefresh} />
     </View>
   );
