@@ -7,6 +7,7 @@ import {Platform} from 'react-native';
 import './screens/account';
 import './screens/bids';
 import './screens/coach';
+import './screens/price';
 import './screens/tabs';
 import './screens/updates';
 import {declaredRoutes, visitedRoutes} from './support/phone';
