@@ -6,7 +6,18 @@ import {noticeRow} from '../server/test/support/extract';
 import {eventually} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
 import {openBid, seesPassage, viewerIn} from './support/bid-page';
-import {button, checkScreen, closeBrowser, cutOff, needsChromium, openTab, sees, seesNo, shown, tap} from './support/browser';
+import {
+  button,
+  checkScreen,
+  closeBrowser,
+  cutOff,
+  needsChromium,
+  openTab,
+  sees,
+  seesNo,
+  shown,
+  tap,
+} from './support/browser';
 
 const TITLE = 'Replace TPO roof, Building 41';
 const type = (page, label, text) => page.getByLabel(label, {exact: true}).fill(text);
@@ -20,7 +31,9 @@ describe('what to charge', needsChromium(), () => {
     after(() => server.close());
 
     test('from a bid to its wage rate, to a total, and the same total after a restart offline', async () => {
-      const {page, contractor} = await openBid(server, TITLE, {profile: {bondingCapacityUsd: 150_000}});
+      const {page, contractor} = await openBid(server, TITLE, {
+        profile: {bondingCapacityUsd: 150_000},
+      });
       await button(page, /Roofer: \$26\.50 \+ \$7\.80 fringe/).scrollIntoViewIfNeeded();
       await checkScreen(page, 'price-entry');
       await tap(page, /^Wage rates/);
@@ -39,11 +52,17 @@ describe('what to charge', needsChromium(), () => {
       await checkScreen(page, 'price-worksheet');
       await type(page, 'Base rate ($), Roofer', '26.50');
       await seesNo(page, 'legal minimum');
-      await eventually(async () => (await contractor.get('/worksheets')).body.worksheets[0]?.worksheet.crew[0].base === '26.50');
+      await eventually(
+        async () =>
+          (await contractor.get('/worksheets')).body.worksheets[0]?.worksheet.crew[0].base ===
+          '26.50',
+      );
 
       const reconnect = await cutOff(page);
       const [{worksheet: base}] = (await contractor.get('/worksheets')).body.worksheets;
-      const {noticeId} = (await server.get('/bids?trade=roofing&radius=any')).body.bids.find(bid => bid.title === TITLE);
+      const {noticeId} = (await server.get('/bids?trade=roofing&radius=any')).body.bids.find(
+        bid => bid.title === TITLE,
+      );
       const onTablet = {...base, costs: {...base.costs, travel: '700', profit: '12'}};
       await contractor.put(`/worksheets/${noticeId}`, {worksheet: onTablet, base});
       await type(page, 'Materials ($)', '120k');
@@ -57,7 +76,10 @@ describe('what to charge', needsChromium(), () => {
       await sees(page, 'Total $169,730.00');
       await sees(page, 'Your price is within it.');
       await sees(page, 'Bonds for this price are $19,730 over it.');
-      const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share as CSV')]);
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        tap(page, 'Share as CSV'),
+      ]);
       assert.match(readFileSync(await download.path(), 'utf8'), /"Total",,,169730\.00/);
       await checkScreen(page, 'price-total');
 
@@ -79,7 +101,11 @@ describe('what to charge', needsChromium(), () => {
       await tap(page, 'Back');
       await tap(page, 'Back');
 
-      await page.getByRole('button', {name: 'Search', exact: true}).or(page.getByRole('textbox')).first().click();
+      await page
+        .getByRole('button', {name: 'Search', exact: true})
+        .or(page.getByRole('textbox'))
+        .first()
+        .click();
       await page.getByRole('textbox').fill('nothing like this');
       await sees(page, /^Sample: Replace|^Sample: Re-roof/);
       await checkScreen(page, 'awards-from-empty-list');

@@ -165,7 +165,10 @@ export function wagePages(job: SampleJob): SamplePage[] {
     [
       cover(job, 'Wage sheet'),
       ['Which rules apply', wageSentence(job)],
-      ['Invented rates', 'The rates on the next page are made up, so price no real job from them. Real determinations are published on SAM.gov.'],
+      [
+        'Invented rates',
+        'The rates on the next page are made up, so price no real job from them. Real determinations are published on SAM.gov.',
+      ],
     ],
     [['Sample wage determination', ...sampleDetermination(job)]],
   ];

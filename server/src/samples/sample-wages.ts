@@ -27,7 +27,9 @@ export function sampleDetermination(job: SampleJob): string[] {
         `County: ${area}`,
         `SUXX0000-001 ${date}`,
         'Rates  Fringes',
-        ...construction.map(([name, base, fringe]) => `${name.padEnd(LEADER_WIDTH, '.')}$ ${base}  ${fringe}`),
+        ...construction.map(
+          ([name, base, fringe]) => `${name.padEnd(LEADER_WIDTH, '.')}$ ${base}  ${fringe}`,
+        ),
         'WELDERS - Receive rate prescribed for craft performing operation to which welding is incidental.',
       ];
 }

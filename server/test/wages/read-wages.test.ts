@@ -27,7 +27,12 @@ const OLDER = determination([
     'ZONE 2 - $2.40',
     row('Tile Setter', '25.00', '$1.10'),
   ),
-  table('CARP0003-001', row('Diver', '150.00', '9.00'), '', 'Amounts in "Rates" column are per day'),
+  table(
+    'CARP0003-001',
+    row('Diver', '150.00', '9.00'),
+    '',
+    'Amounts in "Rates" column are per day',
+  ),
 ]);
 const OLDER_FIGURES = [
   ['Electrician (Excludes Low Voltage Wiring)', 30, 6.3],
@@ -93,16 +98,26 @@ test("reads today's wide layout, whose names hold their headings and notes", asy
 
 test('inside a solicitation, prices around it are not rates, and one that is only named is reported', async () => {
   const price = row('Line 0001, roofer', '45.00', '');
-  const pasted = determination([table('SUZZ2020-001', row('ROOFER', '20.00', '1.00'), row('PAINTER', '19.00', '0.00'))]);
+  const pasted = determination([
+    table('SUZZ2020-001', row('ROOFER', '20.00', '1.00'), row('PAINTER', '19.00', '0.00')),
+  ]);
   for (const copy of [pasted, pasted.replace(/\s+/g, ' ')]) {
-    const {determinations, named} = await read(`${price}\nWage Determination ZZ20260077 applies too.`, copy, price);
-    assert.deepEqual(figures(determinations.flatMap(({rates}) => rates)), [['Roofer', 20, 1], ['Painter', 19, 0]]);
+    const {determinations, named} = await read(
+      `${price}\nWage Determination ZZ20260077 applies too.`,
+      copy,
+      price,
+    );
+    assert.deepEqual(figures(determinations.flatMap(({rates}) => rates)), [
+      ['Roofer', 20, 1],
+      ['Painter', 19, 0],
+    ]);
     assert.deepEqual([determinations[0].number, named], ['ZZ20260001', ['ZZ20260077']]);
   }
 });
 
 test('reads a Service Contract Act table with its health and welfare rate', async () => {
-  const {determinations} = await read(`REGISTER OF WAGE DETERMINATIONS UNDER | U.S. DEPARTMENT OF LABOR
+  const {determinations} =
+    await read(`REGISTER OF WAGE DETERMINATIONS UNDER | U.S. DEPARTMENT OF LABOR
                            | Wage Determination No.: 2015-0001
 Director    Determinations |          Revision No.: 12
                            | Date Of Last Revision: 07/08/2025
@@ -135,7 +150,12 @@ HOLIDAYS: A minimum of eleven paid holidays per year: New Year's Day`);
     [
       ['Computer Programmer I', null, 5.55],
       ['Aircraft Painter', 30, 5.55],
-      ['Heating, Ventilation And Air Conditioning Mechanic (Research Facility)', 28.5, 5.55, 'hvac'],
+      [
+        'Heating, Ventilation And Air Conditioning Mechanic (Research Facility)',
+        28.5,
+        5.55,
+        'hvac',
+      ],
       ['Laborer', 16.1, 5.55, 'general'],
       ['Plumber, Maintenance', 27, 5.55, 'plumbing'],
     ],
@@ -159,10 +179,16 @@ test('what a classification leaves out, or only drives, is not its trade', () =>
 });
 
 test('a damaged determination never gives a base rate that its line does not hold', async () => {
-  const damage = fc.array(fc.tuple(fc.nat(OLDER.length), fc.constantFrom('', '@', '\n', '$', '.', ' ', '%')), {maxLength: 25});
+  const damage = fc.array(
+    fc.tuple(fc.nat(OLDER.length), fc.constantFrom('', '@', '\n', '$', '.', ' ', '%')),
+    {maxLength: 25},
+  );
   await fc.assert(
     fc.asyncProperty(damage, async edits => {
-      const text = edits.reduce((now, [at, put]) => now.slice(0, at) + put + now.slice(at + 1), OLDER);
+      const text = edits.reduce(
+        (now, [at, put]) => now.slice(0, at) + put + now.slice(at + 1),
+        OLDER,
+      );
       for (const {baseUsd, fringeUsd, quote, trades} of await ratesIn(text)) {
         assert.ok(baseUsd === null || quote.includes(String(baseUsd)));
         assert.ok(fringeUsd === null || fringeUsd >= 0);
@@ -173,11 +199,23 @@ test('a damaged determination never gives a base rate that its line does not hol
   );
 });
 
-test("real text from somebody's scan is marked as that, and its damaged figures stay blank", NEEDS_SHARED_DATA, async () => {
-  const rates = await ratesIn(readFileSync(sharedData('packages/FA813726R0033/Wage Determination 5-8-26.txt'), 'utf8'));
-  assert.ok(rates.every(({source}) => source.byOcr));
-  assert.deepEqual(
-    rates.filter(({name}) => /^(Roofer|Electrician \(Ex|Painter)/.test(name)).map(rate => [rate.baseUsd, rate.fringeUsd]),
-    [[41.4, 13.14], [26.3, 10.34], [12.42, null]],
-  );
-});
+test(
+  "real text from somebody's scan is marked as that, and its damaged figures stay blank",
+  NEEDS_SHARED_DATA,
+  async () => {
+    const rates = await ratesIn(
+      readFileSync(sharedData('packages/FA813726R0033/Wage Determination 5-8-26.txt'), 'utf8'),
+    );
+    assert.ok(rates.every(({source}) => source.byOcr));
+    assert.deepEqual(
+      rates
+        .filter(({name}) => /^(Roofer|Electrician \(Ex|Painter)/.test(name))
+        .map(rate => [rate.baseUsd, rate.fringeUsd]),
+      [
+        [41.4, 13.14],
+        [26.3, 10.34],
+        [12.42, null],
+      ],
+    );
+  },
+);

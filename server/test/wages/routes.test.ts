@@ -5,7 +5,17 @@ import {pdfOf, startServerWithFiles, untilRead} from '../support/fake-files';
 import {determination, figures, row, table} from './support';
 
 const roofers = (base, about?) =>
-  determination([table('ROOF0001-001', 'Roofers:', row('     Shingles', base, '4.00'), row('     Slate', '40.00', '4.00'))], about);
+  determination(
+    [
+      table(
+        'ROOF0001-001',
+        'Roofers:',
+        row('     Shingles', base, '4.00'),
+        row('     Slate', '40.00', '4.00'),
+      ),
+    ],
+    about,
+  );
 const textFile = (name, text) => ({name, bytes: Buffer.from(text)});
 const bare = noticeRow({Description: 'Wage Determination ZZ20260009 applies to this roof.'});
 
@@ -15,9 +25,18 @@ before(async () => {
     rows: [bare],
     files: [
       textFile('Wages.txt', roofers('20.00', {number: 'ZZ20250001', date: '06/01/2025'})),
-      {name: 'Solicitation.pdf', bytes: await pdfOf(['Repair the roof and the road.', roofers('18.00', {number: 'ZZ20260002', kind: 'Highway'})])},
+      {
+        name: 'Solicitation.pdf',
+        bytes: await pdfOf([
+          'Repair the roof and the road.',
+          roofers('18.00', {number: 'ZZ20260002', kind: 'Highway'}),
+        ]),
+      },
       textFile('Amendment 0001.txt', `The wage determination is replaced.\n${roofers('21.00')}`),
-      textFile('Wage sheet 2.txt', 'The rates will follow with a later amendment to this solicitation.'),
+      textFile(
+        'Wage sheet 2.txt',
+        'The rates will follow with a later amendment to this solicitation.',
+      ),
     ],
   });
 });
@@ -26,7 +45,12 @@ after(() => server.close());
 test("each determination is told apart, and an amendment's replaces the older", async () => {
   const {body} = await server.contractor.get(`/bids/${server.bid.noticeId}/wages`);
   assert.deepEqual(
-    body.determinations.map(({number, construction, replaces, source}) => [number, construction, replaces, source.page]),
+    body.determinations.map(({number, construction, replaces, source}) => [
+      number,
+      construction,
+      replaces,
+      source.page,
+    ]),
     [
       ['ZZ20260002', 'Highway', [], 2],
       ['ZZ20260001', 'Building', ['Wages.txt'], null],

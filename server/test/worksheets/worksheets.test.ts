@@ -7,8 +7,12 @@ import {startServer} from '../support/server';
 
 const job = noticeRow();
 const PATH = `/worksheets/${job.NoticeId}`;
-const withCosts = (costs, sheet = BLANK_WORKSHEET) => ({...sheet, costs: {...sheet.costs, ...costs}});
-const sheetsOf = async contractor => (await contractor.get('/worksheets')).body.worksheets.map(({worksheet}) => worksheet);
+const withCosts = (costs, sheet = BLANK_WORKSHEET) => ({
+  ...sheet,
+  costs: {...sheet.costs, ...costs},
+});
+const sheetsOf = async contractor =>
+  (await contractor.get('/worksheets')).body.worksheets.map(({worksheet}) => worksheet);
 
 let server;
 before(async () => (server = await startServer({rows: [job]})));
@@ -16,7 +20,10 @@ after(() => server.close());
 
 test('two devices that edit at once lose nothing, and a resend changes nothing', async () => {
   const contractor = await server.newContractor();
-  const edits = [withCosts({materials: '100', travel: '5'}), withCrew(withCosts({materials: '200'}), 'row')];
+  const edits = [
+    withCosts({materials: '100', travel: '5'}),
+    withCrew(withCosts({materials: '200'}), 'row'),
+  ];
   const send = worksheet => contractor.put(PATH, {worksheet, base: null});
   const replies = await Promise.all(edits.map(send));
   const [sheet] = await sheetsOf(contractor);
@@ -35,6 +42,9 @@ test("signing in joins both profiles' worksheets for one job", async () => {
   await linked.put(PATH, {worksheet: withCosts({profit: '10'})});
   await server.db.transaction(tx => moveWorksheets(tx, guest.profile.id, linked.profile.id));
   assert.deepEqual(await sheetsOf(linked), [
-    {...withCosts({profit: '8', travel: '1'}), clashes: [{rowId: null, field: 'profit', text: '10'}]},
+    {
+      ...withCosts({profit: '8', travel: '1'}),
+      clashes: [{rowId: null, field: 'profit', text: '10'}],
+    },
   ]);
 });

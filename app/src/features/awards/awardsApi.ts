@@ -17,7 +17,8 @@ export function useJobAwards(
 ): UseQueryResult<JobAwards> {
   return useQuery({
     queryKey: [PRICE_KEY, jobId, 'awards', trade],
-    queryFn: () => request<JobAwards>({url: `/bids/${encodeURIComponent(noticeId)}/awards`, params: {trade}}),
+    queryFn: () =>
+      request<JobAwards>({url: `/bids/${encodeURIComponent(noticeId)}/awards`, params: {trade}}),
     persister: keptOnDevice,
     // A job that has just been awarded must not wait an hour for its winner.
     staleTime: ({state}) => (state.data?.won.length ? HOUR_MS : 0),

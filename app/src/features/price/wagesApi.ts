@@ -12,7 +12,10 @@ export const PRICE_KEY = 'price';
 const FRESH_MS = 5 * 60_000;
 const POLL_MS = 2000;
 
-export function wagesQuery({jobId, noticeId}: Pick<BidDetail, 'jobId' | 'noticeId'>): UseQueryOptions<BidWages> {
+export function wagesQuery({
+  jobId,
+  noticeId,
+}: Pick<BidDetail, 'jobId' | 'noticeId'>): UseQueryOptions<BidWages> {
   return {
     queryKey: [PRICE_KEY, jobId, 'wages'],
     queryFn: () => request<BidWages>({url: `/bids/${encodeURIComponent(noticeId)}/wages`}),

@@ -25,20 +25,30 @@ const worksheets = defineCollection<Worksheet>('worksheets', async () => {
   return Object.fromEntries(reply.worksheets.map(({jobId, worksheet}) => [jobId, worksheet]));
 });
 
-const readDraft = (text: string | undefined): Draft | undefined => (text ? JSON.parse(text) : undefined);
+const readDraft = (text: string | undefined): Draft | undefined =>
+  text ? JSON.parse(text) : undefined;
 
 const draftOf = (jobId: string): Draft | undefined =>
   readDraft(store.getState().drafts.byKey[DRAFT_PREFIX + jobId]);
 
 const keepDraft = (jobId: string, draft?: Draft): Promise<void> =>
-  remember(draftsSlice.actions.typed({key: DRAFT_PREFIX + jobId, text: draft ? JSON.stringify(draft) : ''}));
+  remember(
+    draftsSlice.actions.typed({
+      key: DRAFT_PREFIX + jobId,
+      text: draft ? JSON.stringify(draft) : '',
+    }),
+  );
 
 async function saveDraft(jobId: string): Promise<void> {
   const draft = draftOf(jobId);
   if (draft) {
     const url = `/worksheets/${encodeURIComponent(draft.noticeId)}`;
     await Promise.all([
-      worksheets.edit(jobId, draft.sheet, draft.base, {method: 'put', url, data: {worksheet: draft.sheet}}),
+      worksheets.edit(jobId, draft.sheet, draft.base, {
+        method: 'put',
+        url,
+        data: {worksheet: draft.sheet},
+      }),
       keepDraft(jobId),
     ]);
   }
@@ -46,7 +56,9 @@ async function saveDraft(jobId: string): Promise<void> {
 
 /** For the drafts that a force-quit left behind. */
 export async function saveWorksheetDrafts(): Promise<void> {
-  const keys = Object.keys(store.getState().drafts.byKey).filter(key => key.startsWith(DRAFT_PREFIX));
+  const keys = Object.keys(store.getState().drafts.byKey).filter(key =>
+    key.startsWith(DRAFT_PREFIX),
+  );
   await Promise.all(keys.map(key => saveDraft(key.slice(DRAFT_PREFIX.length))));
 }
 

@@ -42,8 +42,8 @@ export function ContractorNavigator(): ReactElement {
         <Stack.Screen name="ScorecardHistory" component={ScorecardHistoryScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Price" component={PriceScreen} />
-<Stack.Screen name="Awards" component={AwardsScreen} />
-<Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
+        <Stack.Screen name="Awards" component={AwardsScreen} />
+        <Stack.Screen name="CoachHistory" component={CoachHistoryScreen} />
         <Stack.Screen name="CoachThread" component={CoachThreadScreen} />
         <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
         <Stack.Screen name="RegistrationStep" component={RegistrationStepScreen} />

@@ -1,5 +1,10 @@
 import type {ListedAward} from '@bidfinder/core/api/awards';
-import {awardUrl, describeAmount, describeAwardDay, describeAwardPlace} from '@bidfinder/core/pricing/award-words';
+import {
+  awardUrl,
+  describeAmount,
+  describeAwardDay,
+  describeAwardPlace,
+} from '@bidfinder/core/pricing/award-words';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -13,6 +13,18 @@ const HEIGHT = 44;
 const DOT_RADIUS = 6;
 /** Room for the outermost dots, as a percentage of the width. */
 const INSET = 4;
+const LEVELS = 3;
+
+/** A dot that would hide the one before it stands a level higher. */
+function dotsOf(prices: number[]): {percent: number; level: number}[] {
+  let last = {percent: -Infinity, level: 0};
+  return prices.map(usd => {
+    const percent =
+      INSET + placeOnScale(usd, prices[0]!, prices[prices.length - 1]!) * (100 - 2 * INSET);
+    last = {percent, level: percent - last.percent < INSET ? (last.level + 1) % LEVELS : 0};
+    return last;
+  });
+}
 
 export function PricePlot({prices}: Props): ReactElement {
   const [low, high] = [prices[0]!, prices[prices.length - 1]!];
@@ -20,13 +32,19 @@ export function PricePlot({prices}: Props): ReactElement {
   return (
     <View accessible role="img" aria-label={`${prices.length} prices, from ${from} to ${to}`}>
       <Svg width="100%" height={HEIGHT}>
-        <Line x1="0%" x2="100%" y1={HEIGHT - 1} y2={HEIGHT - 1} stroke={palette.outline} strokeWidth={2} />
-        {prices.map((usd, index) => (
+        <Line
+          x1="0%"
+          x2="100%"
+          y1={HEIGHT - 1}
+          y2={HEIGHT - 1}
+          stroke={palette.outline}
+          strokeWidth={2}
+        />
+        {dotsOf(prices).map(({percent, level}, index) => (
           <Circle
             key={index}
-            cx={`${INSET + placeOnScale(usd, low, high) * (100 - 2 * INSET)}%`}
-            // Neighbours stand at different heights, so that close prices do not hide each other.
-            cy={HEIGHT - 10 - (index % 3) * 12}
+            cx={`${percent}%`}
+            cy={HEIGHT - 10 - level * 12}
             r={DOT_RADIUS}
             fill={palette.accent}
             stroke={palette.ink}

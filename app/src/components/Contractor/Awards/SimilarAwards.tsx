@@ -32,7 +32,8 @@ export function SimilarAwards({bid}: Props): ReactElement {
           <>
             <PricePlot prices={prices} />
             <Txt kind="small" ink="muted">
-              Each dot is the price of one job below. They differ in size, so they don't tell you what this one will go for.
+              Each dot is the price of one job below. They differ in size, so they don't tell you
+              what this one will go for.
             </Txt>
           </>
         ) : (
@@ -42,7 +43,12 @@ export function SimilarAwards({bid}: Props): ReactElement {
         )}
       </Card>
       {similar.length > 0 && (
-        <Card title={total > similar.length ? `The ${similar.length} nearest and newest` : 'Nearest and newest first'}>
+        <Card
+          title={
+            total > similar.length
+              ? `The ${similar.length} nearest and newest`
+              : 'Nearest and newest first'
+          }>
           {similar.map(award => (
             <AwardRow key={award.noticeId} award={award} sample={sample} />
           ))}

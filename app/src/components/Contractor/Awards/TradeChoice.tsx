@@ -12,7 +12,12 @@ export function TradeChoice({chosen, onChoose}: Props): ReactElement | null {
   return trades.length > 1 ? (
     <View role="radiogroup" aria-label="Trade" style={styles.chips}>
       {trades.map(trade => (
-        <Chip key={trade} label={TRADE_LABELS[trade]} chosen={trade === chosen} onPress={() => onChoose(trade)} />
+        <Chip
+          key={trade}
+          label={TRADE_LABELS[trade]}
+          chosen={trade === chosen}
+          onPress={() => onChoose(trade)}
+        />
       ))}
     </View>
   ) : null;

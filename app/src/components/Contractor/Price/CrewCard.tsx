@@ -3,7 +3,11 @@ import type {CrewRow} from '@bidfinder/core/api/worksheets';
 import {checkWage} from '@bidfinder/core/pricing/checks';
 import {withCell, withoutCrew} from '@bidfinder/core/pricing/worksheet';
 import {WORKSHEET_LIMITS, type CrewField} from '@bidfinder/core/pricing/worksheet-shape';
-import {describeWageCheck, FIELD_LABELS, formatCents} from '@bidfinder/core/pricing/worksheet-words';
+import {
+  describeWageCheck,
+  FIELD_LABELS,
+  formatCents,
+} from '@bidfinder/core/pricing/worksheet-words';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactElement} from 'react';
@@ -18,7 +22,12 @@ import {TextField} from '../../ui/TextField';
 import {Txt} from '../../ui/Txt';
 import {FigureField} from './FigureField';
 
-type Props = {row: CrewRow; cents: number; wages: BidWages | undefined; change: WorksheetState['change']};
+type Props = {
+  row: CrewRow;
+  cents: number;
+  wages: BidWages | undefined;
+  change: WorksheetState['change'];
+};
 
 const NARROWEST_FIELD = 96;
 
@@ -38,10 +47,20 @@ export function CrewCard({row, cents, wages, change}: Props): ReactElement {
           {row.listed ? (
             <Txt kind="strong">{row.name}</Txt>
           ) : (
-            <TextField label={FIELD_LABELS.name} maxLength={WORKSHEET_LIMITS.name} value={row.name} onChangeText={typeIn('name')} />
+            <TextField
+              label={FIELD_LABELS.name}
+              maxLength={WORKSHEET_LIMITS.name}
+              value={row.name}
+              onChangeText={typeIn('name')}
+            />
           )}
         </View>
-        <IconButton icon={Trash2} ink="muted" label={`Remove ${name}`} onPress={() => (isTypedIn ? setAsking(true) : remove())} />
+        <IconButton
+          icon={Trash2}
+          ink="muted"
+          label={`Remove ${name}`}
+          onPress={() => (isTypedIn ? setAsking(true) : remove())}
+        />
       </View>
       <View style={styles.figures}>
         {(['hours', 'base', 'fringe'] as const).map(field => (
@@ -51,7 +70,11 @@ export function CrewCard({row, cents, wages, change}: Props): ReactElement {
         ))}
       </View>
       {check && (
-        <Banner icon={TriangleAlert} tone={check.kind === 'gone' ? 'amber' : 'red'} message={describeWageCheck(check)} />
+        <Banner
+          icon={TriangleAlert}
+          tone={check.kind === 'gone' ? 'amber' : 'red'}
+          message={describeWageCheck(check)}
+        />
       )}
       <Txt kind="small" ink="muted">
         {formatCents(cents)} in wages and fringe

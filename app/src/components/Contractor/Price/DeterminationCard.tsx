@@ -1,6 +1,10 @@
 import type {Determination} from '@bidfinder/core/api/wages';
 import {describeSource} from '@bidfinder/core/documents/passages';
-import {detailDetermination, LAW_MEANINGS, nameDetermination} from '@bidfinder/core/pricing/wage-words';
+import {
+  detailDetermination,
+  LAW_MEANINGS,
+  nameDetermination,
+} from '@bidfinder/core/pricing/wage-words';
 import {listInWords} from '@bidfinder/core/units/counts';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type {ReactElement} from 'react';
@@ -23,10 +27,14 @@ export function DeterminationCard({determination, onOpen}: Props): ReactElement 
       />
       <Txt kind="small" ink="muted">
         {LAW_MEANINGS[law]}
-        {replaces.length > 0 && ` It replaces the older one in ${listInWords([...new Set(replaces)])}.`}
+        {replaces.length > 0 &&
+          ` It replaces the older one in ${listInWords([...new Set(replaces)])}.`}
       </Txt>
       {source.byOcr && (
-        <Banner icon={ScanText} message="This was read from a scan. Check each figure against its line." />
+        <Banner
+          icon={ScanText}
+          message="This was read from a scan. Check each figure against its line."
+        />
       )}
     </Card>
   );

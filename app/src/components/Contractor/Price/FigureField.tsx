@@ -30,7 +30,13 @@ export function FigureField({field, of, text, hint, amount, onType}: Props): Rea
       onChangeText={onType}
       error={figureError(text, field)}
       hint={hint}
-      aside={!!amount && <Txt kind="small" ink="muted">{amount}</Txt>}
+      aside={
+        !!amount && (
+          <Txt kind="small" ink="muted">
+            {amount}
+          </Txt>
+        )
+      }
     />
   );
 }

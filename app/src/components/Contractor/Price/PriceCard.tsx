@@ -35,10 +35,18 @@ function summarise(wages: BidWages | undefined, trades: readonly Trade[]): strin
   }
   const {own} = ratesFor(wages.rates, trades);
   const [only] = own;
-  if (only && own.length === 1 && only.name.length <= LONGEST_NAME && !only.appliesTo && !only.source.byOcr) {
+  if (
+    only &&
+    own.length === 1 &&
+    only.name.length <= LONGEST_NAME &&
+    !only.appliesTo &&
+    !only.source.byOcr
+  ) {
     return `${only.name}: ${describeRate(only)}`;
   }
-  return only ? `${countOf(own.length, 'rate')} for your trade` : countOf(wages.rates.length, 'rate');
+  return only
+    ? `${countOf(own.length, 'rate')} for your trade`
+    : countOf(wages.rates.length, 'rate');
 }
 
 /** The way from a bid to its wages, past awards and worksheet. */
@@ -50,9 +58,26 @@ export function PriceCard({bid}: Props): ReactElement {
   const open = (tab: PriceTab) => () => navigation.navigate('Price', {noticeId: bid.noticeId, tab});
   return (
     <Card title="What should I charge?">
-      <ListRow icon={HardHat} tone="amber" label="Wage rates" title={summarise(useWages(bid).data, tradesOf(useContractor()))} onPress={open('Wages')} />
-      <ListRow icon={ChartScatter} label="Past awards" title={awards ? describeSimilar(awards, trade) : 'What such work went for'} onPress={open('Past awards')} />
-      <ListRow icon={Calculator} tone="green" label="Worksheet" title={total > 0 ? `Your price: ${formatCents(total)}` : 'Work out your price'} onPress={open('Worksheet')} />
+      <ListRow
+        icon={HardHat}
+        tone="amber"
+        label="Wage rates"
+        title={summarise(useWages(bid).data, tradesOf(useContractor()))}
+        onPress={open('Wages')}
+      />
+      <ListRow
+        icon={ChartScatter}
+        label="Past awards"
+        title={awards ? describeSimilar(awards, trade) : 'What such work went for'}
+        onPress={open('Past awards')}
+      />
+      <ListRow
+        icon={Calculator}
+        tone="green"
+        label="Worksheet"
+        title={total > 0 ? `Your price: ${formatCents(total)}` : 'Work out your price'}
+        onPress={open('Worksheet')}
+      />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import {sumsOf} from '@bidfinder/core/pricing/sums';
 import {hasRoomForCrew, withCrew} from '@bidfinder/core/pricing/worksheet';
 import {describeUnreadable, formatCents} from '@bidfinder/core/pricing/worksheet-words';
 import {useNavigation} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -50,11 +51,11 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
   );
   const total = (
     <View style={styles.total}>
-      <Txt kind="strong" ink="onDark">
+      <Txt kind="strong" ink="onAccent">
         Total {formatCents(sums.total)}
       </Txt>
       {sums.unreadable > 0 && (
-        <Txt kind="caption" ink="onDark">
+        <Txt kind="caption" ink="onAccent">
           {describeUnreadable(sums.unreadable)}
         </Txt>
       )}
@@ -66,22 +67,49 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
         {bid.title}
       </Txt>
       {bid.sample && tab !== 'Past awards' && (
-        <Banner icon={FlaskConical} tone="blue" message="Sample bid: its wage rates are invented." />
+        <Banner
+          icon={FlaskConical}
+          tone="blue"
+          message="Sample bid: its wage rates are invented."
+        />
+      )}
+      {tab === 'Wages' && wages.data && wages.isError && (
+        <Banner
+          icon={CloudOff}
+          message="These are the rates kept on this device. An amendment may have changed them."
+        />
       )}
       {tab === 'Wages' &&
         (wages.data ? (
-          <Wages wages={wages.data} onOpen={passage => navigation.push('Bid', {noticeId: bid.noticeId, passage})} onAdd={addRow} />
+          <Wages
+            wages={wages.data}
+            onOpen={passage => navigation.push('Bid', {noticeId: bid.noticeId, passage})}
+            onAdd={addRow}
+          />
         ) : (
           <Waiting query={wages} />
         ))}
       {tab === 'Past awards' && <SimilarAwards bid={bid} />}
       {tab === 'Worksheet' && (
-        <WorksheetForm {...worksheet} sums={sums} situation={situation} wages={wages.data} onPickRate={() => setTab('Wages')} onAddRow={() => addRow()} />
+        <WorksheetForm
+          {...worksheet}
+          sums={sums}
+          situation={situation}
+          wages={wages.data}
+          onPickRate={() => setTab('Wages')}
+          onAddRow={() => addRow()}
+        />
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  total: {alignItems: 'center', paddingHorizontal: 16, paddingVertical: 10, borderRadius: corners.button, backgroundColor: palette.ink},
+  total: {
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: corners.button,
+    backgroundColor: palette.accent,
+  },
 });

@@ -18,7 +18,11 @@ type Props = {
 };
 
 export function RateRow({rate, from, onOpen, onAdd}: Props): ReactElement {
-  const details = [rate.appliesTo && `Only for: ${rate.appliesTo}`, describeFringe(rate), rate.note];
+  const details = [
+    rate.appliesTo && `Only for: ${rate.appliesTo}`,
+    describeFringe(rate),
+    rate.note,
+  ];
   return (
     <View style={styles.row}>
       <Touchable onPress={onOpen} style={styles.words}>
@@ -44,6 +48,12 @@ export function RateRow({rate, from, onOpen, onAdd}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.line},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
   words: {flex: 1, gap: 1},
 });

@@ -1,7 +1,13 @@
 import type {Worksheet} from '@bidfinder/core/api/worksheets';
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {standingOf} from '@bidfinder/core/pricing/checks';
-import {describeBondStanding, formatCents, RANGE_WORDS, worksheetAsCsv, worksheetAsText} from '@bidfinder/core/pricing/worksheet-words';
+import {
+  describeBondStanding,
+  formatCents,
+  RANGE_WORDS,
+  worksheetAsCsv,
+  worksheetAsText,
+} from '@bidfinder/core/pricing/worksheet-words';
 import {formatRange, formatUsd} from '@bidfinder/core/units/money';
 import {useNavigation} from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -39,8 +45,18 @@ export function TotalCard({sheet, totalCents, situation: {bid, capacityUsd}}: Pr
       />
       {standing && (
         <>
-          <Button look="outline" icon={Share2} label="Share as text" onPress={() => shareText(worksheetAsText(sheet, bid))} />
-          <Button look="outline" icon={Sheet} label="Share as CSV" onPress={() => shareCsv('price-worksheet.csv', worksheetAsCsv(sheet, bid))} />
+          <Button
+            look="outline"
+            icon={Share2}
+            label="Share as text"
+            onPress={() => shareText(worksheetAsText(sheet, bid))}
+          />
+          <Button
+            look="outline"
+            icon={Sheet}
+            label="Share as CSV"
+            onPress={() => shareCsv('price-worksheet.csv', worksheetAsCsv(sheet, bid))}
+          />
         </>
       )}
     </Card>

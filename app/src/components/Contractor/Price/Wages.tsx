@@ -2,7 +2,12 @@ import type {BidWages, WageRate} from '@bidfinder/core/api/wages';
 import {passageOf} from '@bidfinder/core/documents/fact-words';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import {ratesFor, searchRates} from '@bidfinder/core/pricing/rates';
-import {describeMissingWages, describeWageGaps, nameDetermination, WAGE_LOOKUP_URL} from '@bidfinder/core/pricing/wage-words';
+import {
+  describeMissingWages,
+  describeWageGaps,
+  nameDetermination,
+  WAGE_LOOKUP_URL,
+} from '@bidfinder/core/pricing/wage-words';
 import {tradeInSentence, tradesOf} from '@bidfinder/core/profile/trades';
 import {listInWords} from '@bidfinder/core/units/counts';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -33,7 +38,12 @@ function NoWages({wages}: Pick<Props, 'wages'>): ReactElement {
     <EmptyState icon={Hourglass} tone="blue" title="Looking for wage rates" message={message} />
   ) : (
     <EmptyState icon={FileSearch} title="No wage rates found" message={message}>
-      <Button look="outline" icon={ExternalLink} label="Look up on SAM.gov" onPress={() => openExternal(WAGE_LOOKUP_URL)} />
+      <Button
+        look="outline"
+        icon={ExternalLink}
+        label="Look up on SAM.gov"
+        onPress={() => openExternal(WAGE_LOOKUP_URL)}
+      />
     </EmptyState>
   );
 }
@@ -55,7 +65,11 @@ export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
         <RateRow
           key={rates.indexOf(rate)}
           rate={rate}
-          from={determinations.length > 1 ? nameDetermination(determinations[rate.determination]!) : undefined}
+          from={
+            determinations.length > 1
+              ? nameDetermination(determinations[rate.determination]!)
+              : undefined
+          }
           onOpen={() => onOpen(passageOf(rate))}
           onAdd={() => onAdd(rate)}
         />
@@ -67,27 +81,44 @@ export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
       {!!gaps && <Banner icon={FileSearch} message={gaps} />}
       {determinations.length > 1 && (
         <Txt kind="small" ink="muted">
-          This bid has {determinations.length} wage determinations. Use the one for the place and kind of work, and ask the buyer if that is unclear.
+          This bid has {determinations.length} wage determinations. Use the one for the place and
+          kind of work, and ask the buyer if that is unclear.
         </Txt>
       )}
       {determinations.map((determination, index) => (
-        <DeterminationCard key={index} determination={determination} onOpen={() => onOpen(passageOf(determination))} />
+        <DeterminationCard
+          key={index}
+          determination={determination}
+          onOpen={() => onOpen(passageOf(determination))}
+        />
       ))}
       <Card title={trades.length > 1 ? 'Your trades' : 'Your trade'}>
         {rows(own, FIRST_SHOWN.own)}
         {own.length === 0 && (
           <Txt kind="small" ink="muted">
-            No rate is named for {listInWords(trades.map(tradeInSentence))} work. Look through the others, and ask the buyer which one applies before you price it.
+            No rate is named for {listInWords(trades.map(tradeInSentence))} work. Look through the
+            others, and ask the buyer which one applies before you price it.
           </Txt>
         )}
       </Card>
       {laborers.length > 0 && <Card title="Laborers">{rows(laborers, FIRST_SHOWN.laborers)}</Card>}
       <Card title="Other classifications">
-        <TextField hideLabel icon={Search} label="Search all rates" placeholder="Search all rates" autoCorrect={false} maxLength={60} value={search} onChangeText={setSearch} />
+        <TextField
+          hideLabel
+          icon={Search}
+          label="Search all rates"
+          placeholder="Search all rates"
+          autoCorrect={false}
+          maxLength={60}
+          value={search}
+          onChangeText={setSearch}
+        />
         {rows(found, FIRST_SHOWN.rest)}
         {found.length === 0 && (
           <Txt kind="small" ink="muted">
-            {search.trim() ? 'No rate matches. Try one word, such as “tile”.' : 'There are no others.'}
+            {search.trim()
+              ? 'No rate matches. Try one word, such as “tile”.'
+              : 'There are no others.'}
           </Txt>
         )}
       </Card>

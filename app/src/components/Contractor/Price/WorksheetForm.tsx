@@ -1,7 +1,13 @@
 import type {BidWages} from '@bidfinder/core/api/wages';
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {isPercent, type Sums} from '@bidfinder/core/pricing/sums';
-import {BLANK_WORKSHEET, hasRoomForCrew, isBlank, withCell, withClashSettled} from '@bidfinder/core/pricing/worksheet';
+import {
+  BLANK_WORKSHEET,
+  hasRoomForCrew,
+  isBlank,
+  withCell,
+  withClashSettled,
+} from '@bidfinder/core/pricing/worksheet';
 import {COST_FIELDS} from '@bidfinder/core/pricing/worksheet-shape';
 import {COST_HINTS, describeClash, formatCents} from '@bidfinder/core/pricing/worksheet-words';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -26,32 +32,64 @@ type Props = WorksheetState & {
   onAddRow: () => void;
 };
 
-export function WorksheetForm({sheet, loaded, change, sums, situation, wages, onPickRate, onAddRow}: Props): ReactElement {
+export function WorksheetForm({
+  sheet,
+  loaded,
+  change,
+  sums,
+  situation,
+  wages,
+  onPickRate,
+  onAddRow,
+}: Props): ReactElement {
   const hasRates = Boolean(wages?.rates.length);
   return (
     <>
       {!loaded && (
-        <Banner icon={CloudOff} message="Your saved worksheets have not loaded yet. What you type is kept, and joined with them." />
+        <Banner
+          icon={CloudOff}
+          message="Your saved worksheets have not loaded yet. What you type is kept, and joined with them."
+        />
       )}
       {sheet.clashes.map(clash => (
         <Card key={JSON.stringify(clash)} title="Changed on two devices">
           <Txt kind="small">{describeClash(sheet, clash)}</Txt>
-          <TextLink label={`Use “${clash.text}”`} onPress={() => change(now => withClashSettled(now, clash, true))} />
-          <TextLink label="Keep what shows below" onPress={() => change(now => withClashSettled(now, clash, false))} />
+          <TextLink
+            label={`Use “${clash.text}”`}
+            onPress={() => change(now => withClashSettled(now, clash, true))}
+          />
+          <TextLink
+            label="Keep what shows below"
+            onPress={() => change(now => withClashSettled(now, clash, false))}
+          />
         </Card>
       ))}
       {sheet.crew.map((row, index) => (
-        <CrewCard key={row.id} row={row} cents={sums.crew[index]!.wages + sums.crew[index]!.fringe} wages={wages} change={change} />
+        <CrewCard
+          key={row.id}
+          row={row}
+          cents={sums.crew[index]!.wages + sums.crew[index]!.fringe}
+          wages={wages}
+          change={change}
+        />
       ))}
       {hasRoomForCrew(sheet) && (
         <Card title={sheet.crew.length === 0 ? 'Crew' : undefined}>
           {sheet.crew.length === 0 && (
             <Txt kind="small" ink="muted">
               Add a row for each kind of worker, with all their hours together.
-              {!hasRates && " This job's rates are not at hand, so your wages can't be checked against them."}
+              {!hasRates &&
+                " This job's rates are not at hand, so your wages can't be checked against them."}
             </Txt>
           )}
-          {hasRates && <Button look="outline" icon={Plus} label="Add at this job's rate" onPress={onPickRate} />}
+          {hasRates && (
+            <Button
+              look="outline"
+              icon={Plus}
+              label="Add at this job's rate"
+              onPress={onPickRate}
+            />
+          )}
           <TextLink icon={Plus} label="Add a row of my own" onPress={onAddRow} />
         </Card>
       )}
@@ -62,7 +100,9 @@ export function WorksheetForm({sheet, loaded, change, sums, situation, wages, on
             field={field}
             text={sheet.costs[field]}
             hint={COST_HINTS[field]}
-            amount={isPercent(field) && sums.costs[field] > 0 ? formatCents(sums.costs[field]) : undefined}
+            amount={
+              isPercent(field) && sums.costs[field] > 0 ? formatCents(sums.costs[field]) : undefined
+            }
             onType={text => change(now => withCell(now, {rowId: null, field}, text))}
           />
         ))}
