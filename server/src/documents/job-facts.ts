@@ -9,6 +9,7 @@ import {amendmentNumber, inReadingOrder, setsTheTerms} from './roles';
 type ReadFile = Pick<Attachment, 'name' | 'role' | 'position' | 'facts'>;
 type Statement = {facts: Findings; postedAt: string; amends?: boolean};
 
+const SPECIFICATION = /(?<![a-z])spec(?:s|ifications?)?(?![a-z])/i;
 const STATEMENT_OF_WORK = /(?<![a-z])(?:sow|pws|soo|scope|statement.of)(?![a-z])/i;
 
 /**
@@ -64,6 +65,10 @@ const newDeadlines = ({amendments}: StoredJob): Statement[] =>
 /** A specification names the amendments of its standards, and only an amendment puts off the deadline. */
 function findingsOf({facts, role}: ReadFile): Findings {
   const found = withEveryFact(facts ?? {});
+  if (role === 'form') {
+    // What a blank form says of bonds or of where to send it is its own print.
+    return withEveryFact({value: found.value, performance: found.performance});
+  }
   return role === 'amendment'
     ? found
     : {
@@ -99,13 +104,14 @@ export function jobFacts(job: StoredJob, files: ReadFile[]): Findings {
       .sort((a, b) => numberOf(a) - numberOf(b))
       .map(statementOf),
   ].sort((a, b) => Date.parse(a.postedAt) - Date.parse(b.postedAt));
-  const terms = merged(ofRole('terms').map(findingsOf), 'beside');
+  const instructions = ofRole('terms').filter(({name}) => !SPECIFICATION.test(name));
+  const terms = merged(instructions.map(findingsOf), 'beside');
   const own = timeline.reduce((earlier, {facts, postedAt, amends}) => {
     const isLater = amends || postedAt > job.firstPostedAt;
     return mergeFacts(earlier, facts, isLater ? 'replaces' : 'beside');
   }, terms);
   const others = inReadingOrder(
-    read.filter(file => !setsTheTerms(file) && file.role !== 'terms').reverse(),
+    read.filter(file => !setsTheTerms(file) && !instructions.includes(file)).reverse(),
   );
   const found = merged([...others.reverse().map(findingsOf), own], 'outranks');
   const scope = read.find(

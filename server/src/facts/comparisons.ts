@@ -53,7 +53,10 @@ export const COMPARISONS: {[Name in Weighed]: Comparison<Found<Name>>} = {
   visitSignUp: BY_DATE,
   questionsDue: BY_DATE,
   performance: {
-    differ: (a, b) => both(a.days ?? a.workingDays, b.days ?? b.workingDays),
+    // Substantial completion comes before final completion, and both can be true.
+    differ: (a, b) =>
+      both(a.days ?? a.workingDays, b.days ?? b.workingDays) &&
+      /substantial/i.test(a.quote) === /substantial/i.test(b.quote),
     saysMore: (a, b) =>
       Boolean(a.days ?? a.workingDays) && !(b.days ?? b.workingDays) && !CHANGE.test(b.quote),
   },

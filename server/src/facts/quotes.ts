@@ -34,7 +34,10 @@ function skipBoxes(lined: string, last: number, to: number): number {
  * It runs on to another page only when those words do.
  */
 export function quotePrinted({text, lined, pages}: Printed, {start, end}: Span): Quoted {
-  const first = end - start > LONGEST_QUOTE ? wordFrom(text, end - LONGEST_QUOTE, end) : start;
+  const first =
+    end - start > LONGEST_QUOTE
+      ? wordFrom(text, end - LONGEST_QUOTE, end)
+      : start + Number(text[start] === ' ');
   const page = lastFrom(pages, first)!;
   const nextPage = pages[pages.indexOf(lastFrom(pages, end - 1)!) + 1];
   const pageEnd = nextPage ? nextPage.start - 1 : text.length;

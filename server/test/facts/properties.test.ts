@@ -20,6 +20,7 @@ const PIECES =
 |changed|January 12, 2027|15JAN27|2/30/2027|10:00 AM MST|The magnitude is|between|$100,000|$250,000|$5M|$
 |period of performance|90|calendar days|performance and payment bonds|bid bond|is required|20%|Davis-Bacon wages
 |liquidated damages of|per day|Return the signed|SF 1442|(REV. 1/2020)|Quotes shall be emailed to|a@example.gov
+|FROM:|TO:|Answer:|Yes|☐|☒|(End of clause)|52.219-6 Notice (NOV 2020)|set aside for|small business|Amendment 2|Offerors shall submit|technical proposal|in error
 |PIEE|.|?|**|•|Date:|Bldg.|İß😀|____|${'unbroken'.repeat(30)}|${'and so on '.repeat(18)}`.split(
     /\n?\|/,
   );
@@ -103,7 +104,21 @@ test('noise gives only real days and ordered sums', () => {
 });
 
 test('no repeated piece makes the reader run away', () => {
-  const runs = [...PIECES, '1', '1,', 'a@', 'no ', '\nA', 'site visit on 1/12/27 is mandatory'];
+  const runs = [
+    ...PIECES,
+    'From\tTo\n',
+    '☐\n',
+    'Is it? ',
+    'site visit 1/12/27 ',
+    'payment bond is required ',
+    'submit SF 24 ',
+    '1',
+    '1,',
+    'a@',
+    'no ',
+    '\nA',
+    'site visit on 1/12/27 is mandatory',
+  ];
   for (const piece of runs) {
     const opening = 'Questions on the site visit magnitude of $1';
     const started = performance.now();

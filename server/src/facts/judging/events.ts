@@ -2,7 +2,8 @@ import {findDates, type WrittenDate} from '../../text/dates';
 import {hourBeside} from '../../text/hours';
 import {mentionAt, speaksOfTheJob, type Mention} from '../mentions';
 import type {Prose} from '../prose';
-import {endOf, matchesOf, textBefore, united} from '../spans';
+import {afterLast, endOf, matchesOf, textBefore, united} from '../spans';
+import {isAboutTheWork} from './stance';
 
 export type EventName = 'visit' | 'signUp' | 'questions' | 'offers';
 
@@ -16,7 +17,7 @@ export type DatedEvent = {
   end: number;
 };
 
-export const VISIT = String.raw`\bsite(?:\(s\))?[ -]?(?:visi?t(?:ation)?|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting|orientation|viewing)s?\b|\bwalk[ -]?(?:through|thru|down)s?\b|\bjob[ -]?(?:walk|showing)s?\b|\b(?:visit|tour|view) (?:of )?the (?:(?:project|work|job) )?site\b|\b(?:pre-? ?(?:bid|proposal|quote)|facility|field) (?:visit|walk|tour)\b|\bshow[ -]me (?:trip|tour)\b`;
+export const VISIT = String.raw`\bsite(?:\(s\))?[ -]?(?:visi?t(?:ation)?|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting|orientation|viewing)s?\b|\bwalk[ -]?(?:through|thru|down)s?\b|\bjob[ -]?(?:walk|showing)s?\b|\b(?:visit|tour|view|(?<=may )inspect) (?:of )?the (?:(?:project|work|job) )?(?:site|premises)\b|\b(?:pre-? ?(?:bid|proposal|quote)|facility|field) (?:visit|walk|tour)\b|\bshow[ -]me (?:trip|tour)\b`;
 const QUESTIONS = String.raw`questions?\b|[ie]nquir(?:y|ies)|\b(?:rf[il]|ppi|rfc)(?:['’]?s)?\b|requests? for (?:information|clarification)|clarifications?\b|\bq ?& ?a\b`;
 const CONFERENCE = String.raw`\bconference\b(?! room)|\bpre-? ?(?:bid|proposal|quote|solicitation) meeting|\bindustry day|\bwebinar|\bsession\b`;
 
@@ -55,7 +56,7 @@ const ASIDE = new RegExp(
 );
 
 const SIGN_UP =
-  /\b(?:rsvps?|r\.s\.v\.p|(?:pre-?)?regist(?:er|ration|ering)(?! (?:in|with|at) (?:the )?(?:sam|system))|sign(?:ing)?[ -]?up|attendees?|to (?:attend|participate)|attend(?:ing|ance)|participants?|names|(?:full|last) name|(?:base|site|gate|installation|facility) (?:access|pass|entry)|access (?:request|form|list|roster)|(?:pass|visit|visitor|your|a|badge) requests?|visitors?|background check|ncic|eal|dbids|secnav|vetting|driver['’]?s? licen[sc]es?|reserv(?:e|ation)|confirm|notify|to (?:schedule|arrange|request))\b/i;
+  /\b(?:rsvps?|r\.s\.v\.p|(?:pre-?)?regist(?:er|ration|ering)(?! (?:in|with|at) (?:the )?(?:sam|system))|sign(?:ing)?[ -]?up|attendees?|to (?:attend|participate)|attend(?:ing|ance)|participants?|names|(?:full|last) name|(?:base|site|gate|installation|facility) (?:access|pass|entry)|access (?:request|form|list|roster)|(?:pass|visit|visitor|your|a|badge) requests?|visitors?|background check|ncic|eals?|gain (?:access|entry)|forms? (?:must|shall|are|is)|roster|dbids|secnav|vetting|driver['’]?s? licen[sc]es?|reserv(?:e|ation)|confirm|notify|to (?:schedule|arrange|request))\b/i;
 const DEADLINE =
   /\b(?:due|later than|nlt|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extend\w*|extension|ends?|suspense|last day|final day|(?:must|shall|should) be (?:submitted|received|sent|e-?mailed))\b/i;
 const BY =
@@ -74,9 +75,10 @@ const ASKING_PERIOD =
 
 /** A line that gives a date and leaves its event to the words above it. */
 const CARRIES_ON =
-  /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|(?:please )?(?:send|submit|e-?mail) (?:them|these|this|it|the (?:above )?information)\b|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)[^.]{0,90}$/i;
+  /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|(?:please )?(?:send|submit|e-?mail) (?:them|these|this|it|the (?:above )?information)\b|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)(?:[^.]|(?<=\b[ap]|[ap]\.m)\.){0,90}$/i;
 const NAMED_NEXT =
   /^(?:,? (?:at|@|by) [\w:. ]{3,20}?)?(?:,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
+const WERE_ANSWERED = /^,? (?:are|have been|were) (?:answered|addressed|attached|listed|included)/i;
 const HEADING_REACH = 420;
 
 export const isDuringTheWork = (lead: string): boolean => DURING_THE_WORK.test(lead);
@@ -170,7 +172,7 @@ function eventOf(
     : !isOtherDay &&
       !isAboutIt &&
       (gap.length <= 90 ||
-        CARRIES_ON.test(gap.slice(gap.lastIndexOf('. ') + 1)) ||
+        CARRIES_ON.test(afterLast(gap, /\. (?=[A-Z])/g) ?? gap) ||
         /\bon:? (?:\w+day,? )?$/i.test(gap));
   return {event: cue === 'visit' && isTheDay && !isDuringTheWork(lead) ? 'visit' : null, at};
 }
@@ -234,7 +236,9 @@ export function findEvents(prose: Prose): DatedEvent[] {
       date.start - (events.at(-1)?.end ?? -Infinity) < 40 &&
       /^ ?(?:questions|rfis?):? $/i.test(own);
     const event = isInSchedule ? 'questions' : (found ?? next)?.event;
-    if (event && date.day && speaksOfTheJob(mention)) {
+    const isHistory =
+      event === 'questions' ? WERE_ANSWERED.test(mention.after) : isAboutTheWork(mention);
+    if (event && date.day && !isHistory && speaksOfTheJob(mention)) {
       const hour = hourBeside(text, date);
       const start = found ? date.start - words.length + found.at : date.start;
       events.push({

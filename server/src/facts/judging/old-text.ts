@@ -6,7 +6,7 @@ const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extensio
 
 /** Words that tell of a change that was made, and not of one that may be. */
 export const CHANGE = new RegExp(
-  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:to|should|now) reads?|in error|erroneous(?:ly)?)\b(?! order)`,
+  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:is|are|been|hereby) (?:deleted|waived|rescinded)|hereby removed|(?:to|should|now) reads?|in error|erroneous(?:ly)?)\b(?! order)`,
   'i',
 );
 const JUST_CHANGED = new RegExp(String.raw`\b(?:${CHANGE_WORDS})(?: as follows)?:? $`, 'i');

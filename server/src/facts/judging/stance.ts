@@ -4,7 +4,7 @@ import {afterLast, endOf, matchesOf} from '../spans';
 
 /** Where one statement of a sentence ends and the next begins. */
 const TURN =
-  /; ?|,? (?:but|however|whereas|although|though|while),? |(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional),?(?: and)? )| (?=[\w &/-]{3,40}:)(?<=: ?(?:[☒☑] )?(?:yes|no|none|n\/a|required|not required) )/gi;
+  /; ?|,? \(?(?:but|however|whereas|although|though|while),? |(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional),?(?: and)? )| (?=[\w &/-]{3,40}:)(?<=: ?(?:[☒☑] )?(?:yes|no|none|n\/a|required|not required) )/gi;
 
 /** The part of a sentence that speaks of the mention. */
 export function statementOf({before, word, after}: Mention): {before: string; after: string} {
@@ -35,9 +35,9 @@ const AFFIRMED_FIRST =
 
 /** "An offer without it will be rejected" demands it. */
 const LACKING =
-  /\b(?:without|lacking|missing|omit\w*|fail(?:s|ure|ing)? to|not (?:\w+ )?(?:include|contain|accompanied|submit|provide|furnish|attend|have))\b[^.]{0,70}$/i;
+  /\b(?:without|lacking|missing|omit\w*|fail(?:s|ure|ing)? to|not (?:\w+ )?(?:include|contain|accompanied|submit|provide|furnish|attend|have))\b[^.]{0,170}$/i;
 const PENALTY =
-  /\b(?:reject|non-? ?responsive|ineligible|not (?:be )?(?:considered|eligible|evaluated|accepted)|unacceptable|disqualif|eliminated|excluded)/i;
+  /\b(?:reject|non-? ?(?:responsive|compliant)|ineligible|not (?:be )?(?:considered|eligible|evaluated|accepted)|unacceptable|disqualif|eliminated|excluded)/i;
 
 export const isDemandedOnPain = (mention: Mention): boolean =>
   LACKING.test(mention.before) &&
@@ -58,7 +58,7 @@ export function isDenied(mention: Mention): boolean {
 }
 
 const CONDITION_BEFORE =
-  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right)\b/i;
+  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right)\b/i;
 const CONDITION_AFTER =
   /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
 const POSSIBILITY =
@@ -73,6 +73,13 @@ export function isConditional(mention: Mention): boolean {
     POSSIBILITY.test(before.slice(-90) + mention.word + after.slice(0, 70))
   );
 }
+
+const OF_THE_WORK =
+  /\b(?:the|a) (?:prime|designer|engineer|architect|superintendent|inspector|subcontractor)s? (?:shall|will|must|made|conducted|performed)\b|\b(?:change order|value engineering|modification|(?:each|any|individual|future) (?:task |delivery |work )?order|equitable adjustment|shop drawings?)/i;
+
+/** Whether the words are about running the contract, and not about winning it. */
+export const isAboutTheWork = ({before, word, after}: Mention): boolean =>
+  OF_THE_WORK.test(before.slice(-160) + word + after.slice(0, 40));
 
 const APPLICABILITY =
   /\b(?:appli(?:es|cable)|apply|used|required|included?|insert(?:ed)?|only)\b[^.]{0,25}\b(?:to|on|in|for|where|when|if)\b[^.]{0,90}$|\b(?:sub)?(?:contracts|orders|acquisitions|awards|solicitations|procurements|actions|projects|(?:each|any) (?:project|contract))\b[^.]{0,70}$/i;
@@ -132,7 +139,7 @@ function answeredStance(mention: Mention): boolean | null {
 }
 
 const LIFTED_BEFORE = new RegExp(
-  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b)|\bneed not\b|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
+  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b)|\bneed not\b|\bdo not (?:send|submit|furnish) (?:an? )?(?:\w+ )?$|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
   'i',
 );
 const LIFTED_AFTER = new RegExp(

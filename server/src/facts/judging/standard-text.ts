@@ -29,6 +29,7 @@ const STOCK_SENTENCE = new RegExp(
     'best value after evaluation in accordance with the factors',
     'may (?:reject any or all|accept other than the lowest)',
     ' means (?:an?|the) |as used in this (?:clause|provision)',
+    'shall insert the significant evaluation factors|for requests for proposals, state',
     'furnish any required performance|offer guarantee,? if required',
     'acknowledge receipt of this amendment prior|by separate letter or (?:electronic|telegram)',
     'set-aside or sole-source award regardless|applies (?:only )?to (?:contracts|solicitations|orders|acquisitions)',
@@ -45,6 +46,10 @@ const LONGEST_BLANK_FORM = 15_000;
 /** The print of a form's blocks, which `form-blocks.ts` reads by its marks. */
 const PRINTED_BLOCKS =
   /\b10\. ?TH(?:IS|E) ACQUISITION IS\b.{0,1200}?(?=\b11\. ?DELIVERY)|\bTHE CONTRACTOR MUST FURNISH ANY REQUIRED\b.{0,60}?BONDS\??|\bTHIS RFQ\b.{0,30}?IS NOT A SMALL BUSINESS(?:-SMALL PURCHASE)? SET[ -]ASIDE|\bOTHER THAN FULL AND OPEN COMPETITION(?=:| PURSUANT)|\bSEALED BID \(IFB\)(?: INVITATION(?: FOR BID)?)?/g;
+
+/** A template's note to the buyer, or its choices with none struck out. */
+const DRAFTING_NOTE =
+  /\[(?=[^\][\d]{0,200}(?:\b(?:insert|specify|select|contracting officer)\b|[a-z] ?\/ ?[a-z]+ ))[^\][\d]{5,300}\]/gi;
 
 /** From each "(End of clause)" back to its heading. */
 export function findClauses(text: string): Clause[] {
@@ -69,7 +74,7 @@ export function findClauses(text: string): Clause[] {
   });
 }
 
-/** The pages of blank bond and surety forms, and the blocks of an offer form. */
+/** The pages of blank bond and surety forms, the blocks of an offer form, and a template's notes. */
 export function findPrintedForms({text, pages}: Printed): Span[] {
   const blankForms = pages
     .map(({start}, index) => ({start, end: pages[index + 1]?.start ?? text.length}))
@@ -77,7 +82,10 @@ export function findPrintedForms({text, pages}: Printed): Span[] {
       ({start, end}) =>
         end - start < LONGEST_BLANK_FORM && BLANK_FORM_FOOT.test(text.slice(start, end)),
     );
-  return [...blankForms, ...matchesOf(PRINTED_BLOCKS, text).map(spanOf)];
+  return [
+    ...blankForms,
+    ...[PRINTED_BLOCKS, DRAFTING_NOTE].flatMap(print => matchesOf(print, text).map(spanOf)),
+  ];
 }
 
 export const clauseOf = ({prose, start}: Mention): string | undefined =>

@@ -24,7 +24,7 @@ function captionAfter({text, lined}: Printed, from: number, nextBox: number): nu
   const limit = Math.min(nextBox, from + LONGEST_CAPTION);
   const caption = lined.slice(from + 1, limit);
   if (LISTED_CLAUSE.test(text.slice(from, limit))) {
-    return limit === nextBox ? limit : from + 1 + caption.search(/\d{4}\)|$/);
+    return from + 1 + caption.search(/(?<=(?:19|20)\d\d\))|$/);
   }
   // In "☒ is, ☐ is not required" the last word belongs to both choices.
   const shared = /^ ?(?:(?:is|are|will|shall|does|do)(?: not)?|yes|no)\b,?/i.exec(

@@ -12,7 +12,7 @@ const OPTIONAL =
 const MANDATORY =
   /\b(?:mandatory|compulsory)\b|\b(?:must|shall|required to) (?:attend|be present|participate)\b|\b(?:attendance|visit|walk-?through)\b[^,.]{0,30}\b(?:is|are|will be) (?:required|a (?:prerequisite|condition))\b(?! to (?!be (?:eligible|considered)|submit|bid))|\bonly (?:\w+ ){0,6}(?:who|that) attend(?:ed)?\b|\b(?:an?|the|one) required site visit/i;
 const OTHER_DUTY =
-  /\b(?:not )?required to (?!attend|visit|participate|be |(?:submit|make) (?:an? )?(?:bid|quot|offer|propos)|bid)|\b(?:rsvp|(?:pre-?)?regist\w+|identification|\bids?|ppe|badges?|passports?|forms?|masks?|notice|clearance|information|escorts?|appointments?|boots|hats?|sign-?(?:in|up))\b[^,.;]{0,45}?\b(?:mandatory|required|optional|encouraged|recommended)|\bmandatory (?!(?:\S+ ){0,2}(?:site|walk|job|attendance|pre)|for|to|and|but|in order)(?=[a-z])|\b(?:encouraged|urged|recommended|advised) (?:to (?!attend|visit|inspect|participate|make|conduct|perform|schedule)|that)|\burged and expected\b/gi;
+  /\b(?:not )?required to (?!attend|visit|participate|be |(?:submit|make) (?:an? )?(?:bid|quot|offer|propos)|bid)|\b(?:rsvp|(?:pre-?)?regist\w+|identification|\bids?|ppe|badges?|passports?|forms?|masks?|notice|clearance|information|escorts?|appointments?|boots|hats?|sign-?(?:in|up))\b[^,.;]{0,45}?\b(?:mandatory|required|optional|voluntary|encouraged|recommended)|\bmandatory (?!(?:\S+ ){0,2}(?:site|walk|job|attendance|pre)|for|to|and|but|in order)(?=[a-z])|\b(?:encouraged|urged|recommended|advised) (?:to (?!attend|visit|inspect|participate|make|conduct|perform|schedule)|that)|\burged and expected\b/gi;
 const ON_ATTENDING =
   /^ ?(?:\S+ ){0,9}?(?:attend(?!ees)|participation)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
 const SENTENCES_FOLLOWED = 3;

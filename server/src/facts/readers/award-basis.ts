@@ -1,5 +1,5 @@
 import type {Found} from '../findings';
-import {isConditional, isDenied} from '../judging/stance';
+import {isAboutTheWork, isConditional, isDenied} from '../judging/stance';
 import {isClauseTitle} from '../judging/standard-text';
 import {readingOf, standingByOwnWords, type Reading} from '../judging/standing';
 import {onward, readMentions, sentenceOf, whichAt, type Mention} from '../mentions';
@@ -91,6 +91,7 @@ function readBasis(mention: Mention): Reading<Found<'awardBasis'>> | null {
   if (
     (needs && !needs.test(sentence)) ||
     isHedged ||
+    isAboutTheWork(mention) ||
     isLeftBlank(mention) ||
     isClauseTitle(mention) ||
     isDenied(mention) ||

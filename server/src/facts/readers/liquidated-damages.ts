@@ -15,9 +15,10 @@ const DAMAGES = /liquidated damages?|\bLD['’]?s\b|\bLD rate\b/gi;
 /** Overtime and subcontracting clauses have liquidated damages of their own. */
 const NOT_FOR_DELAY =
   /subcontracting|overtime|unpaid wages|employee|key personnel|terminat|each individual/i;
-const RATE = /(?:\$|\bUSD)[ _[(]{0,12}(\d{1,3}(?:,\d{3}){0,2}|\d{1,7})(\.\d\d)?(?!,?\d)/;
+const RATE =
+  /(?:\$|\bUSD)[ _[(]{0,12}(\d{1,3}(?:,\d{3}){0,2}|\d{1,7})(\.\d\d)?(?!,?\d|\.\d| ?%| percent)/;
 const RATE_FIRST =
-  /\$[\d,.]{1,12} (?:per|for each|each|a) (?:calendar )?day (?:\w+ ){0,4}(?:in|as) $/i;
+  /\$[\d,.]{1,12} (?:(?:per|for each|each|a) (?:calendar )?day (?:\w+ ){0,4})?(?:in|as) $/i;
 const DAILY =
   /\b(?:per|each|every|a) (?:\w+ ){0,2}day\b|\/ ?(?:calendar )?day\b|\bdaily\b|\bper diem\b/i;
 /** The rate may follow in a sentence of its own, or stand after the clause's blank. */

@@ -12,24 +12,24 @@ const EARLIER_COUNT = /\bdays?\b/gi;
 const PERIOD_NAMES = String.raw`period[ -]of[ -]performance|performance (?:period|time|duration)|time (?:of|for) (?:performance|completion)|(?:contract|construction|project|work|total|estimated) (?:duration|time\b|length|period|completion(?: time| date)?)|(?:duration|length) (?:of|for) (?:the |this )?(?:\w+ )?(?:contract|project|work|construction)|completion (?:time|period|date|of performance)|(?:project|work|construction) (?:is \w+ to|will|should) (?:take|last)|\bpop\b`;
 const PERIOD = new RegExp(PERIOD_NAMES, 'gi');
 const PERIOD_FOLLOWS = new RegExp(
-  String.raw`^\)? (?:${PERIOD_NAMES}|(?:(?:from|after) [\w ()]{3,50} )?to complete(?:\.|$| (?:all|the|this) (?:\w+ )?(?:work|project|contract|construction)))`,
+  String.raw`^\)? (?:${PERIOD_NAMES}|(?:(?:from|after) [\w ()]{3,50} )?to (?:complete|finish)(?:\.|$| (?:all|the|this) (?:\w+ )?(?:work|project|contract|construction|job)))`,
   'i',
 );
 const WORK = '(?:work|project|construction|contract|performance|job|services|repairs|installation)';
 const FINISH = new RegExp(
-  String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
+  String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\bfinal(?:ly)? complet(?:e|ion)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
   'gi',
 );
-const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z (*_:-]{0,45}$/i;
+const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z (*_:-]{0,45}$|^:? $/i;
 
 const OTHER_COUNT =
-  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby (?:an? )?$|\d ?(?:-|–|to|and) ?$/i;
+  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby (?:an? )?$|\bextended (?:for |up to )?$|\bextension|\d ?(?:-|–|to|and) ?$/i;
 const OTHER_COUNT_FOLLOWS =
-  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)/i;
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following|of(?= (?:the )?(?:call|request|notif|discov))) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|call|discovery|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)/i;
 /** In "starts at award and runs for 90 days", the start is no part of the count. */
 const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
 const OTHER_TASK =
-  /task orders?|punch ?list items|deficienc|submittal|registration|training|warranty/i;
+  /task orders?|punch|emergency|routine|urgent|corrective|service (?:call|order)|work orders?|deficienc|submittal|registration|training|warranty/i;
 
 const OF_OTHER_JOBS =
   /\ballow\b|\beach project\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
@@ -71,7 +71,7 @@ function readCount(mention: Mention): Performance | null {
     mention,
     /work|business/i.test(word) ? {days: null, workingDays: count} : {days: count},
     {
-      rank: isOfTheWhole ? 2 : 1,
+      rank: (isOfTheWhole ? 2 : 1) - (/substantial/i.test(lead) ? 0.5 : 0),
       standing: standingOfFigure(mention),
       start: start - gap.length - (gap ? 1 : 0),
     },

@@ -1,7 +1,8 @@
+import {sentenceStart} from '../../text/sentences';
 import type {Found} from '../findings';
-import {isConditional, isDenied} from '../judging/stance';
+import {isAboutTheWork, isConditional, isDenied} from '../judging/stance';
 import {readingOf, standingByOwnWords, type Reading} from '../judging/standing';
-import {addressIn, leadOf, onward, readMentions, type Mention} from '../mentions';
+import {addressIn, backward, leadOf, onward, readMentions, type Mention} from '../mentions';
 import type {Prose} from '../prose';
 import {endOf, matchesOf} from '../spans';
 
@@ -17,7 +18,7 @@ const PORTALS: [RegExp, string][] = [
   [/^coupa/i, 'Coupa'],
 ];
 const CHANNEL =
-  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|coupa|portal)\b|\belectronically to\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|\bby (?:u\.?s\.? )?(?:mail|hand|courier)\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\bpaper (?:form|cop\w+)/gi;
+  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|coupa|portal)\b|\belectronically to\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|\bby (?:u\.?s\.? )?(?:mail|hand|courier)\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\b(?:ring )?binders?\b|\bpaper (?:form|cop\w+)/gi;
 const BY_MAIL = /^(?:e-?mail|electronic|@)/i;
 
 const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)(?:s|\(s\))?(?![a-z])(?<!(?:pre-|for |in |of (?:the|this) |with (?:the|your|their) )\w+)(?! (?:bond|guarant|opening|schedule|number|due date))`;
@@ -47,16 +48,30 @@ type Submission = Reading<Found<'submission'>>;
 const portalOf = (word: string): string | null =>
   PORTALS.find(([name]) => name.test(word))?.[1] ?? null;
 
+/** "Offers must be received at the following address. Address: …" */
+function addressedAbove(mention: Mention): string | null {
+  const lead = mention.word === '@' && mention.before.length < 120 ? backward(mention, 400) : '';
+  const pointer =
+    /\b(?:following (?:e-?mail )?(?:address|office)|address(?:es)? (?:listed |shown )?below)[^@]{0,160}$/i.exec(
+      lead,
+    );
+  return pointer && lead.length - pointer.index > mention.before.length
+    ? lead.slice(sentenceStart(lead, pointer.index)).replace(/\./g, ' ')
+    : null;
+}
+
 function readChannel(mention: Mention): Submission | null {
   const {before, word, after, start} = mention;
   const isMail = BY_MAIL.test(word);
   const isOfThem = /^ ?(?:they|it) (?:must|shall|should) /i.test(before);
-  const context = isOfThem
-    ? leadOf(mention, true).replace(
-        /(?:shall|must|will|may) (?:not )?be[^.]*\. (?:they|it) /i,
-        all => ' '.repeat(all.length),
-      )
-    : leadOf(mention, false);
+  const context =
+    addressedAbove(mention) ??
+    (isOfThem
+      ? leadOf(mention, true).replace(
+          /(?:shall|must|will|may) (?:not )?be[^.]*\. (?:they|it) /i,
+          all => ' '.repeat(all.length),
+        )
+      : leadOf(mention, false));
   const opensOrder = /^e-?mail(?:ing)?$/i.test(word)
     ? matchesOf(OFFER_IS_SENT, word + after.slice(0, 70))[0]?.index === 0
     : false;
@@ -79,6 +94,7 @@ function readChannel(mention: Mention): Submission | null {
     /https?:\S*$|www\.\S*$/.test(before) && !/(?:via|through|at|to):? \(?\S*$/i.test(before);
   const isAnotherMatter =
     isInALink ||
+    isAboutTheWork(own) ||
     NOT_THE_OFFER.test(lead.replace(SHARED_WAY, '')) ||
     (/^e-?mail$/i.test(word) && !opensOrder && ONLY_A_DETAIL.test(after)) ||
     (sent && !opensOrder && context.length - endOf(sent) > (isMail ? 220 : 130));
@@ -90,7 +106,10 @@ function readChannel(mention: Mention): Submission | null {
   ) {
     return null;
   }
-  const isPaper = !isMail && /^(?:hand|mailed|by |sealed|hard|paper)/i.test(word);
+  const isPaper = !isMail && /^(?:hand|mailed|by |sealed|hard|paper|ring|binder)/i.test(word);
+  if (isPaper && !/\b(?:must|shall|submit|deliver|send)\b/i.test(lead)) {
+    return null;
+  }
   const standing = standingByOwnWords(mention);
   const held = {
     start: mention.answers ? mention.answers.start : start - (context.length - from),

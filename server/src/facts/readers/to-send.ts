@@ -1,29 +1,11 @@
 import {SEND_ITEMS, type SendItem, type ToSend} from '@bidfinder/core/api/facts';
 import {isConditional, isDemandedOnPain, isDenied} from '../judging/stance';
 import {clauseOf} from '../judging/standard-text';
-import {backward, readMentions, sentenceOf, whichAt, type Mention} from '../mentions';
+import {backward, onward, readMentions, sentenceOf, whichAt, type Mention} from '../mentions';
 import type {Prose} from '../prose';
 import {isQuotable, quoteOf} from '../quotes';
 import {endOf, matchesOf} from '../spans';
-
-const ITEMS: Record<SendItem, string> = {
-  price: String.raw`pric(?:e|ing) (?:proposal|schedule|sheet|breakdown|volume|template|form|documentation|worksheet)|(?:bid|clin) schedule|schedule of (?:items|prices)|cost (?:breakdown|proposal)`,
-  technical: String.raw`technical (?:proposal|approach|volume|narrative|description|quot(?:e|ation)|submi(?:ssion|ttal)|capabilit(?:y|ies)|plan|response|solution|information|package)s?|(?:work|management) (?:plan|approach)|plan of action|technical(?<=(?:volume|vol\.?|factor|tab|part) \w{1,4}\W{1,4}technical)|technical (?:documentation|acceptability narrative)|(?:method|means) of (?:accomplishing|performing)|describe how|demonstrates? (?:the |its |their )?(?:ability|capability) to (?:meet|perform)|salient characteristics(?= matching)`,
-  past_performance: String.raw`past[ -]performance|(?:relevant|corporate|project|past|prior|previous|specialized|similar) (?:\w+ )?experience|(?:\d\)?|three|two|five|of|customer|client|project) references|(?:similar|relevant|comparable|recent) (?:projects|contracts|jobs)|(?:projects|contracts) (?:of |that are )?similar`,
-  schedule: String.raw`(?:project|construction|progress|work|proposed|preliminary|milestone|performance|cpm|delivery|detailed) (?:schedule|time ?line)|schedule (?:narrative|of work)|gantt|lead[ -]?times?|(?:estimated|proposed) (?:delivery|completion) (?:date|time)|(?:schedule|timeline)(?<=(?:, (?:and )?|(?:factor|tab) \w{1,4}\W{1,4})\w+)(?! of)|delivery time(?:frame)?`,
-  bid_guarantee: String.raw`(?:bid|offer) (?:bond|guarantee)`,
-  subcontracting_limit: String.raw`limitations? on subcontracting`,
-  safety_record: String.raw`experience modif\w+ (?:rat\w+|factor)|\bemr\b|osha (?:form )?300|\bdart\b(?= rate|\))|safety (?:record|history|performance)`,
-  licence: String.raw`licen(?<!(?:driver['’?]?s?['’]?|driver s|software) licen)[sc](?:es?|ure|ing)\b(?! (?:plate|tag|agreement|fee|key|rights))|said permits`,
-  key_personnel: String.raw`r[eé]sum[eé]s?\b(?! work| operations)|key personnel`,
-  bonding_letter: String.raw`bonding (?:capacity|capability|letter)|letter from (?:a|your|the|their|its) (?:surety|bonding)`,
-  insurance: String.raw`(?:certificate|proof|evidence) of (?:\w+ )?insurance`,
-  representations: String.raw`rep(?:resentation)?s (?:and|&) cert(?:ification)?s`,
-  product_data: String.raw`(?:product data|spec(?:ification)?|cut|technical data) sheets?|(?:product|descriptive) literature|product data\b`,
-  capability_statement: String.raw`capabilit(?:y|ies) statements?|statement of capabilit(?:y|ies)`,
-};
-const ANCHOR = new RegExp(String.raw`\b(?:${Object.values(ITEMS).join('|')})`, 'gi');
-const PATTERNS = SEND_ITEMS.map(item => new RegExp(ITEMS[item], 'iy'));
+import {ANY_ITEM, EACH_ITEM} from './send-items';
 
 const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|volume)s?(?! schedule| item)`;
 const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
@@ -32,7 +14,7 @@ const MUST = String.raw`(?:shall|must|should|(?:is|are|will be) (?:required|requ
 const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} (?:[^.:]{0,60}? and(?:\/or)? )?${GIVE}`;
 const BIDDER_MUST = new RegExp(DEMAND, 'i');
 const ORDER = new RegExp(
-  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] |\(\w{1,2}\) |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish|e-?mail|send)\b[^.]{0,150}$`,
+  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish|e-?mail|send)\b[^.]{0,150}$`,
   'i',
 );
 const WITH_THE_OFFER = new RegExp(
@@ -42,11 +24,11 @@ const WITH_THE_OFFER = new RegExp(
 const IS_SENT =
   /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed)/i;
 const LIST_DEMAND = new RegExp(
-  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
+  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\bsubmi(?:ttal|ssion) requirements?(?:\(s\))?:|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
   'gi',
 );
 const LIST_ENDS =
-  /\b(?:evaluat(?:ion|ed)|basis (?:of|for) award|(?:the )?government (?:will|reserves|intends)|contractor shall|questions|attachments?:|clauses?\b|52\.2\d\d-(?!3\b))/i;
+  /\b(?:evaluat(?:ion|ed)|basis (?:of|for) award|(?:the )?government (?:will|reserves|intends)|contractor shall|questions|attachments?:|clauses?\b|52\.2\d\d-(?![13]\b))/i;
 const LIST_REACH = 700;
 const IS_A_VOLUME = /\b(?:volume|vol\.?|tab) \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i;
 
@@ -57,7 +39,7 @@ const BY_THE_BUYER =
 /** Items whose names are common in other senses need a word of their own beside them. */
 const NEEDS: Partial<Record<SendItem, RegExp>> = {
   licence: /\b(?:proof|cop(?:y|ies)|evidence|documentation|submit|provide|include)\b/i,
-  subcontracting_limit: /certif|sign|form\b|complete/i,
+  subcontracting_limit: /cert|sign|with (?:the|their|your)|form\b|complete/i,
   representations: /^(?!.*paragraph).*(?:complet|cop(?:y|ies)|submit|include)/i,
 };
 
@@ -78,25 +60,50 @@ export function listDemandOf(mention: Mention): number | null {
     : null;
 }
 
-/** 2 for a sentence that demands it of the offer, 1 for a place in a list or an order with no subject. */
+const IS_A_FACTOR =
+  /\b(?:sub)?factor \w{1,4}\W{1,4}(?:\w+ ){0,2}$|\b(?:evaluation factors|following factors|factors (?:are|include|will be))\b[^.]{0,60}(?::|are|include)[^.]{0,130}$/i;
+const FROM_THE_BUYERS_RECORDS =
+  /\b(?:cpars?|sprs|ppirs|fapiis|own (?:records|knowledge)|supplier performance risk)\b/i;
+
+/** What is evaluated has to be sent, unless the buyer looks it up. */
+function isEvaluated(mention: Mention, item: SendItem): boolean {
+  const {before, after} = mention;
+  const isLookedUp =
+    item === 'past_performance' &&
+    FROM_THE_BUYERS_RECORDS.test(backward(mention, 300) + onward(mention, 700));
+  const isFactor =
+    IS_A_FACTOR.test(before) || /^[^.]{0,60}\bare (?:\S+ ){0,2}factors\b/i.test(after);
+  const isScored =
+    item === 'technical' ||
+    item === 'past_performance' ||
+    /factor \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i.test(before);
+  return isFactor && isScored && !isLookedUp && !/^ acceptability/i.test(after);
+}
+
+/** From 4, for a sentence that tells the offeror to send it, down to 1, for a factor of the evaluation. 0 is no demand. */
 function firmnessOf(mention: Mention, item: SendItem): number {
   const {before, word, after} = mention;
   const sentence = sentenceOf(mention);
-  const withTheOffer = WITH_THE_OFFER.test(sentence);
+  const withTheOffer = WITH_THE_OFFER.test(before.slice(-120) + word + after.slice(0, 120));
   const isLater =
     AFTER_AWARD.test(before.slice(-160) + after.slice(0, 110)) ||
     (!withTheOffer && /\bcontractor(?:['’]s)? (?:shall|must|will|is)\b/i.test(before));
   if (
     isLater ||
-    BY_THE_BUYER.test(before) ||
     isDenied(mention) ||
     isConditional(mention) ||
     NEEDS[item]?.test(sentence) === false
   ) {
     return 0;
   }
+  const leastFirm = Number(isEvaluated(mention, item));
+  if (BY_THE_BUYER.test(before)) {
+    return leastFirm;
+  }
+  if (BIDDER_MUST.test(before.slice(-240) + word)) {
+    return 4;
+  }
   const isDemanded =
-    BIDDER_MUST.test(before.slice(-240) + word) ||
     isDemandedOnPain(mention) ||
     (withTheOffer &&
       /\b(?:submit|provide|include|furnish|attach|required|accompany)/i.test(sentence)) ||
@@ -104,13 +111,13 @@ function firmnessOf(mention: Mention, item: SendItem): number {
       (IS_SENT.test(after) || /^s? (?:shall|must) /i.test(after))) ||
     (/\bcontractor must provide documentation/i.test(sentence) && item === 'technical');
   if (isDemanded) {
-    return 2;
+    return 3;
   }
   if (
     /^\W{1,3}(?:the )?(?:government|evaluat|will be (?:evaluated|rated))/i.test(after) ||
     /\bdata obtained|\bcpars|\bsprs/i.test(sentence)
   ) {
-    return 0;
+    return leastFirm;
   }
   const isOrdered =
     (ORDER.test(before) ||
@@ -119,7 +126,7 @@ function firmnessOf(mention: Mention, item: SendItem): number {
     new RegExp(String.raw`\b(?:${BIDDER}|factor|quot(?:e|ation)|proposal|solicitation)`, 'i').test(
       backward(mention, 300) + after,
     );
-  return Number(isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null);
+  return isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null ? 2 : leastFirm;
 }
 
 const PAGE_LIMIT =
@@ -127,7 +134,7 @@ const PAGE_LIMIT =
 
 function pageLimitOf(mention: Mention): ToSend['pageLimit'] {
   const limit = PAGE_LIMIT.exec(mention.after);
-  const namesAnother = limit && matchesOf(ANCHOR, limit[0]).length > 0;
+  const namesAnother = limit && matchesOf(ANY_ITEM, limit[0]).length > 0;
   return limit && !namesAnother
     ? {
         pages: Number(limit[1] ?? limit[2]),
@@ -143,8 +150,8 @@ const isCertificate = (mention: Mention): boolean =>
   !/^[^.]{0,120}\.{4}/.test(mention.prose.text.slice(mention.end, mention.end + 130));
 
 export function readToSend(prose: Prose): ToSend[] {
-  const mentions = readMentions(prose, {anchor: ANCHOR}, mention => {
-    const item = SEND_ITEMS[whichAt(PATTERNS, mention)]!;
+  const mentions = readMentions(prose, {anchor: ANY_ITEM}, mention => {
+    const item = SEND_ITEMS[whichAt(EACH_ITEM, mention)]!;
     const isStock =
       (clauseOf(mention) &&
         (item === 'representations' || /being offered in sufficient detail/.test(mention.after))) ||
@@ -152,13 +159,13 @@ export function readToSend(prose: Prose): ToSend[] {
     return {
       mention,
       item,
-      firmness: isStock ? 0 : isCertificate(mention) ? 1 : firmnessOf(mention, item),
+      firmness: isStock ? 0 : isCertificate(mention) ? 2 : firmnessOf(mention, item),
     };
   });
   const things = SEND_ITEMS.flatMap(item => {
     const own = mentions.filter(each => each.item === item);
     const {mention} =
-      own.find(({firmness}) => firmness === 2) ?? own.find(({firmness}) => firmness === 1) ?? {};
+      own.filter(({firmness}) => firmness > 0).sort((a, b) => b.firmness - a.firmness)[0] ?? {};
     const pageLimit =
       mention &&
       own.map(each => pageLimitOf(each.mention)).find(limit => limit && isQuotable(limit));

@@ -22,7 +22,7 @@ const OTHER_SUM =
   /size standard|\bstandard\b|bond|insur|liquidated|damages|guarantee|threshold|receipts|revenue|minimum|wage|\bfees?\b|\bfine\b|allowance|base year/i;
 /** These make the whole sentence about something else, wherever they stand in it. */
 const OTHER_WORK =
-  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:project|order|call|year)/i;
+  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:\w+ )?(?:project|order|call|year)/i;
 const OTHER_SUM_FOLLOWS =
   /^,? ?(?:\(?(?:small business )?size standard|in (?:average |annual )|per\b|each\b|annually|a year|\/|square|sq\b|[sl]f\b|cubic|cy\b|gallon|linear|tons?\b|feet|acres)/i;
 

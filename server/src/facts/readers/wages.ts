@@ -14,7 +14,7 @@ const NUMBER = /^[^.]{0,25}?(?:No\.:? ?)?\b(?:([A-Z]{2} ?\d{6,8})|(?:19|20)\d\d-
 const APPLIES_BEFORE =
   /\b(?:subject to|covered by|governed by|comply with|including|in accordance with|pay|(?:attachment|attch|atch|exhibit) \S{1,4})\b[^.]{0,50}$/i;
 const APPLIES_AFTER =
-  /^[^.]{0,70}?\b(?:appl(?:y|ies)|(?:is|are|be) (?:applicable|required|included|attached|incorporated|in effect))\b|^(?: act)?(?: \(\w+\))? (?:prevailing )?(?:wages?|wd)\b/i;
+  /^[^.]{0,70}?\b(?:appl(?:y|ies)|(?:is|are|be) (?:applicable|required|included|attached|incorporated|in effect))\b|^(?: act)?(?: \(\w+\))? (?:prevailing )?(?:wages?|wd|rates)\b|^[^.]{0,40}\b(?:is|are) (?:\w+ )?(?:in|as) (?:attachment|exhibit|section)/i;
 /** A determination of one kind explains the other law too. */
 const OF_CONTRACTS_IN_GENERAL = /\bexempt\w*|\(applies to|\b(?:sub)?contracts\b|\bmay\b/i;
 

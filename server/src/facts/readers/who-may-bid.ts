@@ -1,6 +1,6 @@
 import {BIDDER_LIMITS, type BidderLimit} from '@bidfinder/core/api/facts';
 import type {Found} from '../findings';
-import {isConditional, isDenied} from '../judging/stance';
+import {isAboutTheWork, isConditional, isDenied} from '../judging/stance';
 import {clauseOf, isClauseTitle} from '../judging/standard-text';
 import {readingOf, standingByOwnWords, type Reading, type Standing} from '../judging/standing';
 import {backward, onward, readMentions, sentenceOf, type Mention} from '../mentions';
@@ -32,12 +32,12 @@ const OPEN_TO_ALL =
   /\bfull (?:and|&) open\b|\bunrestricted\b|\bopen to all (?:\w+ )?(?:businesses|business sizes|offerors|firms|contractors|sources|vendors)/gi;
 const SOLE_SOURCE =
   /\b(?:sole|single)[ -]sourced?\b|\bonly one (?:responsible )?source\b|\bnon-?competitive (?:contract|award|basis)|\bdirect award\b/gi;
-const VEHICLE = String.raw`(?:matoc|macc?|satoc|idiq|boa|bpa|joc|saber|mascc?|multiple[ -]award|basic ordering|(?:gsa|federal supply) schedule|pool)s?`;
+const VEHICLE = String.raw`(?:matoc|macc?|satoc|idiq|boa|bpa|joc|saber|mascc?|multiple[ -]award|basic ordering|(?:gsa|federal supply) schedule)s?`;
 const HOLDERS = new RegExp(String.raw`\b(?:holders?|awardees|hold an?|${VEHICLE})\b`, 'gi');
 const FOR_HOLDERS = new RegExp(
   [
-    String.raw`\b(?:only|limited|restricted|exclusively|solely|reserved|must (?:be|hold|have))\b[^.]{0,110}?\b(?:(?:contract|${VEHICLE})\)? (?:contract )?(?:holders?|awardees)|(?:holders|awardees) (?:of|under|on)|holds? an? [^.]{0,50}(?:contract|${VEHICLE})|(?:contractors|firms|vendors|offerors) (?:\w+ ){0,3}(?:under|on|in|within) (?:[^.]{0,60} )?\(?${VEHICLE}\b|under ${VEHICLE} (?:numbers?|nos?\b|contracts?)|${VEHICLE}\)? (?:contract )?(?:contractors|pool))`,
-    String.raw`\b(?:holders?|awardees|${VEHICLE}\)? (?:\S+ ){0,3}?(?:contractors|pool)(?: identified| listed)?) only\b`,
+    String.raw`\b(?:only|limited|restricted|exclusively|solely|reserved|must (?:be|hold|have))\b[^.]{0,110}?\b(?:(?:contract|${VEHICLE})\)? (?:contract )?(?:holders?|awardees)|(?:holders|awardees) (?:of|under|on) [^.]{0,70}(?:contract|agreement|${VEHICLE})|holds? an? [^.]{0,50}(?:contract|${VEHICLE})|(?:contractors|firms|vendors|offerors) (?:\w+ ){0,3}(?:under|on|in|within) (?:[^.]{0,60} )?\(?${VEHICLE}\b|under ${VEHICLE} (?:numbers?|nos?\b|contracts?)|${VEHICLE}\)? (?:contract )?(?:contractors|pool))`,
+    String.raw`\b(?:(?<!(?:badge|card|key|permit|pass) )holders?|awardees|${VEHICLE}\)? (?:\S+ ){0,3}?(?:contractors|pool)(?: identified| listed)?) only\b`,
     String.raw`\b(?:competed|solicited|issued|open|available|offered|is for|intended for) (?:\w+ ){0,2}(?:among(?:st)?|to|for|between) [^.]{0,80}?(?:(?:contract|${VEHICLE})\)? (?:holders|awardees)|${VEHICLE}\)? contractors)`,
     String.raw`\bthis (?:\w+ ){0,5}task order[^.]{0,80}\b(?:under|against|off) [^.]{0,100}\b${VEHICLE}\b`,
   ].join('|'),
@@ -58,7 +58,8 @@ const toReading = (
 
 const isSettled = (mention: Mention): boolean =>
   !UNDECIDED.test(mention.before.slice(-140) + mention.after.slice(0, 50)) &&
-  !isConditional(mention);
+  !isConditional(mention) &&
+  !isAboutTheWork(mention);
 
 /** The program named nearest to the words. A list of several is no choice among them. */
 function programBeside({
@@ -162,7 +163,7 @@ function readSoleSource(mention: Mention): WhoMayBid | null {
       sentence,
     );
   const isOfAProduct =
-    /brand[ -]name|set-aside (?:for, )?or|\bsingle[ -]source (?:of|for|manufactur|respons|warrant)|from a single/i.test(
+    /brand[ -]name|source (?:items?|products?|components?|materials?|equipment|parts?)\b|set-aside (?:for, )?or|\bsingle[ -]source (?:of|for|manufactur|respons|warrant)|from a single/i.test(
       sentence,
     );
   const isDeniedHere = /\b(?:not|no) (?:\S+ ){0,2}$/i.test(mention.before);
