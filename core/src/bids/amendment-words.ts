@@ -27,7 +27,7 @@ export function describeChange({what, from, to}: Change, zone: string): string {
       if (to === null) {
         return from === null
           ? 'It gives no deadline.'
-          : `The deadline of ${describeDue(from, zone)} was taken off.`;
+          : `The deadline of ${describeDue(from, zone)} was withdrawn.`;
       }
       return from === null
         ? `The deadline was set to ${describeDue(to, zone)}.`

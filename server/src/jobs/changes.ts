@@ -52,6 +52,16 @@ function onlyFillsIn({what, from}: Change, was: Notice, is: Notice): boolean {
   return isFuller && what !== 'description' && (from === null || addsTheHour);
 }
 
+/** A moved visit, and a deadline that the text withdraws while the feed's field keeps it. */
+function changesInText(stored: Notice[], notices: Notice[], now: Date): Change[] {
+  const factsOf = (all: Notice[]) => readNoticeText(toldVersions(all)).facts;
+  const [before, after] = [factsOf(stored), factsOf(notices)];
+  const moved = visitChange(before.siteVisit, after.siteVisit, localDay(now, SAM_ZONE));
+  const from = deadlineText(notices.findLast(({kind}) => isStage(kind))!);
+  const isWithdrawn = from !== null && after.deadlineNote && !before.deadlineNote;
+  return [...(moved ? [moved] : []), ...(isWithdrawn ? [{what: 'deadline' as const, from, to: null}] : [])];
+}
+
 /** What a contractor who knew the stored job would find changed, whatever way its versions came. */
 export function netChanges(stored: Notice[], notices: Notice[], now: Date): Change[] {
   const stagesOf = (all: Notice[]): Notice[] => all.filter(({kind}) => isStage(kind));
@@ -65,10 +75,9 @@ export function netChanges(stored: Notice[], notices: Notice[], now: Date): Chan
   const changes = changesBetween(before, after).filter(
     change => !onlyFillsIn(change, was, is) && (hadText || change.what !== 'description'),
   );
-  if (changes.some(({what}) => what === 'description')) {
-    const visitOf = (all: Notice[]) => readNoticeText(toldVersions(all)).facts.siteVisit;
-    const moved = visitChange(visitOf(stored), visitOf(notices), localDay(now, SAM_ZONE));
-    changes.push(...(moved ? [moved] : []));
+  if (!changes.some(({what}) => what === 'description')) {
+    return changes;
   }
-  return changes;
+  const said = changesInText(stored, notices, now);
+  return [...changes, ...said.filter(({what}) => !changes.some(change => change.what === what))];
 }

@@ -142,6 +142,20 @@ test('a version that the feed drops and brings back is told each time that the d
   assert.deepEqual(await linesOf(keeper), [[DEADLINE_MOVED], [back], [DEADLINE_MOVED]]);
 });
 
+test('a deadline that only the text withdraws is a change, and is never near', async t => {
+  t.after(() => server.clock.set(TEST_NOW));
+  const [row, other] = [titled('Roof postponed'), titled('Roof on time')];
+  const keeper = await keeperOf([row, other]);
+  const Description = 'Amendment 0001: The proposal due date is postponed indefinitely.';
+  await load(server, [amended(row, 5, {Description}), other]);
+  server.clock.set('2027-01-26T16:00:00Z');
+  await eventually(async () => (await updatesOf(keeper)).length > 1);
+  assert.deepEqual(await textsOf(keeper), [
+    'Date near: Roof on time. Offers due: Wed, Jan 27, 2:00 PM MST.',
+    'Changed: Roof postponed. The deadline of Jan 27, 2:00 PM MST was withdrawn.',
+  ]);
+});
+
 test('a notice from the API is not told again when the extract brings it', async () => {
   const kept = titled('Roof kept');
   const keeper = await keeperOf([kept]);
