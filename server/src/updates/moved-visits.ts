@@ -17,11 +17,9 @@ const changesOf = ({story}: StoryRow): Change[] => (story.kind === 'changed' ? s
 async function movedByFiles(
   {db, clock, library}: VisitNeeds,
   row: StoryRow,
-  keeperId: string,
 ): Promise<Change | null | 'reading'> {
   const job = await requireJob(db, row.noticeId!);
-  await library.open(job, keeperId);
-  const {documents, facts} = await library.detailOf(job, null);
+  const {documents, facts} = await library.open(job, null);
   if (documents.some(({state}) => state === 'reading')) {
     return 'reading';
   }
@@ -56,16 +54,14 @@ export async function followNewFiles(services: VisitNeeds, stopping: AbortSignal
   const waiting = await services.db
     .select({
       row: stories,
-      keeperId: sql<
-        string | null
-      >`(select profile_id from updates where story_id = stories.id limit 1)`,
+      isKept: sql<boolean>`exists (select from updates where story_id = stories.id)`,
     })
     .from(stories)
     .where(and(eq(stories.awaits, 'files'), not(stories.isPending)));
-  for (const {row, keeperId} of waiting) {
+  for (const {row, isKept} of waiting) {
     stopping.throwIfAborted();
     const isSaid = changesOf(row).some(({what}) => what === 'siteVisit');
-    const moved = keeperId ? await movedByFiles(services, row, keeperId) : null;
+    const moved = isKept ? await movedByFiles(services, row) : null;
     if (moved !== 'reading') {
       await settle(services, row, isSaid ? null : moved);
     }
