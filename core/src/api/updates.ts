@@ -26,7 +26,7 @@ export const Updates = Type.Object({
 export type Updates = Static<typeof Updates>;
 
 export const SeenUpdates = Type.Object({
-  ids: Type.Array(UpdateId, {maxItems: MOST_UPDATES_LISTED}),
+  ids: Type.Array(UpdateId, {maxItems: 2 * MOST_UPDATES_LISTED}),
 });
 
 export const CalendarAddress = Type.Object({

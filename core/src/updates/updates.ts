@@ -12,6 +12,7 @@ export const UPDATE_KINDS = [
   'renewal',
 ] as const;
 
+/** Of new jobs, and as many again of the other kinds. */
 export const MOST_UPDATES_LISTED = 200;
 export const UPDATES_KEPT_DAYS = 60;
 

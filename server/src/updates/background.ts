@@ -7,6 +7,7 @@ import type {Needs} from '../needs';
 import type {Clock} from '../runtime/clock';
 import {reopenFilledStories} from './collect';
 import {deliverNews} from './deliver';
+import {retryFailedDigests, sendDigests, type DigestNeeds} from './digests';
 import {pruneUpdates, type InboxNeeds} from './inbox';
 import {followNewFiles} from './moved-visits';
 import {createDateReminder} from './near-dates';
@@ -17,8 +18,9 @@ export type MakerNeeds = InboxNeeds &
 
 type Work = (stopping: AbortSignal) => Promise<unknown>;
 
-export const LOOK_EVERY_MS = 500;
+const LOOK_EVERY_MS = 500;
 const FILES_EVERY_MS = 2000;
+const MAIL_EVERY_MS = 2000;
 const DATES_EVERY_MS = 20_000;
 
 /** Runs `work` once in each `periodMs` of the server's clock, which may jump. A run that fails is tried again. */
@@ -58,4 +60,13 @@ export function keepMakingUpdates(api: Api, services: MakerNeeds): void {
     'prune updates',
     oncePer(clock, HOUR_MS, stopping => pruneUpdates(services, stopping)),
   );
+}
+
+export function keepSendingDigests(api: Api, services: DigestNeeds): void {
+  const retryAtStart = oncePer(services.clock, Infinity, () => retryFailedDigests(services));
+  const send = oncePer(services.clock, MAIL_EVERY_MS, stopping => sendDigests(services, stopping));
+  repeatWhileServing(api, 'send digests', LOOK_EVERY_MS, async stopping => {
+    await retryAtStart(stopping);
+    await send(stopping);
+  });
 }

@@ -13,7 +13,7 @@ import {tradesOfRow, type ProfileRow} from '../profiles/profiles';
 import {profiles} from '../profiles/tables';
 import {collectStories, IS_READY_TO_TELL} from './collect';
 import {giveUpdates, untoldKeepers, type Recipient} from './recipients';
-import {stories, updates} from './tables';
+import {IS_NEW_JOB, stories, updates} from './tables';
 
 /** Small, so that matching them holds up requests for a few milliseconds only. */
 const PROFILES_PER_TURN = 1000;
@@ -43,8 +43,6 @@ type Arrival = {
 };
 
 type ArrivalsByTrade = Map<Trade, Arrival[]>;
-
-const IS_NEW_JOB = sql<boolean>`${stories.story}->>'kind' = 'new_job'`;
 
 /** The pending new jobs that are still on the list, under each trade that would show them. */
 async function readArrivals(db: Db, storyIds: number[], now: Date): Promise<ArrivalsByTrade> {

@@ -1,6 +1,6 @@
 import {localDay} from '@bidfinder/core/units/time';
 import {digestTimeOfDay, nextDigestTime} from '@bidfinder/core/updates/timing';
-import {and, eq, isNotNull, lt, lte} from 'drizzle-orm';
+import {and, eq, gt, inArray, isNotNull, lt, lte} from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type {Db} from '../database/database';
 import type {Mail, Mailer} from '../mail/mailer';
@@ -16,9 +16,11 @@ export type DigestNeeds = InboxNeeds &
     compose(profile: ProfileRow, told: OwnUpdate[]): Mail;
   };
 
-const UPDATES_PER_LOOK = 100;
+/** Also the most tries that a dead mail server gets in one round. */
+const UPDATES_PER_LOOK = 20;
 const MAILS_AT_ONCE = 4;
 const FIRST_RETRY_MS = 5000;
+const RETRY_GROWTH = 1.25;
 
 const isInLineOf = (profileId: string) =>
   and(eq(updates.profileId, profileId), isNotNull(updates.mailAt));
@@ -33,10 +35,19 @@ async function dueProfileIds(db: Db, now: Date): Promise<string[]> {
   return [...new Set(rows.map(({id}) => id))];
 }
 
-/** Each failure doubles the wait, and every morning brings another try. */
+/** Each failure lengthens the wait, and every morning brings another try. */
 function retryTime({digestFailures, timeZone}: ProfileRow, now: Date): Date {
-  const doubled = now.getTime() + FIRST_RETRY_MS * 2 ** digestFailures;
-  return new Date(Math.min(doubled, nextDigestTime(now, timeZone).getTime()));
+  const later = now.getTime() + FIRST_RETRY_MS * RETRY_GROWTH ** digestFailures;
+  return new Date(Math.min(later, nextDigestTime(now, timeZone).getTime()));
+}
+
+/** A start often follows a repair of the mail settings, so what has failed need not wait out its pause. */
+export async function retryFailedDigests({db, clock}: Needs<'db' | 'clock'>): Promise<void> {
+  const failing = db.select({id: profiles.id}).from(profiles).where(gt(profiles.digestFailures, 0));
+  await db
+    .update(updates)
+    .set({mailAt: clock.now()})
+    .where(and(isNotNull(updates.mailAt), inArray(updates.profileId, failing)));
 }
 
 /** Sends one profile's digest if it is due, and moves its line on. False when the mail server did not take it. */

@@ -12,7 +12,7 @@ import type {Feed} from '../feed/feed';
 import {findBids} from '../jobs/job-store';
 import type {Needs} from '../needs';
 import type {ProfileRow} from '../profiles/profiles';
-import {stories, updates, type StoryRow} from './tables';
+import {IS_NEW_JOB, stories, updates, type StoryRow} from './tables';
 
 export type InboxNeeds = Needs<'db' | 'clock'> & {feed: Feed};
 
@@ -33,11 +33,16 @@ export function selectUpdates(db: Db) {
     .orderBy(desc(createdAt), desc(id));
 }
 
-const newestOf = builtOnce(db =>
-  selectUpdates(db)
-    .where(eq(updates.profileId, sql.placeholder('profileId')))
-    .limit(MOST_UPDATES_LISTED),
-);
+/** New jobs are counted apart, so that a flood of them never pushes a moved deadline off the list. */
+const newestOf = builtOnce(db => {
+  const isOwn = eq(updates.profileId, sql.placeholder('profileId'));
+  const newest = sql`(
+    select story_id from (
+      select story_id, row_number() over (partition by ${IS_NEW_JOB} order by updates.created_at desc, story_id desc) as place
+      from updates join stories on id = story_id where ${isOwn}) ranked
+    where place <= ${sql.raw(String(MOST_UPDATES_LISTED))})`;
+  return selectUpdates(db).where(and(isOwn, inArray(updates.storyId, newest)));
+});
 
 /** Words are made at each reading, in the reader's zone. Samples and real notices are never shown together. */
 export async function inWords(

@@ -1,14 +1,12 @@
 import {NoContent} from '@bidfinder/core/api/schema';
 import {SeenUpdates, Updates} from '@bidfinder/core/api/updates';
 import type {Api} from '../http/api';
-import {repeatWhileServing} from '../http/background';
 import {publicUrlOf} from '../http/public-url';
 import type {Mailer} from '../mail/mailer';
 import type {Needs} from '../needs';
 import {hasPublicUrl} from '../runtime/settings';
-import {keepMakingUpdates, LOOK_EVERY_MS, type MakerNeeds} from './background';
+import {keepMakingUpdates, keepSendingDigests, type MakerNeeds} from './background';
 import {createComposer} from './digest-mail';
-import {sendDigests} from './digests';
 import {listUpdates, markSeen} from './inbox';
 import {serveUnsubscribe} from './unsubscribe';
 
@@ -44,7 +42,5 @@ export async function updateRoutes(api: Api, services: UpdateNeeds): Promise<voi
     home: () => `${publicUrlOf(api, settings)}/`,
     unsubscribe: profileId => publicUrlOf(api, settings) + unsubscribePath(profileId),
   });
-  repeatWhileServing(api, 'send digests', LOOK_EVERY_MS, stopping =>
-    sendDigests({...services, compose}, stopping),
-  );
+  keepSendingDigests(api, {...services, compose});
 }

@@ -45,6 +45,8 @@ export const stories = pgTable(
 
 export type StoryRow = typeof stories.$inferSelect;
 
+export const IS_NEW_JOB = sql<boolean>`(${stories.story}->>'kind' = 'new_job')`;
+
 /** A story as one contractor has it. */
 export const updates = pgTable(
   'updates',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {DAY_MS} from '@bidfinder/core/units/time';
+import {sql} from 'drizzle-orm';
 import {feedStates, jobs} from '../../src/jobs/tables';
 import {noticeRow, TEST_NOW} from '../support/extract';
 import {startFileHost} from '../support/fake-files';
@@ -129,6 +130,20 @@ test('one amendment is one update with each old and new value, for a save or a l
     1,
     'not for a return, new rules, rewording or a repost',
   );
+});
+
+test('a flood of new jobs does not push a change off the list', async () => {
+  const row = titled('Roof kept');
+  const keeper = await keeperOf([row]);
+  await load(server, [amended(row, 5, MOVED)]);
+  await server.db.execute(sql`
+    with flood as (
+      insert into stories (key, story, created_at)
+      select n, '{"kind": "new_job", "stage": "open"}', ${server.clock.now().toISOString()}::timestamptz
+      from generate_series(1, 250) n returning id, created_at)
+    insert into updates (profile_id, story_id, created_at) select ${keeper.profile.id}, * from flood`);
+  const kinds = (await updatesOf(keeper)).map(({kind}) => kind);
+  assert.deepEqual(kinds, [...Array(200).fill('new_job'), 'changed']);
 });
 
 test('a version that the feed drops and brings back is told each time that the deadline moves', async () => {

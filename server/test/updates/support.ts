@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {loadNotices} from '../../src/feed/load';
+import {deliverNews} from '../../src/updates/deliver';
 import {searchReply, writeScratch} from '../feed/support';
 import {noticeRow} from '../support/extract';
 import {eventually} from '../support/scratch';
@@ -39,6 +40,8 @@ export async function publish(server, rows, records = []) {
 
 export async function load(server, rows, records = []) {
   await publish(server, rows, records);
+  // The server would get to it within half a second.
+  await deliverNews(server.services, new AbortController().signal);
   await untilNoRows(server.db, NEWS_ON_ITS_WAY);
 }
 

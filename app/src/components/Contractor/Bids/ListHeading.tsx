@@ -3,8 +3,10 @@ import {describeCount} from '@bidfinder/core/bids/list-words';
 import {tradesOf} from '@bidfinder/core/profile/trades';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useContractor} from '../../../features/profile/contractor';
 import {countOf} from '../../../utils/plural';
+import {textScale} from '../../../utils/textScale';
 import {IconButton} from '../../ui/IconButton';
 import {TabHeader} from '../../ui/TabHeader';
 import {UpdatesBell} from '../Updates/UpdatesBell';
@@ -16,6 +18,9 @@ type Props = {
   onToggleSaved: () => void;
   children: ReactNode;
 };
+
+/** Large text needs the width of the second button. */
+const STACKED_FROM_SCALE = 1.3;
 
 export function ListHeading({arranged, savedCount, onToggleSaved, children}: Props): ReactElement {
   const contractor = useContractor();
@@ -31,7 +36,7 @@ export function ListHeading({arranged, savedCount, onToggleSaved, children}: Pro
         savedOnly ? 'kept on this device for offline use' : `${range} ${city},\u00a0${state}`
       }
       aside={
-        <>
+        <View style={textScale() < STACKED_FROM_SCALE && styles.sideBySide}>
           <UpdatesBell />
           <IconButton
             icon={Bookmark}
@@ -40,9 +45,11 @@ export function ListHeading({arranged, savedCount, onToggleSaved, children}: Pro
             label={savedOnly ? 'Show all bids' : 'Show saved bids'}
             onPress={onToggleSaved}
           />
-        </>
+        </View>
       }>
       {children}
     </TabHeader>
   );
 }
+
+const styles = StyleSheet.create({sideBySide: {flexDirection: 'row'}});
