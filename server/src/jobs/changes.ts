@@ -59,7 +59,10 @@ function changesInText(stored: Notice[], notices: Notice[], now: Date): Change[]
   const moved = visitChange(before.siteVisit, after.siteVisit, localDay(now, SAM_ZONE));
   const from = deadlineText(notices.findLast(({kind}) => isStage(kind))!);
   const isWithdrawn = from !== null && after.deadlineNote && !before.deadlineNote;
-  return [...(moved ? [moved] : []), ...(isWithdrawn ? [{what: 'deadline' as const, from, to: null}] : [])];
+  return [
+    ...(moved ? [moved] : []),
+    ...(isWithdrawn ? [{what: 'deadline' as const, from, to: null}] : []),
+  ];
 }
 
 /** What a contractor who knew the stored job would find changed, whatever way its versions came. */
