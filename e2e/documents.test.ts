@@ -60,7 +60,7 @@ describe('documents', needsChromium(), () => {
         {name: 'Solicitation.pdf', bytes: await solicitation},
         {name: 'Scope.docx', bytes: await docxOf([FILLER, MARKUP.replace('<', '&lt;')])},
         {name: 'Site visit sign-in.pdf', bytes: await pdfOf([''])},
-        {name: 'Price schedule.rtf', bytes: '{\\rtf1 prices}'},
+        {name: 'Price schedule.dwg', bytes: Buffer.from('AC1027\0\0\0\0\0\0')},
         wages,
       ],
     });
@@ -116,7 +116,7 @@ describe('documents', needsChromium(), () => {
 
     await page.evaluate(
       hash => (location.hash = hash),
-      passageFragment({page: 3, quote: 'Contracting officer: The officer of the day'}, 2),
+      passageFragment({page: 3, quote: 'The officer of the day'}, 2),
     );
     await seesPassage(page, 3);
     assert.equal(await page.evaluate(() => window.ran), undefined);

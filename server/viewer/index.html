@@ -35,7 +35,7 @@
         </button>
       </div>
       <label id="paging" hidden>
-        Page
+        <span id="page-word">Page</span>
         <input
           id="page"
           aria-label="Page number"
@@ -58,6 +58,7 @@
           <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M5 12h14M12 5v14" /></svg>
         </button>
       </div>
+      <p id="waiting" role="status" hidden>Waiting for a connection…</p>
       <div id="status" role="status">
         <p id="status-text">Opening the document…</p>
         <button id="retry" hidden>Try again</button>

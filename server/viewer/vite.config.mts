@@ -20,7 +20,8 @@ export default defineConfig({
   build: {
     outDir: OUTPUT,
     emptyOutDir: true,
-    target: ['chrome100', 'safari16.4'],
+    // Older than pdf.js runs on: those phones are shown a PDF's text.
+    target: ['chrome100', 'safari15'],
     chunkSizeWarningLimit: 1000,
   },
 });

@@ -109,6 +109,7 @@ test('every native library autolinks on both platforms, and the Podfile finds it
   const linked = Object.values(config.dependencies);
   for (const name of [
     '@bugsnag/react-native',
+    '@react-native-documents/picker',
     'react-native-webview',
     'react-native-screens',
     'store-billing',

@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import {pick} from '@react-native-documents/picker';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Dimensions, Linking, Share} from 'react-native';
 import {arriveAt, goBack, launchAsContractor, onAndroid, see, tap} from '../support/phone';
@@ -96,9 +97,29 @@ test("an attachment shows in a web view, which keeps to the server's viewer", as
   await resize(PHONE);
   expect(webView() === first).toBe(true);
 
+  expect([first.props.textZoom, source.uri.includes('&scale=1#')]).toEqual([100, true]);
   fireEvent(first, onAndroid ? 'renderProcessGone' : 'contentProcessDidTerminate');
   expect(webView() === first).toBe(false);
   fireEvent(webView(), 'error');
   await tap('Try again');
   expect(webView().props.source).toEqual(source);
+});
+
+test("a file from the system's picker is added, and Back leaves full screen before the bid", async () => {
+  await openBid();
+  pick.mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
+  await tap('Add a file');
+  const uri = 'data:text/plain,Keep the gate shut while the crane is on the site.';
+  pick.mockResolvedValueOnce([
+    {name: 'Plans.zip', size: 60_000_000, uri},
+    {name: 'Site rules.txt', size: null, uri},
+  ]);
+  await tap('Add a file');
+  await see(/^Plans.zip was not added. That file is over 50 MB/);
+  await tap(/Added by you/);
+
+  await tap('Full screen');
+  expect(screen.queryByText('Overview')).toBeNull();
+  await goBack();
+  await see('Overview');
 });

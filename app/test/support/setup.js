@@ -18,6 +18,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('@bugsnag/react-native', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  isErrorWithCode: error => 'code' in error,
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 jest.mock('../../modules/store-billing/src/NativeStoreBilling', () => ({
   __esModule: true,

@@ -8,6 +8,7 @@ export type Passage = {documentId: string; page: number | null; quote: string};
 export type Span = {start: number; end: number};
 
 const MAX_MATCHES = 500;
+const SHORTEST_OPENING = 3;
 
 /** "Solicitation.pdf, page 4" */
 export function describeSource(source: {
@@ -49,6 +50,19 @@ export function findWords(text: string, words: string, limit = MAX_MATCHES): Spa
 /** Where a quote first stands, or null. A shortened quote may begin or end with an ellipsis. */
 export function findQuote(text: string, quote: string): Span | null {
   return findWords(text, quote.trim().replace(/^…|…$/g, ''), 1)[0] ?? null;
+}
+
+/** The same, or where the opening of a quote that runs on to the next page ends this one. */
+export function findPassage(text: string, quote: string): Span | null {
+  const whole = findQuote(text, quote);
+  const wanted = fold(quote).replace(/^\s*…|\s/g, '');
+  const from = Math.max(text.length - 4 * quote.length, 0);
+  const ending = Array.from(fold(text.slice(from)).matchAll(/\S/g));
+  const packed = ending.map(([character]) => character).join('');
+  const at = ending.findIndex(
+    (_, index) => packed.length - index >= SHORTEST_OPENING && wanted.startsWith(packed.slice(index)),
+  );
+  return whole ?? (at < 0 ? null : {start: from + ending[at]!.index, end: text.trimEnd().length});
 }
 
 /** Cuts text at the edges of ordered spans. `mark` is the index of a piece's span, or null between spans. */

@@ -19,6 +19,12 @@
     what looks like a tax or bank number from a question, but can miss one. Do not type them in
     questions or notes.
   </li>
+  <li>
+    <b>Files that you add to a bid,</b> with their text and the facts that we read in them. They are
+    read on our own server, and no other contractor or adviser can open them. A file stays until you
+    remove it, or until we drop the bid, 90 days after it leaves SAM.gov's list if nobody has saved
+    it or worked on it.
+  </li>
   <li><b>Bookings:</b> the time, and the name and topic that you give.</li>
   <li>
     <b>Your email address,</b> only if you link one. We use it to send sign-in codes, and to tell
@@ -44,14 +50,15 @@
   <li>
     <b>Our advisers</b> see a booking's name and topic, with your trade, ZIP, city, state and the
     number of registration steps done. If you report a Coach answer, they see it with your question
-    and the bid's title, but not who you are.
+    and the bid's title, but not who you are. We ask you again first when the answer may quote a
+    file that you added.
   </li>
   {{#aiProvider}}
   <li>
     <b>{{aiProvider}}</b> runs the AI that writes Coach answers, and gets nothing until you allow
     it. It then gets your question, the last 10 messages of that conversation, and your trade, ZIP,
     state, crew size, bonding capacity and registration progress. For a bid it also gets the bid's
-    details, passages of its documents, its distance from you and your Scorecard answers. It does
+    details, passages of its documents and of any files that you added to it, its distance from you and your Scorecard answers. It does
     not get your email or registration notes. You can withdraw your consent in Settings.
   </li>
   {{/aiProvider}} {{^aiProvider}}

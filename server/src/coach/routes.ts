@@ -110,12 +110,14 @@ export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void>
     {
       schema: {
         summary: 'Report an answer to the advisers',
+        description: 'One that may quote an added file gets 409 unless `shareAddedFile` is true.',
         params: ById,
+        querystring: Type.Object({shareAddedFile: Type.Optional(Type.Boolean())}),
         response: {204: NoContent},
       },
     },
-    async ({account, params}, reply) => {
-      await reportAnswer(db, account.id, params.id, clock.now());
+    async ({account, params, query}, reply) => {
+      await reportAnswer(db, account.id, params.id, clock.now(), query);
       return reply.code(204).send(null);
     },
   );

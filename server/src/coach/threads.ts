@@ -5,9 +5,10 @@ import type {
   ReportedAnswer,
 } from '@bidfinder/core/api/coach';
 import {withReminder} from '@bidfinder/core/coach/coach';
-import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNotNull} from 'drizzle-orm';
 import type {Db} from '../database/database';
-import {notFound} from '../http/errors';
+import {mayQuotePrivateFile} from '../documents/added/quoting';
+import {HttpError, notFound} from '../http/errors';
 import {findBids} from '../jobs/job-store';
 import {coachExchanges, coachThreads} from './tables';
 
@@ -121,20 +122,40 @@ export async function findExchange(
   return exchange;
 }
 
+/** A model also sees the conversation, so what earlier answers quoted counts for its answers. */
+async function mayHoldPrivateWords(db: Db, exchange: Exchange): Promise<boolean> {
+  const {profileId, threadId, engine} = exchange;
+  const {jobId} = await requireThread(db, profileId, threadId);
+  const sawEverything = engine === 'model';
+  const quotedIds = (sawEverything ? await exchangesOf(db, threadId) : [exchange])
+    .flatMap(({sources}) => sources)
+    .flatMap(source => (source.kind === 'document' ? source.documentId : []));
+  return jobId !== null && mayQuotePrivateFile(db, {profileId, jobId, quotedIds, sawEverything});
+}
+
 export async function reportAnswer(
   db: Db,
   profileId: string,
   id: string,
   now: Date,
+  {shareAddedFile = false} = {},
 ): Promise<void> {
-  const reported = await db
-    .update(coachExchanges)
-    .set({reportedAt: sql`coalesce(${coachExchanges.reportedAt}, ${now.toISOString()})`})
-    .where(and(eq(coachExchanges.profileId, profileId), eq(coachExchanges.id, id)))
-    .returning({id: coachExchanges.id});
-  if (reported.length === 0) {
+  const isThis = and(eq(coachExchanges.profileId, profileId), eq(coachExchanges.id, id));
+  const [exchange] = await db.select().from(coachExchanges).where(isThis);
+  if (!exchange) {
     throw notFound('answer');
   }
+  if (exchange.reportedAt) {
+    return;
+  }
+  if (!shareAddedFile && (await mayHoldPrivateWords(db, exchange))) {
+    throw new HttpError(
+      409,
+      'quotes_added_file',
+      'This answer may quote a file that you added. An adviser would see those words, though not the file. Send it only if you may share them.',
+    );
+  }
+  await db.update(coachExchanges).set({reportedAt: now}).where(isThis);
 }
 
 export async function listReports(db: Db): Promise<ReportedAnswer[]> {

@@ -1,4 +1,4 @@
-import {findQuote} from '@bidfinder/core/documents/passages';
+import {findPassage} from '@bidfinder/core/documents/passages';
 
 /** Where something stands on its page, in points from the top left. */
 export type Box = {x: number; y: number; width: number; height: number};
@@ -42,7 +42,7 @@ export function textOfPage({lines, fields}: PageContent): string {
 
 /** Where a quote stands on its page. Within a line the place is estimated, and a table's row is given whole. */
 export function boxesOfQuote({lines}: PageContent, quote: string): Box[] {
-  const span = findQuote(lines.map(({text}) => text).join('\n'), quote);
+  const span = findPassage(lines.map(({text}) => text).join('\n'), quote);
   let next = 0;
   return lines.flatMap(({text, box}) => {
     const start = next;

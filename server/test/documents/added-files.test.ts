@@ -111,6 +111,20 @@ test('no route tells anybody else that a file was added, or what it says', async
   assert.doesNotMatch(server.logLines.join(), new RegExp(SECRET));
 });
 
+test('an answer that quotes an added file reaches advisers only when its owner says so', async () => {
+  const [{owner, file}, adviser] = [await newOwner(), await signInAdviser(server)];
+  const report = ({id}, query = '') => owner.post(`/coach/messages/${id}/report${query}`);
+  const reported = async () => JSON.stringify((await adviser.get('/adviser/reports')).body);
+  assert.equal((await report(await ask(owner, 'What is a bid bond?'))).status, 204);
+  const answer = await ask(owner);
+  assert.equal((await report(answer)).body.code, 'quotes_added_file');
+  await owner.delete(`/bids/${noticeId}/documents/${file.id}`);
+  assert.equal((await report(answer)).body.code, 'quotes_added_file');
+  assert.doesNotMatch(await reported(), new RegExp(SECRET));
+  assert.equal((await report(answer, '?shareAddedFile=true')).status, 204);
+  assert.match(await reported(), new RegExp(SECRET));
+});
+
 test('files follow a linked account, and go when removed or with all data', async () => {
   const [first, second] = [await newOwner(), await newOwner()];
   await addFile(
@@ -190,13 +204,13 @@ test("a private file opens only by its viewer's link, until that expires", async
   const {file, key} = await newOwner();
   const statuses = query =>
     Promise.all(
-      ['', '/text', '/file'].map(
+      ['', '/text', '/layout', '/file'].map(
         async part => (await server.get(`/documents/${file.id}${part}${query}`)).status,
       ),
     );
-  assert.deepEqual(await statuses(''), [404, 404, 404]);
-  assert.deepEqual(await statuses(`?key=${[...key].reverse().join('')}`), [404, 404, 404]);
-  assert.deepEqual(await statuses(`?key=${key}`), [200, 200, 200]);
+  assert.deepEqual(await statuses(''), [404, 404, 404, 404]);
+  assert.deepEqual(await statuses(`?key=${[...key].reverse().join('')}`), [404, 404, 404, 404]);
+  assert.deepEqual(await statuses(`?key=${key}`), [200, 200, 200, 200]);
   server.clock.advance(12 * HOUR_MS);
-  assert.deepEqual(await statuses(`?key=${key}`), [404, 404, 404]);
+  assert.deepEqual(await statuses(`?key=${key}`), [404, 404, 404, 404]);
 });

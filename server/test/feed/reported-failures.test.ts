@@ -1,10 +1,9 @@
 // The twelve ways in which SAM.gov has failed other clients, by their public bug reports.
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {DAY_MS, HOUR_MS} from '@bidfinder/core/units/time';
+import {DAY_MS, HOUR_MS, nextUtcMidnight} from '@bidfinder/core/units/time';
 import {syncWithApi} from '../../src/feed/api-sync';
 import {readSamSettings} from '../../src/feed/sam-settings';
-import {nextUtcMidnight} from '../../src/feed/search-api';
 import {noticeRow} from '../support/extract';
 import {startFileHost, untilRead} from '../support/fake-files';
 import {answering, apiRecord, FAKE_API_KEY, startFakeSam} from '../support/fake-sam';

@@ -22,6 +22,7 @@ const PUBLIC_ROUTES = [
   'GET /documents/{documentId}',
   'GET /documents/{documentId}/file',
   'GET /documents/{documentId}/text',
+  'GET /documents/{documentId}/layout',
   'GET /guide/{entryId}',
   // These have a secret in their address.
   'GET /calendar/{secret}/dates.ics',

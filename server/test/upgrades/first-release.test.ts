@@ -19,7 +19,8 @@ function cutTo(then, now) {
 
 for (const [path, reply] of Object.entries(FIRST_RELEASE.replies)) {
   test(`the old token gets all that it got from ${path}`, async () => {
-    assert.deepEqual(cutTo(reply, (await server.contractor.get(path)).body), reply);
+    const withPublicLinks = JSON.parse(JSON.stringify(reply).replaceAll('/workspace/contract/opp/', '/opp/'));
+    assert.deepEqual(cutTo(reply, (await server.contractor.get(path)).body), withPublicLinks);
   });
 }
 

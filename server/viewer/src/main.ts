@@ -1,13 +1,14 @@
-import type {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
 import {describeMatch} from '@bidfinder/core/documents/passages';
+import {choose, openDocument, TooOldToDraw, type Opened} from './opening';
 import {onPinch} from './pinch';
-import {showText} from './text-view';
-import type {Stage, View} from './view';
+import type {Place, Stage, View} from './view';
 import './viewer.css';
 
 const ZOOM_STEP = 1.3;
-const LARGE_TYPE_PX = 24;
-const PREFERS_TEXT = 'viewer-prefers-text';
+const LARGEST_TEXT_SCALE = 2;
+
+const asked = new URLSearchParams(location.search);
+const phoneApp = (window as {ReactNativeWebView?: {postMessage(text: string): void}}).ReactNativeWebView;
 
 const element = <T extends HTMLElement>(id: string): T => document.getElementById(id) as T;
 const query = element<HTMLInputElement>('query');
@@ -23,53 +24,30 @@ const stage: Stage = {
   onMatch(index, count) {
     element('matches').textContent = query.value.trim() && describeMatch(index, count);
   },
+  onPlace({page, share, zoom}) {
+    const text = [page, share, zoom].join();
+    // The app gives it back as `place` when it opens the document again.
+    return phoneApp ? phoneApp.postMessage(text) : parent.postMessage({place: text}, location.origin);
+  },
+  onWaiting(isWaiting) {
+    element('waiting').hidden = !isWaiting;
+  },
 };
 
-async function fetchJson<Reply>(path: string): Promise<Reply> {
-  const reply = await fetch(path);
-  if (!reply.ok) {
-    throw new Error(`The server answered ${reply.status}`);
-  }
-  return reply.json();
-}
-
-/** A printed page is small on a phone, so a PDF can also be read as text that fits the screen. */
-function offerOtherForm(asText: boolean): void {
+function offerOtherForm(form: Opened['otherForm']): void {
   const button = element('form');
-  button.textContent = asText ? 'Original' : 'Text only';
-  button.hidden = false;
+  button.textContent = form;
+  button.hidden = form === null;
   button.addEventListener('click', () => {
-    const place = new URLSearchParams(location.hash.slice(1));
-    if (place.get('page') !== pageField.defaultValue) {
-      history.replaceState(null, '', `#page=${pageField.defaultValue}`);
+    const address = new URL(location.href);
+    address.searchParams.delete('place');
+    if (new URLSearchParams(address.hash.slice(1)).get('page') !== pageField.defaultValue) {
+      address.hash = `page=${pageField.defaultValue}`;
     }
-    sessionStorage.setItem(PREFERS_TEXT, String(!asText));
+    history.replaceState(null, '', address);
+    choose(form);
     location.reload();
   });
-}
-
-/** Someone who has set large type gets text that follows it, until they choose otherwise. */
-function prefersText(): boolean {
-  const chosen = sessionStorage.getItem(PREFERS_TEXT);
-  return chosen
-    ? chosen === 'true'
-    : parseFloat(getComputedStyle(document.documentElement).fontSize) >= LARGE_TYPE_PX;
-}
-
-async function openDocument(): Promise<View> {
-  const asked = new URLSearchParams(location.search);
-  const given = (name: string): string => encodeURIComponent(asked.get(name) ?? '');
-  const pathOf = (part: string): string =>
-    `../documents/${given('document')}${part}?key=${given('key')}`;
-  const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(pathOf(''));
-  const asText = hasText && (!isPdf || prefersText());
-  document.title = name;
-  if (isPdf && hasText) {
-    offerOtherForm(asText);
-  }
-  return asText
-    ? showText((await fetchJson<DocumentText>(pathOf('/text'))).pages, stage)
-    : (await import('./pdf-view')).showPdf(pathOf('/file'), stage);
 }
 
 function connectToolbar(view: View): void {
@@ -111,13 +89,23 @@ function pageWithin({pageCount}: View, text: string | null): number | null {
   return Number.isInteger(page) && page >= 1 && page <= pageCount ? page : null;
 }
 
+function placeToResume(view: View): Place | null {
+  const [page = '', share, zoom] = asked.get('place')?.split(',') ?? [];
+  const place = {page: pageWithin(view, page) ?? 0, share: Number(share), zoom: Number(zoom)};
+  return place.page > 0 && place.share >= 0 && place.zoom > 0 ? place : null;
+}
+
 /** The fragment names the passage, so that the app can move to another without a reload. */
 function followFragment(view: View): void {
-  let followed = '';
+  let followed: string | null = null;
   function follow(): void {
     // A hidden pane cannot scroll, so the passage waits until it is shown.
     if (location.hash !== followed && scroller.clientHeight > 0) {
+      const place = followed === null && placeToResume(view);
       followed = location.hash;
+      if (place) {
+        return view.goTo(place);
+      }
       const fragment = new URLSearchParams(followed.slice(1));
       if (query.value) {
         query.value = '';
@@ -133,16 +121,24 @@ function followFragment(view: View): void {
   new ResizeObserver(follow).observe(scroller);
 }
 
+const scale = Number(asked.get('scale'));
+if (scale > 0) {
+  document.documentElement.style.fontSize = `${100 * Math.min(scale, LARGEST_TEXT_SCALE)}%`;
+}
 element('retry').addEventListener('click', () => location.reload());
-openDocument().then(
-  view => {
+openDocument(stage).then(
+  ({view, hasSheets, otherForm}) => {
+    element('page-word').textContent = hasSheets ? 'Sheet' : 'Page';
+    offerOtherForm(otherForm);
     connectToolbar(view);
     followFragment(view);
     element('status').hidden = true;
   },
-  () => {
+  error => {
     element('status-text').textContent =
-      'This document could not be opened. Check your connection.';
-    element('retry').hidden = false;
+      error instanceof TooOldToDraw
+        ? 'This file has no text, and its pages need iOS 16.4 or later to show here. Open it on SAM.gov, or update your phone.'
+        : 'This document could not be opened. Check your connection.';
+    element('retry').hidden = error instanceof TooOldToDraw;
   },
 );

@@ -1,7 +1,9 @@
 import {findQuote} from '@bidfinder/core/documents/passages';
 import type {PDFPageView} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import {typedText, type Annotation} from '../../src/documents/formats/form-fields';
+import {boxesOfQuote, type PageContent} from '../../src/text/pages';
 import {textUnder} from './view';
+
+export type LayoutOf = (page: number) => Promise<PageContent>;
 
 type Box = Pick<DOMRect, 'left' | 'top' | 'width' | 'height'>;
 
@@ -15,27 +17,24 @@ function printedBoxes(textLayer: Element, quote: string): Box[] {
   });
 }
 
-/** A form's values are not in the text layer, so a quote from one marks its field. */
-async function fieldBoxes({pdfPage, viewport}: PDFPageView, quote: string): Promise<Box[]> {
-  const fields: Annotation[] = await pdfPage.getAnnotations();
-  return fields
-    .filter(field => {
-      const value = typedText(field);
-      return value.length > 3 && (findQuote(quote, value) ?? findQuote(value, quote));
-    })
-    .map(({rect}) => {
-      const [x1, y1, x2, y2] = viewport.convertToViewportRectangle(rect);
-      return new DOMRect(x1, y1, x2 - x1, y2 - y1);
-    })
-    .map(({left, right, top, bottom}) => ({left, top, width: right - left, height: bottom - top}));
+/** The text layer lacks typed values and scanned words, and may run in another order. The server knows where it read them. */
+async function readBoxes({pdfPage, viewport}: PDFPageView, quote: string, layoutOf: LayoutOf): Promise<Box[]> {
+  const {scale} = viewport;
+  const layout = await layoutOf(pdfPage.pageNumber).catch(() => null);
+  return (layout ? boxesOfQuote(layout, quote) : []).map(({x, y, width, height}) => ({
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  }));
 }
 
 /** A layer that marks a quote on a page whose text has been laid out. It is in percent, so it follows a zoom. */
-export async function highlightLayer(page: PDFPageView, quote: string): Promise<HTMLElement> {
+export async function highlightLayer(page: PDFPageView, quote: string, layoutOf: LayoutOf): Promise<HTMLElement> {
   const printed = page.textLayer ? printedBoxes(page.textLayer.div, quote) : [];
   const {width, height} = page.viewport;
   const layer = Object.assign(document.createElement('div'), {className: 'passage-layer'});
-  for (const box of printed.length > 0 ? printed : await fieldBoxes(page, quote)) {
+  for (const box of printed.length > 0 ? printed : await readBoxes(page, quote, layoutOf)) {
     const mark = Object.assign(document.createElement('mark'), {className: 'passage'});
     Object.assign(mark.style, {
       left: `${(100 * box.left) / width}%`,

@@ -16,7 +16,8 @@ import {
   PDFViewer,
   type PDFPageView,
 } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import {highlightLayer} from './pdf-highlight';
+import {highlightLayer, type LayoutOf} from './pdf-highlight';
+import {pdfSource} from './pdf-source';
 import {reveal, type Stage, type View} from './view';
 
 type FindProgress = {state?: number; matchesCount: {current: number; total: number}};
@@ -33,7 +34,8 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 const pdfjsData = (name: string): string => new URL(`pdfjs/${name}/`, location.href).href;
 
 /** No scripting manager is given and forms are only drawn, so nothing in a file runs. */
-async function openViewer(url: string, {scroller, pages}: Stage): Promise<PDFViewer> {
+async function openViewer(url: string, stage: Stage): Promise<PDFViewer> {
+  const {scroller, pages} = stage;
   const eventBus = new EventBus();
   const linkService = new PDFLinkService({
     eventBus,
@@ -54,12 +56,8 @@ async function openViewer(url: string, {scroller, pages}: Stage): Promise<PDFVie
     maxCanvasPixels: MAX_CANVAS_PIXELS,
   });
   const pdf = await getDocument({
-    url,
+    ...(await pdfSource(url, stage)),
     isEvalSupported: false,
-    // Only the pages that are looked at or searched are downloaded.
-    disableAutoFetch: true,
-    disableStream: true,
-    rangeChunkSize: 256 * 1024,
     cMapUrl: pdfjsData('cmaps'),
     iccUrl: pdfjsData('iccs'),
     standardFontDataUrl: pdfjsData('standard_fonts'),
@@ -73,8 +71,8 @@ async function openViewer(url: string, {scroller, pages}: Stage): Promise<PDFVie
   return viewer;
 }
 
-export async function showPdf(url: string, stage: Stage): Promise<View> {
-  const {scroller, pages, onPage, onMatch} = stage;
+export async function showPdf(url: string, stage: Stage, layoutOf: LayoutOf): Promise<View> {
+  const {scroller, pages, onPage, onMatch, onPlace} = stage;
   const viewer = await openViewer(url, stage);
   const {eventBus} = viewer;
   let passage: {page: number; quote: string; revealed: boolean} | null = null;
@@ -118,7 +116,7 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
     if (!shown?.quote || !page?.textLayer?.div.querySelector('.endOfContent')) {
       return;
     }
-    const layer = await highlightLayer(page, shown.quote);
+    const layer = await highlightLayer(page, shown.quote, layoutOf);
     if (shown === passage) {
       const mark = shown.revealed ? null : layer.firstElementChild;
       // A zoom empties the page, so it comes before the layer goes on.
@@ -141,6 +139,17 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
     }
   }
 
+  const sheetOf = (page: number): HTMLElement => viewer.getPageView(page - 1).div;
+
+  function notePlace({location: {pageNumber: page}}: {location: {pageNumber: number}}): void {
+    const {offsetTop, offsetHeight} = sheetOf(page);
+    if (offsetHeight > 0) {
+      const share = Math.max(scroller.scrollTop - offsetTop, 0) / offsetHeight;
+      onPlace({page, share, zoom: viewer.currentScale / fitScale});
+    }
+  }
+
+  eventBus.on('updateviewarea', notePlace);
   eventBus.on('pagechanging', ({pageNumber}: {pageNumber: number}) => onPage(pageNumber));
   eventBus.on('textlayerrendered', markPassage);
   eventBus.on('updatefindmatchescount', reportMatches);
@@ -151,6 +160,13 @@ export async function showPdf(url: string, stage: Stage): Promise<View> {
   return {
     pageCount: viewer.pagesCount,
     goToPage: page => viewer.scrollPageIntoView({pageNumber: page}),
+    goTo({page, share, zoom}) {
+      fitToWidth();
+      viewer.currentScale = Math.min(fitScale * zoom, LARGEST_SCALE);
+      viewer.scrollPageIntoView({pageNumber: page});
+      scroller.scrollTop += share * sheetOf(page).offsetHeight;
+      scroller.scrollLeft = (scroller.scrollWidth - scroller.clientWidth) / 2;
+    },
     showPassage({page, quote}) {
       pages.querySelector('.passage-layer')?.remove();
       passage = page === null ? null : {page, quote, revealed: false};

@@ -1,9 +1,13 @@
 import type {Passage, Span} from '@bidfinder/core/documents/passages';
 
+/** Where the reader is: `share` is how far down the page, from 0 to 1, and `zoom` is 1 at the usual size. */
+export type Place = {page: number; share: number; zoom: number};
+
 /** What the toolbar drives, whether the document is a PDF or text. */
 export type View = {
   pageCount: number;
   goToPage(page: number): void;
+  goTo(place: Place): void;
   showPassage(passage: Omit<Passage, 'documentId'>): void;
   /** Starts a new search, or with a `step` moves to the match before or after. */
   find(query: string, step?: 1 | -1): void;
@@ -16,6 +20,9 @@ export type Stage = {
   pages: HTMLDivElement;
   onPage(page: number): void;
   onMatch(index: number, count: number): void;
+  onPlace(place: Place): void;
+  /** Part of the file has not come, and is being asked for again. */
+  onWaiting(isWaiting: boolean): void;
 };
 
 /** The text under an element, and the means to turn a span of it into a range of the page. */

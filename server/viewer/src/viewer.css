@@ -13,6 +13,7 @@ html {
   --passage: #ffdcba;
   --target: 44px;
   height: 100%;
+  -webkit-text-size-adjust: 100%;
 }
 
 /* pdf.js's own sheet loads later and would follow the device's dark mode. */
@@ -155,6 +156,7 @@ main {
 
 #scroller {
   overflow: auto scroll;
+  overflow-anchor: none;
 }
 
 #status {
@@ -218,11 +220,44 @@ main {
   background: #fff;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
+  tab-size: 4;
 }
 
 .text-pages section:empty::before {
   content: 'This page has no readable text.';
   color: var(--soft-ink);
+}
+
+/* A table scrolls sideways, and its white ground goes with it. */
+.text-pages section.workbook {
+  min-width: min-content;
+  padding: 12px;
+  overflow-wrap: normal;
+}
+
+.text-pages table {
+  border-collapse: collapse;
+  font:
+    0.875em / 1.4 Poppins,
+    sans-serif;
+}
+
+.text-pages caption::before {
+  content: attr(data-name);
+  display: block;
+  padding-bottom: 8px;
+  font-size: 1.15em;
+  text-align: left;
+}
+
+.text-pages td {
+  padding: 6px 8px;
+  border: 1px solid var(--line);
+  vertical-align: top;
+}
+
+.text-pages td.wordy {
+  min-width: 14em;
 }
 
 mark {
@@ -246,4 +281,13 @@ mark.selected {
 .passage-layer mark {
   position: absolute;
   box-shadow: 0 0 0 2px var(--passage);
+}
+
+#waiting {
+  position: absolute;
+  inset: 0 0 auto;
+  z-index: 2;
+  margin: 0;
+  padding: 8px 12px;
+  background: var(--passage);
 }

@@ -12,9 +12,9 @@ import {HttpError, notFound} from '../../http/errors';
 import {serveFolder} from '../../http/static-files';
 import type {Needs} from '../../needs';
 import {shippedFile} from '../../runtime/paths';
-import {textOfPage} from '../../text/pages';
+import {textOfPage, type PageContent} from '../../text/pages';
 import {readParts} from '../added/parts';
-import {storedPages} from '../page-store';
+import {storedPage, storedPages} from '../page-store';
 import type {DocumentTools} from '../queue/file-reader';
 import {documents} from '../tables';
 import type {ViewerLinks} from './links';
@@ -144,7 +144,33 @@ export async function viewerRoutes(
       if ((await requireShown(request)).state !== 'ready') {
         throw notFound('text');
       }
-      return {pages: (await storedPages(db, request.params.documentId)).map(textOfPage)};
+      const pages = await storedPages(db, request.params.documentId);
+      const sheets = pages.flatMap(({sheet}) => sheet ?? []);
+      // A row may begin with empty cells, so a sheet is not trimmed.
+      const rowsOf = ({lines}: PageContent): string => lines.map(({text}) => text).join('\n');
+      return sheets.length > 0 ? {sheets, pages: pages.map(rowsOf)} : {pages: pages.map(textOfPage)};
+    },
+  );
+
+  api.get(
+    '/documents/:documentId/layout',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "A page's lines with their boxes, by which the viewer marks a quote",
+        ...ONE_DOCUMENT,
+        querystring: Type.Object({
+          ...ONE_DOCUMENT.querystring.properties,
+          page: Type.Integer({minimum: 1, maximum: 1_000_000, default: 1}),
+        }),
+      },
+    },
+    async request => {
+      const page = await storedPage(db, (await requireShown(request)).id, request.query.page);
+      if (!page) {
+        throw notFound('page');
+      }
+      return {lines: page.lines};
     },
   );
 

@@ -1,5 +1,6 @@
 import type {Situation} from '@bidfinder/core/bids/known-bid';
-import {useDeferredValue, type ReactElement} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useListUpkeep} from '../../../features/bidDetail/useListUpkeep';
 import type {ContractorRoutes} from '../../../types/routes';
@@ -27,7 +28,9 @@ export function BidPage({situation, state, params}: Props): ReactElement {
   // The first frame holds what the card knows, and the rest follows without holding it up.
   const detail = useDeferredValue(state.detail ?? null, null);
   const {tab, setTab, task, passage, prefill, openPassage, moves} = usePanes(params);
+  const [isFullScreen, setFullScreen] = useState(false);
   useListUpkeep(situation.bid);
+  usePreventRemove(isFullScreen, () => setFullScreen(false));
 
   const Task = task && TASKS[task];
   const waiting = <Waiting query={state.query} />;
@@ -36,13 +39,15 @@ export function BidPage({situation, state, params}: Props): ReactElement {
   return (
     <Page
       fixed
-      header={<BidHeader situation={situation} {...layout} />}
-      footer={hasFooter && <BidFooter bid={situation.bid} />}>
+      header={!isFullScreen && <BidHeader situation={situation} {...layout} />}
+      footer={hasFooter && !isFullScreen && <BidFooter bid={situation.bid} />}>
       {/* A task that has begun stays in its pane when the device is turned. */}
       <BesideContext value={hasRoomForTask || task ? moves : null}>
         <BidPanes
           {...layout}
-          tab={tab}
+          {...(isFullScreen && {columns: 1})}
+          isFullScreen={isFullScreen}
+          tab={isFullScreen ? 'Documents' : tab}
           onTab={setTab}
           overview={
             <Overview
@@ -54,7 +59,7 @@ export function BidPage({situation, state, params}: Props): ReactElement {
             />
           }
           task={Task && <Task situation={situation} state={state} />}
-          documents={detail ? <DocumentsPane bid={detail} passage={passage} /> : waiting}
+          documents={detail ? <DocumentsPane bid={detail} passage={passage} isFullScreen={isFullScreen} onFullScreen={setFullScreen} /> : waiting}
           coach={
             detail ? (
               <BidCoach bid={detail} prefill={prefill} onOpenPassage={openPassage} />

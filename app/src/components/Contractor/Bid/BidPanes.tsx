@@ -12,6 +12,7 @@ export type BidTab = (typeof TABS)[number];
 
 type Props = BidLayout & {
   tab: BidTab;
+  isFullScreen: boolean;
   onTab: (tab: BidTab) => void;
   overview: ReactNode;
   /** Takes the overview's place while it lasts. */
@@ -25,6 +26,7 @@ export function BidPanes({
   columns,
   short,
   tab,
+  isFullScreen,
   onTab,
   overview,
   task,
@@ -38,7 +40,7 @@ export function BidPanes({
   const isShown = (pane: BidTab): boolean => columns === 3 || sideTab === pane;
   return (
     <>
-      {tabbed && <SegmentedTabs tabs={TABS} current={tab} onChange={onTab} />}
+      {tabbed && !isFullScreen && <SegmentedTabs tabs={TABS} current={tab} onChange={onTab} />}
       <View style={[styles.panes, !tabbed && (short ? styles.snug : styles.spaced)]}>
         <Pane shown={firstIsShown && !task} style={[first, !tabbed && styles.rounded]}>
           <ScrollView

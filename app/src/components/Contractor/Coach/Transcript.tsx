@@ -1,15 +1,11 @@
 import type {CoachChoice, CoachMessage} from '@bidfinder/core/api/coach';
 import type {Passage} from '@bidfinder/core/documents/passages';
-import {useMutation} from '@tanstack/react-query';
 import {useRef, useState, type ComponentRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {reportAnswer} from '../../../features/coach/coachApi';
-import {messageOf} from '../../../features/http/RequestError';
-import {showSuccess} from '../../../utils/toasts';
-import {ConfirmDialog} from '../../ui/ConfirmDialog';
 import {AnswerBubble, PartialAnswer} from './AnswerBubble';
 import {QuestionBubble} from './QuestionBubble';
 import {Working} from './Working';
+import {ReportDialog} from './ReportDialog';
 
 type Props = {
   threadId: string | undefined;
@@ -39,13 +35,6 @@ export function Transcript({
   const lastQuestionTop = useRef(0);
   const isFollowing = useRef(true);
   const [reporting, setReporting] = useState<string | null>(null);
-  const report = useMutation({
-    mutationFn: () => reportAnswer(threadId!, reporting!),
-    onSuccess() {
-      setReporting(null);
-      showSuccess('Reported. An adviser can now read this answer.');
-    },
-  });
   // A long answer is read from its start, so the view rests on the question above it.
   const showLatest = (): void =>
     scroller.current?.scrollTo({y: lastQuestionTop.current - 8, animated: false});
@@ -92,19 +81,7 @@ export function Transcript({
       {pending !== null && partial !== '' && <PartialAnswer text={partial} />}
       {pending !== null && <Working />}
       {after}
-      <ConfirmDialog
-        visible={reporting !== null}
-        title="Report this answer?"
-        message="Use this for an answer that is wrong or unsafe. An adviser will be able to read it, with your question."
-        confirmLabel="Send report"
-        busy={report.isPending}
-        error={report.error && messageOf(report.error)}
-        onConfirm={report.mutate}
-        onCancel={() => {
-          setReporting(null);
-          report.reset();
-        }}
-      />
+      {reporting !== null && <ReportDialog threadId={threadId!} messageId={reporting} onClose={() => setReporting(null)} />}
     </ScrollView>
   );
 }

@@ -13,9 +13,15 @@ import {NeedsConnection} from './NeedsConnection';
 import {UnshownDocument} from './UnshownDocument';
 import {ViewerFrame} from './ViewerFrame';
 
-type Props = {noticeId: string; document: BidDocument; passage: Passage | null};
+/** The reader's place in each document, and the passage that it has moved on from. */
+export type Bookmarks = Map<string, {place: string; after: Passage | null}>;
+
+type Props = {noticeId: string; document: BidDocument; passage: Passage | null; bookmarks: Bookmarks};
 
 function cautionFor({state, skippedPages}: BidDocument): string | null {
+  if (state === 'reading') {
+    return 'Its scanned pages are still being read, so the facts and the Coach lack them for now.';
+  }
   if (state !== 'ready') {
     const {title, message} = DOCUMENT_STATE_WORDS[state];
     return `${title}. ${message}`;
@@ -25,7 +31,7 @@ function cautionFor({state, skippedPages}: BidDocument): string | null {
     : null;
 }
 
-export function AttachmentView({noticeId, document, passage}: Props): ReactElement {
+export function AttachmentView({noticeId, document, passage, bookmarks}: Props): ReactElement {
   const online = useOnline();
   const fragment = usePassageFragment(passage);
   // A document that is open stays open when the signal drops.
@@ -41,13 +47,21 @@ export function AttachmentView({noticeId, document, passage}: Props): ReactEleme
       </ScrollView>
     );
   }
+  function urlToLoad(): string {
+    const mark = bookmarks.get(document.id);
+    const hasNewPlace = passage !== mark?.after && !!(passage?.page ?? passage?.quote);
+    const place = mark && !hasNewPlace ? `&place=${encodeURIComponent(mark.place)}` : '';
+    return SERVER_URL + document.viewerPath + place;
+  }
   const caution = cautionFor(document);
   return (
     <>
       {caution && <Banner icon={ScanText} message={caution} />}
       <ViewerFrame
+        key={document.viewerPath}
         title={document.name}
-        url={SERVER_URL + document.viewerPath}
+        urlToLoad={urlToLoad}
+        onPlace={place => bookmarks.set(document.id, {place, after: passage})}
         fragment={fragment}
       />
     </>

@@ -73,7 +73,7 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0},
+  scroller: {flex: 1},
   row: {flexDirection: 'row', gap: 6},
   grown: {flexGrow: 1},
 });

@@ -1,6 +1,6 @@
 import {splitAtSpans, type Span} from '@bidfinder/core/documents/passages';
 import {useEffect, useMemo, useRef, type ComponentRef, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, Text, View} from 'react-native';
+import {ScrollView, StyleSheet, Text, View, type NativeScrollEvent} from 'react-native';
 import {corners, palette, tones} from '../../../constants/theme';
 import {paragraphsOf, withinParagraph} from '../../../features/documents/paragraphs';
 import {Txt} from '../../ui/Txt';
@@ -21,6 +21,7 @@ export function HighlightedText({text, spans, focus, stressFocus}: Props): React
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const sheet = useRef<ComponentRef<typeof View>>(null);
   const focusedText = useRef<ComponentRef<typeof Text>>(null);
+  const place = useRef({share: 0, height: 0});
   const revealed = useRef<Span>(undefined);
 
   /** Text inside text cannot be measured, so the place is worked out from its paragraph. */
@@ -39,6 +40,20 @@ export function HighlightedText({text, spans, focus, stressFocus}: Props): React
     });
   }
   useEffect(revealFocus, [focus, focused]);
+
+  /** Turning the device wraps the lines anew, and scrolls before it says so. */
+  function notePlace({contentOffset, contentSize}: NativeScrollEvent): void {
+    if (Math.abs(contentSize.height - place.current.height) < 1) {
+      place.current.share = contentOffset.y / contentSize.height;
+    }
+  }
+
+  function keepPlace(_width: number, height: number): void {
+    if (height > 0 && place.current.height > 0) {
+      scroller.current?.scrollTo({y: place.current.share * height, animated: false});
+    }
+    place.current.height = height || place.current.height;
+  }
 
   function piecesOf(paragraph: Span): (ReactElement | string)[] {
     const here = spans.filter(span => withinParagraph(span, paragraph));
@@ -65,6 +80,9 @@ export function HighlightedText({text, spans, focus, stressFocus}: Props): React
       aria-label="Notice text"
       tabIndex={0}
       style={styles.frame}
+      scrollEventThrottle={100}
+      onScroll={({nativeEvent}) => notePlace(nativeEvent)}
+      onContentSizeChange={keepPlace}
       onLayout={revealFocus}>
       <View ref={sheet} collapsable={false} style={styles.sheet}>
         {paragraphs.map(paragraph => (

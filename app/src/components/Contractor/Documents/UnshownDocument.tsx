@@ -17,7 +17,9 @@ type Props = {noticeId: string; document: BidDocument};
 /** Says why the viewer has no file to show, and offers the ways forward. */
 export function UnshownDocument({noticeId, document}: Props): ReactElement {
   const {id, state, sourceUrl} = document;
-  const {title, message, ask} = DOCUMENT_STATE_WORDS[state];
+  const {title, message, ask: label} = DOCUMENT_STATE_WORDS[state];
+  // Only a host's refusal can pass. A password stays.
+  const ask = (state !== 'locked' || sourceUrl) && label;
   const reading = useReadRequest(noticeId, id);
   return (
     <EmptyState icon={FileText} title={title} message={message}>

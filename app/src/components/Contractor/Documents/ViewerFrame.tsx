@@ -2,14 +2,14 @@ import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {openExternal} from '../../../utils/openExternal';
+import {textScale} from '../../../utils/textScale';
+import type {FrameProps} from './frameProps';
 import {NeedsConnection} from './NeedsConnection';
-
-type Props = {title: string; url: string; fragment: string};
 
 const MAX_RESTARTS = 3;
 
-/** The server's viewer page. A new `fragment` moves within the document without loading it again. */
-export function ViewerFrame(props: Props): ReactElement {
+/** The server's viewer page. */
+export function ViewerFrame(props: FrameProps): ReactElement {
   const [failed, setFailed] = useState(false);
   // A phone short of memory ends a web view's process, which leaves it blank.
   const [restarts, setRestarts] = useState(0);
@@ -27,11 +27,12 @@ export function ViewerFrame(props: Props): ReactElement {
   );
 }
 
-type PageProps = Props & {onFail: () => void; onLost: () => void};
+type PageProps = FrameProps & {onFail: () => void; onLost: () => void};
 
-function ViewerPage({title, url, fragment, onFail, onLost}: PageProps): ReactElement {
+function ViewerPage({title, urlToLoad, fragment, onPlace, onFail, onLost}: PageProps): ReactElement {
   const view = useRef<WebView<object>>(null);
-  const [source] = useState({uri: url + fragment});
+  // iOS's text size does not reach a web page, and Android's moves a PDF's words off their print. So the page is told.
+  const [source] = useState(() => ({uri: `${urlToLoad()}&scale=${textScale()}${fragment}`}));
   const [loaded, setLoaded] = useState(false);
 
   useEffect(() => {
@@ -42,7 +43,7 @@ function ViewerPage({title, url, fragment, onFail, onLost}: PageProps): ReactEle
 
   /** A document's links open outside the app. */
   function mayLoad(request: {url: string}): boolean {
-    const isViewer = request.url.split('#')[0] === url;
+    const isViewer = request.url.split('?')[0] === source.uri.split('?')[0];
     if (!isViewer) {
       void openExternal(request.url);
     }
@@ -63,6 +64,8 @@ function ViewerPage({title, url, fragment, onFail, onLost}: PageProps): ReactEle
       onHttpError={onFail}
       onContentProcessDidTerminate={onLost}
       onRenderProcessGone={onLost}
+      onMessage={({nativeEvent}) => onPlace(nativeEvent.data)}
+      textZoom={100}
       bounces={false}
       nestedScrollEnabled
     />

@@ -1,0 +1,69 @@
+import type {DocumentText, ViewedDocument} from '@bidfinder/core/api/documents';
+import type {PageContent} from '../../src/text/pages';
+import {letStreamsBeIterated} from './stream-iterator';
+import {showText} from './text-view';
+import type {Stage, View} from './view';
+
+const LARGE_TYPE_PX = 24;
+const PREFERS_TEXT = 'viewer-prefers-text';
+
+/** `otherForm` is the label of the button that switches, where there is a choice. */
+export type Opened = {view: View; hasSheets: boolean; otherForm: 'Original' | 'Text only' | null};
+
+export class TooOldToDraw extends Error {}
+
+function pathOf(part: string): string {
+  const asked = new URLSearchParams(location.search);
+  const given = (name: string): string => encodeURIComponent(asked.get(name) ?? '');
+  return `../documents/${given('document')}${part}?key=${given('key')}`;
+}
+
+async function fetchJson<Reply>(path: string): Promise<Reply> {
+  const reply = await fetch(path);
+  if (!reply.ok) {
+    throw new Error(`The server answered ${reply.status}`);
+  }
+  return reply.json();
+}
+
+/** pdf.js needs Safari 16.4, which is also the first with lookbehind. */
+function canDrawPdfs(): boolean {
+  try {
+    return new RegExp('(?<=a)b').test('ab');
+  } catch {
+    return false;
+  }
+}
+
+/** Someone who has set large type gets text that follows it, until they choose otherwise. */
+function prefersText(): boolean {
+  const chosen = sessionStorage.getItem(PREFERS_TEXT);
+  return chosen
+    ? chosen === 'true'
+    : parseFloat(getComputedStyle(document.documentElement).fontSize) >= LARGE_TYPE_PX;
+}
+
+export function choose(form: Opened['otherForm']): void {
+  sessionStorage.setItem(PREFERS_TEXT, String(form === 'Text only'));
+}
+
+/** A printed page is small on a phone, so a PDF can also be read as text that fits the screen. */
+export async function openDocument(stage: Stage): Promise<Opened> {
+  const {name, isPdf, hasText} = await fetchJson<ViewedDocument>(pathOf(''));
+  const canDraw = isPdf && canDrawPdfs();
+  document.title = name;
+  if (hasText && (!canDraw || prefersText())) {
+    const text = await fetchJson<DocumentText>(pathOf('/text'));
+    const hasSheets = text.sheets !== undefined;
+    return {view: showText(text, stage), hasSheets, otherForm: canDraw ? 'Original' : null};
+  }
+  if (!canDraw) {
+    throw new TooOldToDraw();
+  }
+  letStreamsBeIterated();
+  const {showPdf} = await import('./pdf-view');
+  const layoutOf = (page: number): Promise<PageContent> =>
+    fetchJson(`${pathOf('/layout')}&page=${page}`);
+  const view = await showPdf(pathOf('/file'), stage, layoutOf);
+  return {view, hasSheets: false, otherForm: hasText ? 'Text only' : null};
+}
