@@ -8,7 +8,20 @@ import {noticeRow} from '../server/test/support/extract';
 import {pdfOf, startServerWithFiles} from '../server/test/support/fake-files';
 import {eventually} from '../server/test/support/scratch';
 import {isInSight, openBid, seesPassage, viewerIn} from './support/bid-page';
-import {ask, button, checkScreen, closeBrowser, needsChromium, openApp, openTab, sees, seesNo, shown, SIZES, tap} from './support/browser';
+import {
+  ask,
+  button,
+  checkScreen,
+  closeBrowser,
+  needsChromium,
+  openApp,
+  openTab,
+  sees,
+  seesNo,
+  shown,
+  SIZES,
+  tap,
+} from './support/browser';
 
 const TITLE = noticeRow().Title;
 const FILLER = 'The contractor shall keep the work area clean and the building dry. ';
@@ -17,7 +30,10 @@ const SIDEWAYS = {width: SIZES.phone.height, height: SIZES.phone.width};
 /** Each page draws a stream of its own that does not compress, so the later ones lie beyond the first range. */
 const solicitation = () =>
   pdfOf(
-    Array.from({length: 24}, (_, page) => `${FILLER.repeat(5)}Marker ${page + 1} ends here. Offers are due`),
+    Array.from(
+      {length: 24},
+      (_, page) => `${FILLER.repeat(5)}Marker ${page + 1} ends here. Offers are due`,
+    ),
     pdf => {
       for (const page of pdf.getPages()) {
         const noise = pdf.context.stream(`% ${randomBytes(20_000).toString('hex')}\n`);
@@ -28,12 +44,14 @@ const solicitation = () =>
 
 async function priceSchedule() {
   const workbook = new ExcelJS.Workbook();
-  workbook.addWorksheet('Base bid').addRows([
-    ['Price schedule for the motor pool roof'],
-    ['Item', 'Description', 'Quantity', 'Unit', 'Unit price'],
-    ['0001', 'Tear off the ballast and the old membrane down to the deck', 12000, 'SF'],
-    ['0002', 'Replace roof drains', 6, 'EA'],
-  ]);
+  workbook
+    .addWorksheet('Base bid')
+    .addRows([
+      ['Price schedule for the motor pool roof'],
+      ['Item', 'Description', 'Quantity', 'Unit', 'Unit price'],
+      ['0001', 'Tear off the ballast and the old membrane down to the deck', 12000, 'SF'],
+      ['0002', 'Replace roof drains', 6, 'EA'],
+    ]);
   workbook.addWorksheet('Options').addRow(['0003', 'Walk pads', 200, 'LF']);
   return workbook.xlsx.writeBuffer();
 }
@@ -51,7 +69,10 @@ function ruleAtTop() {
 describe('the viewer on a phone, and added files', needsChromium(), () => {
   let server;
   before(async () => {
-    const rules = Array.from({length: 150}, (_, n) => `Rule ${n}. ${FILLER.repeat(n < 40 ? 5 : 1)}`);
+    const rules = Array.from(
+      {length: 150},
+      (_, n) => `Rule ${n}. ${FILLER.repeat(n < 40 ? 5 : 1)}`,
+    );
     const zip = new JSZip()
       .file('Site rules.txt', rules.join('\n'))
       .file('Price schedule.xlsx', await priceSchedule());
@@ -67,7 +88,9 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
   async function openViewer(name, prepare, tail = '') {
     const page = await openApp(server);
     await prepare(page);
-    await page.goto(server.url + server.bid.documents.find(file => file.name === name).viewerPath + tail);
+    await page.goto(
+      server.url + server.bid.documents.find(file => file.name === name).viewerPath + tail,
+    );
     return page;
   }
 
@@ -76,7 +99,9 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     const page = await openViewer('Solicitation.pdf', async fresh => {
       await fresh.addInitScript(() => delete ReadableStream.prototype[Symbol.asyncIterator]);
       await fresh.route('**/file?*', route =>
-        isCut && route.request().headers().range.startsWith('bytes=524288-') ? route.abort() : route.fallback(),
+        isCut && route.request().headers().range.startsWith('bytes=524288-')
+          ? route.abort()
+          : route.fallback(),
       );
     });
     await sees(page, 'Waiting for a connection');
@@ -97,8 +122,14 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     const withoutLookbehind = `RegExp = new Proxy(RegExp, {
       apply: (Real, _self, [source, flags]) => new Real(String(source).includes('(?<=') ? '(' : source, flags),
     })`;
-    const page = await openViewer('Solicitation.pdf', fresh => fresh.addInitScript(withoutLookbehind), '&scale=1.25');
-    const size = await shown(page, 'Marker 1 ends').evaluate(text => getComputedStyle(text).fontSize);
+    const page = await openViewer(
+      'Solicitation.pdf',
+      fresh => fresh.addInitScript(withoutLookbehind),
+      '&scale=1.25',
+    );
+    const size = await shown(page, 'Marker 1 ends').evaluate(
+      text => getComputedStyle(text).fontSize,
+    );
     assert.deepEqual([size, await button(page, 'Original').count()], ['20px', 0]);
     await page.close();
   });
@@ -122,7 +153,8 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     await viewer.getByLabel('Find in document').fill('Rule 60.');
     await until(() => viewer.locator('mark').evaluate(isInSight));
     const rule = await viewer.locator('body').evaluate(ruleAtTop);
-    const isAtRule = () => until(async () => Math.abs((await viewer.locator('body').evaluate(ruleAtTop)) - rule) <= 1);
+    const isAtRule = () =>
+      until(async () => Math.abs((await viewer.locator('body').evaluate(ruleAtTop)) - rule) <= 1);
     await page.setViewportSize(SIDEWAYS);
     await isAtRule();
     await checkScreen(page, 'viewer-sideways');
@@ -139,7 +171,12 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     await choose(page, /^Price schedule/);
     const row = viewer.getByRole('table', {name: 'Base bid'}).getByRole('row', {name: /^0002/});
     await row.waitFor();
-    assert.deepEqual((await row.getByRole('cell').allInnerTexts()).slice(0, 4), ['0002', 'Replace roof drains', '6', 'EA']);
+    assert.deepEqual((await row.getByRole('cell').allInnerTexts()).slice(0, 4), [
+      '0002',
+      'Replace roof drains',
+      '6',
+      'EA',
+    ]);
     await viewer.getByLabel('Find in document').fill('drains 6');
     await until(async () => (await viewer.locator('td mark').count()) === 2);
     await checkScreen(page, 'viewer-workbook');

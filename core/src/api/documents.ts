@@ -67,7 +67,10 @@ export type ViewedDocument = Static<typeof ViewedDocument>;
 export const DocumentText = Type.Object({
   pages: Type.Array(Type.String()),
   sheets: Type.Optional(
-    Type.Array(Type.String(), {description: "A workbook's sheet names. Each line of a page is then a row, with tabs between cells."}),
+    Type.Array(Type.String(), {
+      description:
+        "A workbook's sheet names. Each line of a page is then a row, with tabs between cells.",
+    }),
   ),
 });
 export type DocumentText = Static<typeof DocumentText>;

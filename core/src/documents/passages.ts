@@ -60,7 +60,8 @@ export function findPassage(text: string, quote: string): Span | null {
   const ending = Array.from(fold(text.slice(from)).matchAll(/\S/g));
   const packed = ending.map(([character]) => character).join('');
   const at = ending.findIndex(
-    (_, index) => packed.length - index >= SHORTEST_OPENING && wanted.startsWith(packed.slice(index)),
+    (_, index) =>
+      packed.length - index >= SHORTEST_OPENING && wanted.startsWith(packed.slice(index)),
   );
   return whole ?? (at < 0 ? null : {start: from + ending[at]!.index, end: text.trimEnd().length});
 }

@@ -19,7 +19,9 @@ function cutTo(then, now) {
 
 for (const [path, reply] of Object.entries(FIRST_RELEASE.replies)) {
   test(`the old token gets all that it got from ${path}`, async () => {
-    const withPublicLinks = JSON.parse(JSON.stringify(reply).replaceAll('/workspace/contract/opp/', '/opp/'));
+    const withPublicLinks = JSON.parse(
+      JSON.stringify(reply).replaceAll('/workspace/contract/opp/', '/opp/'),
+    );
     assert.deepEqual(cutTo(reply, (await server.contractor.get(path)).body), withPublicLinks);
   });
 }

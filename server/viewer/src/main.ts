@@ -8,7 +8,8 @@ const ZOOM_STEP = 1.3;
 const LARGEST_TEXT_SCALE = 2;
 
 const asked = new URLSearchParams(location.search);
-const phoneApp = (window as {ReactNativeWebView?: {postMessage(text: string): void}}).ReactNativeWebView;
+const phoneApp = (window as {ReactNativeWebView?: {postMessage(text: string): void}})
+  .ReactNativeWebView;
 
 const element = <T extends HTMLElement>(id: string): T => document.getElementById(id) as T;
 const query = element<HTMLInputElement>('query');
@@ -27,7 +28,9 @@ const stage: Stage = {
   onPlace({page, share, zoom}) {
     const text = [page, share, zoom].join();
     // The app gives it back as `place` when it opens the document again.
-    return phoneApp ? phoneApp.postMessage(text) : parent.postMessage({place: text}, location.origin);
+    return phoneApp
+      ? phoneApp.postMessage(text)
+      : parent.postMessage({place: text}, location.origin);
   },
   onWaiting(isWaiting) {
     element('waiting').hidden = !isWaiting;

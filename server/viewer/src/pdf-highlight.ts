@@ -18,7 +18,11 @@ function printedBoxes(textLayer: Element, quote: string): Box[] {
 }
 
 /** The text layer lacks typed values and scanned words, and may run in another order. The server knows where it read them. */
-async function readBoxes({pdfPage, viewport}: PDFPageView, quote: string, layoutOf: LayoutOf): Promise<Box[]> {
+async function readBoxes(
+  {pdfPage, viewport}: PDFPageView,
+  quote: string,
+  layoutOf: LayoutOf,
+): Promise<Box[]> {
   const {scale} = viewport;
   const layout = await layoutOf(pdfPage.pageNumber).catch(() => null);
   return (layout ? boxesOfQuote(layout, quote) : []).map(({x, y, width, height}) => ({
@@ -30,7 +34,11 @@ async function readBoxes({pdfPage, viewport}: PDFPageView, quote: string, layout
 }
 
 /** A layer that marks a quote on a page whose text has been laid out. It is in percent, so it follows a zoom. */
-export async function highlightLayer(page: PDFPageView, quote: string, layoutOf: LayoutOf): Promise<HTMLElement> {
+export async function highlightLayer(
+  page: PDFPageView,
+  quote: string,
+  layoutOf: LayoutOf,
+): Promise<HTMLElement> {
   const printed = page.textLayer ? printedBoxes(page.textLayer.div, quote) : [];
   const {width, height} = page.viewport;
   const layer = Object.assign(document.createElement('div'), {className: 'passage-layer'});

@@ -50,7 +50,9 @@ export function createSheet(stored: string, sheetName: string | null): Sheet {
   const text = sheetName === null ? stored.replace(WRAPPED_LINE, '$1 ') : stored;
   const element = create('section', sheetName === null ? text : '');
   const holders =
-    sheetName === null ? [{element, start: 0, end: text.length}] : drawTable(element, sheetName, text);
+    sheetName === null
+      ? [{element, start: 0, end: text.length}]
+      : drawTable(element, sheetName, text);
 
   /** The top of each character in the window. White space may have no box, so the next word stands for it. */
   function measure(): {length: number; topOf(offset: number): number} {

@@ -231,6 +231,7 @@ main {
 /* A table scrolls sideways, and its white ground goes with it. */
 .text-pages section.workbook {
   min-width: min-content;
+  min-height: 55vh;
   padding: 12px;
   overflow-wrap: normal;
 }

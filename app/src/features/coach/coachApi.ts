@@ -92,7 +92,11 @@ export async function setConsent(granted: boolean): Promise<void> {
   await changeStatus({consent: granted});
 }
 
-export async function reportAnswer(threadId: string, messageId: string, params: {shareAddedFile: boolean}): Promise<void> {
+export async function reportAnswer(
+  threadId: string,
+  messageId: string,
+  params: {shareAddedFile: boolean},
+): Promise<void> {
   await request({method: 'post', url: `/coach/messages/${messageId}/report`, params});
   await changeMessages(threadId, messages =>
     messages.map(message => (message.id === messageId ? {...message, reported: true} : message)),

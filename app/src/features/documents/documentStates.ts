@@ -37,7 +37,8 @@ export const DOCUMENT_STATE_WORDS: Record<DocumentState, StateWords> = {
   locked: {
     label: 'Locked',
     title: 'This file is locked',
-    message: 'It needs a password or approved access on SAM.gov. Ask the contracting officer. If you get a copy that opens, you can add it to this bid.',
+    message:
+      'It needs a password or approved access on SAM.gov. Ask the contracting officer. If you get a copy that opens, you can add it to this bid.',
     ask: 'Try again',
   },
   oversized: {label: 'Too large', title: 'This file is too large to read here', message: NOT_USED},

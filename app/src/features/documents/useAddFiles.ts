@@ -26,8 +26,8 @@ export function useAddFiles(noticeId: string): FileAdding {
       const show = (share: number): void =>
         setProgress(`Sending ${file.name}: ${Math.round(share * 10) * 10}%`);
       show(0);
-      await sendFile(noticeId, file, show).catch(
-        error => failed.push(`${file.name} was not added. ${messageOf(error)}`),
+      await sendFile(noticeId, file, show).catch(error =>
+        failed.push(`${file.name} was not added. ${messageOf(error)}`),
       );
     }
     if (files.length > 0) {

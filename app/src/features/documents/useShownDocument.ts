@@ -26,7 +26,10 @@ export function useShownDocument(bid: BidDetail, passage: Passage | null): Shown
   const wantedId = askedId ?? mostUsefulDocument({...bid, documents: readable});
   const wanted = readable.find(({id}) => id === wantedId);
   // What has begun to show stays, while more files are read.
-  if (askedId === undefined && (wanted?.viewerPath || (wantedId === NOTICE_DOCUMENT_ID && wanted))) {
+  if (
+    askedId === undefined &&
+    (wanted?.viewerPath || (wantedId === NOTICE_DOCUMENT_ID && wanted))
+  ) {
     choose(wantedId);
   }
   const withdrawn = wantedId !== ALL_FILES && !bid.documents.some(({id}) => id === wantedId);

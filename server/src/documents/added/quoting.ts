@@ -12,12 +12,18 @@ type Drawn = {
 };
 
 /** Whether words about a job may hold some of a private file. A quoted file that is gone is taken to have been one. */
-export async function mayQuotePrivateFile(db: Db, {profileId, jobId, quotedIds, sawEverything}: Drawn): Promise<boolean> {
+export async function mayQuotePrivateFile(
+  db: Db,
+  {profileId, jobId, quotedIds, sawEverything}: Drawn,
+): Promise<boolean> {
   const files = await db
     .select({id: documents.id, ownerId: documents.ownerId})
     .from(documents)
     .where(eq(documents.jobId, jobId));
   const isPublic = (id: string): boolean =>
     id === NOTICE_DOCUMENT_ID || files.some(file => file.id === id && file.ownerId === null);
-  return !quotedIds.every(isPublic) || (sawEverything && files.some(({ownerId}) => ownerId === profileId));
+  return (
+    !quotedIds.every(isPublic) ||
+    (sawEverything && files.some(({ownerId}) => ownerId === profileId))
+  );
 }

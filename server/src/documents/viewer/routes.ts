@@ -148,7 +148,9 @@ export async function viewerRoutes(
       const sheets = pages.flatMap(({sheet}) => sheet ?? []);
       // A row may begin with empty cells, so a sheet is not trimmed.
       const rowsOf = ({lines}: PageContent): string => lines.map(({text}) => text).join('\n');
-      return sheets.length > 0 ? {sheets, pages: pages.map(rowsOf)} : {pages: pages.map(textOfPage)};
+      return sheets.length > 0
+        ? {sheets, pages: pages.map(rowsOf)}
+        : {pages: pages.map(textOfPage)};
     },
   );
 

@@ -59,7 +59,18 @@ export function BidPage({situation, state, params}: Props): ReactElement {
             />
           }
           task={Task && <Task situation={situation} state={state} />}
-          documents={detail ? <DocumentsPane bid={detail} passage={passage} isFullScreen={isFullScreen} onFullScreen={setFullScreen} /> : waiting}
+          documents={
+            detail ? (
+              <DocumentsPane
+                bid={detail}
+                passage={passage}
+                isFullScreen={isFullScreen}
+                onFullScreen={setFullScreen}
+              />
+            ) : (
+              waiting
+            )
+          }
           coach={
             detail ? (
               <BidCoach bid={detail} prefill={prefill} onOpenPassage={openPassage} />

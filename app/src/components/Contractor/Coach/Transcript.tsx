@@ -4,8 +4,8 @@ import {useRef, useState, type ComponentRef, type ReactElement, type ReactNode} 
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AnswerBubble, PartialAnswer} from './AnswerBubble';
 import {QuestionBubble} from './QuestionBubble';
-import {Working} from './Working';
 import {ReportDialog} from './ReportDialog';
+import {Working} from './Working';
 
 type Props = {
   threadId: string | undefined;
@@ -81,7 +81,13 @@ export function Transcript({
       {pending !== null && partial !== '' && <PartialAnswer text={partial} />}
       {pending !== null && <Working />}
       {after}
-      {reporting !== null && <ReportDialog threadId={threadId!} messageId={reporting} onClose={() => setReporting(null)} />}
+      {reporting !== null && (
+        <ReportDialog
+          threadId={threadId!}
+          messageId={reporting}
+          onClose={() => setReporting(null)}
+        />
+      )}
     </ScrollView>
   );
 }

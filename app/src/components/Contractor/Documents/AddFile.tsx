@@ -18,8 +18,9 @@ export function AddFile({noticeId}: Props): ReactElement {
       {progress && <Announcement kind="small">{progress}</Announcement>}
       <ErrorText message={failures} />
       <Txt kind="caption" ink="muted">
-        We read it for facts and for the Coach, and only you see it. Up to {ADDED_FILES_PER_BID} files
-        of {ADDED_FILE_MB} MB each. Don't add one marked CUI or export-controlled.
+        We read it for facts and for the Coach, and only you see it. Up to {ADDED_FILES_PER_BID}{' '}
+        files of {ADDED_FILE_MB} MB each. It is kept on our server, so check the rules for a file
+        marked CUI.
       </Txt>
     </View>
   );

@@ -16,7 +16,12 @@ import {ViewerFrame} from './ViewerFrame';
 /** The reader's place in each document, and the passage that it has moved on from. */
 export type Bookmarks = Map<string, {place: string; after: Passage | null}>;
 
-type Props = {noticeId: string; document: BidDocument; passage: Passage | null; bookmarks: Bookmarks};
+type Props = {
+  noticeId: string;
+  document: BidDocument;
+  passage: Passage | null;
+  bookmarks: Bookmarks;
+};
 
 function cautionFor({state, skippedPages}: BidDocument): string | null {
   if (state === 'reading') {

@@ -41,7 +41,8 @@ export function DocumentsPane({bid, passage, isFullScreen, onFullScreen}: Props)
   const hasLinkedFiles = bid.documents.some(({sourceUrl}) => sourceUrl);
 
   return (
-    <View style={[styles.pane, isFullScreen && [styles.full, {paddingTop: top + FULL_SCREEN_PADDING}]]}>
+    <View
+      style={[styles.pane, isFullScreen && [styles.full, {paddingTop: top + FULL_SCREEN_PADDING}]]}>
       <View style={styles.bar}>
         <DocumentChips documents={readable} chosenId={shownId} onChoose={choose} />
         <IconButton

@@ -14,7 +14,12 @@ export function RemoveFile({noticeId, document: {id, name}}: Props): ReactElemen
   const removal = useMutation({mutationFn: () => removeFile(noticeId, id)});
   return (
     <>
-      <IconButton icon={Trash} ink="muted" label={`Remove ${name}`} onPress={() => setAsking(true)} />
+      <IconButton
+        icon={Trash}
+        ink="muted"
+        label={`Remove ${name}`}
+        onPress={() => setAsking(true)}
+      />
       <ConfirmDialog
         danger
         visible={asking}

@@ -29,7 +29,14 @@ export function ViewerFrame(props: FrameProps): ReactElement {
 
 type PageProps = FrameProps & {onFail: () => void; onLost: () => void};
 
-function ViewerPage({title, urlToLoad, fragment, onPlace, onFail, onLost}: PageProps): ReactElement {
+function ViewerPage({
+  title,
+  urlToLoad,
+  fragment,
+  onPlace,
+  onFail,
+  onLost,
+}: PageProps): ReactElement {
   const view = useRef<WebView<object>>(null);
   // iOS's text size does not reach a web page, and Android's moves a PDF's words off their print. So the page is told.
   const [source] = useState(() => ({uri: `${urlToLoad()}&scale=${textScale()}${fragment}`}));
