@@ -2,7 +2,7 @@ import {COMPARISONS, type Comparison} from './comparisons';
 import {WEIGHED, type Findings, type Found, type Weighed} from './findings';
 import type {Quoted} from './quotes';
 import {isOnlyUrged} from './readers/attendance';
-import {sideBySide, weightOf, type Settled} from './settle';
+import {mayAddDetail, sideBySide, weightOf, type Settled} from './settle';
 
 /**
  * How a later text stands to an earlier one. An amendment or a newer version `replaces` it.
@@ -34,7 +34,7 @@ function combine<Fact extends Quoted>(
   if (!winner.fact || !loser.fact) {
     return winner;
   }
-  if (comparison.saysMore?.(loser.fact, winner.fact)) {
+  if (mayAddDetail(loser, winner) && comparison.saysMore?.(loser.fact, winner.fact)) {
     return {...winner, fact: loser.fact};
   }
   const areEquals =

@@ -294,5 +294,8 @@ describe('wordings of whole solicitations', () =>
       'All non-price factors, when combined, are approximately equal to price.',
       {awardBasis: 'best_value'},
     ],
-    ['The designer shall select the system with the lowest life-cycle cost and best value.', {}],
+    ['All inquiries made before the proposal due date shall be emailed to ask@example.gov.', {}],
+['Proposals sent by email, by fax, through a file transfer site, or through any module other than the one that is named above for this solicitation number will not be retrieved.', {}],
+['Fasteners shall be sized by a factor of safety of 3.', {}],
+['The designer shall select the system with the lowest life-cycle cost and best value.', {}],
   ]));

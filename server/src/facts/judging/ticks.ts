@@ -6,7 +6,7 @@ import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
 export const TICK = String.raw`[☒☑✓✔✗✘⊠■]|\[ ?(?:[xX✓✔]|XX) ?\]|\( ?X ?\)|_{1,6} ?(?:[xX✓✔]|XX) ?_{1,6}`;
 const EMPTY_BOX = String.raw`[☐□❏❑]|\[ ?_{0,4} ?\]|\( \)`;
 /** A line to mark counts as a box only before a listed clause or a range, since a blank to fill in looks the same. */
-const EMPTY_LINE = String.raw`(?<![_$xX])_{2,8}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))|(?<=[ :])_{2,3}(?= [A-Z])`;
+const EMPTY_LINE = String.raw`_(?<![_$xX]_)_{1,7}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))|_(?<=[ :]_)_{1,2}(?= [A-Z])`;
 
 const BOX = new RegExp(`(${TICK})|${EMPTY_BOX}|${EMPTY_LINE}`, 'g');
 const LONGEST_CAPTION = 260;

@@ -1,6 +1,7 @@
 import {findDates} from '../../text/dates';
 import type {Found} from '../findings';
-import {isDuringTheWork, VISIT, type DatedEvent} from '../judging/events';
+import {isDuringTheWork, VISIT} from '../judging/event-names';
+import type {DatedEvent} from '../judging/events';
 import {isConditional} from '../judging/stance';
 import {
   readingOf,

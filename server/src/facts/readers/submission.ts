@@ -28,7 +28,7 @@ const OFFER_IS_SENT = new RegExp(
   [
     String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:(?:are|is)(?: required)? |needs? )?to)(?: only| also)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
     String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit|provide|address|accepts?) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
-    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
+    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due(?! date)|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
   ].join('|'),
   'gi',
 );
@@ -37,6 +37,8 @@ const NOT_THE_OFFER =
 /** An email address is one of the things that an offer must show. */
 const ONLY_A_DETAIL =
   /^ ?(?:address(?:es)?(?! (?:for|below|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;
+const REFUSED_AT_LAST = /\bnot be (?:accepted|retrieved|considered|evaluated)|\brejected/i;
+const OPENS_ON_QUESTIONS = /^\W*(?:all |any )?(?:\w+ )?(?:questions|inquiries) (?!and|&|or )/i;
 const ONLY_WAY = /\b(?:only|official|must|shall|required)\b/i;
 
 /** Addresses, and questions that go the same way as the offer. */
@@ -93,7 +95,7 @@ function readChannel(mention: Mention): Submission | null {
   const isInALink =
     /https?:\S*$|www\.\S*$/.test(before) && !/(?:via|through|at|to):? \(?\S*$/i.test(before);
   const isAnotherMatter =
-    isInALink ||
+    isInALink || (REFUSED_AT_LAST.test(after) && /^\w+ (?:submitted|sent|received)/i.test(context.slice(from))) || (OPENS_ON_QUESTIONS.test(before) && !/@/.test(before.slice(0, from))) ||
     isAboutTheWork(own) ||
     NOT_THE_OFFER.test(lead.replace(SHARED_WAY, '')) ||
     (/^e-?mail$/i.test(word) && !opensOrder && ONLY_A_DETAIL.test(after)) ||
@@ -115,13 +117,13 @@ function readChannel(mention: Mention): Submission | null {
     start: mention.answers ? mention.answers.start : start - (context.length - from),
     standing: standing === 'implied' && !isPaper ? 'stated' : standing,
   } as const;
-  const firmness = ONLY_WAY.test(lead) ? 0.25 : 0;
+  const firmness = Number(ONLY_WAY.test(lead));
   if (!isMail) {
     const to = portalOf(word);
     return readingOf(
       mention,
       {method: isPaper ? 'paper' : 'portal', to},
-      {...held, rank: (to ? 2.5 : isPaper ? 1 : 2) + firmness},
+      {...held, rank: (isPaper ? -1 : to && to !== 'DoD SAFE' ? 1.5 : 1) + firmness},
     );
   }
   const lastWord = word === '@' ? before.slice(before.lastIndexOf(' ') + 1) : '';
@@ -142,7 +144,7 @@ function readChannel(mention: Mention): Submission | null {
   return readingOf(
     mention,
     {method: 'email', to},
-    {...held, end: Math.max(end, mention.end), rank: 2 + firmness + (to ? 0.1 : 0)},
+    {...held, end: Math.max(end, mention.end), rank: 1.1 + firmness + (to ? 0.1 : 0)},
   );
 }
 
@@ -170,6 +172,10 @@ function readWayFirst(mention: Mention): Submission | null {
 export const readSubmission = (prose: Prose): Submission[] =>
   readMentions(
     prose,
-    {anchor: CHANNEL, nearby: /quot|offer|proposal|bid|respon|submission|transmission/i},
+    {
+      anchor: CHANNEL,
+      nearby:
+        /\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)s?\b|respond to|transmission/i,
+    },
     mention => readChannel(mention) ?? readWayFirst(mention),
   );

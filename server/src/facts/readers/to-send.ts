@@ -61,7 +61,7 @@ export function listDemandOf(mention: Mention): number | null {
 }
 
 const IS_A_FACTOR =
-  /\b(?:sub)?factor \w{1,4}\W{1,4}(?:\w+ ){0,2}$|\b(?:evaluation factors|following factors|factors (?:are|include|will be))\b[^.]{0,60}(?::|are|include)[^.]{0,130}$/i;
+  /\b(?:sub)?factor (?:\d\S{0,2}|[ivx]{1,4}|[a-h])\W{1,4}(?:\w+ ){0,2}$|\b(?:evaluation factors|following factors|factors (?:are|include|will be))\b[^.]{0,60}(?::|are|include)[^.]{0,130}$/i;
 const FROM_THE_BUYERS_RECORDS =
   /\b(?:cpars?|sprs|ppirs|fapiis|own (?:records|knowledge)|supplier performance risk)\b/i;
 
@@ -76,7 +76,7 @@ function isEvaluated(mention: Mention, item: SendItem): boolean {
   const isScored =
     item === 'technical' ||
     item === 'past_performance' ||
-    /factor \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i.test(before);
+    /factor (?:\d\S{0,2}|[ivx]{1,4}|[a-h])\W{1,4}(?:\w+ ){0,2}$/i.test(before);
   return isFactor && isScored && !isLookedUp && !/^ acceptability/i.test(after);
 }
 
@@ -152,7 +152,7 @@ const isCertificate = (mention: Mention): boolean =>
 export function readToSend(prose: Prose): ToSend[] {
   const mentions = readMentions(prose, {anchor: ANY_ITEM}, mention => {
     const item = SEND_ITEMS[whichAt(EACH_ITEM, mention)]!;
-    const isStock =
+    const isStock = /^52\.2(?!1[245]-)/.test(clauseOf(mention) ?? '') ||
       (clauseOf(mention) &&
         (item === 'representations' || /being offered in sufficient detail/.test(mention.after))) ||
       /\bSD-\d\d $/.test(mention.before);

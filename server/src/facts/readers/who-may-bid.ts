@@ -46,7 +46,7 @@ const FOR_HOLDERS = new RegExp(
 
 /** Market research, and what was done on another contract, say nothing of who may bid on this one. */
 const UNDECIDED =
-  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
+  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|confirm|recommend\w*|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
 
 const toReading = (
   mention: Mention,
@@ -61,6 +61,8 @@ const isSettled = (mention: Mention): boolean =>
   !isConditional(mention) &&
   !isAboutTheWork(mention);
 
+const limitOf = (program: RegExpExecArray): BidderLimit => PROGRAMS.find((_, index) => program[index + 1])![0];
+
 /** The program named nearest to the words. A list of several is no choice among them. */
 function programBeside({
   before,
@@ -72,12 +74,12 @@ function programBeside({
   const near =
     lead + word + after.slice(0, 130).split(/\b(?:naics|size standard|north american)/i)[0];
   const named = matchesOf(PROGRAM, near).map(match => ({
-    limit: PROGRAMS.find((_, index) => match[index + 1])![0],
+    limit: limitOf(match),
     start: start - lead.length + match.index,
     end: start - lead.length + match.index + match[0].length,
   }));
   const isAList =
-    matchesOf(PROGRAM, before + after).filter(match => !match[PROGRAMS.length]).length > 4;
+    new Set(matchesOf(PROGRAM, before + after).map(limitOf)).size > 3;
   const programs = named.filter(({limit}) => limit !== 'small');
   const kinds = new Set(programs.map(({limit}) => limit.replace('sdvosb', 'vosb')));
   return kinds.size > 1 || (isAList && !/100|total/i.test(near))
@@ -95,7 +97,7 @@ function readListedNotice(mention: Mention, limit: BidderLimit): WhoMayBid | nul
   const isInAList =
     (backward(mention, 300) + onward(mention, 300)).split(/notice of[^.]{0,70}set-aside/i).length >
     3;
-  return number && !isInAList
+  return number && !isInAList && !/\bor $/.test(lead.replace(/8?52\.219.*$/, ''))
     ? toReading(mention, limit, 'implied', {end: mention.end + Math.min(mention.after.length, 90)})
     : null;
 }
@@ -173,7 +175,7 @@ function readSoleSource(mention: Mention): WhoMayBid | null {
     !isConditional(mention) &&
     !isClauseTitle(mention) &&
     !clauseOf(mention) &&
-    !/\b(?:was|previous\w*|to determine)\b/i.test(mention.before)
+    !/\b(?:was|previous\w*|to determine|may be)\b/i.test(mention.before)
     ? toReading(mention, 'sole_source', 'stated')
     : null;
 }

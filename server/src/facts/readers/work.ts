@@ -19,9 +19,9 @@ const OPENER = new RegExp(`(${NAMES_THE_SCOPE})|${STATES_A_NEED}|${ORDERS_WORK}`
 const WORK =
   /\b(?:re-?(?:plac|pair|novat|mov|model|roof|pav|surfac|stor|habilitat|furbish|build|paint|coat|locat|construct|condition)|nourish|fenc|roofing|improve|install|construct(?!ion (?:contract|project|services|wage))|demoli|upgrad|paint|maint(?:ain|enance)|clean|inspect|abat|fabricat|dredg|excavat|moderniz|convert|alter(?:ation|ing)|seal|design|deliver|purchase of|supply)\w*/gi;
 const PROCEDURE =
-  /\b(?:far|dfars|naics|set[ -]?aside|sam\.gov|system for award|size standard|offerors?|bidders?|amendment|site visit|due date|questions?|clauses?|provisions|sources sought|market research|registered|magnitude|wage|bonds?|invoic\w+|evaluat\w+|capabilit\w+|submit\w*|only solicitation|see attach\w+|e-?mail)\b|\bparagraph \d|\bspecification (?:section )?\d|@|\.{4}/gi;
+  /\b(?:far|dfars|naics|set[ -]?aside|sam\.gov|system for award|size standard|offerors?|bidders?|amendment|site visit|due date|questions?|clauses?|provisions|sources sought|market research|registered|magnitude|wage|bonds?|invoic\w+|evaluat\w+|capabilit\w+|relevan\w+|submit\w*|only solicitation|see attach\w+|e-?mail)\b|\bparagraph \d|\bspecification (?:section )?\d|@|\.{4}/gi;
 const STOCK_PHRASE =
-  /\ball (?:\w+,? ){0,3}(?:labor|materials|management|personnel|plant)|in accordance with|\biaw\b|\bin addition\b|\balso\b|\bintent of this solicitation|firm[ -]fixed/gi;
+  /\ball (?:\w+,? ){0,3}(?:labor|materials|management|personnel|plant)|in accordance with|\biaw\b|\bin addition\b|\balso\b|\bfurther\b|\ball work shall|\bintent of this solicitation|firm[ -]fixed/gi;
 
 function scoreOf(words: string): number {
   const count = (pattern: RegExp): number => matchesOf(pattern, words).length;
