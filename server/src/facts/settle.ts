@@ -7,8 +7,10 @@ export type Settled<Fact> = {fact: Fact | null; standing: Standing};
 export const weightOf = ({standing}: {standing: Standing}): number => STANDINGS.indexOf(standing);
 
 /** A standard clause adds nothing to the job's own words. */
-export const mayAddDetail = (weaker: {standing: Standing}, stronger: {standing: Standing}): boolean =>
-  weaker.standing !== 'implied' || stronger.standing === 'implied';
+export const mayAddDetail = (
+  weaker: {standing: Standing},
+  stronger: {standing: Standing},
+): boolean => weaker.standing !== 'implied' || stronger.standing === 'implied';
 
 /** Both sides of a conflict, the safer one first. */
 export function sideBySide<Fact extends Quoted>(
@@ -44,7 +46,8 @@ export function settle<Fact extends Quoted>(
   }
   const {standing} = best;
   const fact = others.reduce(
-    (kept, other) => (other.fact && mayAddDetail(other, best) && saysMore?.(other.fact, kept) ? other.fact : kept),
+    (kept, other) =>
+      other.fact && mayAddDetail(other, best) && saysMore?.(other.fact, kept) ? other.fact : kept,
     best.fact,
   );
   const rival = others.find(

@@ -295,7 +295,10 @@ describe('wordings of whole solicitations', () =>
       {awardBasis: 'best_value'},
     ],
     ['All inquiries made before the proposal due date shall be emailed to ask@example.gov.', {}],
-['Proposals sent by email, by fax, through a file transfer site, or through any module other than the one that is named above for this solicitation number will not be retrieved.', {}],
-['Fasteners shall be sized by a factor of safety of 3.', {}],
-['The designer shall select the system with the lowest life-cycle cost and best value.', {}],
+    [
+      'Proposals sent by email, by fax, through a file transfer site, or through any module other than the one that is named above for this solicitation number will not be retrieved.',
+      {},
+    ],
+    ['Fasteners shall be sized by a factor of safety of 3.', {}],
+    ['The designer shall select the system with the lowest life-cycle cost and best value.', {}],
   ]));

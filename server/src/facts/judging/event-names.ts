@@ -158,7 +158,9 @@ export function eventOf(
 }
 
 /** "On May 4 there will be a site visit", and the row "May 4 – Questions due". */
-export function eventNamedNext({after}: Mention): {event: EventName | null; length: number} | undefined {
+export function eventNamedNext({
+  after,
+}: Mention): {event: EventName | null; length: number} | undefined {
   const [next] = cuesIn(after.slice(0, 90));
   if (!next || !NAMED_NEXT.test(next.lead)) {
     return undefined;
@@ -178,4 +180,3 @@ export function eventNamedNext({after}: Mention): {event: EventName | null; leng
     length: next.at + next.word.length,
   };
 }
-

@@ -68,7 +68,8 @@ const POSSIBILITY =
 export function isConditional(mention: Mention): boolean {
   const {before, after} = statementOf(mention);
   return (
-    CONDITION_BEFORE.test(before.slice(-160)) || (/^ ?if /i.test(before) && CONDITION_BEFORE.test(before)) ||
+    CONDITION_BEFORE.test(before.slice(-160)) ||
+    (/^ ?if /i.test(before) && CONDITION_BEFORE.test(before)) ||
     CONDITION_AFTER.test(after) ||
     POSSIBILITY.test(before.slice(-90) + mention.word + after.slice(0, 70))
   );

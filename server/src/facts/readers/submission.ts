@@ -95,7 +95,10 @@ function readChannel(mention: Mention): Submission | null {
   const isInALink =
     /https?:\S*$|www\.\S*$/.test(before) && !/(?:via|through|at|to):? \(?\S*$/i.test(before);
   const isAnotherMatter =
-    isInALink || (REFUSED_AT_LAST.test(after) && /^\w+ (?:submitted|sent|received)/i.test(context.slice(from))) || (OPENS_ON_QUESTIONS.test(before) && !/@/.test(before.slice(0, from))) ||
+    isInALink ||
+    (REFUSED_AT_LAST.test(after) &&
+      /^\w+ (?:submitted|sent|received)/i.test(context.slice(from))) ||
+    (OPENS_ON_QUESTIONS.test(before) && !/@/.test(before.slice(0, from))) ||
     isAboutTheWork(own) ||
     NOT_THE_OFFER.test(lead.replace(SHARED_WAY, '')) ||
     (/^e-?mail$/i.test(word) && !opensOrder && ONLY_A_DETAIL.test(after)) ||

@@ -152,7 +152,8 @@ const isCertificate = (mention: Mention): boolean =>
 export function readToSend(prose: Prose): ToSend[] {
   const mentions = readMentions(prose, {anchor: ANY_ITEM}, mention => {
     const item = SEND_ITEMS[whichAt(EACH_ITEM, mention)]!;
-    const isStock = /^52\.2(?!1[245]-)/.test(clauseOf(mention) ?? '') ||
+    const isStock =
+      /^52\.2(?!1[245]-)/.test(clauseOf(mention) ?? '') ||
       (clauseOf(mention) &&
         (item === 'representations' || /being offered in sufficient detail/.test(mention.after))) ||
       /\bSD-\d\d $/.test(mention.before);

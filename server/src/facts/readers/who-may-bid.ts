@@ -61,7 +61,8 @@ const isSettled = (mention: Mention): boolean =>
   !isConditional(mention) &&
   !isAboutTheWork(mention);
 
-const limitOf = (program: RegExpExecArray): BidderLimit => PROGRAMS.find((_, index) => program[index + 1])![0];
+const limitOf = (program: RegExpExecArray): BidderLimit =>
+  PROGRAMS.find((_, index) => program[index + 1])![0];
 
 /** The program named nearest to the words. A list of several is no choice among them. */
 function programBeside({
@@ -78,8 +79,7 @@ function programBeside({
     start: start - lead.length + match.index,
     end: start - lead.length + match.index + match[0].length,
   }));
-  const isAList =
-    new Set(matchesOf(PROGRAM, before + after).map(limitOf)).size > 3;
+  const isAList = new Set(matchesOf(PROGRAM, before + after).map(limitOf)).size > 3;
   const programs = named.filter(({limit}) => limit !== 'small');
   const kinds = new Set(programs.map(({limit}) => limit.replace('sdvosb', 'vosb')));
   return kinds.size > 1 || (isAList && !/100|total/i.test(near))
