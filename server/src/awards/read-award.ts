@@ -32,9 +32,11 @@ function readAmount(text: string): number | null {
 }
 
 function readDay(date: string, posted: string, postedAt: Date): string {
-  const stated = readPosted(date.slice(0, 10));
-  const isCredible = stated && stated.getTime() < postedAt.getTime() + LONGEST_LEAD_MS;
-  return (isCredible ? date : posted).slice(0, 10);
+  const day = date.slice(0, 10);
+  const ms = Date.parse(day);
+  // Date.parse takes February 30, and days written in other ways.
+  const isCredible = ms < postedAt.getTime() + LONGEST_LEAD_MS && new Date(ms).toISOString().startsWith(`${day}T`);
+  return isCredible ? day : posted.slice(0, 10);
 }
 
 /** What stays the same when an award is posted again with a mended title, date or amount. */

@@ -25,6 +25,12 @@ const STRAY_TOWN_WORD = /(?<=\b(?:LLC|INC\.?)) (north|south|east|west|new|fort|l
 
 /** The words before the town that ends them, or null when no town does. */
 function beforeTown(text: string, state: string | undefined, zipTown = ''): string | null {
+  const name = text.slice(0, -zipTown.length - 1);
+  const isZipsTown = text.slice(name.length).toLowerCase() === ` ${zipTown.toLowerCase()}`;
+  // The usual case needs no look at the table of towns.
+  if (isZipsTown && legalFormEnds(name).at(-1) === name.length) {
+    return name;
+  }
   const words = text.split(' ');
   const cuts = Array.from({length: MOST_WORDS_IN_A_TOWN}, (_, n) => words.length - 1 - n)
     .filter(cut => cut > 0)

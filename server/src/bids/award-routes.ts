@@ -2,6 +2,7 @@ import {AwardList, AwardQuery, JobAwards} from '@bidfinder/core/api/awards';
 import {NoticeId} from '@bidfinder/core/api/schema';
 import {isWithinRadius, milesToBid} from '@bidfinder/core/places/distance';
 import {Type} from '@sinclair/typebox';
+import {LRUCache} from 'lru-cache';
 import type {TradeAwards} from '../awards/award-index';
 import {awardsOfJob} from '../awards/award-store';
 import {similarAwards} from '../awards/similar-awards';
@@ -13,6 +14,12 @@ import {joinCards, nearby, type Found} from './list-body';
 import {dropBlankArea, readArea, sendOnce, sendWhole, type Area} from './send-list';
 import type {ServedAwards} from './served-awards';
 import {reusable, type WholeList} from './whole-list';
+
+const KEPT_BYTES = 48 * 2 ** 20;
+/** A larger answer for one place is not worth compressing well. */
+const LARGEST_KEPT_BYTES = 2 ** 20;
+/** Its key, its tag and its compressed copies. */
+const BYTES_PER_ANSWER = 2048;
 
 function awardsBody(
   list: TradeAwards,
@@ -32,7 +39,8 @@ function awardsBody(
 }
 
 export function awardRoutes(api: Api, {db}: Needs<'db'>, served: Readonly<ServedAwards>): void {
-  const wholeLists = new WeakMap<TradeAwards, WholeList>();
+  // Awards change about once a day, and each phone asks from its ZIP again and again.
+  const answers = new LRUCache<string, WholeList>({maxSize: KEPT_BYTES});
 
   function requireIndex(): ServedAwards['index'] {
     if (!served.ready && served.index.revision === 0) {
@@ -55,15 +63,19 @@ export function awardRoutes(api: Api, {db}: Needs<'db'>, served: Readonly<Served
     (request, reply) => {
       const {trade, limit} = request.query;
       const area = readArea(request.query);
-      const {byTrade, sample} = requireIndex();
-      const list = byTrade[trade];
-      if (area.from || limit) {
-        sendOnce(request, reply, awardsBody(list, area, sample, limit));
-        return;
+      const {byTrade, sample, revision, oldestDay} = requireIndex();
+      const key = `${revision} ${oldestDay} ${trade} ${area.from?.lat} ${area.from?.lon} ${area.radius} ${limit}`;
+      let answer = answers.get(key);
+      if (!answer) {
+        const body = awardsBody(byTrade[trade], area, sample, limit);
+        if (body.length > LARGEST_KEPT_BYTES && (area.from || limit)) {
+          sendOnce(request, reply, body);
+          return;
+        }
+        answer = reusable(body);
+        answers.set(key, answer, {size: body.length + BYTES_PER_ANSWER});
       }
-      const whole = wholeLists.get(list) ?? reusable(awardsBody(list, area, sample));
-      wholeLists.set(list, whole);
-      sendWhole(request, reply, whole);
+      sendWhole(request, reply, answer);
     },
   );
 
