@@ -14,13 +14,16 @@ export const hourlyFigure = (usd: number): string => usd.toFixed(4).replace(/0{1
 export function ratesFor(rates: WageRate[], trades: readonly Trade[]): SortedRates {
   // Every laborer counts under General, which does not make one a general contractor's own craft.
   const rankOf = (rate: WageRate): number =>
-    rate.trades.findIndex(
-      trade => trades.includes(trade) && !(rate.isLaborer && trade === 'general'),
+    trades.findIndex(
+      trade => rate.trades.includes(trade) && !(rate.isLaborer && trade === 'general'),
     );
+  const isSideline = (rate: WageRate): number => Number(rate.trades[0] !== trades[rankOf(rate)]);
   const isCommon = ({name}: WageRate): number => Number(COMMON_LABORER.test(name));
   const others = rates.filter(rate => rankOf(rate) < 0);
   return {
-    own: rates.filter(rate => rankOf(rate) >= 0).sort((a, b) => rankOf(a) - rankOf(b)),
+    own: rates
+      .filter(rate => rankOf(rate) >= 0)
+      .sort((a, b) => rankOf(a) - rankOf(b) || isSideline(a) - isSideline(b)),
     laborers: others.filter(rate => rate.isLaborer).sort((a, b) => isCommon(b) - isCommon(a)),
     rest: others.filter(rate => !rate.isLaborer),
   };

@@ -15,7 +15,7 @@ export type CrewField = (typeof CREW_FIELDS)[number];
 /** One device adds up to `rows`. Joining the work of several may pass that. */
 export const WORKSHEET_LIMITS = {
   cell: 20,
-  name: 200,
+  name: 370,
   rows: 15,
   joinedRows: 45,
   clashes: 45,

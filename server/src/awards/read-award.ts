@@ -35,7 +35,8 @@ function readDay(date: string, posted: string, postedAt: Date): string {
   const day = date.slice(0, 10);
   const ms = Date.parse(day);
   // Date.parse takes February 30, and days written in other ways.
-  const isCredible = ms < postedAt.getTime() + LONGEST_LEAD_MS && new Date(ms).toISOString().startsWith(`${day}T`);
+  const isCredible =
+    ms < postedAt.getTime() + LONGEST_LEAD_MS && new Date(ms).toISOString().startsWith(`${day}T`);
   return isCredible ? day : posted.slice(0, 10);
 }
 

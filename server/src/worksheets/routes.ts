@@ -10,7 +10,7 @@ import {editWorksheet} from './store';
 import {worksheets} from './tables';
 
 /** Two copies of the longest worksheet, in any script. */
-const BODY_LIMIT_BYTES = 160 * 1024;
+const BODY_LIMIT_BYTES = 256 * 1024;
 
 export async function worksheetRoutes(api: Api, {db}: Needs<'db'>): Promise<void> {
   api.get(

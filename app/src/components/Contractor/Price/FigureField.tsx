@@ -3,7 +3,6 @@ import {WORKSHEET_LIMITS} from '@bidfinder/core/pricing/worksheet-shape';
 import {FIELD_LABELS, figureError} from '@bidfinder/core/pricing/worksheet-words';
 import type {ReactElement} from 'react';
 import {TextField} from '../../ui/TextField';
-import {Txt} from '../../ui/Txt';
 
 type Props = {
   field: Field;
@@ -29,14 +28,7 @@ export function FigureField({field, of, text, hint, amount, onType}: Props): Rea
       value={text}
       onChangeText={onType}
       error={figureError(text, field)}
-      hint={hint}
-      aside={
-        !!amount && (
-          <Txt kind="small" ink="muted">
-            {amount}
-          </Txt>
-        )
-      }
+      hint={amount ? `Comes to ${amount}. ${hint}` : hint}
     />
   );
 }

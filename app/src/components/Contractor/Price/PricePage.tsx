@@ -7,12 +7,13 @@ import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {corners, palette} from '../../../constants/theme';
 import {useWages} from '../../../features/price/wagesApi';
 import {useWorksheet} from '../../../features/price/worksheetApi';
 import {PRICE_TABS, type PriceTab, type ScreenProps} from '../../../types/routes';
+import {textScale} from '../../../utils/textScale';
 import {showFailure} from '../../../utils/toasts';
 import {Banner} from '../../ui/Banner';
 import {Page} from '../../ui/Page';
@@ -26,12 +27,16 @@ import {WorksheetForm} from './WorksheetForm';
 
 type Props = {situation: Situation; firstTab: PriceTab};
 
+/** On a shorter screen, or with large text, the tabs and the total scroll away with the page. */
+const ROOM_FOR_FIXED_BARS = 540;
+
 export function PricePage({situation, firstTab}: Props): ReactElement {
   const {bid} = situation;
   const navigation = useNavigation<ScreenProps<'Price'>['navigation']>();
   const [tab, setTab] = useState(firstTab);
   const wages = useWages(bid);
   const worksheet = useWorksheet(bid);
+  const hasRoom = useWindowDimensions().height / textScale() >= ROOM_FOR_FIXED_BARS;
   const sums = sumsOf(worksheet.sheet);
 
   function addRow(rate?: WageRate): void {
@@ -43,10 +48,11 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
     setTab('Worksheet');
   }
 
+  const tabs = <SegmentedTabs tabs={PRICE_TABS} current={tab} onChange={setTab} />;
   const header = (
     <>
       <TopBar title="What should I charge?" />
-      <SegmentedTabs tabs={PRICE_TABS} current={tab} onChange={setTab} />
+      {hasRoom && tabs}
     </>
   );
   const total = (
@@ -62,7 +68,9 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
     </View>
   );
   return (
-    <Page header={header} footer={tab === 'Worksheet' && total} scrollKey={tab}>
+    <Page header={header} footer={tab === 'Worksheet' && hasRoom && total} scrollKey={tab}>
+      {!hasRoom && tabs}
+      {!hasRoom && tab === 'Worksheet' && total}
       <Txt kind="smallStrong" numberOfLines={2}>
         {bid.title}
       </Txt>

@@ -93,6 +93,11 @@ export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
         />
       ))}
       <Card title={trades.length > 1 ? 'Your trades' : 'Your trade'}>
+        {own.length > 1 && (
+          <Txt kind="small" ink="muted">
+            Pay by the work that each person does, and by the county where a rate names one.
+          </Txt>
+        )}
         {rows(own, FIRST_SHOWN.own)}
         {own.length === 0 && (
           <Txt kind="small" ink="muted">
