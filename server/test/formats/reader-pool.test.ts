@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {constants, deflateRawSync} from 'node:zlib';
 import JSZip from 'jszip';
-import {PDFDocument, PDFName} from 'pdf-lib';
 import {createReaderPool} from '../../src/documents/queue/reader-pool';
 import {textOfPage} from '../../src/text/pages';
 import {docxOf, pdfOf} from '../support/fake-files';
-import {drawnPdf, fileOf, pagesOf, photoOf, PROSE, scanOf} from './support';
+import {drawnPdf, fileOf, pagesOf, photoOf, PROSE, scanOf, swellingPdf} from './support';
 
 const NEVER = new AbortController().signal;
 const MAGNITUDE = 'The magnitude of this project is between $100,000 and $250,000.';
@@ -22,20 +20,6 @@ async function recognise(bytes) {
     first,
     last: await pool.recognise({...file, pages: first.pages, ocrPages: first.ocrPages}, NEVER),
   };
-}
-
-/** A PDF whose one page unpacks to `megabytes` of the same text. */
-async function swellingPdf(megabytes, text) {
-  const block = deflateRawSync(Buffer.alloc(2 ** 20, text), {finishFlush: constants.Z_FULL_FLUSH});
-  const packed = Buffer.concat([
-    Buffer.from([0x78, 0x9c]),
-    ...Array(megabytes).fill(block),
-    deflateRawSync(''),
-  ]);
-  const pdf = await PDFDocument.create();
-  const stream = pdf.context.register(pdf.context.stream(packed, {Filter: 'FlateDecode'}));
-  pdf.addPage().node.set(PDFName.of('Contents'), stream);
-  return pdf.save();
 }
 
 test('a PDF that unpacks to 2 GB is oversized, and the next file is read', async () => {

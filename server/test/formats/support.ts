@@ -1,6 +1,7 @@
+import {constants, deflateRawSync} from 'node:zlib';
 import {createCanvas} from '@napi-rs/canvas';
-import {grayscale, PDFDocument, StandardFonts} from 'pdf-lib';
-import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {grayscale, PDFDocument, PDFName, StandardFonts} from 'pdf-lib';
+import {getDocument} from '../../src/documents/formats/pdf/pdfjs';
 import {readFile} from '../../src/documents/formats/read-file';
 import {textOfPage} from '../../src/text/pages';
 import {TEST_NOW} from '../support/extract';
@@ -98,3 +99,18 @@ export async function scanOf(...photos) {
   }
   return Buffer.from(await pdf.save());
 }
+
+/** A PDF whose one page unpacks to `megabytes` of the same text. */
+export async function swellingPdf(megabytes, text) {
+  const block = deflateRawSync(Buffer.alloc(2 ** 20, text), {finishFlush: constants.Z_FULL_FLUSH});
+  const packed = Buffer.concat([
+    Buffer.from([0x78, 0x9c]),
+    ...Array(megabytes).fill(block),
+    deflateRawSync(''),
+  ]);
+  const pdf = await PDFDocument.create();
+  const stream = pdf.context.register(pdf.context.stream(packed, {Filter: 'FlateDecode'}));
+  pdf.addPage().node.set(PDFName.of('Contents'), stream);
+  return pdf.save();
+}
+

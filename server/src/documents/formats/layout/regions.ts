@@ -1,4 +1,4 @@
-import {around, heightOf, isLevel, middleX, middleY, runsOf, type Rect, type Word} from './shapes';
+import {around, between, heightOf, isLevel, middleX, middleY, runsOf, type Rect, type Word} from './shapes';
 
 /** A page as its ruled lines divide it: parts one under another, cells side by side, or plain words. */
 export type Region = {stack: Region[]} | {cells: Region[]} | {words: Word[]; boxed: boolean};
@@ -38,7 +38,7 @@ function edgesOfTables(upright: Rect[]): number[] {
 
 function divide(words: Word[], allRules: Rect[], frame: Rect, depth: number): Region {
   const text = around(words);
-  const middles = around(words.map(word => ({...word, top: middleY(word), bottom: middleY(word)})));
+  const middles = around(words.map(word => between(0, middleY(word), 0, middleY(word))));
   const rules = allRules.filter(
     rule =>
       rule.right > frame.left + 2 &&

@@ -1,5 +1,5 @@
 import {createCanvas, loadImage} from '@napi-rs/canvas';
-import {AnnotationMode, type PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {AnnotationMode, type PDFPageProxy} from '../pdf/pdfjs';
 import {pageOfText, UNREADABLE, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';

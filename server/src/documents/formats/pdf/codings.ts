@@ -1,4 +1,4 @@
-import {OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {OPS} from './pdfjs';
 import {isScrambled, isShifted} from '../garbled-runs';
 
 export type Glyph = {unicode: string; width: number; isSpace: boolean; originalCharCode: number};

@@ -1,4 +1,4 @@
-import {AnnotationMode, OPS, type PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {AnnotationMode, OPS, type PDFPageProxy} from './pdfjs';
 import {
   commonPart,
   heightOf,

@@ -1,4 +1,4 @@
-import type {PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type {PDFPageProxy} from './pdfjs';
 import {typedText, type Annotation} from '../form-fields';
 import {heightOf, middleY, widthOf, type Drawing, type Rect, type Word} from '../layout/shapes';
 import {placed, type Corners, type Matrix} from './matrix';

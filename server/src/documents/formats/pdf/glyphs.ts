@@ -1,4 +1,4 @@
-import {normalizeUnicode} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {normalizeUnicode} from './pdfjs';
 import {UNREADABLE} from '../../../text/pages';
 import {unshift} from '../garbled-runs';
 import type {Word} from '../layout/shapes';

@@ -1,5 +1,5 @@
 import {fileURLToPath} from 'node:url';
-import {getDocument, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {getDocument, type PDFDocumentProxy} from './pdfjs';
 import {Unreadable} from '../../unreadable';
 
 type Options = Partial<

@@ -1,4 +1,4 @@
-import type {PDFDocumentProxy, PDFPageProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type {PDFDocumentProxy, PDFPageProxy} from './pdfjs';
 import {pageOfText, textOfPage, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';
