@@ -243,6 +243,8 @@ test('running headers and footers are dropped, and lines that only look alike ar
   ]);
   const typed = bodies.map((body, index) => `${body}\nPage ${index + 1} of 3`).join('\f');
   assert.deepEqual(await textsOf(typed), bodies);
+  const reminded = bodies.map(body => `${body}\nBids are due 1 June`);
+  assert.deepEqual(await textsOf(reminded.join('\f')), [reminded[0], bodies[1], bodies[2]]);
 });
 
 test('a quote is found where it stands on the page', async () => {

@@ -113,4 +113,3 @@ export async function swellingPdf(megabytes, text) {
   pdf.addPage().node.set(PDFName.of('Contents'), stream);
   return pdf.save();
 }
-

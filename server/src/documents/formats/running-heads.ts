@@ -7,6 +7,8 @@ const LONGEST_HEAD = 200;
 const SAME_HEIGHT = 4;
 const MARGIN_DEPTH = 60;
 const PAGE_NUMBER = /^[-–\s]*(?:page\s*)?\d{1,4}(?:\s*(?:of|\/)\s*\d{1,4})?[-–\s]*$/i;
+/** What may state a fact is kept where it first stands. */
+const STATEMENT = /\$\d|\bdue\b|[a-z]{2}\.$/i;
 const FORM_NUMBER = /\b(?:STANDARD|OPTIONAL|DD) FORM \d/;
 
 /** The lines at a page's top, or at its foot, from the edge inwards. */
@@ -67,6 +69,9 @@ function headsAt(pages: PageContent[], side: 'top' | 'foot'): Line[][] {
  */
 export function withoutRunningHeads(pages: PageContent[]): PageContent[] {
   const [tops, feet] = [headsAt(pages, 'top'), headsAt(pages, 'foot')];
+  const stated = new Set<string>();
+  const isFirstStatement = ({text}: Line): boolean =>
+    STATEMENT.test(text) && !stated.has(text) && Boolean(stated.add(text));
   return pages.map((page, index) => {
     const heads = new Set([...(index === 0 ? [] : tops[index]!), ...feet[index]!]);
     const isHeadingRow = (line: Line, at: number): boolean => {
@@ -80,7 +85,11 @@ export function withoutRunningHeads(pages: PageContent[]): PageContent[] {
       );
     };
     const moved = page.lines.filter(
-      (line, at) => heads.has(line) && !FORM_NUMBER.test(line.text) && !isHeadingRow(line, at),
+      (line, at) =>
+        heads.has(line) &&
+        !FORM_NUMBER.test(line.text) &&
+        !isHeadingRow(line, at) &&
+        !isFirstStatement(line),
     );
     const lines = page.lines.filter(line => !moved.includes(line));
     return moved.length > 0 && lines.some(({text}) => text.trim() !== '')

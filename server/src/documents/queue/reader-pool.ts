@@ -26,10 +26,10 @@ export type ReaderPool = {
   close(): Promise<void>;
 };
 
-const MOST_IDLE = 2;
+const MOST_IDLE = 3;
 const IDLE_MS = 5 * MINUTE_MS;
 /** A process that has grown is replaced, so that the next file is not blamed for its memory. */
-const MOST_KEPT_BYTES = READER_MEMORY_BYTES * 0.45;
+const MOST_KEPT_BYTES = READER_MEMORY_BYTES * 0.5;
 /** The limit is on processor time, which a busy machine does not use up. This one ends a process that hangs. */
 const PATIENCE = 4;
 
@@ -104,7 +104,7 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
 
   function start(): ChildProcess {
     const child = fork(shippedFile('dist/read-file.worker.js'), {
-      execArgv: [`--max-old-space-size=${READER_HEAP_MB}`],
+      execArgv: [`--max-old-space-size=${READER_HEAP_MB}`, '--min-semi-space-size=16'],
       // It opens files from strangers, so it gets none of the server's keys.
       env: {},
       serialization: 'advanced',
@@ -125,7 +125,8 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
     if (isClosed || idle.size >= MOST_IDLE) {
       return end(child);
     }
-    idle.set(child, setTimeout(end, IDLE_MS, child).unref());
+    // The last one stays, since a new one takes a second to load.
+    idle.set(child, setTimeout(() => idle.size > 1 && end(child), IDLE_MS).unref());
     holdOpen(child, false);
   }
 

@@ -1,4 +1,14 @@
-import {around, between, heightOf, isLevel, middleX, middleY, runsOf, type Rect, type Word} from './shapes';
+import {
+  around,
+  between,
+  heightOf,
+  isLevel,
+  middleX,
+  middleY,
+  runsOf,
+  type Rect,
+  type Word,
+} from './shapes';
 
 /** A page as its ruled lines divide it: parts one under another, cells side by side, or plain words. */
 export type Region = {stack: Region[]} | {cells: Region[]} | {words: Word[]; boxed: boolean};

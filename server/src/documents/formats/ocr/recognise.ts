@@ -1,5 +1,4 @@
 import {createCanvas, loadImage} from '@napi-rs/canvas';
-import {AnnotationMode, type PDFPageProxy} from '../pdf/pdfjs';
 import {pageOfText, UNREADABLE, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';
@@ -7,6 +6,7 @@ import {holdsMiddleOf, type Drawing} from '../layout/shapes';
 import {tidyPage} from '../legibility';
 import {drawingOf} from '../pdf/drawing';
 import {withPdf} from '../pdf/open-pdf';
+import {AnnotationMode, type PDFPageProxy} from '../pdf/pdfjs';
 import {withOcr, type Recognise} from './engine';
 
 /** In pixels. A letter-size page comes to 240 to the inch. */

@@ -1,4 +1,3 @@
-import {AnnotationMode, OPS, type PDFPageProxy} from './pdfjs';
 import {
   commonPart,
   heightOf,
@@ -8,15 +7,18 @@ import {
   type Drawing,
   type Rect,
 } from '../layout/shapes';
-import {codingsOf, type Glyph} from './codings';
 import {filledIn} from './filled-in';
-import {createTypesetter, type Font, type Pen} from './glyphs';
+import {codingsOf, fontOf, type Font, type Glyph, type PdfFont} from './fonts';
+import {createTypesetter, type Pen} from './glyphs';
 import {IDENTITY, moved, placed, times, type Corners, type Matrix} from './matrix';
 import {shapesOfPath} from './paths';
+import {AnnotationMode, OPS, type PDFPageProxy} from './pdfjs';
 import {tickIn, type Picture} from './tick-pictures';
 
 /** `pictured` is the share of the page that pictures cover. */
 export type PageDrawing = Drawing & {pictured: number};
+
+type Operators = Awaited<ReturnType<PDFPageProxy['getOperatorList']>>;
 
 type State = Pen & {line: Matrix; leading: number; clip: Rect; fill: string; stroke: string};
 
@@ -32,11 +34,16 @@ const objectOf = <T>(page: PDFPageProxy, id: string): Promise<T | null> =>
  * The words, lines and tick boxes that a page paints. pdf.js's own text
  * has no lines or boxes, and no place for single words, so this follows the page's list of operators.
  */
-async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
-  const {fnArray, argsArray} = await page.getOperatorList({annotationMode: AnnotationMode.DISABLE});
+async function printedOn(
+  page: PDFPageProxy,
+  {fnArray, argsArray}: Operators,
+): Promise<PageDrawing> {
   const {transform, width, height} = page.getViewport({scale: 1});
   const sheet = {left: 0, top: 0, right: width, bottom: height};
-  const codings = codingsOf(fnArray, argsArray);
+  const fonts = new Map<string, Font>();
+  for (const [id, coding] of codingsOf(fnArray, argsArray)) {
+    fonts.set(id, fontOf((await objectOf<PdfFont>(page, id)) ?? {}, coding));
+  }
   const {words, show} = createTypesetter();
   const drawing: Drawing = {words, rules: [], marks: [], ticks: []};
   const pictures: {rect: Rect; picture: string | Picture}[] = [];
@@ -46,8 +53,7 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
     page: transform as Matrix,
     text: IDENTITY,
     line: IDENTITY,
-    font: {},
-    coding: 'plain',
+    font: fontOf({}, 'plain'),
     size: 0,
     charSpacing: 0,
     wordSpacing: 0,
@@ -125,8 +131,7 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
         state.leading = args[0];
         break;
       case OPS.setFont:
-        state.font = (await objectOf<Font>(page, args[0])) ?? {};
-        state.coding = codings.get(args[0]) ?? 'plain';
+        state.font = fonts.get(args[0])!;
         state.size = args[1];
         break;
       case OPS.setCharSpacing:
@@ -174,7 +179,16 @@ async function printedOn(page: PDFPageProxy): Promise<PageDrawing> {
 
 /** All that a page shows, printed or filled in. */
 export async function drawingOf(page: PDFPageProxy): Promise<PageDrawing> {
-  const printed = await printedOn(page);
+  const all = await page.getOperatorList({annotationMode: AnnotationMode.ENABLE_FORMS});
+  const end = all.fnArray.indexOf(OPS.beginAnnotation);
+  const printed = await printedOn(
+    page,
+    end < 0 ? all : {...all, fnArray: all.fnArray.slice(0, end)},
+  );
+  // Asking for the annotations of a page that only has links would parse it a second time.
+  if (end < 0 && !(all as {separateAnnots?: {form: boolean}}).separateAnnots?.form) {
+    return printed;
+  }
   const {words, ticks} = await filledIn(page, printed.words.length === 0 && printed.pictured === 0);
   return {...printed, words: printed.words.concat(words), ticks: printed.ticks.concat(ticks)};
 }

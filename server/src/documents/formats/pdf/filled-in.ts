@@ -1,7 +1,7 @@
-import type {PDFPageProxy} from './pdfjs';
 import {typedText, type Annotation} from '../form-fields';
 import {heightOf, middleY, widthOf, type Drawing, type Rect, type Word} from '../layout/shapes';
 import {placed, type Corners, type Matrix} from './matrix';
+import type {PDFPageProxy} from './pdfjs';
 
 const USUAL_SIZE = 9;
 const LETTER_WIDTH = 0.5;

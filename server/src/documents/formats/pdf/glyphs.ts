@@ -1,19 +1,13 @@
-import {normalizeUnicode} from './pdfjs';
 import {UNREADABLE} from '../../../text/pages';
-import {unshift} from '../garbled-runs';
 import type {Word} from '../layout/shapes';
-import {isSymbolFont, symbolOf, withPlainTicks} from '../symbols';
-import type {Coding, Glyph} from './codings';
+import type {Font, Glyph} from './fonts';
 import {moved, placed, times, type Matrix} from './matrix';
-
-export type Font = {name?: string; fontMatrix?: number[]; isType3Font?: boolean};
 
 /** The part of PDF's graphics state that places text. */
 export type Pen = {
   page: Matrix;
   text: Matrix;
   font: Font;
-  coding: Coding;
   size: number;
   charSpacing: number;
   wordSpacing: number;
@@ -24,34 +18,7 @@ export type Pen = {
 const ASCENT = 0.8;
 /** In ems. Letters further apart are left for the layout to join or part. */
 const LETTER_GAP = 0.1;
-const PLAIN = /^[!-~]*$/;
-const BOX_SIGN = /[□❏❐❑❒✓✔✗✘✕✖☑]/;
-/** A character map often leaves out the space, which is a font's third glyph, or calls the hyphen a soft one. */
-const SHOWN_AS: Record<string, string> = {'\x03': ' ', '\u00ad': '-'};
 const STANDS_ALONE = /[☒☐]/;
-
-function characterOf(
-  {unicode, originalCharCode}: Glyph,
-  {name = ''}: Font,
-  coding: Coding,
-): string {
-  if (isSymbolFont(name)) {
-    const code = unicode.codePointAt(0) ?? originalCharCode;
-    const hasMeaning = code > 0xff && (code < 0xf000 || code > 0xf0ff);
-    return hasMeaning ? withPlainTicks(unicode) : symbolOf(code, name);
-  }
-  // The bullet of the Symbol font, where only the glyph's number is known.
-  if (unicode === 'x' && name.includes('Symbol') && !name.includes('Segoe')) {
-    return '•';
-  }
-  if (coding === 'shifted') {
-    return unshift(unicode);
-  }
-  if (PLAIN.test(unicode) || coding === 'scrambled') {
-    return unicode;
-  }
-  return SHOWN_AS[unicode] ?? normalizeUnicode(unicode).replace(BOX_SIGN, withPlainTicks);
-}
 
 /** Quarter turns clockwise, or null for slanting text such as a watermark. */
 function turnsOf([a, b]: Matrix): number | null {
@@ -71,9 +38,9 @@ export function createTypesetter(): {
     const {font, size, stretch} = pen;
     const matrix = times(pen.page, pen.text);
     const turns = turnsOf(size < 0 ? times(matrix, [-1, 0, 0, -1, 0, 0]) : matrix);
-    const unit = font.fontMatrix?.[0] ?? 0.001;
+    const {unit} = font;
     // A Type 3 font has units of its own, so its size is told from the width of its letters.
-    const widest = font.isType3Font
+    const widest = font.isType3
       ? Math.max(...glyphs.map(glyph => (typeof glyph === 'number' ? 0 : glyph.width * unit)))
       : 0;
     const em = size * (widest > 2 ? widest * 1.5 : 1);
@@ -88,7 +55,7 @@ export function createTypesetter(): {
           end * stretch,
           high,
         );
-        const shown = pen.coding === 'scrambled' ? UNREADABLE : text;
+        const shown = font.isScrambled ? UNREADABLE : text;
         words.push({left, top, right, bottom, text: shown, turns, spaced});
         spaced = false;
       }
@@ -99,7 +66,7 @@ export function createTypesetter(): {
         x -= (glyph * size) / 1000;
         continue;
       }
-      const character = characterOf(glyph, font, pen.coding);
+      const character = font.characterOf(glyph);
       const advance = glyph.width * unit * size;
       if (character.trim() === '') {
         finish();

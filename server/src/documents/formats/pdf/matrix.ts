@@ -7,13 +7,13 @@ export type Corners = [number, number, number, number];
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 /** `inner` applies first. */
-export const times = ([a, b, c, d, e, f]: Matrix, inner: ArrayLike<number>): Matrix => [
-  a * inner[0]! + c * inner[1]!,
-  b * inner[0]! + d * inner[1]!,
-  a * inner[2]! + c * inner[3]!,
-  b * inner[2]! + d * inner[3]!,
-  a * inner[4]! + c * inner[5]! + e,
-  b * inner[4]! + d * inner[5]! + f,
+export const times = (m: Matrix, inner: ArrayLike<number>): Matrix => [
+  m[0] * inner[0]! + m[2] * inner[1]!,
+  m[1] * inner[0]! + m[3] * inner[1]!,
+  m[0] * inner[2]! + m[2] * inner[3]!,
+  m[1] * inner[2]! + m[3] * inner[3]!,
+  m[0] * inner[4]! + m[2] * inner[5]! + m[4],
+  m[1] * inner[4]! + m[3] * inner[5]! + m[5],
 ];
 
 export const moved = (matrix: Matrix, x: number, y: number): Matrix =>

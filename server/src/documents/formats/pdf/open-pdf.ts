@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
-import {getDocument, type PDFDocumentProxy} from './pdfjs';
 import {Unreadable} from '../../unreadable';
+import {getDocument, type PDFDocumentProxy} from './pdfjs';
 
 type Options = Partial<
   Exclude<

@@ -1,4 +1,4 @@
-import type {PDFDocumentProxy, PDFPageProxy} from './pdfjs';
+import pLimit from 'p-limit';
 import {pageOfText, textOfPage, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';
@@ -7,14 +7,13 @@ import {ARCHIVE, OCR} from '../limits';
 import type {Entry, Extracted} from '../reading';
 import {drawingOf} from './drawing';
 import {withPdf} from './open-pdf';
+import {directLink, type PDFDocumentProxy, type PDFPageProxy} from './pdfjs';
 
 type PdfInfo = {IsXFAPresent?: boolean; IsAcroFormPresent?: boolean; IsCollectionPresent?: boolean};
 
-/** Takes the fonts that pdf.js would give a browser. Without one, it traces the outline of every letter. */
-const NO_BROWSER = {
-  createElement: () => ({sheet: {cssRules: [], insertRule() {}}, remove() {}}),
-  documentElement: {getElementsByTagName: () => [{append() {}}]},
-};
+// These take the fonts that pdf.js would give a browser. Without one, it traces the outline of every letter.
+const NO_BROWSER = {fonts: {add() {}, delete() {}}};
+Object.assign(globalThis, {FontFace: class {}});
 
 const WITHOUT_PAINTING = {
   // Enough for the picture of a tick box.
@@ -25,6 +24,8 @@ const WITHOUT_PAINTING = {
 };
 
 const FIRST_PAGES = 10;
+/** One page is laid out while the next are unpacked, which happens on other threads. */
+const PAGES_AT_ONCE = 3;
 /** A scan may carry a stamped header, or the values of its form. */
 const MOST_WORDS_ON_A_SCAN = 60;
 const LEAST_SHARE_OF_A_SCAN = 0.3;
@@ -33,6 +34,8 @@ const FEWEST_SHAPES_OF_OUTLINED_TEXT = 200;
 const LARGEST_SCAN = 1300;
 
 type ReadPage = {content: PageContent; wantsOcr: boolean};
+
+const SKIPPED: ReadPage = {content: pageOfText(''), wantsOcr: false};
 
 async function readPage(page: PDFPageProxy): Promise<ReadPage> {
   const drawing = await drawingOf(page);
@@ -68,7 +71,7 @@ export function readPdf(
   maxPages: number,
   onFirstPages: (first: Extracted) => void,
 ): Promise<Extracted | {entries: Entry[]}> {
-  return withPdf(bytes, WITHOUT_PAINTING, async pdf => {
+  return withPdf(bytes, {...WITHOUT_PAINTING, worker: directLink()}, async pdf => {
     const info = (await pdf.getMetadata()).info as PdfInfo;
     if (info.IsCollectionPresent) {
       return filesOfPortfolio(pdf);
@@ -83,12 +86,14 @@ export function readPdf(
     }
     const pages: PageContent[] = [];
     const ocrPages: number[] = [];
-    for (let number = 1; number <= file.pageCount; number++) {
-      // One damaged page is skipped, and counted with the blank ones.
-      const {content, wantsOcr} = await pdf
-        .getPage(number)
-        .then(readPage)
-        .catch(() => ({content: pageOfText(''), wantsOcr: false}));
+    const inTurn = pLimit(PAGES_AT_ONCE);
+    // One damaged page is skipped, and counted with the blank ones.
+    const readings = Array.from({length: file.pageCount}, (_, index) =>
+      inTurn(() => pdf.getPage(index + 1).then(readPage)).catch(() => SKIPPED),
+    );
+    for (const reading of readings) {
+      const {content, wantsOcr} = await reading;
+      const number = pages.length + 1;
       pages.push(content);
       ocrPages.push(...(wantsOcr ? [number] : []));
       if (number === FIRST_PAGES && file.pageCount >= 3 * FIRST_PAGES) {
