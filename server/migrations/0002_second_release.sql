@@ -83,6 +83,7 @@ ALTER TABLE "documents" ADD COLUMN "ocr_pages" integer[];--> statement-breakpoin
 ALTER TABLE "job_events" ADD COLUMN "added_urls" jsonb;--> statement-breakpoint
 ALTER TABLE "job_events" ADD COLUMN "published" bigint;--> statement-breakpoint
 ALTER TABLE "job_events" ADD COLUMN "is_told" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "jobs" ADD COLUMN "scope" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "other_trades" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "certifications" text[];--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "watching_since" bigint DEFAULT nextval('moments') NOT NULL;--> statement-breakpoint

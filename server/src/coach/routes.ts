@@ -46,7 +46,7 @@ export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void>
     {
       schema: {
         summary: 'The stored answer to a question with this messageId and text, without asking it',
-        body: CoachQuestion,
+        body: Type.Pick(CoachQuestion, ['text', 'messageId']),
         response: {200: CoachAnswer},
       },
     },

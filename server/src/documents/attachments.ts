@@ -1,9 +1,9 @@
 import {createHash} from 'node:crypto';
 import type {Job} from '@bidfinder/core/api/bids';
-import type {Facts} from '@bidfinder/core/api/facts';
 import {and, eq, isNotNull, ne, or, sql} from 'drizzle-orm';
 import {builtOnce} from '../database/built-once';
 import type {Db} from '../database/database';
+import type {Findings} from '../facts/findings';
 import {withEveryFact} from '../facts/read-facts';
 import {documents} from './tables';
 
@@ -22,7 +22,7 @@ type Row = typeof documents.$inferSelect;
 /** One of a job's links, with what is known of its file. `position` counts from 0, oldest first. */
 export type Attachment = Omit<Row, 'name' | 'facts' | 'changedAt' | 'jobId' | 'noticeId'> & {
   name: string;
-  facts: Facts | null;
+  facts: Findings | null;
   position: number;
   /** false while `name` is only a stand-in. */
   isNamed: boolean;

@@ -7,6 +7,7 @@ import {findingFields, type Findings} from '../facts/findings';
 import type {TextPage} from '../facts/read-facts';
 import {cardFields, documentValueOf} from '../jobs/card-value';
 import {recordDocumentValue, type StoredJob} from '../jobs/job-store';
+import {recordScope} from '../jobs/scope';
 import {listAttachments, type Attachment, type ViewerId} from './attachments';
 import {jobFacts} from './job-facts';
 import {storedPages} from './page-store';
@@ -63,12 +64,12 @@ export function bidDetail(
 /** Brings the job's card into line with its page. A contractor's own files never reach it. */
 export async function updateCard(db: Db, job: StoredJob, files: Attachment[]): Promise<void> {
   const valueOf = (found: Findings) => documentValueOf(cardFields(found, job.setAside));
-  const value = valueOf(
-    jobFacts(
-      job,
-      files.filter(({ownerId}) => ownerId === null),
-    ),
-  );
+  const publicFiles = files.filter(({ownerId}) => ownerId === null);
+  const value = valueOf(jobFacts(job, publicFiles));
+  const scope = [...new Set(publicFiles.flatMap(({facts}) => facts?.work?.quote ?? []))].join(' ');
+  if (scope) {
+    await recordScope(db, job, scope);
+  }
   if (!isDeepStrictEqual(value, documentValueOf(job))) {
     const isFromFiles = !isDeepStrictEqual(value, valueOf(job.facts));
     await recordDocumentValue(db, job.jobId, isFromFiles ? value : null);

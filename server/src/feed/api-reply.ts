@@ -1,6 +1,6 @@
 import {contactsOf, jobIdOf, kindOf, type Notice} from '../jobs/notice';
 import {FeedError} from './feed-error';
-import {countFlaw, deadlineFlaw, fatalFlaw, refuseIfMostlyFlawed, type Flaws} from './row-checks';
+import {countFlaw, dateFlaw, fatalFlaw, refuseIfMostlyFlawed, type Flaws} from './row-checks';
 
 export type SearchPage = {total: number; notices: Notice[]; skipped: number};
 
@@ -91,7 +91,10 @@ export function readSearchPage(json: string): SearchPage {
   const all = records.map(noticeOf);
   const flaws: Flaws = {};
   all
-    .flatMap(({id, posted, deadline}) => fatalFlaw(id, posted) ?? deadlineFlaw(deadline) ?? [])
+    .flatMap(
+      ({id, posted, deadline}) =>
+        fatalFlaw(id, posted) ?? dateFlaw('ResponseDeadLine', deadline) ?? [],
+    )
     .forEach(flaw => countFlaw(flaws, flaw));
   refuseIfMostlyFlawed(flaws, all.length);
   const notices = all.filter(

@@ -33,7 +33,7 @@ async function loadFile(
     const found = scan.awards;
     const changed = await saveChangedAwards(services, {reader, found, sample: false, signal});
     for (const [flaw, rows] of Object.entries(scan.flaws)) {
-      log.warn({rows}, `Skipped rows with ${flaw}`);
+      log.warn({rows}, `Rows with ${flaw}`);
     }
     const ms = Math.round(performance.now() - startedAt);
     log.info({rows: scan.rowCount, awards: found.length, changed, ms}, 'Loaded awards');

@@ -2,7 +2,8 @@ import {contactsOf, jobIdOf, kindOf, type Notice, type NoticeKind} from '../jobs
 import type {WorkClues} from '../matching/match-trades';
 import {CsvFile} from './csv-file';
 import {FeedError} from './feed-error';
-import {deadlineFlaw, fatalFlaw} from './row-checks';
+import {dateFlaw, fatalFlaw} from './row-checks';
+import {asWrittenBySam, hasLostDigits} from './spreadsheet-numbers';
 
 /** Without any of these the list would be wrong, not merely thinner. */
 const NEEDED_COLUMNS = [
@@ -17,13 +18,10 @@ const NEEDED_COLUMNS = [
 
 const AWARD_COLUMNS = ['AwardNumber', 'AwardDate', 'Award$', 'Awardee'];
 
+const JOB_NUMBERS = ['NaicsCode', 'Sol#'];
+const AWARD_NUMBERS = [...JOB_NUMBERS, 'Award$'];
+
 const squeeze = (name: string): string => name.toLowerCase().replace(/[^a-z#]/g, '');
-
-const FORMATTED_NUMBER = /^(\d{1,3}[\s,.']\d{3}|\d+(?=[.,]))(?:[.,]00?)?$/;
-
-/** A spreadsheet may write a code as a quantity: 238,160 or 238160.0. */
-const asCode = (text: string): string =>
-  FORMATTED_NUMBER.exec(text)?.[1]?.replace(/\D/, '') ?? text;
 
 /** SAM.gov's daily extract, with its columns found by name. */
 export class Extract extends CsvFile {
@@ -68,8 +66,14 @@ export class Extract extends CsvFile {
     return this.#cell(cells, 'NoticeId');
   }
 
-  deadlineFlawOf(cells: string[]): string | null {
-    return deadlineFlaw(this.#cell(cells, 'ResponseDeadLine'));
+  /** A value that a spreadsheet has rewritten beyond repair, in a row that is still read. */
+  lesserFlawOf(cells: string[], kind: NoticeKind): string | null {
+    const [date, numbers] =
+      kind === 'award' ? ['AwardDate', AWARD_NUMBERS] : ['ResponseDeadLine', JOB_NUMBERS];
+    const rounded = numbers.find(column => hasLostDigits(this.#cell(cells, column)));
+    return rounded
+      ? `a value under ${rounded} that a spreadsheet has rounded, such as 2.38E+05`
+      : dateFlaw(date, this.#cell(cells, date));
   }
 
   jobIdOf(cells: string[]): string {
@@ -87,7 +91,7 @@ export class Extract extends CsvFile {
   workOf(cells: string[]): WorkClues {
     return {
       title: this.#cell(cells, 'Title'),
-      naicsCode: asCode(this.#cell(cells, 'NaicsCode')),
+      naicsCode: asWrittenBySam(this.#cell(cells, 'NaicsCode')),
       productCode: this.#cell(cells, 'ClassificationCode'),
       description: this.#cell(cells, 'Description'),
     };
@@ -113,7 +117,7 @@ export class Extract extends CsvFile {
       street: cell('PopStreetAddress'),
       city: cell('PopCity'),
       state: cell('PopState'),
-      zip: asCode(cell('PopZip')),
+      zip: asWrittenBySam(cell('PopZip')),
       country: cell('PopCountry'),
       active: cell('Active').toLowerCase() !== 'no',
       link: cell('Link'),
@@ -130,7 +134,7 @@ export class Extract extends CsvFile {
         award: {
           number: cell('AwardNumber'),
           date: cell('AwardDate'),
-          amount: cell('Award$'),
+          amount: asWrittenBySam(cell('Award$')),
           awardee: cell('Awardee'),
         },
       }),

@@ -6,8 +6,8 @@ import {awaitedUntil, mergeVersions, survivingVersions} from '../jobs/versions';
 import type {ChangedJob} from './scan';
 import type {Sources} from './sources';
 
-/** The JSON that is stored for a job. */
-export type StoredCopy = {versions: string; card: string};
+/** What is stored for a job. */
+export type StoredCopy = {versions: string; card: string; scope: string | null};
 
 export type BuildOrder = {
   changed: (ChangedJob & {stored: StoredCopy | undefined})[];
@@ -52,7 +52,7 @@ export function buildRows(sources: Sources, {changed, lastLoad, now}: BuildOrder
     try {
       const kept = sources.isWhole ? survivingVersions(stored, fresh, now) : stored;
       const versions = mergeVersions(kept, fresh);
-      const read = buildJob(versions, {sample, now});
+      const read = buildJob(versions, {sample, now, scope: past?.scope});
       if (read) {
         const events = eventsBetween(stored, versions, {lastLoad, now});
         const card = {...read.card, ...newsTimes(past && JSON.parse(past.card), events)};

@@ -78,7 +78,7 @@ export async function loadNotices(
       state: accepted ? {...accepted, rules, checkedAt: now, problem: null} : {},
     });
     for (const [flaw, rows] of Object.entries(scan.flaws)) {
-      log.warn({rows}, `Skipped rows with ${flaw}`);
+      log.warn({rows}, `Rows with ${flaw}`);
     }
     const counts = {rows: scan.rowCount, jobs: present.size, changed: changed.length};
     log.info({...counts, ms: Math.round(performance.now() - startedAt)}, 'Loaded notices');

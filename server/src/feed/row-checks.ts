@@ -21,8 +21,8 @@ export function fatalFlaw(id: string, posted: string): string | null {
 }
 
 /** Such a row is still read, so that its job is not listed with an older deadline. */
-export const deadlineFlaw = (deadline: string): string | null =>
-  deadline === '' || looksLikeDate(deadline) ? null : `a ResponseDeadLine ${REWRITTEN}`;
+export const dateFlaw = (column: string, date: string): string | null =>
+  date === '' || looksLikeDate(date) ? null : `a value under ${column} ${REWRITTEN}`;
 
 export function refuseIfMostlyFlawed(flaws: Flaws, rowCount: number): void {
   const counts = Object.entries(flaws).sort((a, b) => b[1] - a[1]);

@@ -31,7 +31,7 @@ async function storedCopiesOf(db: Db, ids: string[]): Promise<Map<string, Stored
   const rows =
     ids.length > 0
       ? await db
-          .select({id: jobs.id, versions: jobs.versions, card: jobs.card})
+          .select({id: jobs.id, versions: jobs.versions, card: jobs.card, scope: jobs.scope})
           .from(jobs)
           .where(isAmong(jobs.id, ids))
       : [];

@@ -106,15 +106,15 @@ export function scan(
         const fingerprint = hash('sha1', rules + hash('sha1', bytes), 'base64url');
         awards.set(noticeId, {id: noticeId, jobId: detached(id), fingerprint, at: place});
       }
-      if (awardsOnly) {
-        return;
+      const lesserFlaw = (kind === 'award' || !awardsOnly) && extract.lesserFlawOf(cells, kind);
+      if (lesserFlaw) {
+        countFlaw(flaws, lesserFlaw);
       }
-      if (stored.has(id) || (isStage(kind) && isOnAnyList(extract.workOf(cells)))) {
+      if (
+        !awardsOnly &&
+        (stored.has(id) || (isStage(kind) && isOnAnyList(extract.workOf(cells))))
+      ) {
         wanted.add(detached(id));
-      }
-      const badDeadline = extract.deadlineFlawOf(cells);
-      if (badDeadline) {
-        countFlaw(flaws, badDeadline);
       }
     }
 

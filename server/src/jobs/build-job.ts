@@ -1,6 +1,7 @@
 import type {Bid, Job} from '@bidfinder/core/api/bids';
-import {matchTrades, type TradeMatch} from '../matching/match-trades';
+import {matchTrades, type TradeMatch, type WorkClues} from '../matching/match-trades';
 import {locate} from '../places/locate';
+import {withoutMisdecoding} from '../text/misdecoded';
 import {namesTheWork} from './amendment-notes';
 import {saysCancelled} from './cancellation';
 import {cardFields} from './card-value';
@@ -43,36 +44,58 @@ function statusOf(newest: Notice, since: Notice[]): Job['status'] {
   return newest.active && readDeadline(newest.deadline) ? 'active' : 'archived';
 }
 
+const latest = (versions: Notice[], field: 'naicsCode' | 'productCode' | 'department'): Notice =>
+  versions.findLast(notice => notice[field]) ?? versions.at(-1)!;
+
+function workOf(versions: Notice[]): Omit<WorkClues, 'description'> {
+  return {
+    title: (versions.findLast(({title}) => namesTheWork(title)) ?? versions.at(-1)!).title,
+    naicsCode: latest(versions, 'naicsCode').naicsCode,
+    productCode: latest(versions, 'productCode').productCode,
+  };
+}
+
+/** `scope` is the work as the job's documents describe it. */
+export function matchJob(
+  notices: Notice[],
+  description: string,
+  scope?: string | null,
+): TradeMatch[] {
+  const work = workOf(notices.filter(({kind}) => isStage(kind)));
+  return matchTrades({...work, description: scope ? `${scope} ${description}` : description});
+}
+
 /** A job from all of its notices, oldest first. null when none of them ever asked for a reply by a date. */
 export function buildJob(
-  notices: Notice[],
-  {sample, now}: {sample: boolean; now: Date},
+  asPosted: Notice[],
+  {sample, now, scope}: {sample: boolean; now: Date; scope?: string | null},
 ): BuiltJob | null {
+  const notices = asPosted.map(notice => ({
+    ...notice,
+    title: withoutMisdecoding(notice.title),
+    description: withoutMisdecoding(notice.description),
+  }));
   const versions = notices.filter(({kind}) => isStage(kind));
   const newest = versions.at(-1);
   const deadline = versions.map(notice => readDeadline(notice.deadline)).findLast(Boolean);
   if (!newest || !isStage(newest.kind) || !deadline) {
     return null;
   }
-  const latest = (field: 'naicsCode' | 'productCode' | 'department'): Notice =>
-    versions.findLast(notice => notice[field]) ?? newest;
   const since = notices.slice(notices.indexOf(newest) + 1);
   const text = readNoticeText(toldVersions(notices));
   const {description, facts} = text;
-  const {title} = versions.findLast(notice => namesTheWork(notice.title)) ?? newest;
-  const {naicsCode} = latest('naicsCode');
-  const {productCode} = latest('productCode');
+  const {title, naicsCode} = workOf(versions);
   const site = siteOf(versions);
   return {
     status: statusOf(newest, since),
-    matches: matchTrades({title, naicsCode, productCode, description}),
+    matches: matchJob(versions, description, scope),
     card: {
       noticeId: newest.id,
       solicitationUrl: sample ? OPPORTUNITIES_PAGE : `https://sam.gov/opp/${newest.id}/view`,
       jobId: newest.jobId,
       solicitationNumber: newest.solicitationNumber,
       title: readableTitle(title),
-      agency: readableAgency(latest('department')),
+      agency: readableAgency(latest(versions, 'department')),
       naicsCode,
       stage: newest.kind,
       setAside: setAsideOf(newest),

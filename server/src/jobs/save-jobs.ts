@@ -6,7 +6,7 @@ import type {JobEvent} from './events';
 import {nextRevision, saveFeedState, type FeedStateChange} from './feed-state';
 import {jobEvents, jobs, noticeIds} from './tables';
 
-export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'leftFeedAt'>;
+export type JobRow = Omit<typeof jobs.$inferSelect, 'documentValue' | 'scope' | 'leftFeedAt'>;
 
 export type JobBatch = {rows: JobRow[]; notices: {id: string; jobId: string}[]; events: JobEvent[]};
 

@@ -33,6 +33,8 @@ export const jobs = pgTable('jobs', {
   /** The NAICS code under which to ask the API for attachment links that are still unknown. */
   linksWantedFor: text(),
   documentValue: jsonb().$type<DocumentValue>(),
+  /** The work as its public documents describe it, which helps to tell its trades. */
+  scope: text(),
   /** A job that the API brought may be missing from the extract until then. */
   awaitedUntil: instant(),
   leftFeedAt: instant(),
