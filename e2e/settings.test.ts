@@ -83,6 +83,25 @@ describe('settings', needsChromium(), () => {
     await page.close();
   });
 
+  test('after a lost reply, putting the old ZIP back really saves it', async () => {
+    const {page, contractor} = await openSettings();
+    await tap(page, 'Edit details');
+    await page.getByLabel('Your ZIP code').fill('02108');
+    const loseReply = route =>
+      route.request().method() === 'PATCH'
+        ? route.fetch().then(() => route.abort())
+        : route.fallback();
+    await page.route('**/me', loseReply);
+    await tap(page, 'Save');
+    await sees(page, "Can't reach the server");
+    await page.unroute('**/me', loseReply);
+    await page.getByLabel('Your ZIP code').fill('80202');
+    await tap(page, 'Save');
+    await sees(page, 'Your details are saved');
+    assert.equal((await contractor.get('/me')).body.zip, '80202');
+    await page.close();
+  });
+
   test('linking joins an earlier profile, through a wrong code, a restart and a lost reply', async () => {
     const email = 'pat@example.com';
     const earlier = await signIn(server, email, await server.newContractor());

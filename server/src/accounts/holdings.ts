@@ -18,6 +18,7 @@ const NAMES: Record<string, string> = {
   coach_threads: 'Coach threads',
   bookings: 'adviser calls',
   documents: 'added files',
+  calendar_addresses: 'a calendar subscription',
 };
 
 const inWords = new Intl.ListFormat('en-US');

@@ -39,7 +39,9 @@ export async function watchForServer(answers: () => Promise<boolean>): Promise<v
   probing = true;
   for (let from: Comeback = 'hiccup'; listeners.size > 0; from = 'outage') {
     await new Promise<void>(resolve => setTimeout(resolve, PROBE_MS));
-    if (focusManager.isFocused() && onlineManager.isOnline() && (await answers())) {
+    const isWorthAsking =
+      listeners.size > 0 && focusManager.isFocused() && onlineManager.isOnline();
+    if (isWorthAsking && (await answers())) {
       listeners.forEach(listener => listener(from));
       break;
     }

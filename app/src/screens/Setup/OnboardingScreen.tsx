@@ -4,7 +4,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useFormik} from 'formik';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import {useRef, type ComponentRef, type ReactElement} from 'react';
+import {useRef, useState, type ComponentRef, type ReactElement} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {object} from 'yup';
@@ -29,7 +29,9 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const typing = useRef(false);
   const online = useOnline();
-  const setUp = useMutation({mutationFn: setUpProfile});
+  // The error goes once the connection is back, and the button still has to be pressed again.
+  const [hasFailed, setFailed] = useState(false);
+  const setUp = useMutation({mutationFn: setUpProfile, onError: () => setFailed(true)});
   const form = useFormik({
     initialValues: {trade: '', zip: ''},
     validationSchema: RULES,
@@ -92,7 +94,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
             <ErrorText message={form.submitCount > 0 && form.errors.trade} />
             <ErrorText message={online ? failure && messageOf(failure) : OFFLINE} />
             <Button
-              label={setUp.isError ? 'Try again' : 'Continue'}
+              label={setUp.isError || hasFailed ? 'Try again' : 'Continue'}
               iconAfter={ArrowRight}
               disabled={!usableZip}
               busy={setUp.isPending}
