@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
 import {startLive} from '../server/test/feed/support';
+import {simpleParser} from 'mailparser';
 import {noticeRow, TEST_NOW} from '../server/test/support/extract';
 import {startFakeSam} from '../server/test/support/fake-sam';
 import {eventually} from '../server/test/support/scratch';
@@ -32,6 +35,13 @@ describe('updates', needsChromium(), () => {
     sam.publish([FILLER, ...rows]);
     await server.refresh();
     await eventually(async () => (await updatesOf(contractor)).length === count);
+  }
+
+  async function savedDigest() {
+    const outbox = join(server.storage.DATA_DIR, 'outbox');
+    const names = readdirSync(outbox).filter(name => name.endsWith('.eml'));
+    const mails = await Promise.all(names.map(name => simpleParser(readFileSync(join(outbox, name)))));
+    return mails.find(({html}) => html);
   }
 
   test('from an empty list to being told, the bell and the bid, also offline', async () => {
@@ -81,6 +91,17 @@ describe('updates', needsChromium(), () => {
     await sees(other, 'Replace TPO roof');
     assert.equal(await shown(other, 'Unread').count(), 0);
     await checkScreen(other, 'updates-large-text');
+
+    server.clock.set('2027-01-07T13:00:00Z');
+    await page.setContent((await eventually(savedDigest)).html);
+    await sees(page, '1 new job and 1 update');
+    await checkScreen(page, 'updates-mail');
+    await page.getByRole('link', {name: 'Unsubscribe'}).click();
+    await sees(page, 'Stop updates by mail?');
+    await checkScreen(page, 'updates-unsubscribe');
+    await tap(page, 'Unsubscribe');
+    await sees(page, 'You are unsubscribed');
+    assert.equal((await contractor.get('/me')).body.emailUpdates, false);
   });
 
   test('the calendar address is made and replaced, and step 7 takes the day of activation', async () => {

@@ -28,7 +28,13 @@
   <li><b>Bookings:</b> the time, and the name and topic that you give.</li>
   <li>
     <b>Your email address,</b> only if you link one. We use it to send sign-in codes, and to tell
-    you when an adviser cancels your call or the address is changed.
+    you when an adviser cancels your call or the address is changed. If you ask for updates by mail,
+    we also send at most one a day. Each has a link that stops them, and none tracks whether you
+    open it.
+  </li>
+  <li>
+    <b>Updates,</b> for {{updateDays}} days: which ones you got, and whether they were seen or mailed.
+    Also the day your SAM registration became active and your calendar address, if you set them.
   </li>
   <li>
     <b>Purchases:</b> the store's reference, the product, its state and its end date. We never see
@@ -73,7 +79,8 @@
     <b>Bugsnag</b> may get a report when the phone app fails. A report holds where the code failed,
     technical details of the app and the phone, and your profile's random id.
   </li>
-  <li><b>Our mail provider</b> gets your email address and each message that we send you.</li>
+  <li><b>Our mail provider</b> gets your email address and each message that we send you. Updates by mail name new jobs near you and bids that you saved or scored Go.</li>
+  <li><b>Your calendar service,</b> and anyone else who has your calendar address, sees the dates of your saved bids and your calls with their links. You can replace or end the address in Settings.</li>
 </ul>
 <p>A link to SAM.gov or to a video call opens another site, under its own privacy policy.</p>
 

@@ -5,6 +5,7 @@ import {
   MAX_PROFILES_PER_PURCHASE,
 } from '@bidfinder/core/billing/products';
 import {CANCEL_NOTICE_HOURS, SLOT_MINUTES} from '@bidfinder/core/scheduling/scheduling';
+import {UPDATES_KEPT_DAYS} from '@bidfinder/core/updates/updates';
 import mustache from 'mustache';
 import type {Stores} from '../billing/stores';
 import type {Model} from '../coach/model/client';
@@ -36,6 +37,7 @@ export async function legalRoutes(
     profilesPerPurchase: MAX_PROFILES_PER_PURCHASE,
     cancelHours: CANCEL_NOTICE_HOURS,
     callMinutes: SLOT_MINUTES,
+    updateDays: UPDATES_KEPT_DAYS,
   };
 
   for (const {path, title} of PAGES) {
