@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
-import {startLive} from '../server/test/feed/support';
 import {simpleParser} from 'mailparser';
+import {startLive} from '../server/test/feed/support';
 import {noticeRow, TEST_NOW} from '../server/test/support/extract';
 import {startFakeSam} from '../server/test/support/fake-sam';
 import {eventually} from '../server/test/support/scratch';
@@ -40,7 +40,9 @@ describe('updates', needsChromium(), () => {
   async function savedDigest() {
     const outbox = join(server.storage.DATA_DIR, 'outbox');
     const names = readdirSync(outbox).filter(name => name.endsWith('.eml'));
-    const mails = await Promise.all(names.map(name => simpleParser(readFileSync(join(outbox, name)))));
+    const mails = await Promise.all(
+      names.map(name => simpleParser(readFileSync(join(outbox, name)))),
+    );
     return mails.find(({html}) => html);
   }
 
@@ -73,9 +75,9 @@ describe('updates', needsChromium(), () => {
     const reconnect = await cutOff(page);
     await page.reload();
     await tap(page, 'Updates, 2 new');
-    assert.deepEqual(await shown(page, /^(Changed|New job) · /).allTextContents(), [
-      'Changed · Jan\u00a06',
-      'New job · Jan\u00a06',
+    assert.deepEqual(await shown(page, /^(Changed|New job)$/).allTextContents(), [
+      'Changed',
+      'New job',
     ]);
     await sees(page, "Couldn't refresh");
     await checkScreen(page, 'updates-offline');

@@ -33,8 +33,9 @@
     open it.
   </li>
   <li>
-    <b>Updates,</b> for {{updateDays}} days: which ones you got, and whether they were seen or mailed.
-    Also the day your SAM registration became active and your calendar address, if you set them.
+    <b>Updates,</b> for {{updateDays}} days: which ones you got, and whether they were seen or
+    mailed. Also the day your SAM registration became active and your calendar address, if you set
+    them.
   </li>
   <li>
     <b>Purchases:</b> the store's reference, the product, its state and its end date. We never see
@@ -79,8 +80,14 @@
     <b>Bugsnag</b> may get a report when the phone app fails. A report holds where the code failed,
     technical details of the app and the phone, and your profile's random id.
   </li>
-  <li><b>Our mail provider</b> gets your email address and each message that we send you. Updates by mail name new jobs near you and bids that you saved or scored Go.</li>
-  <li><b>Your calendar service,</b> and anyone else who has your calendar address, sees the dates of your saved bids and your calls with their links. You can replace or end the address in Settings.</li>
+  <li>
+    <b>Our mail provider</b> gets your email address and each message that we send you. Updates by
+    mail name new jobs near you and bids that you saved or scored Go.
+  </li>
+  <li>
+    <b>Your calendar service,</b> and anyone else who has your calendar address, sees the dates of
+    your saved bids and your calls with their links. You can replace or end the address in Settings.
+  </li>
 </ul>
 <p>A link to SAM.gov or to a video call opens another site, under its own privacy policy.</p>
 

@@ -37,7 +37,8 @@ const PUBLIC_ROUTES = [
 ];
 
 const UUIDS = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
-const TIMES_AND_TOKENS = /\d{4}-?\d\d-?\d\dT[\d:.]+Z|"ageSeconds":\d+|"token":"[^"]+"/g;
+const TIMES_AND_TOKENS =
+  /\d{4}-?\d\d-?\d\dT[\d:.]+Z|"ageSeconds":\d+|"token":"[^"]+"|\/calendar\/[\w-]+/g;
 
 let server, routes, apple, play;
 before(async () => {

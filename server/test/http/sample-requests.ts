@@ -36,7 +36,10 @@ const BODIES = {
   'PUT /registration/{stepNo}/notes': () => [{notes: 'Mine'}],
   'PUT /worksheets/{noticeId}': () => [{worksheet: withCrew(BLANK_WORKSHEET, 'row'), base: null}],
   'POST /coach': ({id}) => [QUESTION, {...QUESTION, threadId: id}, {...QUESTION, messageId: id}],
-  'POST /coach/lost-answer': ({id}) => [{...QUESTION, messageId: id}, {...QUESTION, threadId: id}],
+  'POST /coach/lost-answer': ({id}) => [
+    {...QUESTION, messageId: id},
+    {...QUESTION, threadId: id},
+  ],
   'POST /coach/consent': () => [{granted: false}],
   // A receipt itself is proof of purchase, and Restore shares it on purpose.
   'POST /entitlements': ({id}) => [

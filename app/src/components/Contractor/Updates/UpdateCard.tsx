@@ -45,7 +45,7 @@ export function UpdateCard({update, isNew, zone}: Props): ReactElement {
         <View style={styles.top}>
           <IconTile {...look} size={28} />
           <Txt kind="captionLabel" ink={look.tone} style={styles.heading}>
-            {heading} · {inZone(createdAt, zone).format('MMM\u00a0D')}
+            {heading}
           </Txt>
           {isNew && <Pill label="Unread" tone="blue" />}
         </View>
@@ -59,6 +59,9 @@ export function UpdateCard({update, isNew, zone}: Props): ReactElement {
             </Txt>
           ))}
         </View>
+        <Txt kind="caption" ink="muted">
+          Received {inZone(createdAt, zone).format('MMM D')}
+        </Txt>
       </Card>
     </Touchable>
   );
