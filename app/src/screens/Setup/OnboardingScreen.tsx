@@ -94,7 +94,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
             <ErrorText message={form.submitCount > 0 && form.errors.trade} />
             <ErrorText message={online ? failure && messageOf(failure) : OFFLINE} />
             <Button
-              label={setUp.isError || hasFailed ? 'Try again' : 'Continue'}
+              label={hasFailed ? 'Try again' : 'Continue'}
               iconAfter={ArrowRight}
               disabled={!usableZip}
               busy={setUp.isPending}
