@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {describeNewestChange} from '../src/bids/amendment-words';
 import {keyDates} from '../src/bids/key-dates';
+import {gistOfWork} from '../src/bids/work-gist';
 import {describeBonds} from '../src/bonding/words';
 import {mostUsefulDocument} from '../src/documents/first-document';
 import {anySituation, bidWith, NOW, QUOTED, SEEDED, ZONE} from './support/situation';
@@ -29,6 +30,8 @@ test('the dates stand in order, and the next is the first that has not passed', 
   assert.deepEqual(datesOf({deadlineWithdrawn: true, facts: {siteVisit: {offered: false}}}), [
     'deadline later',
   ]);
+  const disputed = {questionsDue: {date: '2027-01-04', disagreement: {date: '2027-01-14'}}};
+  assert.deepEqual(datesOf({facts: disputed}), ['questionsDue next', 'deadline later']);
   assert.deepEqual(datesOf({status: 'cancelled'}), ['deadline passed']);
 });
 
@@ -59,6 +62,26 @@ test("the newest change is a moved date where there is one, and else the buyer's
   assert.match(change({amendments: version(reworded), namedAmendments}).text, /adds the gutters/);
   assert.equal(change({namedAmendments}).label, 'Amendment 0002');
   assert.equal(change({amendments: version(reworded)}).label, 'Changed Jan 5');
+});
+
+test('the work is shown without a stock opening, and never with a qualifier cut off', () => {
+  const work = 'replace 400 feet of chain link fence.';
+  for (const opening of [
+    'The contractor shall furnish all labor, materials, and equipment necessary to ',
+    'Scope of Work: Provide all plant, labor, special tools, transportation and supervision required to ',
+    'Solicitation number 12AB27Q0001 is issued as a Request for Quotation (RFQ) for ',
+  ]) {
+    assert.equal(gistOfWork(opening + work), `…${work}`);
+  }
+  for (const whole of [
+    'Replace the fence, and haul the old materials and equipment to the landfill at the north gate.',
+    'Replace the fence. Provide all labor, materials and tools for the whole of the north perimeter.',
+    `The Government will furnish the labor, materials and equipment to ${work}`,
+    `The job does not include labor, tools or supplies to ${work}`,
+    'Provide all labor, materials and equipment to do the job.',
+  ]) {
+    assert.equal(gistOfWork(whole), whole);
+  }
 });
 
 test('one bond without the other is said so', () => {

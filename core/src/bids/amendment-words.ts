@@ -1,6 +1,6 @@
 import type {Amendment} from '../api/bids';
 import type {NamedAmendment} from '../api/facts';
-import {dayInWords, inZone} from '../units/time';
+import {dayInWords, inZone, localDay} from '../units/time';
 import {describeDeadline} from './deadline';
 import type {KnownBid} from './known-bid';
 import {describeSetAside} from './set-asides';
@@ -79,6 +79,14 @@ export function newestNamed({namedAmendments = []}: KnownBid): NamedAmendment | 
 /** Changes of which the feed knows only that they happened. */
 const VAGUE: Change['what'][] = ['description', 'documents'];
 
+/** A deadline that moved to another day, without the hours. */
+function movedDays(change: Change | undefined, zone: string): string | null {
+  const [from, to] = [change?.from, change?.to].map(
+    due => change?.what === 'deadline' && due && dayInWords(due.endsWith('Z') ? localDay(due, zone) : due.slice(0, 10)),
+  );
+  return from && to && from !== to ? `The deadline moved from ${from} to ${to}.` : null;
+}
+
 /** The newest change in a line: a moved date or the like, else the buyer's own words. Null when there is none. */
 export function describeNewestChange(
   bid: KnownBid,
@@ -96,7 +104,8 @@ export function describeNewestChange(
     .join(' · ');
   if (newest && (changes.length > 0 || !named)) {
     const told = changes.length > 0 ? {...newest, changes} : newest;
-    return {label, text: describeAmendment(told, zone).join(' '), named};
+    const text = describeAmendment(told, zone).map((whole, at) => movedDays(told.changes[at], zone) ?? whole);
+    return {label, text: text.join(' '), named};
   }
   return named ? {label, text: `“${named.quote}”`, named} : null;
 }

@@ -19,7 +19,7 @@ export function fromFact(
   const fact = bid.facts?.[name];
   const other: Quoted | undefined = fact?.disagreement;
   return {
-    detail: [words, describeDoubt(name, bid, today), advice].filter(Boolean).join(' '),
+    detail: [words, describeDoubt(name, bid, today), advice].filter(Boolean).join(' ').replace(/m\.\./g, 'm.'),
     fact,
     also: other && {label: 'The other place', fact: other},
   };
@@ -34,12 +34,15 @@ export function qualify(bid: KnownBid, held: HeldCertifications, today: string):
   if (label === null || (code === undefined && bid.whoMayBid === 'anyone')) {
     return [];
   }
+  const step = fromFact('whoMayBid', bid, today, meaning, `${label}.`);
   return [
     {
       id: code === undefined ? `only-${bid.whoMayBid?.replace('_', '-')}` : `set-aside-${code}`,
       group: 'first',
       label: 'Check that you qualify',
-      ...fromFact('whoMayBid', bid, today, meaning, `${label}.`),
+      ...step,
+      // The feed's code can be narrower than the text, whose words would then mislead.
+      fact: bid.facts?.whoMayBid?.limit === bid.whoMayBid ? step.fact : null,
     },
   ];
 }

@@ -1,6 +1,5 @@
 import type {SendItem} from '../api/facts';
 import type {KnownBid} from '../bids/known-bid';
-import {listInWords} from '../units/counts';
 
 export const SEND_WORDS: Record<SendItem, {name: string; advice: string}> = {
   price: {name: 'price', advice: 'Price every line, and add no conditions of your own.'},
@@ -48,5 +47,5 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 /** What this job's own text asks for, in a line. Null when no list was found. */
 export function describeToSend({toSend = [], facts}: KnownBid): string | null {
   const names = [...toSend.map(({item}) => SEND_WORDS[item].name), ...(facts?.forms?.names ?? [])];
-  return names.length > 0 ? capitalised(listInWords([...new Set(names)])) : null;
+  return names.length > 0 ? `Asks for: ${[...new Set(names)].join(', ')}` : null;
 }

@@ -36,7 +36,6 @@ type Props = {
   situation: Situation;
   onOpen: (passage: Passage) => void;
   aside?: ReactNode;
-  dimmed?: boolean;
 };
 
 const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
@@ -60,7 +59,6 @@ export function FactRow({
   situation: {bid, now, zone},
   onOpen,
   aside,
-  dimmed,
 }: Props): ReactElement {
   const fact = bid.facts?.[name];
   // The card carries the value, so it shows before the facts have loaded.
@@ -75,7 +73,7 @@ export function FactRow({
   return (
     <ListRow
       icon={LOOKS[name].icon}
-      tone={words && !dimmed ? LOOKS[name].tone : 'grey'}
+      tone={words ? LOOKS[name].tone : 'grey'}
       label={duty ? `${FACT_LABELS[name]} · ${duty}` : FACT_LABELS[name]}
       title={title ?? (bid.facts ? NOT_FOUND : 'Not loaded yet')}
       detail={

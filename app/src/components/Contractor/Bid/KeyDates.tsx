@@ -1,4 +1,5 @@
 import {describeDaysLeft, describeDue, isUrgent} from '@bidfinder/core/bids/deadline';
+import {describePassed} from '@bidfinder/core/bids/key-date-words';
 import {keyDates} from '@bidfinder/core/bids/key-dates';
 import {endingOf, isSettled, type Situation} from '@bidfinder/core/bids/known-bid';
 import {STAGE_WORDS} from '@bidfinder/core/bids/stages';
@@ -6,6 +7,7 @@ import {checklistFor, checklistTitle} from '@bidfinder/core/checklist/checklist'
 import {describeToSend} from '@bidfinder/core/checklist/send-words';
 import {passageOf} from '@bidfinder/core/documents/fact-words';
 import type {Passage} from '@bidfinder/core/documents/passages';
+import {localDay} from '@bidfinder/core/units/time';
 import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type {ReactElement, ReactNode} from 'react';
@@ -15,6 +17,7 @@ import {useTicks} from '../../../features/checklist/checklistApi';
 import {Card} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {Pill} from '../../ui/Pill';
+import {Txt} from '../../ui/Txt';
 import {useBidMoves} from './bidMoves';
 import {FactRow} from './FactRow';
 
@@ -64,14 +67,20 @@ function WhatToSend({situation: {bid, now, zone}}: Pick<Props, 'situation'>): Re
 export function KeyDates({situation, onOpen}: Props): ReactElement {
   const {bid, now, zone} = situation;
   const dates = keyDates(bid, now, zone);
+  const passed = describePassed(dates, localDay(now, zone));
   return (
     <Card style={styles.card}>
+      {passed && (
+        <Txt kind="caption" ink="muted" style={styles.passed}>
+          {passed}
+        </Txt>
+      )}
       {dates.map(({name, standing}) => {
         const row = {situation, onOpen, aside: standing === 'next' && dates.length > 1 && NEXT};
         return name === 'deadline' ? (
           <DeadlineRow key={name} {...row} />
         ) : (
-          <FactRow key={name} name={name} dimmed={standing === 'passed'} {...row} />
+          standing !== 'passed' && <FactRow key={name} name={name} {...row} />
         );
       })}
       {bid.facts && !isSettled(bid) && <WhatToSend situation={situation} />}
@@ -81,6 +90,7 @@ export function KeyDates({situation, onOpen}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {gap: 2, paddingVertical: 10},
+  passed: {paddingTop: 2},
   ruled: {
     marginTop: 4,
     paddingTop: 6,

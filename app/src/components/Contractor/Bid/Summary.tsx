@@ -2,6 +2,7 @@ import {describeNewestChange} from '@bidfinder/core/bids/amendment-words';
 import {eligibilityOf} from '@bidfinder/core/bids/eligibility';
 import {describeEligibility} from '@bidfinder/core/bids/eligibility-words';
 import {isSettled, type Situation} from '@bidfinder/core/bids/known-bid';
+import {gistOfWork} from '@bidfinder/core/bids/work-gist';
 import {describeDoubt, FACT_LABELS, passageOf} from '@bidfinder/core/documents/fact-words';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import {localDay} from '@bidfinder/core/units/time';
@@ -42,7 +43,7 @@ function Work({situation: {bid}, onOpen, onRead}: Props): ReactElement {
         {work?.source.byOcr ? 'The work · read from a scan' : 'The work'}
       </Txt>
       <Txt kind="small" ink={work ? 'ink' : 'muted'} numberOfLines={WORK_LINES}>
-        {work?.quote ?? lack}
+        {work ? gistOfWork(work.quote) : lack}
       </Txt>
     </Touchable>
   );
