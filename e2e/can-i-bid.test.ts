@@ -4,8 +4,19 @@ import {noticeRow} from '../server/test/support/extract';
 import {pdfOf, startServerWithFiles} from '../server/test/support/fake-files';
 import {NEEDS_SHARED_DATA, sharedData} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
-import {linkBehind, openBid, seesPassage, viewerIn} from './support/bid-page';
-import {button, checkScreen, closeBrowser, needsChromium, openApp, openAsContractor, sees, shown, SIZES, tap} from './support/browser';
+import {linkBehind, openBid, viewerIn} from './support/bid-page';
+import {
+  button,
+  checkScreen,
+  closeBrowser,
+  needsChromium,
+  openApp,
+  openAsContractor,
+  sees,
+  shown,
+  SIZES,
+  tap,
+} from './support/browser';
 
 const TITLE = 'Replace the TPO roof and the gutters of the north warehouse, Building 41';
 const NOTICE = [
@@ -23,13 +34,18 @@ const INSTRUCTIONS = [
 
 const postponed = noticeRow({
   Title: 'Coat the hangar roof',
-  Description: 'The due date for offers is postponed indefinitely. A new date will be set by amendment.',
+  Description:
+    'The due date for offers is postponed indefinitely. A new date will be set by amendment.',
 });
 const disputed = noticeRow({
   Title: 'Shingle the chapel roof',
-  Description: 'Liquidated damages are $250 per day. The roof is steep. Liquidated damages are $900 per day.',
+  Description:
+    'Liquidated damages are $250 per day. The roof is steep. Liquidated damages are $900 per day.',
 });
-const cancelled = noticeRow({Title: 'Patch the depot roof', Description: 'This solicitation is hereby cancelled in its entirety.'});
+const cancelled = noticeRow({
+  Title: 'Patch the depot roof',
+  Description: 'This solicitation is hereby cancelled in its entirety.',
+});
 
 /** Fails unless each text lies whole between the tabs and the button at the foot. */
 async function assertInSight(page, ...texts) {
@@ -88,17 +104,23 @@ describe('whether to bid, and what to send', needsChromium(), () => {
     await paper.goto(await linkBehind(page, 'Print checklist'));
     await paper.reload();
     assert.ok(await paper.getByRole('checkbox', {name: /^Technical proposal/}).isChecked());
-    assert.match(await paper.innerText('article'), /Acknowledge amendments 0001 to 0002.*offers@example\.gov.*General advice/s);
+    assert.match(
+      await paper.innerText('article'),
+      /Acknowledge amendments 0001 to 0002.*offers@example\.gov.*General advice/s,
+    );
     await paper.setViewportSize(SIZES.tablet);
     await checkScreen(paper, 'bid-checklist-printed');
     for (const format of ['Letter', 'A4']) {
-      assert.equal((await paper.pdf({format})).toString('latin1').match(/\/Type \/Page\b/g).length, 1);
+      assert.equal(
+        (await paper.pdf({format})).toString('latin1').match(/\/Type \/Page\b/g).length,
+        1,
+      );
     }
     await paper.close();
 
     await page.setViewportSize(SIZES.phone);
     await button(page, 'Solicitation.pdf, page 2').first().click();
-    await seesPassage(viewerIn(page), 2);
+    await viewerIn(page).locator('mark', {hasText: 'submit a technical proposal'}).waitFor();
     await page.close();
   });
 
@@ -138,28 +160,50 @@ describe('whether to bid, and what to send', needsChromium(), () => {
 
 describe('on real notices', {skip: NEEDS_SHARED_DATA.skip || needsChromium().skip}, () => {
   test('a fencing and welding firm is told "Bid now" only where it can, and a certification unfolds more', async t => {
-    const notices = ['construction', 'related-trades'].map(name => sharedData(`notices/extract-${name}.csv`));
+    const notices = ['construction', 'related-trades'].map(name =>
+      sharedData(`notices/extract-${name}.csv`),
+    );
     const server = await startServer({flags: {notices}, now: '2026-04-25T12:00:00Z'});
     t.after(() => closeBrowser().then(server.close));
     const trades = ['fencing', 'welding'];
-    const contractor = await server.newContractor({trade: 'fencing', trades, radiusMiles: null, certifications: []});
+    const contractor = await server.newContractor({
+      trade: 'fencing',
+      trades,
+      radiusMiles: null,
+      certifications: [],
+    });
     for (const stepNo of [1, 2, 3]) {
       await contractor.put(`/registration/${stepNo}`, {status: 'done'});
     }
-    const lists = await Promise.all(trades.map(trade => server.get(`/bids?trade=${trade}&radius=any`)));
-    const ofTheTrades = lists.flatMap(({body}) => [...body.bids, ...body.related]).filter(({fit}) => fit !== 'other_work');
+    const lists = await Promise.all(
+      trades.map(trade => server.get(`/bids?trade=${trade}&radius=any`)),
+    );
+    const ofTheTrades = lists
+      .flatMap(({body}) => [...body.bids, ...body.related])
+      .filter(({fit}) => fit !== 'other_work');
     const jobs = [...new Map(ofTheTrades.map(bid => [bid.jobId, bid])).values()];
     const jobsFor = (...limits) => jobs.filter(({whoMayBid}) => limits.includes(whoMayBid));
     const [open, reserved] = [jobsFor(null, 'small', 'anyone'), jobsFor('sdvosb', 'vosb')];
     assert.ok(open.length > 0 && reserved.length > 0);
 
-    const page = await openApp(server, {token: contractor.token, viewport: {width: 390, height: 4000}});
-    const cardOf = ({title}) => page.getByRole('button').filter({has: page.getByText(title, {exact: true})});
+    const page = await openApp(server, {
+      token: contractor.token,
+      viewport: {width: 390, height: 4000},
+    });
+    const cardOf = ({title}) =>
+      page.getByRole('button').filter({has: page.getByText(title, {exact: true})});
     await sees(page, `${open.length} bids in your trades`);
     await sees(page, 'May close before you can be active in SAM');
-    const byDeadline = open.filter(bid => !bid.popCountry).sort((a, b) => a.deadlineAt.localeCompare(b.deadlineAt));
-    const tops = await Promise.all(byDeadline.map(async bid => (await cardOf(bid).boundingBox()).y));
-    assert.deepEqual(tops, tops.toSorted((a, b) => a - b));
+    const byDeadline = open
+      .filter(bid => !bid.popCountry)
+      .sort((a, b) => a.deadlineAt.localeCompare(b.deadlineAt));
+    const tops = await Promise.all(
+      byDeadline.map(async bid => (await cardOf(bid).boundingBox()).y),
+    );
+    assert.deepEqual(
+      tops,
+      tops.toSorted((a, b) => a - b),
+    );
     assert.equal(await cardOf(reserved[0]).count(), 0);
 
     await tap(page, /for certified firms/);

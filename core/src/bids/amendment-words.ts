@@ -82,7 +82,10 @@ const VAGUE: Change['what'][] = ['description', 'documents'];
 /** A deadline that moved to another day, without the hours. */
 function movedDays(change: Change | undefined, zone: string): string | null {
   const [from, to] = [change?.from, change?.to].map(
-    due => change?.what === 'deadline' && due && dayInWords(due.endsWith('Z') ? localDay(due, zone) : due.slice(0, 10)),
+    due =>
+      change?.what === 'deadline' &&
+      due &&
+      dayInWords(due.endsWith('Z') ? localDay(due, zone) : due.slice(0, 10)),
   );
   return from && to && from !== to ? `The deadline moved from ${from} to ${to}.` : null;
 }
@@ -104,7 +107,9 @@ export function describeNewestChange(
     .join(' · ');
   if (newest && (changes.length > 0 || !named)) {
     const told = changes.length > 0 ? {...newest, changes} : newest;
-    const text = describeAmendment(told, zone).map((whole, at) => movedDays(told.changes[at], zone) ?? whole);
+    const text = describeAmendment(told, zone).map(
+      (whole, at) => movedDays(told.changes[at], zone) ?? whole,
+    );
     return {label, text: text.join(' '), named};
   }
   return named ? {label, text: `“${named.quote}”`, named} : null;

@@ -2,7 +2,8 @@ const SHORTEST_GIST = 25;
 
 const HEADING =
   /^.{0,140}?\b(?:(?:scope|statement|description) of work|project (?:scope|description)|general intention)(?: \(sow\))?: */i;
-const KIND_OF_NOTICE = /^solicitation (?:number |no\. )?\S+ is (?:being )?issued as an? [a-z ]{1,30} \(\w+\) for /i;
+const KIND_OF_NOTICE =
+  /^solicitation (?:number |no\. )?\S+ is (?:being )?issued as an? [a-z ]{1,30} \(\w+\) for /i;
 
 const MEANS =
   /\b(?:labor|materials?|equipment|plant|parts|tools|supplies|supervision|management|transportation|personnel|services|incidentals|appliances|facilities|access)\b/gi;

@@ -19,7 +19,10 @@ export function fromFact(
   const fact = bid.facts?.[name];
   const other: Quoted | undefined = fact?.disagreement;
   return {
-    detail: [words, describeDoubt(name, bid, today), advice].filter(Boolean).join(' ').replace(/m\.\./g, 'm.'),
+    detail: [words, describeDoubt(name, bid, today), advice]
+      .filter(Boolean)
+      .join(' ')
+      .replace(/m\.\./g, 'm.'),
     fact,
     also: other && {label: 'The other place', fact: other},
   };

@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
   },
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, minWidth: 0},
 });

@@ -18,6 +18,7 @@ import {Card} from '../../ui/Card';
 import {IconButton} from '../../ui/IconButton';
 import {Txt} from '../../ui/Txt';
 import {SamplePill} from '../Bids/BidPills';
+import {useBidLayout} from './bidLayout';
 import {useBidMoves} from './bidMoves';
 import {BidNotices} from './BidNotices';
 import {ChecklistStep} from './ChecklistStep';
@@ -30,6 +31,7 @@ export function Checklist({situation, state}: Props): ReactElement {
   const {bid, certifications, now, zone} = situation;
   const {isTicked, loaded} = useTicks(bid.jobId);
   const {finish, beside} = useBidMoves(bid.noticeId);
+  const {short} = useBidLayout();
   const steps = checklistFor(bid, now, zone, certifications);
   const done = steps.filter(({id}) => isTicked(id)).length;
   const unread = describeUnread(bid);
@@ -53,7 +55,7 @@ export function Checklist({situation, state}: Props): ReactElement {
       title={checklistTitle(bid)}
       aside={isLive && ways}
       onBack={finish}
-      footer={!beside && <SolicitationButton url={bid.solicitationUrl} />}>
+      footer={!beside && !short && <SolicitationButton url={bid.solicitationUrl} />}>
       {!beside && (
         <Txt kind="subheading" role="heading" numberOfLines={3}>
           {bid.title}

@@ -54,12 +54,7 @@ const LOOKS: Record<FactName, {icon: LucideIcon; tone: Tone}> = {
   submission: {icon: Send, tone: 'green'},
 };
 
-export function FactRow({
-  name,
-  situation: {bid, now, zone},
-  onOpen,
-  aside,
-}: Props): ReactElement {
+export function FactRow({name, situation: {bid, now, zone}, onOpen, aside}: Props): ReactElement {
   const fact = bid.facts?.[name];
   // The card carries the value, so it shows before the facts have loaded.
   const words =
