@@ -195,7 +195,13 @@ describe('the Bids list', needsChromium(), () => {
   test('a 401 returns to onboarding and leaves nothing behind', async () => {
     const {page, contractor} = await openAsContractor(server);
     await sees(page, '4 roofing bids');
-    await server.db.delete(sessions).where(eq(sessions.profileId, contractor.profile.id));
+    // The session ends only once the tap is on its way, or a refresh could meet the 401 first.
+    await page.route('**/me', async route => {
+      if (route.request().method() === 'PATCH') {
+        await server.db.delete(sessions).where(eq(sessions.profileId, contractor.profile.id));
+      }
+      await route.fallback();
+    });
     await choose(page, '25 miles');
     await sees(page, 'Free. No account needed.');
     assert.ok(
