@@ -49,13 +49,16 @@ const AREAS = [
 
 /** Gives each area its own scope. What a lower area needs of a higher one is handed to it here. */
 export async function addAreas(api: Api, services: Services): Promise<void> {
-  const offered = {
+  const withPayers = {
     ...services,
-    library: await openLibrary(api, services),
+    isPremium: (profileId: string) => isPremium(services, profileId),
+  };
+  const offered = {
+    ...withPayers,
+    library: await openLibrary(api, withPayers),
     served: keepListCurrent(api, services),
     onProfileChange: (before: ProfileRow, after: ProfileRow) =>
       followProfileChange(services, before, after),
-    isPremium: (profileId: string) => isPremium(services, profileId),
     // The Coach is beside the bid's page, and its first question should not wait for the split.
     onRead: (job: StoredJob, profileId: string) => packageOf(services.db, job, profileId),
   };

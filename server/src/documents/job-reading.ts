@@ -43,7 +43,11 @@ export function toDocument(attachment: Attachment, links: ViewerLinks): BidDocum
 
 function inListOrder(files: Attachment[], parentId: string | null = null): Attachment[] {
   const level = inReadingOrder(files.filter(file => file.parentId === parentId));
-  return level.flatMap(file => [file, ...inListOrder(files, file.id)]);
+  return level.flatMap(file => [
+    file,
+    // A file in a ZIP is opened in a browser by its ZIP's link.
+    ...inListOrder(files, file.id).map(inside => ({...inside, url: file.url})),
+  ]);
 }
 
 /** The job with its documents' states, and the facts of the notice and of every document read so far. */

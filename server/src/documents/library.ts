@@ -7,7 +7,7 @@ import type {StoredJob} from '../jobs/job-store';
 import type {Plumbing} from '../needs';
 import {rulesVersion} from '../runtime/rules-version';
 import {dropCutUploads} from './added/added-files';
-import {addedFileRoutes} from './added/routes';
+import {addedFileRoutes, type KnowsPayers} from './added/routes';
 import {listAttachments, type Attachment, type ViewerId} from './attachments';
 import {createFileCache} from './fetching/file-cache';
 import {createFileSource} from './fetching/file-source';
@@ -33,7 +33,7 @@ export type Library = {
 };
 
 /** Starts the reading queue and serves the viewer and contractors' own files. */
-export async function openLibrary(api: Api, plumbing: Plumbing): Promise<Library> {
+export async function openLibrary(api: Api, plumbing: Plumbing & KnowsPayers): Promise<Library> {
   const {db, clock} = plumbing;
   const limits = readDocumentSettings(plumbing.settings);
   const fetching = {

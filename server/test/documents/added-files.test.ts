@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {randomBytes} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {existsSync, readdirSync} from 'node:fs';
 import {request} from 'node:http';
@@ -182,6 +182,15 @@ test('a file past a limit is refused before it is sent, and a cut one leaves not
   await eventually(async () => (await server.db.$count(documentParts)) > partsBefore);
   assert.equal((await owner.get(`/bids/${noticeId}`)).body.documents.length, 2);
   assert.equal(await statusOf(40_000_000), 409, "The first holds most of the server's room");
+  assert.equal(await statusOf(10_000_000), 409, 'The rest is for payers');
+  await owner.post('/entitlements', {
+    source: 'local',
+    productId: 'premium_monthly',
+    receipt: `local:${randomUUID()}`,
+  });
+  const paid = startUpload(owner, 10_000_000);
+  await eventually(async () => (await rows()) === 2);
+  paid.destroy();
   cut.destroy();
   await eventually(async () => (await rows()) === 0);
   assert.equal(await server.db.$count(documentParts), partsBefore);

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createClient} from '../support/client';
 import {noticeRow, TEST_NOW} from '../support/extract';
-import {noticeFilesWithLinks, pdfOf, startFileHost, untilRead} from '../support/fake-files';
+import {
+  addFile,
+  noticeFilesWithLinks,
+  pdfOf,
+  startFileHost,
+  untilRead,
+} from '../support/fake-files';
 import {needsPostgres, startPostgres} from '../support/postgres';
 import {spawnServer} from '../support/process';
 import {eventually, scratchFolder} from '../support/scratch';
@@ -42,6 +48,20 @@ test(
       async () => (await onSecond.get(`/bids/${row.NoticeId}`)).body.documents[1].state === 'ready',
     );
     assert.equal(host.downloads.length, 2);
+
+    // The second server takes the file, and the first, which holds the job, reads it.
+    const added = (await addFile(onSecond, row.NoticeId, 'Notes.pdf', bytes)).body;
+    const {viewerPath} = await eventually(async () => {
+      const {documents} = (await onSecond.get(`/bids/${row.NoticeId}`)).body;
+      return documents.find(({id, state}) => id === added.id && state === 'ready');
+    });
+    const privateFile = `/documents/${added.id}/file${new URL(viewerPath, first.url).search}`;
+    assert.deepEqual(
+      Buffer.from(await (await fetch(first.url + privateFile)).arrayBuffer()),
+      bytes,
+    );
+    await onSecond.delete(`/bids/${row.NoticeId}/documents/${added.id}`);
+    assert.equal((await first.get(privateFile)).status, 404);
 
     stalls = false;
     await first.stop('SIGKILL');

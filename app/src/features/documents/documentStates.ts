@@ -50,7 +50,7 @@ export const DOCUMENT_STATE_WORDS: Record<DocumentState, StateWords> = {
   },
   elsewhere: {label: 'On another site', title: 'This file is on another site', message: NOT_USED},
   unsupported: {
-    label: 'Opens in browser',
+    label: 'Not read here',
     title: "This kind of file can't be shown here",
     message: NOT_USED,
   },

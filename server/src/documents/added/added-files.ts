@@ -21,6 +21,7 @@ import {writeParts} from './parts';
 export type Upload = {
   job: StoredJob;
   profileId: string;
+  isPremium: boolean;
   name: string;
   /** null when the request does not say. */
   statedSize: number | null;
@@ -30,6 +31,8 @@ export type Upload = {
 type Store = Needs<'db' | 'clock'>;
 
 const MAX_BYTES = ADDED_FILE_MB * MEGABYTE;
+/** Profiles are free to make, so they cannot use up the end of the server's room. */
+const PAYERS_SHARE = 0.25;
 const IS_ADDED = eq(documents.origin, 'contractor');
 
 const tooLarge = (): HttpError => new HttpError(413, 'too_large', ADDED_FILE_TOO_LARGE);
@@ -66,7 +69,7 @@ function reserve({db, clock}: Store, limits: DocumentSettings, upload: Upload): 
       const message = `You can keep ${MB_PER_PROFILE} MB of files. Remove some from other bids first.`;
       throw new HttpError(409, 'too_many', message);
     }
-    if (size > room.shared) {
+    if (size > room.shared - (upload.isPremium ? 0 : limits.addedBytes * PAYERS_SHARE)) {
       throw new HttpError(
         409,
         'no_room',

@@ -18,6 +18,8 @@ import type {ViewerLinks} from '../viewer/links';
 import {DocumentId} from '../viewer/routes';
 import {addFile, removeFile} from './added-files';
 
+export type KnowsPayers = {isPremium(profileId: string): Promise<boolean>};
+
 const BYTES = 'application/octet-stream';
 
 const UPLOADS = {
@@ -29,7 +31,7 @@ const UPLOADS = {
 
 export async function addedFileRoutes(
   api: Api,
-  services: Needs<'db' | 'clock' | 'settings'>,
+  services: Needs<'db' | 'clock' | 'settings'> & KnowsPayers,
   {limits, links, reader}: {limits: DocumentSettings; links: ViewerLinks; reader: Reader},
 ): Promise<void> {
   const {db} = services;
@@ -59,6 +61,7 @@ export async function addedFileRoutes(
       const id = await addFile(services, limits, {
         job,
         profileId: account.id,
+        isPremium: await services.isPremium(account.id),
         name: tidyName(query.name.split(/[/\\]/).at(-1)!) ?? 'Added file',
         statedSize: headers['transfer-encoding'] ? null : Number(headers['content-length'] ?? 0),
         chunks: chunksOf(raw),

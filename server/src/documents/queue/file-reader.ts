@@ -82,6 +82,9 @@ export function createFileReader(
     stored?: string[],
   ): Promise<void> {
     const {pages = [], entries, ocrPages, opening, facts = null, ...rest} = reading;
+    const role = roleOf(name, job.solicitationNumber, opening);
+    // Drawings and blank forms would keep a package reading for many minutes, and add no facts.
+    const isWorthOcr = file.origin === 'contractor' || (role !== 'pictures' && role !== 'form');
     if (entries) {
       await listEntries(services, tools, {job, archive: file, entries});
     }
@@ -90,8 +93,8 @@ export function createFileReader(
       ...rest,
       name,
       facts,
-      role: roleOf(name, job.solicitationNumber, opening),
-      ocrPages: ocrPages?.length ? ocrPages : null,
+      role,
+      ocrPages: isWorthOcr && ocrPages?.length ? ocrPages : null,
       attempts: 0,
       readerVersion: READER_VERSION,
       factsVersion: await rulesVersion(),

@@ -103,6 +103,11 @@ export async function viewerRoutes(
     return bytes;
   }
 
+  api.addHook('onRequest', async ({url}, reply) => {
+    if (url.startsWith('/documents/')) {
+      reply.header('cache-control', 'no-store');
+    }
+  });
   api.addHook('preClose', async () => stopping.abort());
   await api.register(fastifyStatic, {
     root: cache.folder,
@@ -189,11 +194,11 @@ export async function viewerRoutes(
       reply.type('application/pdf').headers({
         'content-disposition': contentDisposition(name ?? undefined),
         'content-security-policy': "default-src 'none'; sandbox",
-        'cache-control': ownerId === null ? 'private, max-age=86400' : 'no-store',
       });
       if (ownerId !== null) {
         return sendPrivate(db, row, request.headers.range ?? '', reply);
       }
+      reply.header('cache-control', 'private, max-age=86400');
       return (await cache.has(id)) || !bytes ? reply.sendFile(id) : reply.send(bytes);
     },
   );
