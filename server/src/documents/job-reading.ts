@@ -5,7 +5,7 @@ import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/documents/passages';
 import type {Db} from '../database/database';
 import {findingFields, type Findings} from '../facts/findings';
 import type {TextPage} from '../facts/read-facts';
-import {cardFields, documentValueOf} from '../jobs/card-value';
+import {beyondTheNotice, cardFields, documentValueOf} from '../jobs/card-value';
 import {recordDocumentValue, type StoredJob} from '../jobs/job-store';
 import {recordScope} from '../jobs/scope';
 import {listAttachments, type Attachment, type ViewerId} from './attachments';
@@ -75,8 +75,7 @@ export async function updateCard(db: Db, job: StoredJob, files: Attachment[]): P
     await recordScope(db, job, scope);
   }
   if (!isDeepStrictEqual(value, documentValueOf(job))) {
-    const isFromFiles = !isDeepStrictEqual(value, valueOf(job.facts));
-    await recordDocumentValue(db, job.jobId, isFromFiles ? value : null);
+    await recordDocumentValue(db, job.jobId, beyondTheNotice(value, valueOf(job.facts)));
   }
 }
 

@@ -57,6 +57,15 @@ export function documentValueOf(card: ValueFields & Marks): DocumentValue {
   };
 }
 
+/** Only what the files change is stored, so the rest goes on following the notice. */
+export function beyondTheNotice(read: DocumentValue, notice: DocumentValue): DocumentValue | null {
+  const differs = (key: keyof DocumentValue): boolean => read[key] !== notice[key];
+  const changed = (Object.keys(read) as (keyof DocumentValue)[]).filter(key =>
+    key.endsWith('Usd') ? differs('lowUsd') || differs('highUsd') : differs(key),
+  );
+  return changed.length > 0 ? Object.fromEntries(changed.map(key => [key, read[key]])) : null;
+}
+
 /** What was read with a job's attachments goes before what its notice alone says. */
 export function withDocumentValue(card: Bid, value: DocumentValue | null): Bid {
   if (!value) {

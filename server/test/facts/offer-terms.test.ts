@@ -211,3 +211,91 @@ describe('the work', () =>
       ['See the attached solicitation. Offers are due January 29.', null],
     ],
   ));
+
+describe('what to send, in the words of real instructions', () =>
+  testReadings(
+    found =>
+      findingFields(found)
+        .toSend.map(({item}) => item)
+        .filter(item => item !== 'price')
+        .join(' '),
+    [
+      [
+        'To be considered, submit: (1) pricing, (2) a short description of how you will do the work, and (3) two references.',
+        'technical past_performance',
+      ],
+      [
+        'Along with the quote, the contractor shall provide a list of past projects and a copy of a current electrical license.',
+        'past_performance licence',
+      ],
+      [
+        'Quotes will be evaluated on technical capability. Include enough detail to show that the unit meets the specification.',
+        'technical',
+      ],
+      [
+        'SUBMISSION REQUIREMENTS\n1. Signed SF 1442\n2. Past Performance Questionnaires\n3. Technical Narrative\n4. Preliminary construction schedule',
+        'technical past_performance schedule',
+      ],
+      ['Proposals shall have two parts: technical and price.', 'technical'],
+      ['The offeror must furnish evidence that it is licensed in the State of Ohio.', 'licence'],
+      ['Offerors must be licensed roofers.', ''],
+      [
+        'Prime contractors are to provide their Experience Modification Rate on insurer letterhead as part of their bid.',
+        'safety_record',
+      ],
+      [
+        'Bidders shall complete Attachment 6, Contractor Safety and Environmental Record.',
+        'safety_record',
+      ],
+      [
+        'The attached VAAR 852.219-75 certification must be signed and returned with the offer.',
+        'subcontracting_limit',
+      ],
+      [
+        'Please state your earliest start date and the number of days to complete in your quote.',
+        'schedule',
+      ],
+      ['Quoters should include how soon they can deliver.', 'schedule'],
+      ['Three past performance references are required.', 'past_performance'],
+      ['A technical proposal is required from each offeror.', 'technical'],
+      ['Vendors quoting an equal item must send brochures or cut sheets.', 'technical'],
+      [
+        'Attachment 5, the experience questionnaire, must be completed and returned.',
+        'past_performance',
+      ],
+      [
+        'Each firm must document at least three similar jobs finished in the last five years.',
+        'past_performance',
+      ],
+      ['The vendor shall provide technical support for one year.', ''],
+      ['The vendor shall provide a delivery schedule within five days of each order.', ''],
+      ['The vendor shall provide licensed technicians and all software licenses.', ''],
+      ['The superintendent must have five years of relevant experience.', ''],
+      ['Submit product data for each sealant for approval.', ''],
+    ],
+  ));
+
+describe('signing up for the visit', () =>
+  testReadings(
+    ({visitSignUp}) => visitSignUp?.date,
+    [
+      [
+        'The site visit is January 13. Let the buyer know by January 8 who is coming.',
+        '2027-01-08',
+      ],
+      [
+        'The site visit is January 13. Interested parties must email the contract specialist by January 8 to be placed on the list.',
+        '2027-01-08',
+      ],
+      ['Site visit: January 13. Security paperwork is due NLT 8 January.', '2027-01-08'],
+      [
+        'Contractors wishing to attend the January 13 site visit shall contact the buyer no later than January 8.',
+        '2027-01-08',
+      ],
+      ['The site visit is January 13. Attendees must send questions by January 20.', null],
+      [
+        'The site visit is January 13. RSVP at least two days ahead. Quotes are due by January 29.',
+        null,
+      ],
+    ],
+  ));

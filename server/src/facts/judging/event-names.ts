@@ -3,9 +3,9 @@ import {afterLast, endOf, matchesOf} from '../spans';
 
 export type EventName = 'visit' | 'signUp' | 'questions' | 'offers';
 
-export const VISIT = String.raw`\b(?:site(?:\(s\))?[ -]?(?:visi?t(?:ation)?|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting|orientation|viewing)s?\b|walk[ -]?(?:through|thru|down)s?\b|job[ -]?(?:walk|showing)s?\b|(?:visit|tour|view|inspect(?<=may inspect)) (?:of )?the (?:(?:project|work|job) )?(?:site|premises)\b|(?:pre-? ?(?:bid|proposal|quote)|facility|field) (?:visit|walk|tour)\b|show[ -]me (?:trip|tour)\b)`;
+export const VISIT = String.raw`\b(?:site(?:\(s\))?[ -]?(?:visi?t(?:ation)?|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting|orientation|viewing)s?\b|walk[ -]?(?:through|thru|down)s?\b|job[ -]?(?:walk|showing)s?\b|(?:visit|tour|view|walk|inspect(?<=may inspect)) (?:of )?the (?:(?:project|work|job) )?(?:site|premises)\b|(?:pre-? ?(?:bid|proposal|quote)|facility|field) (?:visit|walk|tour)\b|show[ -]me (?:trip|tour)\b)`;
 const QUESTIONS = String.raw`questions?\b|[ie]nquir(?:y|ies)|\b(?:rf[il]|ppi|rfc)(?:['’]?s)?\b|requests? for (?:information|clarification)|clarifications?\b|\bq ?& ?a\b`;
-const CONFERENCE = String.raw`\bconference\b(?! room)|\bpre-? ?(?:bid|proposal|quote|solicitation) meeting|\bindustry day|\bwebinar|\bsession\b`;
+const CONFERENCE = String.raw`\bconference\b(?! room)|\bpre-? ?(?:bid|proposal|quote|solicitation) meeting|\bindustry (?:day|call)|\bthe call\b|\bteleconference|\bbriefing|\b(?:virtual|online|teams|zoom) (?:meeting|call)|\bwebinar|\bsession\b`;
 
 const CUES = {
   visit: VISIT,
@@ -38,7 +38,7 @@ const ASIDE = new RegExp(
 );
 
 const SIGN_UP =
-  /\b(?:rsvps?|r\.s\.v\.p|(?:pre-?)?regist(?:er|ration|ering)(?! (?:in|with|at) (?:the )?(?:sam|system))|sign(?:ing)?[ -]?up|attendees?|to (?:attend|participate)|attend(?:ing|ance)|participants?|names|(?:full|last) name|(?:base|site|gate|installation|facility) (?:access|pass|entry)|access (?:request|form|list|roster)|(?:pass|visit|visitor|your|a|badge) requests?|visitors?|background check|ncic|eals?|gain (?:access|entry)|forms? (?:must|shall|are|is)|roster|dbids|secnav|vetting|driver['’]?s? licen[sc]es?|reserv(?:e|ation)|confirm|notify|to (?:schedule|arrange|request))\b/i;
+  /\b(?:rsvps?|r\.s\.v\.p|(?:pre-?)?regist(?:er|ration|ering)(?! (?:in|with|at) (?:the )?(?:sam|system))|sign(?:ing)?[ -]?up|attendees?|to (?:attend|participate)|attend(?:ing|ance)|participants?|names|(?:full|last) name|(?:base|site|gate|installation|facility) (?:access|pass|entry)|access (?:request|form|list|roster)|(?:pass|visit|visitor|your|a|badge) requests?|visitors?|background check|ncic|eals?|gain (?:access|entry)|forms? (?:must|shall|are|is)|roster|paperwork|security (?:form|clearance|screening)|let [^.]{0,30}know|dbids|secnav|vetting|driver['’]?s? licen[sc]es?|reserv(?:e|ation)|confirm|notify|to (?:schedule|arrange|request))\b/i;
 const DEADLINE =
   /\b(?:due|later than|nlt|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extend\w*|extension|ends?|suspense|last day|final day|(?:must|shall|should) be (?:submitted|received|sent|e-?mailed))\b/i;
 const BY =
@@ -60,6 +60,14 @@ export const CARRIES_ON =
   /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|(?:please )?(?:send|submit|e-?mail) (?:them|these|this|it|the (?:above )?information)\b|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)(?:[^.]|(?<=\b[ap]|[ap]\.m)\.){0,90}$/i;
 const NAMED_NEXT =
   /^(?:,? (?:at|@|by) [\w:. ]{3,20}?)?(?:,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
+
+/** Of two events named side by side, whether the visit is the first or the second; null when neither is one. */
+export function placeOfVisit(words: string): 0 | 1 | null {
+  const [first, second] = matchesOf(CUE, words)
+    .slice(-2)
+    .map(match => match[1] !== undefined);
+  return second === undefined || first === second ? null : first ? 0 : 1;
+}
 
 export const isDuringTheWork = (lead: string): boolean => DURING_THE_WORK.test(lead);
 
@@ -100,7 +108,7 @@ function isSignUp(words: string, {prose, start, before, after}: Mention, gap = w
     BY.test(gap) ||
     /\b(?:deadline|last day|cut-? ?off|due date)\b/i.test(words);
   const forAVisit =
-    /^[^.]{0,50}\b(?:to attend|for (?:an?|the) (?:\S+ )?(?:tour|visit)|to be (?:added|granted))/i.test(
+    /^[^.]{0,50}\b(?:to attend|for (?:an?|the) (?:\S+ )?(?:tour|visit)|to be (?:added|granted|placed|cleared|included)|who (?:is|will be) (?:coming|attending))/i.test(
       after,
     );
   return (

@@ -1,9 +1,9 @@
 import {findDates, type WrittenDate} from '../../text/dates';
 import {hourBeside} from '../../text/hours';
 import {mentionAt, speaksOfTheJob, type Mention} from '../mentions';
-import type {Prose} from '../prose';
+import {printedAt, type Prose} from '../prose';
 import {matchesOf, textBefore, united} from '../spans';
-import {CARRIES_ON, eventNamedNext, eventOf, type EventName} from './event-names';
+import {CARRIES_ON, eventNamedNext, eventOf, placeOfVisit, type EventName} from './event-names';
 import {isAboutTheWork} from './stance';
 
 /** A date, and the event that it belongs to. `start` and `end` hold the words that show both. */
@@ -34,12 +34,44 @@ function datesNearAnchors({text, postedAt}: Prose): WrittenDate[] {
   );
 }
 
+/** Two events named together and then two dates, as in a table's columns or with "respectively". */
+function pairedVisit(
+  prose: Prose,
+  dates: WrittenDate[],
+  index: number,
+): {event: 'visit' | null; start: number} | undefined {
+  const {text, printed} = prose;
+  for (const place of [0, 1]) {
+    const [first, second] = [dates[index - place], dates[index - place + 1]];
+    const isPair =
+      first &&
+      second &&
+      second.start - first.end < 20 &&
+      (printed.lined[printedAt(prose, first.end)] === '\t'
+        ? second.start - first.end === 1
+        : /^,? respectively/i.test(text.slice(second.end, second.end + 15)));
+    const lead = isPair
+      ? textBefore(
+          text,
+          first.start,
+          Math.min(100, first.start - (dates[index - place - 1]?.end ?? 0)),
+        )
+      : '';
+    const visit = placeOfVisit(lead);
+    if (visit !== null) {
+      return {event: visit === place ? 'visit' : null, start: first!.start - lead.length};
+    }
+  }
+  return undefined;
+}
+
 /** Gives each date to the event that is named nearest before it, or to none. */
 export function findEvents(prose: Prose): DatedEvent[] {
   const {text} = prose;
   const events: DatedEvent[] = [];
   let previous = {end: 0, wasNamedNext: false};
-  for (const date of datesNearAnchors(prose)) {
+  const dates = datesNearAnchors(prose);
+  for (const [index, date] of dates.entries()) {
     const mention = mentionAt(prose, date.start, date.end);
     const {before, answers} = mention;
     const sincePrevious = Math.max(0, date.start - previous.end);
@@ -58,6 +90,13 @@ export function findEvents(prose: Prose): DatedEvent[] {
     const isInSchedule =
       date.start - (events.at(-1)?.end ?? -Infinity) < 40 &&
       /^ ?(?:questions|rfis?):? $/i.test(own);
+    const pair = pairedVisit(prose, dates, index);
+    if (pair) {
+      [words, found] = [
+        textBefore(text, date.start, date.start - pair.start),
+        {event: pair.event, at: 0},
+      ];
+    }
     const event = isInSchedule ? 'questions' : (found ?? next)?.event;
     const isHistory =
       event === 'questions' ? WERE_ANSWERED.test(mention.after) : isAboutTheWork(mention);

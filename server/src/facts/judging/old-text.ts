@@ -1,6 +1,6 @@
 import {sentenceEnd, sentenceStart} from '../../text/sentences';
 import type {Printed} from '../prose';
-import {endOf, matchesOf, textBefore, type Span} from '../spans';
+import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
 
 const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extension|re-?schedul\w+|postpon\w+|mov(?:e[ds]?|ing)|revis(?:e[ds]?|ing)|updat(?:e[ds]?|ing)|correct(?:s|ed|ion)|amend(?:s|ed)|(?:in|de)creas(?:e[ds]?|ing)|reduc(?:e[ds]?|ing)|raised|lowered|shortened|adjusted|modified|converted|pushed(?: back)?|re-?opened`;
 
@@ -14,22 +14,25 @@ const JUST_CHANGED = new RegExp(String.raw`\b(?:${CHANGE_WORDS})(?: as follows)?
 const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
 const DAY = String.raw`(?:[a-z]{3,6}day,? )?(?:${MONTH} ?\d{1,2}(?:st|nd|rd|th)?(?:,? ?20\d\d)?|\d{1,2}[ -]?${MONTH}(?:,?[ -]?\d{2,4})?|\d{1,2}[/-]\d{1,2}[/-]\d{2,4})`;
 const SUM = String.raw`\$ ?[\d,.]{0,15}\d(?: ?(?:million|[mk])\b)?`;
-const FIGURE = String.raw`${DAY}(?:,? (?:at |@ ?)?\d{1,2}(?::?\d\d)? ?(?:[ap]\.?m\.?)?(?: [a-z]{1,2}t\b)?)?|(?:between )?${SUM}(?: ?(?:and|to|-|–) ?${SUM})?|(?:[a-z-]{3,20} \()?\d{1,4}\)? (?:calendar |working |business )?days|\d{1,3} ?(?:%|percent)`;
+const FIGURE = String.raw`${DAY}(?:,? (?:at |@ ?)?\d{1,2}(?::?\d\d)? ?(?:[ap]\.?m\.?)?(?: [a-z]{1,2}t\b)?)?|(?:between )?${SUM}(?: ?(?:and|to|-|–) ?${SUM})?|(?:[a-z-]{3,20} \()?\d{1,4}\)?[ -](?:calendar |working |business )?days?\b|\d{1,3} ?(?:%|percent)`;
 const OPENS_WITH_FIGURE = new RegExp(
   String.raw`^["“]?(?:${FIGURE}|\d{1,4} to |(?:less|more) than \$|\d{1,2}(?::?\d\d)? ?[ap]\.?m\.?,? (?:\w+,? ){0,3}${DAY})`,
   'i',
 );
 const FIGURE_AT_START = new RegExp(String.raw`^(?:${FIGURE})`, 'i');
+const ANY_FIGURE = new RegExp(String.raw`(?<![\w$,])(?:${FIGURE})`, 'gi');
 const OLD_AT_END = new RegExp(String.raw`(?:${FIGURE}|["“][^"“”]{3,300}["”]),? $`, 'i');
 
 const FROM = /\bfrom:? /gi;
 const IS_A_RANGE = /\b(?:rang(?:e|es|ing)|runs?|is|are|be|held|open|lasts?|days) $/i;
 const NO_LONGER =
-  /\b(?:in lieu of|instead of|rather than|vice|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|, not) /gi;
+  /\b(?:in lieu of|instead of|rather than|vice|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|(?:,|is|are) not|not (?:be held|take place) on|which (?:was|were) (?:due|set|scheduled)(?: (?:on|by|for))?) /gi;
 const REPLACED =
   /\b(?:is|are|was|has been|have been) (?:hereby |now )?(?:(?:changed|revised|corrected|amended|extended|moved|re-?scheduled|increased|reduced) (?:to|for|until)|(?:deleted|removed|struck|rescinded|replaced|superseded))\b|\bshould (?:now )?read\b|\b(?:and|but) (?:is|are) now\b/gi;
-const STRUCK =
-  /\b(?:delete|strike|remove|replace)s?:? (?:the (?:\w+ ){1,2})?(["“][^"“”]{3,400}["”])/gi;
+const STRUCK = new RegExp(
+  String.raw`\b(?:(?:delete|strike|remove|replace)s?:? (?:the (?:\w+ ){1,2})?(["“][^"“”]{3,400}["”])|replaces? (?:\w+ ){0,6}?((?:${FIGURE}))(?= with )|(?:was|were) (to be (?:[^.]|\.\S){3,120}))`,
+  'gi',
+);
 
 const MISTAKE =
   /\b(?:in error|erroneous|mistaken|by mistake|incorrect|inadvertent|wrongly|a typo)/gi;
@@ -37,14 +40,17 @@ const WHAT_WAS_TOLD =
   /\b(?!(?:marked|checked) (?:in error|by mistake|incorrectly))(?:stat(?:e[sd]|ing|ement)|sa(?:ys|id|ying)|show(?:s|ed|ing|n)|indicat(?:e[sd]|ing)|list(?:s|ed)|marked|checked|reads?|gave|given)\b(.{3,200}?)(?=,? (?:(?:is|was|were) (?:\w+ )?(?:in error|erroneous|incorrect|a mistake|a typo)|in error|by mistake)|[;,] (?:however|but|and|the correct|it should)|; |\.?$)/i;
 
 const OLD_LABEL =
-  /:(?<=\b(FROM|From|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten)) ?:)/g;
+  /:(?<=\b(FROM|From|BEFORE|Before|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten)) ?:)/g;
 const NEW_LABEL =
-  /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?:new|revised|corrected)(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
+  /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?<![a-z,] )after|(?:new|revised|corrected)(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
+const HEADED_OLD_BLOCK =
+  /\b(?:FROM|WAS|OLD(?: TEXT)?)[\n\r](?<=(?:^|[\n\r])[A-Z ]{3,8}.?[\n\r])[^]{10,1500}?[\n\r](?=(?:TO|NOW|NEW(?: TEXT)?)[\n\r])/g;
 const LONGEST_OLD_BLOCK = 2500;
 
-const OLD_AND_NEW_COLUMNS =
-  /(?:^|[\n\r\t])(?:from|was|old|original|previous|current|before|currently reads|as reads)(?: \w+)?:?\t(?:to|now|is|new|revised|amended|updated|after|changed? to|should read)(?: \w+)?:?(?=[\n\r])/gi;
-const ROW = /[^\n\r]*/y;
+const OLD_COLUMN =
+  /^(?:from|was|old|original|previous|current|before|currently reads|as reads)(?: \w+)?:?$/i;
+const NEW_COLUMN =
+  /^(?:to|now|is|new|revised|amended|updated|after|changed? to|should read)(?: \w+)?:?$/i;
 const MOST_LINES_BETWEEN_ROWS = 2;
 
 /** "Changed from X to Y" and "changed to Y from X". */
@@ -74,12 +80,23 @@ function replacedWords(text: string): Span[] {
     const figure = FIGURE_AT_START.exec(text.slice(endOf(words), endOf(words) + 70));
     return figure ? {start: endOf(words), end: endOf(words) + figure[0].length} : [];
   });
-  const replaced = matchesOf(REPLACED, text).flatMap(({index}) => {
-    const old = OLD_AT_END.exec(textBefore(text, index, 310));
-    return old ? {start: index - old[0].length, end: index} : [];
+  const replaced = matchesOf(REPLACED, text).flatMap(words => {
+    const {index} = words;
+    const lead = text.slice(sentenceStart(text, index), index);
+    const isMoved = OPENS_WITH_FIGURE.test(text.slice(endOf(words) + 1, endOf(words) + 70));
+    const quoted = OLD_AT_END.exec(textBefore(text, index, 310));
+    const old = quoted ?? (isMoved ? matchesOf(ANY_FIGURE, lead).at(-1) : undefined);
+    const start = old ? index - old.input.length + old.index : index;
+    return old &&
+      (quoted ||
+        /^[^,;]{0,60}$/.test(
+          text.slice(start + old[0].length, index).replace(/\b(?:and|but|the)\b/i, ','),
+        ))
+      ? {start, end: start + old[0].length}
+      : [];
   });
   const struck = matchesOf(STRUCK, text).map(words => ({
-    start: endOf(words) - words[1]!.length,
+    start: endOf(words) - (words[1] ?? words[2] ?? words[3]!).length,
     end: endOf(words),
   }));
   return [...dropped, ...replaced, ...struck];
@@ -95,6 +112,9 @@ function mistakes(text: string): Span[] {
   });
 }
 
+/** The same labels, each on a line of its own and with no colon. */
+const headedBlocks = (lined: string): Span[] => matchesOf(HEADED_OLD_BLOCK, lined).map(spanOf);
+
 /** "FROM: … TO: …" */
 function oldBlocks(text: string): Span[] {
   return matchesOf(OLD_LABEL, text).flatMap((label, index, labels) => {
@@ -108,21 +128,27 @@ function oldBlocks(text: string): Span[] {
   });
 }
 
-/** In a table whose last two columns are the old and the new, each row's last cell but one. */
+/** The cells of a table's old column. Empty cells leave no trace, so a short row is counted from its fuller end. */
 function oldColumns(lined: string): Span[] {
   const spans: Span[] = [];
-  let at = 0;
-  for (const header of lined.includes('\t') ? matchesOf(OLD_AND_NEW_COLUMNS, lined) : []) {
-    at = Math.max(at, endOf(header) + 1);
-    for (let plainLines = 0; plainLines <= MOST_LINES_BETWEEN_ROWS && at < lined.length;) {
-      ROW.lastIndex = at;
-      const [row] = ROW.exec(lined)!;
-      const last = row.lastIndexOf('\t');
-      plainLines = last < 0 ? plainLines + 1 : 0;
-      if (last > 0) {
-        spans.push({start: at + row.lastIndexOf('\t', last - 1) + 1, end: at + last});
-      }
-      at += row.length + 1;
+  let table: {old: number; width: number; plainLines: number} | null = null;
+  for (const row of lined.includes('\t') ? matchesOf(/[^\n\r]+/g, lined) : []) {
+    const cells = row[0].split('\t');
+    const old = cells.findIndex(cell => OLD_COLUMN.test(cell));
+    if (old >= 0 && cells.some(cell => NEW_COLUMN.test(cell))) {
+      table = {old, width: cells.length, plainLines: 0};
+    } else if (table && cells.length === 1) {
+      table = ++table.plainLines > MOST_LINES_BETWEEN_ROWS ? null : table;
+    } else if (table) {
+      const fromEnd = table.width - table.old;
+      const column = Math.max(
+        0,
+        fromEnd <= 2 ? cells.length - fromEnd : Math.min(table.old, cells.length - 2),
+      );
+      const start =
+        row.index + cells.slice(0, column).reduce((length, cell) => length + cell.length + 1, 0);
+      spans.push({start, end: start + cells[column]!.length});
+      table.plainLines = 0;
     }
   }
   return spans;
@@ -134,5 +160,6 @@ export const findOldText = ({text, lined}: Printed): Span[] => [
   ...replacedWords(text),
   ...mistakes(text),
   ...oldBlocks(text),
+  ...headedBlocks(lined),
   ...oldColumns(lined),
 ];

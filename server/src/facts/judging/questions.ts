@@ -12,7 +12,7 @@ export type Exchange = Span & {
   reply: 'yes' | 'no' | 'required' | 'not_required' | null;
 };
 
-const ANSWER_LABEL = String.raw`\b(?:Answer|ANSWER|Response|RESPONSE|Reply|REPLY|Ans)(?: ?#? ?\d{1,3})? ?(?::|[–-] |\.(?<=\d\.))|\b[AR](?<= .)(?: ?#?\d{1,3}[:.)]|:) ?`;
+const ANSWER_LABEL = String.raw`\b(?:Answer|answer(?=:)|ANSWER|Response|RESPONSE|Reply|REPLY|Ans)(?: ?#? ?\d{1,3})? ?(?::|[–-] |\.(?<=\d\.))|\b[AR](?<= .)(?: ?#?\d{1,3}[:.)]|:|\.(?<=\? A\.)) ?`;
 /** The extract writes "?" for characters that it lost, so a question mark must end a word. */
 const END_OF_QUESTION = new RegExp(
   String.raw`(${ANSWER_LABEL})|\?(?<=[a-zA-Z\d)%”"]\?)(?= [^a-z]|$)|\b(?:Please|PLEASE) (?:confirm|clarify) (?:that|whether|if|the)\b`,
@@ -22,7 +22,8 @@ const LABELLED = new RegExp(ANSWER_LABEL);
 const QUESTION_LABEL =
   /\b(?:(?:Question|QUESTION|RFI|PPI)(?: ?#? ?\d{1,3} ?[:.–-]?| ?:)|Q ?#?\d{0,3}[:.)])/g;
 const ITEM_NUMBER = /(?<=^|[.?] )\d{1,3} ?[.)] (?=[A-Z])/;
-const ASKS = /\?|\b(?:please|confirm|clarify|request(?:ed|ing)?|question)\b|\bQ ?\d{0,3}[:.]/i;
+const ASKS =
+  /\?|\b(?:please|kindly|advise|tell us|explain|confirm|clarify|request(?:ed|ing)?|question)\b|\bQ ?\d{0,3}[:.]/i;
 const LONGEST_QUESTION = 900;
 const OPENING_OF_ANSWER = 130;
 
@@ -37,7 +38,7 @@ const REPLIES: [Exchange['reply'], RegExp][] = [
   ],
   [
     'yes',
-    /^(?:yes|correct|confirmed|concur|agreed|affirmative|that is correct|this is correct|approved|granted)\b(?![^.]*(?:\d|\bbut\b|\bhowever\b|\bonly\b))/i,
+    /^(?:yes|correct|confirmed|concur|agreed|affirmative|(?:it|they) (?:is|are|do|does|will)(?=[,.])|that is correct|this is correct|approved|granted)\b(?![^.]*(?:\d(?![\d.]* ?(?:%|percent))|\bbut\b|\bhowever\b|\bonly\b))/i,
   ],
   ['no', /^(?:no(?=[,.;]| ?$| [-–])|incorrect|negative|denied)/i],
 ];

@@ -4,7 +4,7 @@ import {afterLast, endOf, matchesOf} from '../spans';
 
 /** Where one statement of a sentence ends and the next begins. */
 const TURN =
-  /; ?|,? \(?(?:but|however|whereas|although|though|while),? |(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional),?(?: and)? )| (?=[\w &/-]{3,40}:)(?<=: ?(?:[☒☑] )?(?:yes|no|none|n\/a|required|not required) )/gi;
+  /; ?|,? \(?(?:but|however|whereas|although|though|while),? |(?:,| and|, and) (?=(?:an?|the|no|bid|offer|payment|performance)\b)(?<=\b(?:required|needed|necessary|waived|applicable|apply|applies|accepted|mandatory|optional),?(?: and)? )| (?<=: ?(?:[☒☑] )?(?:yes|no|none|n\/a|required|not required) )(?=[\w &/-]{3,40}:)/gi;
 
 /** The part of a sentence that speaks of the mention. */
 export function statementOf({before, word, after}: Mention): {before: string; after: string} {
@@ -58,7 +58,7 @@ export function isDenied(mention: Mention): boolean {
 }
 
 const CONDITION_BEFORE =
-  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right)\b/i;
+  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right|business(?:es)? only(?=:))\b/i;
 const CONDITION_AFTER =
   /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
 const POSSIBILITY =
@@ -100,7 +100,10 @@ const CAP = /\b(?:not?|never|cap(?:ped)?|maximum|up to)\b(?: \w+){0,3} $|\bwhich
 
 /** The price above which a demand holds. A cap on its amount is no such price. */
 export function priceCondition(mention: Mention): number | undefined {
-  const sentence = sentenceOf(mention);
+  const {before, after} = statementOf(mention);
+  // "Over $35,000 but not over $150,000" is one condition.
+  const sentence =
+    (/\$[^;]*\bbut not\b/i.test(mention.before) ? mention.before : before) + mention.word + after;
   const condition = [...sentence.matchAll(ABOVE_PRICE)].find(
     ({index}) => !CAP.test(sentence.slice(Math.max(0, index - 30), index)),
   );
@@ -124,7 +127,7 @@ function answeredStance(mention: Mention): boolean | null {
   const sentence = sentenceOf(mention);
   if (
     reply === null ||
-    !/requir|need|necessary|mandatory|waive|appl(?:y|ies|icable)|will there be|have to|must/i.test(
+    !/requir|need|necessary|mandatory|waive|appl(?:y|ies|icable)|will there be|have to|must|part of/i.test(
       sentence,
     )
   ) {
@@ -140,7 +143,7 @@ function answeredStance(mention: Mention): boolean | null {
 }
 
 const LIFTED_BEFORE = new RegExp(
-  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b)|\bneed not\b|\bdo not (?:send|submit|furnish) (?:an? )?(?:\w+ )?$|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
+  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b|ask(?:ing)? for|request(?:ing)?\b)|\bexempt from\b|\bno obligation\b|\bneed not\b|\bdo not (?:send|submit|furnish) (?:an? )?(?:\w+ )?$|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
   'i',
 );
 const LIFTED_AFTER = new RegExp(

@@ -14,14 +14,16 @@ const MANDATORY =
 const OTHER_DUTY =
   /\b(?:not )?required to (?!attend|visit|participate|be |(?:submit|make) (?:an? )?(?:bid|quot|offer|propos)|bid)|\b(?:rsvp|(?:pre-?)?regist\w+|identification|\bids?|ppe|badges?|passports?|forms?|masks?|notice|clearance|information|escorts?|appointments?|boots|hats?|sign-?(?:in|up))\b[^,.;]{0,45}?\b(?:mandatory|required|optional|voluntary|encouraged|recommended)|\bmandatory (?!(?:\S+ ){0,2}(?:site|walk|job|attendance|pre)|for|to|and|but|in order)(?=[a-z])|\b(?:encouraged|urged|recommended|advised) (?:to (?!attend|visit|inspect|participate|make|conduct|perform|schedule)|that)|\burged and expected\b/gi;
 const ON_ATTENDING =
-  /^ ?(?:\S+ ){0,9}?(?:attend(?!ees)|participation)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
+  /^ ?(?:\S+ ){0,9}?(?:attend(?!ees)|participation|skip|miss(?:es)?\b)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
 const SENTENCES_FOLLOWED = 3;
 
 /** Urging a visit does not lift a demand for one. */
 export const isOnlyUrged = (words: string): boolean => URGED.test(words) && !OPTIONAL.test(words);
 
 function saysMandatory(words: string): boolean | null {
-  const sentence = words.replace(OTHER_DUTY, '');
+  const sentence = words
+    .replace(OTHER_DUTY, '')
+    .replace(/\bnot (?:optional|voluntary)/i, 'mandatory');
   if (/\b(?:if|whether)\b[^,]{0,40}\b(?:mandatory|required)/i.test(sentence)) {
     return null;
   }
@@ -29,7 +31,7 @@ function saysMandatory(words: string): boolean | null {
     return false;
   }
   const barsAbsentees =
-    /\b(?:not|fail\w* to) attend[^.]{0,80}\b(?:ineligible|not be (?:considered|eligible|accepted|evaluated)|disqualif|will be rejected)/i.test(
+    /\b(?:(?:not|fail\w* to) attend|skip|miss(?:es)?\b)[^.]{0,80}\b(?:ineligible|may not (?:bid|submit)|not be (?:considered|eligible|accepted|evaluated)|disqualif|will be rejected)/i.test(
       sentence,
     );
   return MANDATORY.test(sentence) || (barsAbsentees && !/\bnot (?:be )?disqualif/i.test(sentence))

@@ -17,6 +17,9 @@ const NOT_FOR_DELAY =
   /subcontracting|overtime|unpaid wages|employee|key personnel|terminat|each individual/i;
 const RATE =
   /(?:\$|\bUSD)[ _[(]{0,12}(\d{1,3}(?:,\d{3}){0,2}|\d{1,7})(\.\d\d)?(?!,?\d|\.\d| ?%| percent)/;
+const DAILY_RATE = new RegExp(
+  String.raw`${RATE.source}(?= ?(?:\/|per|a|each|for each) ?(?:calendar )?day)`,
+);
 const RATE_FIRST =
   /\$[\d,.]{1,12} (?:(?:per|for each|each|a) (?:calendar )?day (?:\w+ ){0,4})?(?:in|as) $/i;
 const DAILY =
@@ -46,7 +49,9 @@ function findRate(mention: Mention): {rate: RegExpExecArray; at: number; words: 
   }
   const opening = RATE_FIRST.exec(before)?.[0] ?? '';
   const ahead = opening + word + onward(mention, after.length + 140);
-  const rate = RATE.exec(ahead);
+  const rate =
+    DAILY_RATE.exec(ahead.slice(0, opening.length + word.length + after.length)) ??
+    RATE.exec(ahead);
   const between = rate ? ahead.slice(opening.length + word.length + after.length, rate.index) : '';
   return rate && RATE_FOLLOWS.test(between)
     ? {
@@ -65,7 +70,11 @@ function readDamages(mention: Mention): Damages | null {
   const found = findRate(mention);
   const perDayUsd = found && Number(`${found.rate[1]!.replaceAll(',', '')}${found.rate[2] ?? ''}`);
   const isLifted = mention.asked ? stanceOf(mention)?.required === false : isDenied(mention);
-  if ((isLifted && !found) || perDayUsd === 0) {
+  if (
+    (isLifted &&
+      (!found || stanceOf({...mention, after: after.replace(RATE, '')})?.required === false)) ||
+    perDayUsd === 0
+  ) {
     return standingOf(mention) === 'changed' ? retraction(mention) : null;
   }
   const standing = standingOfFigure(mention);

@@ -53,6 +53,9 @@ function readCount(mention: Mention): Performance | null {
   const afterFinish = afterLast(lead, FINISH);
   const isNamed =
     PERIOD_FOLLOWS.test(after) ||
+    /\bhow (?:long|many (?:\w+ )?days)\b.{0,60}\b(?:finish|complete)\b/i.test(
+      mention.answers?.subject ?? '',
+    ) ||
     (afterPeriod !== null &&
       afterPeriod.length <= 120 &&
       !OTHER_COUNT.test(afterLast(afterPeriod, RUNS_ON) ?? afterPeriod));
@@ -87,7 +90,21 @@ function readOtherMeasure(mention: Mention): Performance | null {
   return readingOf(mention, {days: null}, {end, standing: standingByOwnWords(mention)});
 }
 
+const UNIT_FIRST =
+  /\b(?:(?:calendar )?days to (?:complete|finish)(?: the (?:work|project))?|(?:period of performance|contract (?:time|duration)) \(?(?:in )?(?:calendar )?days\)?):? [1-9]\d{0,3}\b(?![.,/]\d|\. [A-Z]{2})/gi;
+
+/** A form's label may give the unit before the number. */
+const readLabelledCount = (mention: Mention): Performance | null =>
+  /(?:\d\)?|work(?:ing)?|business) $/i.test(mention.before)
+    ? null
+    : readingOf(
+        mention,
+        {days: Number(/\d+$/.exec(mention.word)![0])},
+        {rank: 2, standing: standingOfFigure(mention)},
+      );
+
 export const readPerformance = (prose: Prose): Performance[] => [
   ...readMentions(prose, {anchor: COUNT_OF_DAYS, nearby: NEARBY}, readCount),
+  ...readMentions(prose, {anchor: UNIT_FIRST}, readLabelledCount),
   ...readMentions(prose, {anchor: NAMED_PERIOD}, readOtherMeasure),
 ];

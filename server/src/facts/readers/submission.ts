@@ -23,10 +23,10 @@ const BY_MAIL = /^(?:e-?mail|electronic|@)/i;
 
 const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)(?:s|\(s\))?(?![a-z])(?<!(?:pre-|for |in |of (?:the|this) |with (?:the|your|their) )\w+)(?! (?:bond|guarant|opening|schedule|number|due date))`;
 const SENT =
-  'submitted|sent|received|accepted|provided|delivered|uploaded|transmitted|returned|forwarded|directed|made|due|required';
+  'submitted|sent|received|accepted|provided|delivered|uploaded|loaded|posted(?= (?:in|through|via) )|entered|transmitted|returned|forwarded|directed|made|due|required';
 const OFFER_IS_SENT = new RegExp(
   [
-    String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:(?:are|is)(?: required)? |needs? )?to)(?: only| also)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
+    String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:(?:are|is)(?: required)? |needs? )?to)(?: only| also| now)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
     String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit|provide|address|accepts?) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
     String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due(?! date)|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
   ].join('|'),

@@ -9,12 +9,12 @@ import {ANY_ITEM, EACH_ITEM} from './send-items';
 
 const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|volume)s?(?! schedule| item)`;
 const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
-const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|utilize|detail|explain|outline|be accompanied)`;
+const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|document|have(?= \w+ (?:parts|volumes|sections))|utilize|detail|explain|outline|be accompanied)`;
 const MUST = String.raw`(?:shall|must|should|(?:is|are|will be) (?:required|requested|asked) to|(?:is|are) to|needs? to|will(?= (?:submit|provide|include)))(?: also| each| clearly|,? at a minimum,?| only)?`;
 const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} (?:[^.:]{0,60}? and(?:\/or)? )?${GIVE}`;
 const BIDDER_MUST = new RegExp(DEMAND, 'i');
 const ORDER = new RegExp(
-  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to) )(?:submit|provide|include|attach|furnish|e-?mail|send)\b[^.]{0,150}$`,
+  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to|to be considered(?: for award)?,?) )(?:submit|provide|include|attach|furnish|e-?mail|send|state|indicate|list)\b[^.]{0,150}$`,
   'i',
 );
 const WITH_THE_OFFER = new RegExp(
@@ -22,9 +22,9 @@ const WITH_THE_OFFER = new RegExp(
   'i',
 );
 const IS_SENT =
-  /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed)/i;
+  /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed|signed)|^(?: \w+)? (?:is|are) required\b/i;
 const LIST_DEMAND = new RegExp(
-  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\bsubmi(?:ttal|ssion) requirements?(?:\(s\))?:|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
+  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include|return|send|attach)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\bsubmi(?:ttal|ssion) requirements?(?:\(s\))?:|\b(?:submission|${OFFER}) (?:requirements|checklist|contents)(?= \(?[1a][.)] )|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
   'gi',
 );
 const LIST_ENDS =
@@ -33,14 +33,15 @@ const LIST_REACH = 700;
 const IS_A_VOLUME = /\b(?:volume|vol\.?|tab) \w{1,4}\W{1,4}(?:\w+ ){0,2}$/i;
 
 const AFTER_AWARD =
-  /\b(?:after|upon|following|days of) (?:the )?(?:contract |date of |receipt of )?(?:award|notice to proceed|ntp)|\b(?:prior to|before) (?:the )?(?:start|commenc|begin|mobiliz|performing|(?:any )?work)|pre-?construction|\b(?:successful|selected|awarded) (?:offeror|bidder|contractor|vendor)|\bawardee|\beach (?:task|delivery) order|\bmonthly|\bweekly|site visit/i;
+  /\b(?:after|upon|following|days of) (?:the )?(?:contract |date of |receipt of )?(?:award|notice to proceed|ntp)|\b(?:prior to|before) (?:the )?(?:start|commenc|begin|mobiliz|performing|(?:any )?work)|pre-?construction|\b(?:successful|selected|awarded) (?:offeror|bidder|contractor|vendor)|\bawardee|\beach (?:task |delivery )?order|\bfor approval\b|\bmonthly|\bweekly|site visit/i;
 const BY_THE_BUYER =
   /\b(?:government|contracting officer|evaluators?|agency)(?:['’]s)? (?:will|may|shall|reserves|intends)\b[^.]{0,120}$|\b(?:without|lacks?|no) (?:a )?(?:record|relevant|recent)/i;
 /** Items whose names are common in other senses need a word of their own beside them. */
 const NEEDS: Partial<Record<SendItem, RegExp>> = {
   licence: /\b(?:proof|cop(?:y|ies)|evidence|documentation|submit|provide|include)\b/i,
   subcontracting_limit: /cert|sign|with (?:the|their|your)|form\b|complete/i,
-  representations: /^(?!.*paragraph).*(?:complet|cop(?:y|ies)|submit|include)/i,
+  representations:
+    /^(?!.*(?:paragraph|online|electronic)).*(?:complet|cop(?:y|ies)|submit|include)/i,
 };
 
 /** Where the demand starts, when a mention stands in the list that follows one. */
@@ -106,8 +107,12 @@ function firmnessOf(mention: Mention, item: SendItem): number {
   const isDemanded =
     isDemandedOnPain(mention) ||
     (withTheOffer &&
-      /\b(?:submit|provide|include|furnish|attach|required|accompany)/i.test(sentence)) ||
-    (/proposal|volume|quot|statement|questionnaire/i.test(word + after.slice(0, 16)) &&
+      /\b(?:submit|provide|include|furnish|attach|required|accompany|return|state\b)/i.test(
+        sentence,
+      )) ||
+    (/proposal|volume|quot|statement|questionnaire|references|narrative|certif/i.test(
+      word + after.slice(0, 16),
+    ) &&
       (IS_SENT.test(after) || /^s? (?:shall|must) /i.test(after))) ||
     (/\bcontractor must provide documentation/i.test(sentence) && item === 'technical');
   if (isDemanded) {
@@ -123,9 +128,10 @@ function firmnessOf(mention: Mention, item: SendItem): number {
     (ORDER.test(before) ||
       /^describe/i.test(word) ||
       /^: (?:_{3}|(?:please )?(?:provide|submit)\b)/i.test(after)) &&
-    new RegExp(String.raw`\b(?:${BIDDER}|factor|quot(?:e|ation)|proposal|solicitation)`, 'i').test(
-      backward(mention, 300) + after,
-    );
+    new RegExp(
+      String.raw`\b(?:offer[oe]r|quoter|bidder|vendor|respondent|interested|factor \d|quot(?:e|ation)|proposal|solicitation|to be considered|references)`,
+      'i',
+    ).test(backward(mention, 300) + after);
   return isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null ? 2 : leastFirm;
 }
 

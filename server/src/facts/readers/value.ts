@@ -12,7 +12,7 @@ const EARLIER_SUM = /\$ ?\d[\d,.]*/g;
 
 const MAGNITUDE = /magnitude|\b(?:2|8)?36\.204/gi;
 const ESTIMATE =
-  /\b(?:(?:price|cost|dollar|value|project|construction|target|estimated?) range|range of (?:this|the) |(?:estimated?|anticipated|expected|approximate)\b[^$]{0,50}?\b(?:cost|value|price|amount|budget)|(?:cost|value|price|project|work|construction|contract)\b[^$]{0,50}?\b(?:estimated?|valued|(?:expected|anticipated) to (?:be|range|fall)(?= between| from))|(?:construction|project) (?:budget|cost|value|size)|cost limitation)/gi;
+  /\b(?:(?:price|cost|dollar|value|project|construction|target|estimated?) range|range of (?:this|the) |(?:estimated?|anticipated|expected|approximate)\b[^$]{0,50}?\b(?:cost|value|price|amount|budget)|(?:cost|value|price|project|work|construction|contract)\b[^$]{0,50}?\b(?:estimated?|valued|(?:expected|anticipated) to (?:be|range|fall)(?= between| from))|(?:construction|project) (?:budget|cost|value|size)|cost limitation|budget (?:for|is)\b)/gi;
 
 const CALLED_AN_ESTIMATE =
   /magnitude|36\.204|estimat|anticipat|expected|approximate|range|budget|limitation/i;

@@ -46,7 +46,7 @@ const FOR_HOLDERS = new RegExp(
 
 /** Market research, and what was done on another contract, say nothing of who may bid on this one. */
 const UNDECIDED =
-  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|confirm|recommend\w*|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
+  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|may be set|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|confirm|recommend\w*|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
 
 const toReading = (
   mention: Mention,
