@@ -29,9 +29,9 @@
 
 <h2>What is deleted</h2>
 <p>
-  Your profile and email address, saved bids, Scorecards, checklists, registration progress and
-  notes, files that you added, Coach conversations and reports, bookings, updates, mail settings and
-  your calendar address. Your booked times open again, and every device is signed out.
+  Your profile and email address, saved bids, Scorecards, checklists, price worksheets, registration
+  progress and notes, files that you added, Coach conversations and reports, bookings, updates, mail
+  settings and your calendar address. Your booked times open again, and every device is signed out.
 </p>
 
 <h2>What remains</h2>

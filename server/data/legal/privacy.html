@@ -11,8 +11,8 @@
     capacity and certifications, if you give them.
   </li>
   <li>
-    <b>Your work,</b> so that you can come back to it: saved bids, Scorecards, checklists,
-    registration progress and notes.
+    <b>Your work,</b> so that you can come back to it: saved bids, Scorecards, checklists, price
+    worksheets, registration progress and notes.
   </li>
   <li>
     <b>Coach conversations,</b> the day's count of questions, and whether you allowed AI. We remove

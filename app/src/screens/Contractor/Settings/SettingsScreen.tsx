@@ -80,7 +80,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('About')}
         />
       </Card>
-      <DeleteData what="Your profile, saved bids, Scorecards, registration notes and Coach threads go from our server and from this device. Calls that you booked are cancelled.">
+      <DeleteData what="Your profile, saved bids, Scorecards, worksheets, registration notes and Coach threads go from our server and from this device. Calls that you booked are cancelled.">
         <Txt kind="smallStrong">
           This does not cancel a subscription. Cancel that in the App Store or Google Play.
         </Txt>
