@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {describeNewestChange} from '../src/bids/amendment-words';
 import {keyDates} from '../src/bids/key-dates';
 import {gistOfWork} from '../src/bids/work-gist';
+import {describeWork} from '../src/bids/work-words';
 import {describeBonds} from '../src/bonding/words';
 import {mostUsefulDocument} from '../src/documents/first-document';
 import {anySituation, bidWith, NOW, QUOTED, SEEDED, ZONE} from './support/situation';
@@ -82,6 +83,11 @@ test('the work is shown without a stock opening, and never with a qualifier cut 
   ]) {
     assert.equal(gistOfWork(whole), whole);
   }
+});
+
+test('with no sentence on the work, a short notice shows and a long one does not', () => {
+  assert.equal(describeWork(bidWith({description: 'Chiller\nupkeep.'})).text, 'Chiller upkeep.');
+  assert.match(describeWork(bidWith({description: 'Clauses apply. '.repeat(30)})).text, /^No description/);
 });
 
 test('one bond without the other is said so', () => {

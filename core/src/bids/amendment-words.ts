@@ -79,6 +79,9 @@ export function newestNamed({namedAmendments = []}: KnownBid): NamedAmendment | 
 /** Changes of which the feed knows only that they happened. */
 const VAGUE: Change['what'][] = ['description', 'documents'];
 
+/** An opening such as "4/28/27 Amendment 0003 issued: ", which the label already says. */
+const NAMES_ITSELF = /^[\d/ *-]{0,16}amendment (?:no\. )?\d{1,5}(?: issued)?[ :–-]{1,3}(?=.{20})/i;
+
 /** A deadline that moved to another day, without the hours. */
 function movedDays(change: Change | undefined, zone: string): string | null {
   const [from, to] = [change?.from, change?.to].map(
@@ -112,5 +115,5 @@ export function describeNewestChange(
     );
     return {label, text: text.join(' '), named};
   }
-  return named ? {label, text: `“${named.quote}”`, named} : null;
+  return named ? {label, text: `“${named.quote.replace(NAMES_ITSELF, '…')}”`, named} : null;
 }

@@ -2,7 +2,7 @@ import {describeNewestChange} from '@bidfinder/core/bids/amendment-words';
 import {eligibilityOf} from '@bidfinder/core/bids/eligibility';
 import {describeEligibility} from '@bidfinder/core/bids/eligibility-words';
 import {isSettled, type Situation} from '@bidfinder/core/bids/known-bid';
-import {gistOfWork} from '@bidfinder/core/bids/work-gist';
+import {describeWork} from '@bidfinder/core/bids/work-words';
 import {describeDoubt, FACT_LABELS, passageOf} from '@bidfinder/core/documents/fact-words';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import {localDay} from '@bidfinder/core/units/time';
@@ -31,19 +31,17 @@ const WORK_LINES = 4;
 
 function Work({situation: {bid}, onOpen, onRead}: Props): ReactElement {
   const {work} = bid;
-  const lack = bid.facts
-    ? 'No description was found. Tap to read the documents.'
-    : 'Not loaded yet';
+  const {label, text, found} = describeWork(bid);
   return (
     <Touchable
       disabled={!work && !onRead}
       onPress={() => (work ? onOpen(passageOf(work)) : onRead?.())}
       style={[styles.work, !bid.facts && styles.awaited]}>
       <Txt kind="caption" ink="muted">
-        {work?.source.byOcr ? 'The work · read from a scan' : 'The work'}
+{label}
       </Txt>
-      <Txt kind="small" ink={work ? 'ink' : 'muted'} numberOfLines={WORK_LINES}>
-        {work ? gistOfWork(work.quote) : lack}
+      <Txt kind="small" ink={found ? 'ink' : 'muted'} numberOfLines={WORK_LINES}>
+        {text}
       </Txt>
     </Touchable>
   );
