@@ -94,7 +94,7 @@ describe('acceptance checks', needsChromium(), () => {
       const {page} = await openAsContractor(server, {size});
       await tap(page, /Near roof/);
       await tap(page, 'Score this bid');
-      for (const [index, answer] of [/^Yes/, /^Yes/, /^No/, /^Yes/].entries()) {
+      for (const [index, answer] of [/^Yes/, /^Yes/, /^No\b/, /^Yes/].entries()) {
         await sees(page, `${index + 1} of 4`);
         await choose(page, answer);
         await tap(page, 'Confirm');

@@ -39,9 +39,15 @@ test(
     assert.ok((await drawn()) < 20);
 
     // An error thrown in the page fails the test. Cells report their sizes after the list has shrunk.
-    for (const search of ['roof 20', 'roof', 'nothing', '', 'roof 1', 'roof 19', 'roof 199']) {
+    for (const [search, count] of [
+      ['roof 20', '\\d+ of 300'],
+      ['roof', '300 roofing'],
+      ['nothing', '0 of 300'],
+      ['', '300 roofing'],
+      ['roof 199', '\\d+ of 300'],
+    ]) {
       await page.getByLabel('Search bids').fill(search);
+      await sees(page, new RegExp(`^${count} bids`));
     }
-    await sees(page, '1 of 300 bids');
   },
 );

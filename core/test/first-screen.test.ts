@@ -87,7 +87,10 @@ test('the work is shown without a stock opening, and never with a qualifier cut 
 
 test('with no sentence on the work, a short notice shows and a long one does not', () => {
   assert.equal(describeWork(bidWith({description: 'Chiller\nupkeep.'})).text, 'Chiller upkeep.');
-  assert.match(describeWork(bidWith({description: 'Clauses apply. '.repeat(30)})).text, /^No description/);
+  assert.match(
+    describeWork(bidWith({description: 'Clauses apply. '.repeat(30)})).text,
+    /^No description/,
+  );
 });
 
 test('one bond without the other is said so', () => {

@@ -4,7 +4,11 @@ import {gistOfWork} from './work-gist';
 /** A notice this short has no room for boilerplate, and can be shown as it is. */
 const SHORT_NOTICE = 300;
 
-export function describeWork({work, facts, description = ''}: KnownBid): {label: string; text: string; found: boolean} {
+export function describeWork({work, facts, description = ''}: KnownBid): {
+  label: string;
+  text: string;
+  found: boolean;
+} {
   if (work) {
     const label = work.source.byOcr ? 'The work · read from a scan' : 'The work';
     return {label, text: gistOfWork(work.quote), found: true};

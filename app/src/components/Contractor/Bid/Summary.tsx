@@ -38,7 +38,7 @@ function Work({situation: {bid}, onOpen, onRead}: Props): ReactElement {
       onPress={() => (work ? onOpen(passageOf(work)) : onRead?.())}
       style={[styles.work, !bid.facts && styles.awaited]}>
       <Txt kind="caption" ink="muted">
-{label}
+        {label}
       </Txt>
       <Txt kind="small" ink={found ? 'ink' : 'muted'} numberOfLines={WORK_LINES}>
         {text}

@@ -1,6 +1,6 @@
 import {toEntry} from '@bidfinder/core/bids/entries';
 import {arrange, type Arrangement, type Fold, type ListChoices} from '@bidfinder/core/bids/list';
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import type {OpenBids} from '../../../features/bids/useOpenBids';
 import {useContractor} from '../../../features/profile/contractor';
 import type {SavedCard} from '../../../features/saved/savedApi';
@@ -18,6 +18,7 @@ type BidRows = {
 };
 
 const NONE: [] = [];
+const TYPING_PAUSE_MS = 80;
 const SETTLE_MS = 500;
 
 /** The list's rows for the user's choices. With `saved`, those bids show in place of the open ones. */
@@ -34,7 +35,13 @@ export function useBidRows(
   const [sought, setSought] = useState({trades, text: ''});
   // A search belongs to the trades that it was typed for.
   const typed = sought.trades === trades ? sought.text : '';
-  const search = useDeferredValue(typed);
+  // A timer, not a deferred render: FlashList drops its layouts as it renders, and throws if that render is put off.
+  const [paused, setPaused] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const search = typed && paused;
 
   const choices = useMemo(
     () => ({radius, sort, search, certifications}),

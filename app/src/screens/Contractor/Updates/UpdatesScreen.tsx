@@ -5,6 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ListCell} from '../../../components/Contractor/Bids/ListCell';
 import {DeliveryRow} from '../../../components/Contractor/Updates/DeliveryRow';
 import {UpdateCard} from '../../../components/Contractor/Updates/UpdateCard';
 import {Banner} from '../../../components/ui/Banner';
@@ -37,6 +38,7 @@ export function UpdatesScreen(): ReactElement {
   return (
     <Page fixed header={<TopBar title="Updates" />}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={updates}
         extraData={unread}
         keyExtractor={({id}) => id}
