@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {findQuote, findWords, passageFragment, splitAtSpans} from '../src/documents/passages';
+import {
+  findPassage,
+  findQuote,
+  findWords,
+  passageFragment,
+  splitAtSpans,
+} from '../src/documents/passages';
 
 const cut = (text, span) => span && text.slice(span.start, span.end);
 
@@ -35,4 +41,18 @@ test('a quote stays text in the fragment', () => {
     passageFragment({page: 3, quote: `${quote}\ud83d`}, 1).slice(1),
   );
   assert.deepEqual([fragment.get('page'), fragment.get('quote')], ['3', quote]);
+});
+
+test('a quote that runs on to the next page is found as far as its page goes', () => {
+  const word = fc.constantFrom('offers', 'are', 'due', 'by', 'noon', 'Tuesday');
+  const words = fc.array(word, {minLength: 2, maxLength: 12});
+  fc.assert(
+    fc.property(words, words, (here, overleaf) => {
+      const page = `Section 4.\n${here.join('\n')}\n`;
+      const quote = [...here, ...overleaf].join(' ');
+      assert.equal(cut(page, findPassage(page, quote)), here.join('\n'));
+      assert.equal(findPassage(`${page}End.`, quote), null);
+    }),
+    {seed: 14},
+  );
 });

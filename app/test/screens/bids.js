@@ -120,6 +120,6 @@ test("a file from the system's picker is added, and Back leaves full screen befo
 
   await tap('Full screen');
   expect(screen.queryByText('Overview')).toBeNull();
-  await goBack();
+  await (onAndroid ? goBack() : tap('Leave full screen'));
   await see('Overview');
 });

@@ -103,7 +103,8 @@ test('no route tells anybody else that a file was added, or what it says', async
   // The owner goes first, to fill whatever is cached.
   assert.match((await ask(owner)).text, new RegExp(`${SECRET} lot`));
   await owner.put(`/saved/${noticeId}`);
-  await Promise.all(['wages', 'calendar.ics'].map(part => owner.get(`/bids/${noticeId}/${part}`)));
+  await owner.get(`/bids/${noticeId}/calendar.ics`);
+  assert.equal((await owner.get(`/bids/${noticeId}/wages`)).body.rates[0].baseUsd, 31.2);
   assert.deepEqual(await allThatOthersSee(file.id), usual);
 
   const holders = (await rowsMentioning(server.db, [SECRET])).map(({table}) => table);
