@@ -31,7 +31,13 @@ async function loadFile(
     const stored = new Map(storedJobs.map(({id}) => [id, '']));
     const scan = await reader.scan({stored, rules: await rulesVersion(), awardsOnly: true});
     const found = scan.awards;
-    const changed = await saveChangedAwards(services, {reader, found, sample: false, signal});
+    const changed = await saveChangedAwards(services, {
+      reader,
+      input,
+      found,
+      sample: false,
+      signal,
+    });
     for (const [flaw, rows] of Object.entries(scan.flaws)) {
       log.warn({rows}, `Rows with ${flaw}`);
     }

@@ -58,7 +58,7 @@ export async function loadNotices(
     const {changed, unchanged} = scan;
     const lastLoad = await readLastLoad(db, sample, rules);
     // Before the jobs, so that whoever learns that one was awarded finds its winner.
-    await saveChangedAwards(services, {reader, found: scan.awards, sample, signal});
+    await saveChangedAwards(services, {reader, input, found: scan.awards, sample, signal});
     const failed = await saveChanged(services, {reader, input, changed, stored, lastLoad, signal});
 
     const now = clock.now();

@@ -1,50 +1,39 @@
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {pruneAwards, saveAwards, storedFingerprints} from '../awards/award-store';
-import type {BuiltAwards, FoundAward} from './award-rows';
+import type {FoundAward} from './award-rows';
+import {inBatches, type Reading} from './in-batches';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
-import type {ReaderThread} from './reader-thread';
 
 /** Small, because the embedded database holds up requests while it writes. */
 const AWARDS_PER_BATCH = 250;
+const IDS_PER_LOOK = 2000;
 
-type Awards = {reader: ReaderThread; found: FoundAward[]; sample: boolean; signal: AbortSignal};
-
-/** Has the thread read the awards that are new or have changed, and stores them. Gives their number. */
+/** Has threads read the awards that are new or have changed, and stores them. Gives their number. */
 export async function saveChangedAwards(
   {db, clock, log}: LoadServices,
-  {reader, found, sample, signal}: Awards,
+  {found, sample, ...reading}: Reading & {found: FoundAward[]; sample: boolean},
 ): Promise<number> {
   const now = clock.now();
   const progress = progressLog(log);
-  let stored = 0;
-
-  async function build(from: number): Promise<BuiltAwards> {
-    const batch = found.slice(from, from + AWARDS_PER_BATCH);
+  const changed: FoundAward[] = [];
+  for (let from = 0; from < found.length; from += IDS_PER_LOOK) {
+    const some = found.slice(from, from + IDS_PER_LOOK);
     const known = await storedFingerprints(
       db,
-      batch.map(({id}) => id),
+      some.map(({id}) => id),
     );
-    const changed = batch.filter(({id, fingerprint}) => known.get(id) !== fingerprint);
-    return reader.buildAwards({found: changed, now});
+    changed.push(...some.filter(({id, fingerprint}) => known.get(id) !== fingerprint));
   }
-
-  async function save({rows, failures}: BuiltAwards): Promise<void> {
-    await letRequestsIn();
-    signal.throwIfAborted();
-    await saveAwards(db, sample, rows);
-    stored += rows.length;
-    failures.forEach(failure => log.error(failure, 'An award could not be read'));
-    progress('Storing awards', {stored});
-  }
-
-  // The thread reads its next batch while the database writes its last.
-  let saving = Promise.resolve();
-  for (let from = 0; from < found.length; from += AWARDS_PER_BATCH) {
-    const [built] = await Promise.all([build(from), saving]);
-    saving = save(built);
-  }
-  await saving;
+  await inBatches(reading, {
+    items: changed,
+    batchSize: AWARDS_PER_BATCH,
+    build: (thread, batch) => thread.buildAwards({found: batch, now}),
+    async save({rows, failures}, left) {
+      await saveAwards(db, sample, rows);
+      failures.forEach(failure => log.error(failure, 'An award could not be read'));
+      progress('Storing awards', {left});
+    },
+  });
   await pruneAwards(db, sample, now);
-  return stored;
+  return changed.length;
 }

@@ -1,30 +1,22 @@
-import {availableParallelism} from 'node:os';
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {isAmong} from '../database/among';
 import type {Db} from '../database/database';
 import type {LastLoad} from '../jobs/events';
 import {saveJobs} from '../jobs/save-jobs';
 import {jobs} from '../jobs/tables';
+import {inBatches, type Reading} from './in-batches';
 import type {BuiltRows, StoredCopy} from './job-rows';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
-import {startReader, type ReaderThread} from './reader-thread';
+import type {ReaderThread} from './reader-thread';
 import type {ChangedJob} from './scan';
-import type {LoadInput} from './sources';
 
 /** Small, because the embedded database holds up requests while it writes. */
 const JOBS_PER_BATCH = 50;
-/** A further thread costs memory and a second to start, so it must have enough to do. */
-const JOBS_PER_THREAD = 1500;
-const MOST_THREADS = 2;
 
-export type Changes = {
-  reader: ReaderThread;
-  input: LoadInput;
+export type Changes = Reading & {
   changed: ChangedJob[];
   stored: Map<string, unknown>;
   lastLoad: LastLoad | null;
-  signal: AbortSignal;
 };
 
 async function storedCopiesOf(db: Db, ids: string[]): Promise<Map<string, StoredCopy>> {
@@ -41,15 +33,13 @@ async function storedCopiesOf(db: Db, ids: string[]): Promise<Map<string, Stored
 /** Has threads read the changed jobs, and stores them in batches. Gives the ids of those that could not be read. */
 export async function saveChanged(
   {db, clock, log}: LoadServices,
-  {reader, input, changed, stored, lastLoad, signal}: Changes,
+  {changed, stored, lastLoad, ...reading}: Changes,
 ): Promise<Set<string>> {
   const now = clock.now();
-  const queue = [...changed];
   const failed = new Set<string>();
   const progress = progressLog(log);
 
-  async function build(thread: ReaderThread): Promise<BuiltRows> {
-    const batch = queue.splice(-JOBS_PER_BATCH);
+  async function build(thread: ReaderThread, batch: ChangedJob[]): Promise<BuiltRows> {
     const storedIds = batch.map(({id}) => id).filter(id => stored.has(id));
     const copies = await storedCopiesOf(db, storedIds);
     return thread.build({
@@ -59,34 +49,15 @@ export async function saveChanged(
     });
   }
 
-  async function save(built: BuiltRows): Promise<void> {
-    await letRequestsIn();
-    signal.throwIfAborted();
+  async function save(built: BuiltRows, left: number): Promise<void> {
     await saveJobs(db, built);
     for (const {jobId, err} of built.failures) {
       failed.add(jobId);
       log.error({jobId, err}, 'A job could not be read');
     }
-    progress('Storing jobs', {left: queue.length});
+    progress('Storing jobs', {left});
   }
 
-  /** The thread reads its next batch while the database writes its last. */
-  async function drain(thread: ReaderThread): Promise<void> {
-    let saving: Promise<void> = Promise.resolve();
-    while (queue.length > 0) {
-      const [built] = await Promise.all([build(thread), saving]);
-      saving = save(built);
-    }
-    await saving;
-  }
-
-  const threads = Math.min(MOST_THREADS, availableParallelism(), changed.length / JOBS_PER_THREAD);
-  const others = Array.from({length: threads - 1}, () => startReader(input, signal));
-  try {
-    await Promise.all([reader, ...others].map(drain));
-  } finally {
-    queue.length = 0;
-    await Promise.all(others.map(thread => thread.close()));
-  }
+  await inBatches(reading, {items: changed, batchSize: JOBS_PER_BATCH, build, save});
   return failed;
 }
