@@ -10,6 +10,7 @@ const MOST_STRAY_SHARE = {withWords: 0.2, without: 0.05};
 // English is about 40% vowels. A font with a scrambled character map gives far fewer.
 const LEAST_VOWEL_SHARE = 0.3;
 const LETTERS_TO_JUDGE_VOWELS = 200;
+const MOST_DOUBTFUL_SHARE = 0.1;
 const SAMPLE_LENGTH = 20_000;
 const COMMON_WORD = /\b(?:the|and|for|with|shall|date|page)\b/i;
 
@@ -53,8 +54,10 @@ export function tidyPage(page: PageContent): PageContent {
   const mended = page.lines.map(line => ({...line, text: mendLine(line.text)}));
   const text = textOfPage({...page, lines: mended});
   const rest = text.replaceAll(UNREADABLE, '');
-  const isPartlyGarbled = rest.length < text.length;
-  if (judgePage(rest) === 'garbled' || (isPartlyGarbled && !COMMON_WORD.test(rest))) {
+  // OCR doubts a word or two on most pages.
+  const tolerated = page.ocr ? text.length * MOST_DOUBTFUL_SHARE : 0;
+  const isPartlyGarbled = text.length - rest.length > tolerated;
+  if (judgePage(rest) === 'garbled' || (isPartlyGarbled && !page.ocr && !COMMON_WORD.test(rest))) {
     return {...pageOfText(''), garbled: true};
   }
   const lines = mended.map(line => ({

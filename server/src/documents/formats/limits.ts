@@ -12,4 +12,4 @@ export const MAX_OFFICE_XML_BYTES = 40 * MEGABYTE;
 /** For a ZIP and all the ZIPs inside it together. */
 export const ARCHIVE = {files: 200, bytes: 200 * MEGABYTE, fileBytes: 64 * MEGABYTE, depth: 3};
 
-export const OCR = {pagesOfFile: 60, pagesAtOnce: 5};
+export const OCR = {pagesOfFile: 60, pagesAtOnce: 3};

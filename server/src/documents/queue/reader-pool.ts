@@ -104,7 +104,7 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
 
   function start(): ChildProcess {
     const child = fork(shippedFile('dist/read-file.worker.js'), {
-      execArgv: [`--max-old-space-size=${READER_HEAP_MB}`, '--min-semi-space-size=16'],
+      execArgv: [`--max-old-space-size=${READER_HEAP_MB}`, '--min-semi-space-size=16', '--expose-gc'],
       // It opens files from strangers, so it gets none of the server's keys.
       env: {},
       serialization: 'advanced',
@@ -136,12 +136,14 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
     onEarlyFacts?: (facts: Facts) => void,
   ): Promise<Reading> {
     signal.throwIfAborted();
-    const child = wake([...idle.keys()].at(-1) ?? start());
+    // OCR needs most of a process's memory, and gives little of it back.
+    const isOcr = task.kind === 'recognise';
+    const child = wake((isOcr ? undefined : [...idle.keys()].at(-1)) ?? start());
     try {
       const {reading, isReusable} = await withinTime(timeLimitMs * PATIENCE, signal, inTime =>
         outcomeOf(child, {...task, timeLimitMs}, inTime, onEarlyFacts),
       );
-      (isReusable ? rest : end)(child);
+      (isReusable && !isOcr ? rest : end)(child);
       return reading;
     } catch (error) {
       end(child);

@@ -1,34 +1,15 @@
 import {fileURLToPath} from 'node:url';
-import {createCanvas, type Canvas} from '@napi-rs/canvas';
 import {createWorker, OEM, PSM, type Line, type Worker} from 'tesseract.js';
 import {UNREADABLE} from '../../../text/pages';
-import {heightOf, widthOf, type Drawing, type Rect, type Word} from '../layout/shapes';
-import {inkOf, shapesIn, skewOf, type Ink} from './ink';
+import type {Drawing, Rect, Word} from '../layout/shapes';
+import {fileOf, turned, WHITE, type Grey} from './grey';
+import {inkOf, shapesIn, skewOf} from './ink';
 
 /** Tesseract's confidence, out of 100. A doubtful figure is worse than none, so figures need more. */
 const SURE = {page: 60, word: 25, figure: 65};
-const LEAST_INK = 0.0005;
+/** As shares of the page. One with more is mostly a picture, and is not worth turning. */
+const INK = {least: 0.0002, most: 0.25};
 
-export type Recognise = (picture: Canvas, scale: number) => Promise<Drawing | null>;
-
-const inkOn = (picture: Canvas, scale: number): Ink =>
-  inkOf(
-    picture.getContext('2d').getImageData(0, 0, picture.width, picture.height).data,
-    picture.width,
-    scale,
-  );
-
-function turned(picture: Canvas, quarters: number, skew: number): Canvas {
-  const {width, height} = picture;
-  const copy = quarters % 2 === 0 ? createCanvas(width, height) : createCanvas(height, width);
-  const context = copy.getContext('2d');
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, copy.width, copy.height);
-  context.translate(copy.width / 2, copy.height / 2);
-  context.rotate((-quarters * Math.PI) / 2 - skew);
-  context.drawImage(picture, -width / 2, -height / 2);
-  return copy;
-}
 
 function wordsOf({words, baseline, rowAttributes}: Line): Word[] {
   const size = rowAttributes.rowHeight;
@@ -43,24 +24,16 @@ function wordsOf({words, baseline, rowAttributes}: Line): Word[] {
 }
 
 /** Reads the picture after turning it back by `quarters`, and gives its shapes in points on the page as it was. */
-async function readTurned(
-  worker: Worker,
-  picture: Canvas,
-  scale: number,
-  quarters: number,
-): Promise<Drawing | null> {
-  const level = turned(picture, quarters, skewOf(inkOn(turned(picture, quarters, 0), scale)));
-  const {rules, ticks} = shapesIn(inkOn(level, scale));
-  const context = level.getContext('2d');
-  context.resetTransform();
-  for (const shape of [...rules, ...ticks]) {
-    context.fillRect(shape.left - 1, shape.top - 1, widthOf(shape) + 2, heightOf(shape) + 2);
+async function readTurned(worker: Worker, picture: Grey, quarters: number): Promise<Drawing | null> {
+  const {scale} = picture;
+  const level = turned(picture, quarters, skewOf(inkOf(quarters ? turned(picture, quarters, 0) : picture)));
+  const {rules, ticks} = shapesIn(inkOf(level));
+  for (const {left, top, right, bottom} of [...rules, ...ticks]) {
+    for (let row = Math.max(1, top - 1); row <= bottom; row++) {
+      level.pixels.fill(WHITE, row * level.width + left - 1, row * level.width + right + 1);
+    }
   }
-  const {data} = await worker.recognize(
-    level.toBuffer('image/png'),
-    {},
-    {blocks: true, text: false},
-  );
+  const {data} = await worker.recognize(fileOf(level), {}, {blocks: true, text: false});
   const lines = (data.blocks ?? []).flatMap(block => block.paragraphs).flatMap(each => each.lines);
   const scores = lines.flatMap(line => line.words).map(word => word.confidence);
   const isLevel =
@@ -90,8 +63,24 @@ async function readTurned(
   };
 }
 
-/** Starts Tesseract, with the English model that is installed with it, for the time that `use` takes. */
-export async function withOcr<T>(use: (recognise: Recognise) => Promise<T>): Promise<T> {
+async function readPicture(worker: Worker, picture: Grey): Promise<Drawing | null> {
+  const {dark} = inkOf(picture);
+  const inked = dark.reduce((sum, pixel) => sum + pixel, 0) / dark.length;
+  if (inked < INK.least) {
+    return null;
+  }
+  // A page may have gone through the scanner sideways or upside down.
+  for (const quarters of inked > INK.most ? [0] : [0, 3, 1, 2]) {
+    const drawing = await readTurned(worker, picture, quarters);
+    if (drawing) {
+      return drawing;
+    }
+  }
+  return null;
+}
+
+/** What each picture shows, or null where it shows no words. The English model is installed with the server. */
+export async function recogniseAll(pictures: Grey[]): Promise<(Drawing | null)[]> {
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     langPath: fileURLToPath(
       new URL('4.0.0_best_int', import.meta.resolve('@tesseract.js-data/eng/package.json')),
@@ -102,20 +91,11 @@ export async function withOcr<T>(use: (recognise: Recognise) => Promise<T>): Pro
   });
   try {
     await worker.setParameters({tessedit_pageseg_mode: PSM.AUTO});
-    return await use(async (picture, scale) => {
-      const {dark} = inkOn(picture, scale);
-      if (dark.reduce((sum, pixel) => sum + pixel, 0) < dark.length * LEAST_INK) {
-        return null;
-      }
-      // A page may have gone through the scanner sideways or upside down.
-      for (const quarters of [0, 3, 1, 2]) {
-        const drawing = await readTurned(worker, picture, scale, quarters);
-        if (drawing) {
-          return drawing;
-        }
-      }
-      return null;
-    });
+    const drawings: (Drawing | null)[] = [];
+    for (const picture of pictures) {
+      drawings.push(await readPicture(worker, picture));
+    }
+    return drawings;
   } finally {
     await worker.terminate();
   }

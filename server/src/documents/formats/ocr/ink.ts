@@ -1,7 +1,8 @@
 import {between, heightOf, widthOf, type Drawing, type Rect} from '../layout/shapes';
 import {tickIn} from '../pdf/tick-pictures';
+import type {Grey} from './grey';
 
-/** A picture of a page, with 1 for each dark pixel. `scale` is in pixels to the point. */
+/** A picture of a page, with 1 for each dark pixel. */
 export type Ink = {dark: Uint8Array; width: number; height: number; scale: number};
 
 const DARKEST_PAPER = 150;
@@ -12,12 +13,12 @@ const SHORTEST_RULE = {level: 30, upright: 17};
 const THICKEST_RULE = 3;
 const BOX_SIDE = {least: 7, most: 17};
 
-export function inkOf(rgba: Uint8ClampedArray, width: number, scale: number): Ink {
-  const dark = new Uint8Array(rgba.length / 4);
+export function inkOf({pixels, width, height, scale}: Grey): Ink {
+  const dark = new Uint8Array(pixels.length);
   for (let at = 0; at < dark.length; at++) {
-    dark[at] = Number(rgba[at * 4]! + rgba[at * 4 + 1]! + rgba[at * 4 + 2]! < DARKEST_PAPER * 3);
+    dark[at] = Number(pixels[at]! < DARKEST_PAPER);
   }
-  return {dark, width, height: dark.length / width, scale};
+  return {dark, width, height, scale};
 }
 
 /** The angle, in radians, at which the ink falls into the sharpest rows. */

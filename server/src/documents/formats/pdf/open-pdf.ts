@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {Unreadable} from '../../unreadable';
-import {getDocument, type PDFDocumentProxy} from './pdfjs';
+import {directLink, getDocument, type PDFDocumentProxy} from './pdfjs';
 
 type Options = Partial<
   Exclude<
@@ -37,3 +37,19 @@ export async function withPdf<T>(
     await loading.destroy();
   }
 }
+
+// These take the fonts that pdf.js would give a browser. Without one, it traces the outline of every letter.
+const NO_BROWSER = {fonts: {add() {}, delete() {}}};
+Object.assign(globalThis, {FontFace: class {}});
+
+const WITHOUT_PAINTING = {
+  // Enough for the picture of a tick box.
+  maxImageSize: 256 * 256,
+  disableFontFace: false,
+  useSystemFonts: true,
+  ownerDocument: NO_BROWSER as never,
+};
+
+/** The same, but quicker, for reading what its pages draw. */
+export const withUnpaintedPdf = <T>(bytes: Uint8Array, use: (pdf: PDFDocumentProxy) => Promise<T>): Promise<T> =>
+  withPdf(bytes, {...WITHOUT_PAINTING, worker: directLink()}, use);

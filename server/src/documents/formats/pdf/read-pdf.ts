@@ -1,27 +1,15 @@
 import pLimit from 'p-limit';
-import {pageOfText, textOfPage, type PageContent} from '../../../text/pages';
+import {pageOfText, type PageContent} from '../../../text/pages';
 import {Unreadable} from '../../unreadable';
 import {layOut} from '../layout/lay-out';
 import {tidyPage} from '../legibility';
 import {ARCHIVE, OCR} from '../limits';
 import type {Entry, Extracted} from '../reading';
 import {drawingOf} from './drawing';
-import {withPdf} from './open-pdf';
-import {directLink, type PDFDocumentProxy, type PDFPageProxy} from './pdfjs';
+import {withUnpaintedPdf} from './open-pdf';
+import type {PDFDocumentProxy, PDFPageProxy} from './pdfjs';
 
 type PdfInfo = {IsXFAPresent?: boolean; IsAcroFormPresent?: boolean; IsCollectionPresent?: boolean};
-
-// These take the fonts that pdf.js would give a browser. Without one, it traces the outline of every letter.
-const NO_BROWSER = {fonts: {add() {}, delete() {}}};
-Object.assign(globalThis, {FontFace: class {}});
-
-const WITHOUT_PAINTING = {
-  // Enough for the picture of a tick box.
-  maxImageSize: 256 * 256,
-  disableFontFace: false,
-  useSystemFonts: true,
-  ownerDocument: NO_BROWSER as never,
-};
 
 const FIRST_PAGES = 10;
 /** One page is laid out while the next are unpacked, which happens on other threads. */
@@ -29,7 +17,7 @@ const PAGES_AT_ONCE = 3;
 /** A scan may carry a stamped header, or the values of its form. */
 const MOST_WORDS_ON_A_SCAN = 60;
 const LEAST_SHARE_OF_A_SCAN = 0.3;
-const FEWEST_SHAPES_OF_OUTLINED_TEXT = 200;
+const FEWEST_SHAPES_OF_OUTLINED_TEXT = 100;
 /** In points. A larger sheet is a drawing. */
 const LARGEST_SCAN = 1300;
 
@@ -41,14 +29,14 @@ async function readPage(page: PDFPageProxy): Promise<ReadPage> {
   const drawing = await drawingOf(page);
   page.cleanup();
   const content = tidyPage({lines: layOut(drawing), fields: []});
-  const {words, pictured, marks, rules} = drawing;
+  const {words, pictured, marks} = drawing;
   const printed = words.filter(({typed}) => !typed).length;
-  const isScan = pictured > LEAST_SHARE_OF_A_SCAN && printed <= MOST_WORDS_ON_A_SCAN;
-  const isOutlined =
-    textOfPage(content) === '' && marks.length + rules.length > FEWEST_SHAPES_OF_OUTLINED_TEXT;
+  const isScan =
+    printed <= MOST_WORDS_ON_A_SCAN &&
+    (pictured > LEAST_SHARE_OF_A_SCAN || marks.length > FEWEST_SHAPES_OF_OUTLINED_TEXT);
   const {width, height} = page.getViewport({scale: 1});
   const fits = Math.max(width, height) <= LARGEST_SCAN || pictured > 0.9;
-  return {content, wantsOcr: fits && (isScan || isOutlined || content.garbled === true)};
+  return {content, wantsOcr: fits && (isScan || content.garbled === true)};
 }
 
 async function filesOfPortfolio(pdf: PDFDocumentProxy): Promise<{entries: Entry[]}> {
@@ -71,7 +59,7 @@ export function readPdf(
   maxPages: number,
   onFirstPages: (first: Extracted) => void,
 ): Promise<Extracted | {entries: Entry[]}> {
-  return withPdf(bytes, {...WITHOUT_PAINTING, worker: directLink()}, async pdf => {
+  return withUnpaintedPdf(bytes, async pdf => {
     const info = (await pdf.getMetadata()).info as PdfInfo;
     if (info.IsCollectionPresent) {
       return filesOfPortfolio(pdf);
