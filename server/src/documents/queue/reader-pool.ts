@@ -32,6 +32,7 @@ const IDLE_MS = 5 * MINUTE_MS;
 const MOST_KEPT_BYTES = READER_MEMORY_BYTES * 0.5;
 /** The limit is on processor time, which a busy machine does not use up. This one ends a process that hangs. */
 const PATIENCE = 4;
+const START_MS = 30_000;
 
 type Outcome = {reading: Reading; isReusable: boolean};
 
@@ -104,7 +105,11 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
 
   function start(): ChildProcess {
     const child = fork(shippedFile('dist/read-file.worker.js'), {
-      execArgv: [`--max-old-space-size=${READER_HEAP_MB}`, '--min-semi-space-size=16', '--expose-gc'],
+      execArgv: [
+        `--max-old-space-size=${READER_HEAP_MB}`,
+        '--min-semi-space-size=16',
+        '--expose-gc',
+      ],
       // It opens files from strangers, so it gets none of the server's keys.
       env: {},
       serialization: 'advanced',
@@ -140,8 +145,10 @@ export function createReaderPool({timeLimitMs}: {timeLimitMs: number}): ReaderPo
     const isOcr = task.kind === 'recognise';
     const child = wake((isOcr ? undefined : [...idle.keys()].at(-1)) ?? start());
     try {
-      const {reading, isReusable} = await withinTime(timeLimitMs * PATIENCE, signal, inTime =>
-        outcomeOf(child, {...task, timeLimitMs}, inTime, onEarlyFacts),
+      const {reading, isReusable} = await withinTime(
+        timeLimitMs * PATIENCE + START_MS,
+        signal,
+        inTime => outcomeOf(child, {...task, timeLimitMs}, inTime, onEarlyFacts),
       );
       (isReusable && !isOcr ? rest : end)(child);
       return reading;

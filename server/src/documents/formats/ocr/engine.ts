@@ -10,7 +10,6 @@ const SURE = {page: 60, word: 25, figure: 65};
 /** As shares of the page. One with more is mostly a picture, and is not worth turning. */
 const INK = {least: 0.0002, most: 0.25};
 
-
 function wordsOf({words, baseline, rowAttributes}: Line): Word[] {
   const size = rowAttributes.rowHeight;
   const slope = (baseline.y1 - baseline.y0) / (baseline.x1 - baseline.x0 || 1);
@@ -24,9 +23,17 @@ function wordsOf({words, baseline, rowAttributes}: Line): Word[] {
 }
 
 /** Reads the picture after turning it back by `quarters`, and gives its shapes in points on the page as it was. */
-async function readTurned(worker: Worker, picture: Grey, quarters: number): Promise<Drawing | null> {
+async function readTurned(
+  worker: Worker,
+  picture: Grey,
+  quarters: number,
+): Promise<Drawing | null> {
   const {scale} = picture;
-  const level = turned(picture, quarters, skewOf(inkOf(quarters ? turned(picture, quarters, 0) : picture)));
+  const level = turned(
+    picture,
+    quarters,
+    skewOf(inkOf(quarters ? turned(picture, quarters, 0) : picture)),
+  );
   const {rules, ticks} = shapesIn(inkOf(level));
   for (const {left, top, right, bottom} of [...rules, ...ticks]) {
     for (let row = Math.max(1, top - 1); row <= bottom; row++) {

@@ -38,7 +38,8 @@ export function turned(picture: Grey, quarters: number, skew: number): Grey {
         const at = Math.floor(y) * across + Math.floor(x);
         const right = x - Math.floor(x);
         const upper = source[at]! + (source[at + 1]! - source[at]!) * right;
-        const lower = source[at + across]! + (source[at + across + 1]! - source[at + across]!) * right;
+        const lower =
+          source[at + across]! + (source[at + across + 1]! - source[at + across]!) * right;
         pixels[row * width + column] = Math.round(upper + (lower - upper) * (y - Math.floor(y)));
       }
     }

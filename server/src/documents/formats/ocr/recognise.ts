@@ -31,7 +31,10 @@ const pictureOfPage = (bytes: Uint8Array, number: number): Promise<Grey> =>
     const {width, height} = page.getViewport({scale: 1});
     const viewport = page.getViewport({scale: LONG_SIDE / Math.max(width, height)});
     const annotationMode = AnnotationMode.DISABLE;
-    return painted(viewport, canvas => page.render({canvas: canvas as never, viewport, annotationMode}).promise);
+    return painted(
+      viewport,
+      canvas => page.render({canvas: canvas as never, viewport, annotationMode}).promise,
+    );
   });
 
 /** Words that the file itself gives are exact, so OCR only adds those that it lacks. */
@@ -47,11 +50,17 @@ function combined(own: Drawing, seen: Drawing): PageContent {
 }
 
 /** Those of the pages, by number, in which OCR finds words. */
-export async function recognisePdf(bytes: Uint8Array, numbers: number[]): Promise<Map<number, PageContent>> {
+export async function recognisePdf(
+  bytes: Uint8Array,
+  numbers: number[],
+): Promise<Map<number, PageContent>> {
   const pictures = new Map<number, Grey>();
   for (const number of numbers) {
     // A page that cannot be painted stays as it was.
-    await pictureOfPage(bytes, number).then(picture => pictures.set(number, picture), () => {});
+    await pictureOfPage(bytes, number).then(
+      picture => pictures.set(number, picture),
+      () => {},
+    );
     await freeMemory();
   }
   const drawings = await recogniseAll([...pictures.values()]);
@@ -72,7 +81,11 @@ async function pictureOfPhoto(bytes: Uint8Array): Promise<Grey> {
     throw new Unreadable('garbled');
   });
   const zoom = LONG_SIDE / Math.max(photo.width, photo.height);
-  const size = {width: photo.width * zoom, height: photo.height * zoom, scale: LONG_SIDE / LETTER_HEIGHT};
+  const size = {
+    width: photo.width * zoom,
+    height: photo.height * zoom,
+    scale: LONG_SIDE / LETTER_HEIGHT,
+  };
   return painted(size, canvas => {
     const context = canvas.getContext('2d');
     context.imageSmoothingQuality = 'high';

@@ -51,5 +51,7 @@ const WITHOUT_PAINTING = {
 };
 
 /** The same, but quicker, for reading what its pages draw. */
-export const withUnpaintedPdf = <T>(bytes: Uint8Array, use: (pdf: PDFDocumentProxy) => Promise<T>): Promise<T> =>
-  withPdf(bytes, {...WITHOUT_PAINTING, worker: directLink()}, use);
+export const withUnpaintedPdf = <T>(
+  bytes: Uint8Array,
+  use: (pdf: PDFDocumentProxy) => Promise<T>,
+): Promise<T> => withPdf(bytes, {...WITHOUT_PAINTING, worker: directLink()}, use);
