@@ -263,6 +263,8 @@ describe('the Bids list over time', needsChromium(), () => {
     await button(page, /Changing roof.*Amended/).waitFor();
     assert.doesNotMatch(await button(page, /Steady roof/).innerText(), /New|Amended/);
 
+    // The app takes its time from each reply, so the server's clock moves too.
+    server.clock.advance(31 * 60_000);
     await page.clock.fastForward('31:00');
     await seesNo(page, 'Steady roof');
   });
