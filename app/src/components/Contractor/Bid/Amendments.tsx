@@ -1,10 +1,10 @@
 import type {Amendment} from '@bidfinder/core/api/bids';
 import {describeAmendment} from '@bidfinder/core/bids/amendment-words';
+import {countOf} from '@bidfinder/core/units/counts';
 import {inZone} from '@bidfinder/core/units/time';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {countOf} from '../../../utils/plural';
 import {Card} from '../../ui/Card';
 import {TextLink} from '../../ui/TextLink';
 import {Txt} from '../../ui/Txt';

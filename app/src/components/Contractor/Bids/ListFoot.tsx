@@ -1,9 +1,9 @@
 import type {Arrangement} from '@bidfinder/core/bids/list';
+import {countOf} from '@bidfinder/core/units/counts';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {setPreference} from '../../../features/profile/profileApi';
-import {countOf} from '../../../utils/plural';
 import {TextLink} from '../../ui/TextLink';
 import {AwardsNearby} from '../Awards/AwardsNearby';
 

@@ -1,11 +1,11 @@
 import type {Arrangement} from '@bidfinder/core/bids/list';
 import {describeCount} from '@bidfinder/core/bids/list-words';
 import {tradesOf} from '@bidfinder/core/profile/trades';
+import {countOf} from '@bidfinder/core/units/counts';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useContractor} from '../../../features/profile/contractor';
-import {countOf} from '../../../utils/plural';
 import {textScale} from '../../../utils/textScale';
 import {IconButton} from '../../ui/IconButton';
 import {TabHeader} from '../../ui/TabHeader';

@@ -1,5 +1,6 @@
 import type {BidDocument} from '@bidfinder/core/api/documents';
 import type {Passage} from '@bidfinder/core/documents/passages';
+import {countOf} from '@bidfinder/core/units/counts';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import {useState, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
@@ -7,7 +8,6 @@ import {SERVER_URL} from '../../../constants/buildSettings';
 import {DOCUMENT_STATE_WORDS} from '../../../features/documents/documentStates';
 import {usePassageFragment} from '../../../features/documents/usePassageFragment';
 import {useOnline} from '../../../hooks/useOnline';
-import {countOf} from '../../../utils/plural';
 import {Banner} from '../../ui/Banner';
 import {NeedsConnection} from './NeedsConnection';
 import {UnshownDocument} from './UnshownDocument';

@@ -1,12 +1,12 @@
 import type {BidDetail, BidDocument} from '@bidfinder/core/api/documents';
 import {NOTICE_DOCUMENT_ID} from '@bidfinder/core/documents/passages';
+import {countOf} from '@bidfinder/core/units/counts';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../../constants/theme';
 import {DOCUMENT_STATE_WORDS} from '../../../features/documents/documentStates';
-import {countOf} from '../../../utils/plural';
 import {ListRow} from '../../ui/ListRow';
 import {RemoveFile} from './RemoveFile';
 

@@ -1,1 +1,0 @@
-export {countOf} from '@bidfinder/core/units/counts';
