@@ -1,16 +1,17 @@
 import {dayInWords, localDay} from '@bidfinder/core/units/time';
 import {registrationEndsOn} from '@bidfinder/core/updates/timing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {useState, type ReactElement} from 'react';
+import {lazy, useState, type ReactElement} from 'react';
 import {useContractor} from '../../../features/profile/contractor';
 import {setPreference} from '../../../features/profile/profileApi';
 import {useNow} from '../../../hooks/useNow';
 import {Announcement} from '../../ui/Announcement';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
-import {DayPicker} from '../../ui/DayPicker';
-import {Sheet} from '../../ui/Sheet';
+import {LazySheet} from '../../ui/LazySheet';
 import {TextLink} from '../../ui/TextLink';
+
+const DayPicker = lazy(async () => ({default: (await import('../../ui/DayPicker')).DayPicker}));
 
 const inFull = (day: string): string => dayInWords(day, 'MMM D, YYYY');
 
@@ -45,9 +46,11 @@ export function RenewalCard(): ReactElement {
         onPress={() => setPicking(true)}
       />
       {!!samActiveOn && <TextLink label="Remove the reminder" onPress={() => choose(null)} />}
-      <Sheet title="Active since" visible={picking} onClose={() => setPicking(false)}>
-        <DayPicker day={samActiveOn ?? today} latest={today} zone={zone} onPick={choose} />
-      </Sheet>
+      {picking && (
+        <LazySheet title="Active since" onClose={() => setPicking(false)}>
+          <DayPicker day={samActiveOn ?? today} latest={today} zone={zone} onPick={choose} />
+        </LazySheet>
+      )}
     </Card>
   );
 }
