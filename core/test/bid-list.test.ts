@@ -134,7 +134,7 @@ test("a job on two trades' lists shows once, where it fits best, in its newest v
 
 test('search matches from the start of a word, whatever the case, accents, hyphens, order or plural', () => {
   const finds = (search, fields) =>
-    matchesSearch(search)({title: '', agency: '', solicitationNumber: '', ...fields});
+    matchesSearch(search)({bid: {title: '', agency: '', solicitationNumber: '', ...fields}});
   const clinic = {title: 'Re-roof Cañon clinic', popCity: 'Aurora', popState: 'CO'};
   for (const search of ['', ' - ', 'REROOF', 'clinics canon', 'aurora roof', 'colorado', 'co']) {
     assert.ok(finds(search, clinic), search);

@@ -2,6 +2,7 @@ import type {Bid, BidList, ListedBid, TradeFit} from '../api/bids';
 import {milesToBid, type Point} from '../places/distance';
 import type {Trade} from '../profile/trades';
 import type {Reserved} from './eligibility';
+import type {Searchable} from './search';
 
 export type Sort = 'deadline' | 'distance';
 
@@ -9,7 +10,7 @@ export type Sort = 'deadline' | 'distance';
 export type JobKind = Reserved & {isOtherWork: boolean};
 
 /** A bid with what filtering and sorting need worked out once. */
-export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = {
+export type Entry<Card extends Bid = Bid & Partial<TradeFit>> = Searchable & {
   bid: Card;
   miles: number | null;
   /** Later than any date while the deadline is withdrawn. */
@@ -47,6 +48,7 @@ export function toEntry<Card extends Bid>(bid: Card, home: Point, trade?: Trade)
     abroad: !!bid.popCountry,
     kind: kindOf(bid),
     trade,
+    searched: undefined,
   };
 }
 

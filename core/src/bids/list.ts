@@ -76,7 +76,7 @@ export function arrange(
     const {fold, unasked} = place;
     const inRange = isWithinRadius(entry.miles, radius);
     unsearched += Number(inRange && !fold);
-    if (!isFound(entry.bid)) {
+    if (!isFound(entry)) {
       continue;
     }
     if (inRange) {

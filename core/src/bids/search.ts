@@ -20,36 +20,38 @@ const wordsOf = (text: string): string[][] =>
     .map(word => word.split(/[^a-z0-9]+/).filter(Boolean))
     .filter(parts => parts.length > 0);
 
-/** The words after a space each: once in their parts, and once whole. */
+/** Marks where a word starts: by a capital, which is found much faster than a space, or before a digit by a space. */
+const marked = (word: string): string =>
+  word < 'a' ? ` ${word}` : word[0]!.toUpperCase() + word.slice(1);
+
+/** The marked words: once in their parts, and once whole. */
 function startsIn(text: string): string {
   const words = ` ${plain(text)}`;
-  return (
-    words.replace(/[^a-z0-9 ]/g, ' ').replace(DONE_AGAIN, ' ') + words.replace(/[^a-z0-9 ]/g, '')
-  );
+  const inParts = words.replace(/[^a-z0-9 ]/g, ' ').replace(DONE_AGAIN, ' ');
+  const whole = words.replace(/[^a-z0-9 ]/g, '');
+  return Array.from(new Set((inParts + whole).split(' ')), marked).join('');
 }
 
 type Searched = {starts: string; number: string};
 
-const searched = new WeakMap<Bid, Searched>();
+/** A bid, and its words once a search has needed them. */
+export type Searchable = {bid: Bid; searched?: Searched};
 
 function searchedOf(bid: Bid): Searched {
-  let text = searched.get(bid);
-  if (!text) {
-    const {title, agency, popCity, popState, popZip, popCountry, solicitationNumber} = bid;
-    const state = popState && !popCountry ? STATE_NAMES[popState] : '';
-    text = {
-      starts: startsIn(
-        [title, agency, popCity, popState, state, popZip, popCountry, solicitationNumber].join(' '),
-      ),
-      number: solicitationNumber.toLowerCase().replace(/[^a-z0-9]/g, ''),
-    };
-    searched.set(bid, text);
-  }
-  return text;
+  const {title, agency, popCity, popState, popZip, popCountry, solicitationNumber} = bid;
+  const state = popState && !popCountry ? STATE_NAMES[popState] : '';
+  return {
+    starts: startsIn(
+      [title, agency, popCity, popState, state, popZip, popCountry, solicitationNumber].join(' '),
+    ),
+    number: solicitationNumber.toLowerCase().replace(/[^a-z0-9]/g, ''),
+  };
 }
 
+export const prepareSearch = (item: Searchable): Searched => (item.searched ??= searchedOf(item.bid));
+
 function seeks(parts: string[]): (text: Searched) => boolean {
-  const atStart = (word: string): string => ` ${word.replace(/(...)s$/, '$1')}`;
+  const atStart = (word: string): string => marked(word.replace(/(...)s$/, '$1'));
   const joined = parts.join('');
   const [whole, pieces] = [atStart(joined), parts.map(atStart)];
   const mayBeNumber = joined.length >= SHORTEST_NUMBER_PART && /\d/.test(joined);
@@ -63,15 +65,18 @@ function seeks(parts: string[]): (text: Searched) => boolean {
  * A test for bids in which every word of `search` starts a word. Case, accents, hyphens and plurals do not
  * count, and any stretch of a solicitation number finds it.
  */
-export function matchesSearch(search: string): (bid: Bid) => boolean {
+export function matchesSearch(search: string): (item: Searchable) => boolean {
   const words = wordsOf(search);
   if (words.length === 0) {
     return () => true;
   }
   const eachWord = words.map(seeks);
+  if (eachWord.length === 1) {
+    return item => eachWord[0]!(prepareSearch(item));
+  }
   const asOneWord = seeks([words.flat().join('')]);
-  return bid => {
-    const text = searchedOf(bid);
+  return item => {
+    const text = prepareSearch(item);
     return eachWord.every(isIn => isIn(text)) || asOneWord(text);
   };
 }

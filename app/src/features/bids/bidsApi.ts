@@ -1,4 +1,4 @@
-import type {BidList, ListedBid} from '@bidfinder/core/api/bids';
+import type {Bid, BidList} from '@bidfinder/core/api/bids';
 import type {Trade} from '@bidfinder/core/profile/trades';
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import type {UseQueryOptions} from '@tanstack/react-query';
@@ -6,6 +6,7 @@ import {queryClient} from '../cache/queryClient';
 import {keptForADay} from '../cache/storedQueries';
 import {request} from '../http/request';
 import {RequestError} from '../http/RequestError';
+import {findOpening} from './listOpening';
 
 const NOT_LOADED = 'loading';
 const WHILE_LOADING_MS = 5000;
@@ -38,13 +39,15 @@ export function listQuery(trade: Trade): UseQueryOptions<BidList> {
 }
 
 /** A bid's card from a list in memory, to show while its detail loads. */
-export function findCachedBid(noticeId: string): (ListedBid & {sample: boolean}) | undefined {
-  const isIt = (card: ListedBid): boolean => card.noticeId === noticeId;
+export function findCachedBid(noticeId: string): (Bid & {sample: boolean}) | undefined {
+  const isIt = (card: Bid): boolean => card.noticeId === noticeId;
   for (const [, list] of queryClient.getQueriesData<BidList>({queryKey: ['bids']})) {
     const bid = list?.bids.find(isIt) ?? list?.related.find(isIt);
     if (list && bid) {
       return {...bid, sample: list.sample};
     }
   }
-  return undefined;
+  const opening = findOpening();
+  const atTop = opening?.rows.flatMap(row => ('bid' in row ? row.bid : [])).find(isIt);
+  return opening && atTop && {...atTop, sample: opening.sample};
 }

@@ -4,19 +4,21 @@ import {store} from '../../store/deviceStore';
 import {recall, recallIfRecent} from '../cache/storedQueries';
 import {collectionKey} from '../outbox/records';
 import {PROFILE_KEY} from '../profile/profileApi';
+import {findOpening, OPENING_KEY} from './listOpening';
 
 /** Reads what the Bids list shows before anything is drawn, so that it is drawn once and with no spinner. */
 export async function recallFirstScreen(): Promise<void> {
-  if (store.getState().session.token) {
-    await Promise.all([
-      recall<Profile>(PROFILE_KEY).then(profile =>
-        Promise.all(
-          (profile ? tradesOf(profile) : []).map(trade => recallIfRecent(['bids', trade])),
-        ),
-      ),
-      recall(collectionKey('registration')),
-      recall(collectionKey('saved')),
-      recall(collectionKey('scorecards')),
-    ]);
+  if (!store.getState().session.token) {
+    return;
+  }
+  const [profile] = await Promise.all([
+    recall<Profile>(PROFILE_KEY),
+    recall(OPENING_KEY),
+    recall(collectionKey('registration')),
+    recall(collectionKey('saved')),
+    recall(collectionKey('scorecards')),
+  ]);
+  if (profile && !findOpening()?.rows.length) {
+    await Promise.all(tradesOf(profile).map(trade => recallIfRecent(['bids', trade])));
   }
 }

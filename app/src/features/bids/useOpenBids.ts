@@ -18,6 +18,8 @@ export type OpenBids = {
   missing: Trade[];
   /** That of the oldest list. */
   updatedAt: string | null;
+  /** When the oldest was fetched, on the device's clock. */
+  fetchedAt: number;
   stale: boolean;
   sample: boolean;
   error: Error | null;
@@ -56,6 +58,7 @@ export function useOpenBids(): OpenBids {
     ),
     missing: trades.filter((_trade, at) => !queries[at]?.data),
     updatedAt: oldestOf([first, second, third]),
+    fetchedAt: Math.min(...queries.map(({dataUpdatedAt}) => dataUpdatedAt)),
     stale: lists.some(({list}) => list.stale),
     sample: lists.some(({list}) => list.sample),
     error: queries.find(({error}) => error)?.error ?? null,

@@ -11,9 +11,23 @@ const options = {storage: cacheStorage, prefix: PREFIX, refetchOnRestore: 'alway
 const lasting = createPersister({...options, maxAge: Infinity});
 const daily = createPersister({...options, maxAge: DAY_MS});
 
+let turn = Promise.resolve();
+
+/** Lets the app's first frame go ahead of the reads and requests that its screens begin. */
+export function holdFetchesUntil(drawn: Promise<void>): void {
+  turn = drawn;
+}
+
+type Persister = typeof lasting.persisterFn;
+
+const inTurn =
+  (persister: Persister): Persister =>
+  (...query) =>
+    turn.then(() => persister(...query));
+
 /** A query's `persister` option: its last reply shows at once, also offline, while a new one is fetched. */
-export const keptOnDevice = lasting.persisterFn;
-export const keptForADay = daily.persisterFn;
+export const keptOnDevice = inTurn(lasting.persisterFn);
+export const keptForADay = inTurn(daily.persisterFn);
 
 /** Puts a kept reply in memory, as stale, so that the first screen to show it also fetches a new one. */
 export async function recall<Data>(key: QueryKey, from = lasting): Promise<Data | undefined> {

@@ -3,14 +3,21 @@ import type {ReactElement} from 'react';
 import {TabBar} from '../../components/Contractor/TabBar';
 import type {TabRoutes} from '../../types/routes';
 import {BidsScreen} from '../Contractor/Bids/BidsScreen';
-import {CoachScreen} from '../Contractor/Coach/CoachScreen';
-import {RegistrationScreen} from '../Contractor/Registration/RegistrationScreen';
-import {ScheduleScreen} from '../Contractor/Schedule/ScheduleScreen';
-import {SettingsScreen} from '../Contractor/Settings/SettingsScreen';
+import {later} from './later';
 import {screenLayout} from './screenLayout';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+const SCREENS = (
+  <>
+    <Tabs.Screen name="Bids" component={BidsScreen} />
+    <Tabs.Screen name="Registration" component={later('RegistrationScreen')} />
+    <Tabs.Screen name="Coach" component={later('CoachScreen')} />
+    <Tabs.Screen name="Schedule" component={later('ScheduleScreen')} />
+    <Tabs.Screen name="Settings" component={later('SettingsScreen')} />
+  </>
+);
 
 export function ContractorTabs(): ReactElement {
   return (
@@ -18,11 +25,7 @@ export function ContractorTabs(): ReactElement {
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}
       screenLayout={screenLayout}>
-      <Tabs.Screen name="Bids" component={BidsScreen} />
-      <Tabs.Screen name="Registration" component={RegistrationScreen} />
-      <Tabs.Screen name="Coach" component={CoachScreen} />
-      <Tabs.Screen name="Schedule" component={ScheduleScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      {SCREENS}
     </Tabs.Navigator>
   );
 }

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {corners, headerShadow, PAGE_MARGIN, palette} from '../../../constants/theme';
@@ -17,7 +17,7 @@ import {SolicitationButton} from './SolicitationButton';
 
 type Props = BidLayout & {situation: Situation};
 
-export function BidHeader({situation, columns, short}: Props): ReactElement {
+export const BidHeader = memo(function Header({situation, columns, short}: Props): ReactElement {
   const navigation = useNavigation();
   const {bid} = situation;
   const saved = useSavedBids().some(({jobId}) => jobId === bid.jobId);
@@ -51,7 +51,7 @@ export function BidHeader({situation, columns, short}: Props): ReactElement {
       )}
     </SafeAreaView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {backgroundColor: palette.card},

@@ -3,7 +3,7 @@ import type {Situation} from '@bidfinder/core/bids/known-bid';
 import {mostUsefulDocument} from '@bidfinder/core/documents/first-document';
 import type {Passage} from '@bidfinder/core/documents/passages';
 import FileSearch from 'lucide-react-native/icons/file-search';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {isBeingRead} from '../../../features/bidDetail/bidDetailApi';
 import type {BidState} from '../../../features/bidDetail/useBid';
 import {useOnline} from '../../../hooks/useOnline';
@@ -33,7 +33,14 @@ type Props = BidLayout & {
   onOpen: (passage: Passage) => void;
 };
 
-export function Overview({situation, state, detail, columns, short, onOpen}: Props): ReactElement {
+export const Overview = memo(function Cards({
+  situation,
+  state,
+  detail,
+  columns,
+  short,
+  onOpen,
+}: Props): ReactElement {
   const connected = useOnline() && !state.query.isError;
   const scorecard = <ScorecardCard situation={situation} />;
   const read = detail
@@ -74,4 +81,4 @@ export function Overview({situation, state, detail, columns, short, onOpen}: Pro
       )}
     </>
   );
-}
+});

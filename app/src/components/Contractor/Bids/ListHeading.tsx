@@ -1,6 +1,3 @@
-import type {Arrangement} from '@bidfinder/core/bids/list';
-import {describeCount} from '@bidfinder/core/bids/list-words';
-import {tradesOf} from '@bidfinder/core/profile/trades';
 import {countOf} from '@bidfinder/core/units/counts';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactElement, ReactNode} from 'react';
@@ -12,7 +9,7 @@ import {TabHeader} from '../../ui/TabHeader';
 import {UpdatesBell} from '../Updates/UpdatesBell';
 
 type Props = {
-  arranged: Arrangement | undefined;
+  title: string;
   /** Set while only saved bids show. */
   savedCount: number | null;
   onToggleSaved: () => void;
@@ -22,16 +19,13 @@ type Props = {
 /** Large text needs the width of the second button. */
 const STACKED_FROM_SCALE = 1.3;
 
-export function ListHeading({arranged, savedCount, onToggleSaved, children}: Props): ReactElement {
-  const contractor = useContractor();
-  const {city, state, radiusMiles} = contractor;
+export function ListHeading({title, savedCount, onToggleSaved, children}: Props): ReactElement {
+  const {city, state, radiusMiles} = useContractor();
   const savedOnly = savedCount !== null;
   const range = radiusMiles === null ? 'at any distance from' : `within ${radiusMiles} miles of`;
   return (
     <TabHeader
-      title={
-        savedOnly ? countOf(savedCount, 'saved bid') : describeCount(arranged, tradesOf(contractor))
-      }
+      title={savedOnly ? countOf(savedCount, 'saved bid') : title}
       subtitle={
         savedOnly ? 'kept on this device for offline use' : `${range} ${city},\u00a0${state}`
       }

@@ -9,7 +9,8 @@ export type ListRow =
   | CardEntry
   | {kind: 'heading'; text: string}
   | {kind: 'fold'; fold: Fold; count: number; open: boolean}
-  | {kind: 'empty' | 'question'};
+  | {kind: 'empty'}
+  | {kind: 'question'};
 
 export const kindOf = (row: ListRow): string => ('bid' in row ? 'card' : row.kind);
 export const keyOf = (row: ListRow): string =>
@@ -39,9 +40,8 @@ export function savedRows(
   {search, sort}: ListChoices,
   now: number,
 ): ListRow[] {
-  const isFound = matchesSearch(search);
   const found = inOrder(
-    saved.filter(({bid}) => isFound(bid)),
+    saved.filter(matchesSearch(search)),
     sort,
   );
   const isOpen = ({bid, dueAt}: Entry<SavedCard>): boolean =>

@@ -1,32 +1,34 @@
 import {toEntry} from '@bidfinder/core/bids/entries';
 import {arrange, type Arrangement, type Fold, type ListChoices} from '@bidfinder/core/bids/list';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
+import type {ListOpening} from '../../../features/bids/listOpening';
 import type {OpenBids} from '../../../features/bids/useOpenBids';
 import {useContractor} from '../../../features/profile/contractor';
 import type {SavedCard} from '../../../features/saved/savedApi';
 import {useDeviceState} from '../../../store/deviceStore';
 import {openRows, savedRows, type ListRow} from './listRows';
+import {useListOpening} from './useListOpening';
+import {useReadyForTaps} from './useReadyForTaps';
 
 type BidRows = {
   rows: ListRow[];
   arranged: Arrangement | undefined;
   choices: ListChoices;
-  /** The search as typed. The rows follow it without holding up the keyboard. */
-  typed: string;
-  setTyped: (text: string) => void;
+  /** Set while the rows are the kept top of the list. */
+  opening: ListOpening | undefined;
+  /** Left out once `rows` holds them all. */
+  showMore: (() => void) | undefined;
+  setSearch: (text: string) => void;
   toggleFold: (fold: Fold) => void;
 };
 
 const NONE: [] = [];
-const TYPING_PAUSE_MS = 80;
-const SETTLE_MS = 500;
+/** The list works on every row that it is given at each change, so it gets them as the user scrolls. */
+const ROWS_AT_FIRST = 100;
 
 /** The list's rows for the user's choices. With `saved`, those bids show in place of the open ones. */
-export function useBidRows(
-  {ordered, trades, missing}: OpenBids,
-  saved: SavedCard[] | null,
-  now: number,
-): BidRows {
+export function useBidRows(open: OpenBids, saved: SavedCard[] | null, now: number): BidRows {
+  const {ordered, trades, missing} = open;
   const {lat, lon, radiusMiles: radius, certifications: said} = useContractor();
   const sort = useDeviceState(({list}) => list.sort);
   const asks = useDeviceState(({list}) => !list.certificationsAsked);
@@ -34,14 +36,8 @@ export function useBidRows(
   const [unfolded, setUnfolded] = useState<Fold[]>([]);
   const [sought, setSought] = useState({trades, text: ''});
   // A search belongs to the trades that it was typed for.
-  const typed = sought.trades === trades ? sought.text : '';
-  // A timer, not a deferred render: FlashList drops its layouts as it renders, and throws if that render is put off.
-  const [paused, setPaused] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  const search = typed && paused;
+  // Never defer it: FlashList drops its layouts as it renders, and throws if that render is put off.
+  const search = sought.trades === trades ? sought.text : '';
 
   const choices = useMemo(
     () => ({radius, sort, search, certifications}),
@@ -51,35 +47,36 @@ export function useBidRows(
     () => ordered && arrange(ordered, choices, now),
     [ordered, choices, now],
   );
-  // The other order is made ready once the list is drawn, so that a tap does not wait for it.
-  useEffect(() => {
-    const timer = setTimeout(
-      () => ordered?.(sort === 'deadline' ? 'distance' : 'deadline'),
-      SETTLE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [ordered, sort]);
+  useReadyForTaps(ordered);
+  const kept = useListOpening(open, arranged, choices, asks, now);
+  const opening = saved ? undefined : kept;
   const isWhole = missing.length === 0;
-  const rows = useMemo(() => {
+  const allRows = useMemo(() => {
     if (saved) {
       const entries = saved.map(bid => toEntry(bid, {lat, lon}));
       return savedRows(entries, choices, now);
+    }
+    if (opening) {
+      return opening.rows;
     }
     // "No open bids" would be untrue while a trade's list is missing.
     return arranged && (isWhole || arranged.shown.length > 0)
       ? openRows(arranged, unfolded, asks)
       : [];
-  }, [saved, lat, lon, choices, now, arranged, isWhole, unfolded, asks]);
+  }, [saved, opening, lat, lon, choices, now, arranged, isWhole, unfolded, asks]);
+  const [reach, setReach] = useState({choices, count: ROWS_AT_FIRST});
+  const count = reach.choices === choices ? reach.count : ROWS_AT_FIRST;
 
   return {
-    rows,
+    rows: useMemo(() => allRows.slice(0, count), [allRows, count]),
     arranged,
     choices,
-    typed,
-    setTyped: text => setSought({trades, text}),
+    opening,
+    showMore: allRows.length > count ? () => setReach({choices, count: 2 * count}) : undefined,
+    setSearch: text => setSought({trades, text}),
     toggleFold: fold =>
-      setUnfolded(open =>
-        open.includes(fold) ? open.filter(other => other !== fold) : [...open, fold],
+      setUnfolded(folds =>
+        folds.includes(fold) ? folds.filter(other => other !== fold) : [...folds, fold],
       ),
   };
 }

@@ -1,6 +1,6 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Passage} from '@bidfinder/core/documents/passages';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useThreads} from '../../../features/coach/coachApi';
 import {Chat} from './Chat';
 
@@ -12,7 +12,7 @@ type Props = {
 };
 
 /** The chat on the bid page, which carries on the job's newest thread. Fills a white parent. */
-export function BidCoach({bid, prefill, onOpenPassage}: Props): ReactElement {
+export const BidCoach = memo(function Coach({bid, prefill, onOpenPassage}: Props): ReactElement {
   const [started, setStarted] = useState<string>();
   const earlier = useThreads().data?.find(({jobId}) => jobId === bid.jobId);
   return (
@@ -26,4 +26,4 @@ export function BidCoach({bid, prefill, onOpenPassage}: Props): ReactElement {
       onOpenPassage={onOpenPassage}
     />
   );
-}
+});

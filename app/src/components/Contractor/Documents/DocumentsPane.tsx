@@ -4,7 +4,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {column} from '../../../constants/theme';
@@ -30,7 +30,12 @@ const PADDING = 12;
 const FULL_SCREEN_PADDING = 4;
 
 /** Fills its parent, which gives it a white ground. A new `passage` object opens that place. */
-export function DocumentsPane({bid, passage, isFullScreen, onFullScreen}: Props): ReactElement {
+export const DocumentsPane = memo(function Documents({
+  bid,
+  passage,
+  isFullScreen,
+  onFullScreen,
+}: Props): ReactElement {
   const {shownId, readable, withdrawn, choose} = useShownDocument(bid, passage);
   const [bookmarks] = useState<Bookmarks>(() => new Map());
   const online = useOnline();
@@ -88,7 +93,7 @@ export function DocumentsPane({bid, passage, isFullScreen, onFullScreen}: Props)
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pane: {flex: 1, gap: 4, padding: PADDING},

@@ -17,6 +17,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useContractor} from '../../../features/profile/contractor';
 import {openExternal} from '../../../utils/openExternal';
+import {AfterFirstFrame} from '../../ui/AfterFirstFrame';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
@@ -106,36 +107,40 @@ export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
           </Txt>
         )}
       </Card>
-      {laborers.length > 0 && <Card title="Laborers">{rows(laborers, FIRST_SHOWN.laborers)}</Card>}
-      <Card title="Other classifications">
-        <TextField
-          hideLabel
-          icon={Search}
-          label="Search all rates"
-          placeholder="Search all rates"
-          autoCorrect={false}
-          maxLength={60}
-          value={search}
-          onChangeText={setSearch}
-        />
-        {rows(found, FIRST_SHOWN.rest)}
-        {found.length === 0 && (
-          <Txt kind="small" ink="muted">
-            {search.trim()
-              ? 'No rate matches. Try one word, such as “tile”.'
-              : 'There are no others.'}
-          </Txt>
+      <AfterFirstFrame>
+        {laborers.length > 0 && (
+          <Card title="Laborers">{rows(laborers, FIRST_SHOWN.laborers)}</Card>
         )}
-      </Card>
-      {notes.length > 0 && (
-        <Card title="It also says">
-          {notes.map(note => (
-            <Quote key={note}>
-              <Txt kind="small" ink="muted">{`“${note}”`}</Txt>
-            </Quote>
-          ))}
+        <Card title="Other classifications">
+          <TextField
+            hideLabel
+            icon={Search}
+            label="Search all rates"
+            placeholder="Search all rates"
+            autoCorrect={false}
+            maxLength={60}
+            value={search}
+            onChangeText={setSearch}
+          />
+          {rows(found, FIRST_SHOWN.rest)}
+          {found.length === 0 && (
+            <Txt kind="small" ink="muted">
+              {search.trim()
+                ? 'No rate matches. Try one word, such as “tile”.'
+                : 'There are no others.'}
+            </Txt>
+          )}
         </Card>
-      )}
+        {notes.length > 0 && (
+          <Card title="It also says">
+            {notes.map(note => (
+              <Quote key={note}>
+                <Txt kind="small" ink="muted">{`“${note}”`}</Txt>
+              </Quote>
+            ))}
+          </Card>
+        )}
+      </AfterFirstFrame>{' '}
     </>
   );
 }

@@ -9,7 +9,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../../../constants/theme';
 import {Card} from '../../ui/Card';
@@ -29,7 +29,7 @@ const LOOKS: Record<Update['kind'], {icon: LucideIcon; tone: Tone}> = {
   renewal: {icon: RefreshCw, tone: 'amber'},
 };
 
-export function UpdateCard({update, isNew, zone}: Props): ReactElement {
+export const UpdateCard = memo(function Row({update, isNew, zone}: Props): ReactElement {
   const navigation = useNavigation();
   const {kind, noticeId, heading, title, lines, createdAt} = update;
   // A newer server may know a kind that this app does not.
@@ -65,7 +65,7 @@ export function UpdateCard({update, isNew, zone}: Props): ReactElement {
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {gap: 6},

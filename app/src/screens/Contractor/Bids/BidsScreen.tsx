@@ -1,3 +1,4 @@
+import {describeCount} from '@bidfinder/core/bids/list-words';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -31,6 +32,9 @@ import {showSuccess} from '../../../utils/toasts';
 const ROOM_FOR_FIXED_HEADER = 540;
 /** The phones' own default. A browser's is twice that, which slows each change of radius or sort. */
 const DRAW_DISTANCE = 250;
+const SCREENS_AHEAD = 10;
+/** A phone's screenful, so that it is measured in one pass. */
+const FIRST_BATCH = {initialDrawBatchSize: 4};
 const NO_ANCHORING = {disabled: true};
 
 export function BidsScreen(): ReactElement {
@@ -44,11 +48,12 @@ export function BidsScreen(): ReactElement {
   const scorecards = useLatestScorecards();
   const registration = useRegistration();
   const lastLooks = useLastLooks(open.lists);
-  const {rows, arranged, choices, typed, setTyped, toggleFold} = useBidRows(
+  const {rows, arranged, choices, opening, showMore, setSearch, toggleFold} = useBidRows(
     open,
     savedOnly ? saved : null,
     now,
   );
+  const source = opening ? {...open, ...opening, missing: []} : open;
   const headerIsFixed = useWindowDimensions().height / textScale() >= ROOM_FOR_FIXED_HEADER;
   const scroller = useRef<FlashListRef<ListRow>>(null);
 
@@ -79,7 +84,7 @@ export function BidsScreen(): ReactElement {
           lastLook={lastLooks[trade]}
           result={scorecards.get(bid.jobId)?.result}
           saved={!savedOnly && savedIds.has(bid.jobId)}
-          sample={bid.sample ?? open.sample}
+          sample={bid.sample ?? source.sample}
           certifications={choices.certifications}
           registered={!registration.loaded || registration.progress.nextStepNo === null}
           now={now}
@@ -110,7 +115,7 @@ export function BidsScreen(): ReactElement {
             choices={choices}
             arranged={savedOnly ? undefined : arranged}
             savesLoaded={savesLoaded}
-            onClearSearch={() => setTyped('')}
+            onClearSearch={() => setSearch('')}
           />
         );
     }
@@ -118,14 +123,10 @@ export function BidsScreen(): ReactElement {
 
   const header = (
     <ListHeading
-      arranged={arranged}
+      title={opening?.title ?? describeCount(arranged, open.trades)}
       savedCount={savedOnly ? saved.length : null}
       onToggleSaved={() => setSavedOnly(!savedOnly)}>
-      <ListControls
-        choices={{...choices, search: typed}}
-        savedOnly={savedOnly}
-        onSearch={setTyped}
-      />
+      <ListControls choices={choices} savedOnly={savedOnly} onSearch={setSearch} />
     </ListHeading>
   );
 
@@ -137,6 +138,9 @@ export function BidsScreen(): ReactElement {
         CellRendererComponent={ListCell}
         data={rows}
         drawDistance={DRAW_DISTANCE}
+        onEndReached={showMore}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        overrideProps={FIRST_BATCH}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={({item}) => <View style={styles.row}>{contentOf(item)}</View>}
@@ -149,13 +153,13 @@ export function BidsScreen(): ReactElement {
           <>
             {!headerIsFixed && header}
             <View style={styles.row}>
-              <ListNotices open={open} zone={zone} />
+              <ListNotices open={source} zone={zone} />
             </View>
           </>
         }
         ListEmptyComponent={<Waiting query={open} />}
         ListFooterComponent={
-          arranged && !savedOnly ? (
+          arranged && !savedOnly && !opening && !showMore ? (
             <View style={styles.row}>
               <ListFoot arranged={arranged} onRefresh={refresh} />
             </View>

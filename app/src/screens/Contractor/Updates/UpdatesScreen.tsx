@@ -16,6 +16,7 @@ import {Waiting} from '../../../components/ui/Waiting';
 import {column, PAGE_MARGIN} from '../../../constants/theme';
 import {markSeen, useUpdates} from '../../../features/updates/updatesApi';
 import {useNow} from '../../../hooks/useNow';
+import {afterFrame} from '../../../utils/afterFrame';
 
 /** Counts all that is shown as seen, and gives the ids that were unseen, so that they stay marked during this look. */
 function useUnreadOnArrival(updates: Update[] | undefined): string[] {
@@ -24,8 +25,16 @@ function useUnreadOnArrival(updates: Update[] | undefined): string[] {
   useEffect(() => {
     const ids = updates?.flatMap(({id, seen}) => (seen || unread.includes(id) ? [] : [id])) ?? [];
     if (isInFront && ids.length > 0) {
-      setUnread([...unread, ...ids]);
-      void markSeen(ids);
+      let isCurrent = true;
+      void afterFrame().then(() => {
+        if (isCurrent) {
+          setUnread([...unread, ...ids]);
+          void markSeen(ids);
+        }
+      });
+      return () => {
+        isCurrent = false;
+      };
     }
   }, [updates, unread, isInFront]);
   return unread;
@@ -40,6 +49,7 @@ export function UpdatesScreen(): ReactElement {
       <FlashList
         CellRendererComponent={ListCell}
         data={updates}
+        overrideProps={FIRST_BATCH}
         extraData={unread}
         keyExtractor={({id}) => id}
         renderItem={({item}) => (
@@ -78,6 +88,9 @@ export function UpdatesScreen(): ReactElement {
 
 /** New updates come at the top, and must not stay scrolled out of sight. */
 const NO_ANCHORING = {disabled: true};
+
+/** A phone's screenful, so that it is measured in one pass. */
+const FIRST_BATCH = {initialDrawBatchSize: 5};
 
 const styles = StyleSheet.create({
   row: {...column, paddingHorizontal: PAGE_MARGIN, paddingBottom: 12},

@@ -1,0 +1,3 @@
+/** Resolves once what has been rendered is on the screen. A tap's effects run before that, and would hold it up. */
+export const afterFrame = (): Promise<void> =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
