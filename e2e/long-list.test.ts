@@ -4,7 +4,16 @@ import {noticeRow} from '../server/test/support/extract';
 import {eventually} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
 import {scoreAndSave} from './support/bid-page';
-import {button, closeBrowser, cutOff, needsChromium, openAsContractor, sees, shown, tap} from './support/browser';
+import {
+  button,
+  closeBrowser,
+  cutOff,
+  needsChromium,
+  openAsContractor,
+  sees,
+  shown,
+  tap,
+} from './support/browser';
 
 test(
   'Back to a long list keeps its place, draws only a few cards, shrinks without an error, and scrolls to its end',
@@ -49,49 +58,61 @@ test(
       await page.getByLabel('Search bids').fill(search);
       await sees(page, new RegExp(`^${count} bids`));
     }
+
+    await tap(page, 'Clear search');
+    await page.mouse.move(200, 500);
+    await eventually(
+      async () => (await shown(page, 'roof 299,').count()) || page.mouse.wheel(0, 20_000),
+    );
+    await sees(page, 'Check for new bids');
   },
 );
 
 /** Runs in the browser. */
 async function hasKeptOpening() {
-  const done = request => new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+  const done = request =>
+    new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
   const database = await done(indexedDB.open('replies'));
   const keys = await done(database.transaction('entries').objectStore('entries').getAllKeys());
   return keys.some(key => key.includes('list opening'));
 }
 
-test('the app reopens on the top of its list, but never on a closed bid, a wrong count or an old copy', needsChromium(), async t => {
-  const rows = [
-    noticeRow({Title: 'Closing roof', ResponseDeadLine: '2027-01-06T11:00:00-07:00'}),
-    ...Array.from({length: 30}, () => noticeRow({Title: 'Lasting roof'})),
-  ];
-  const server = await startServer({rows});
-  t.after(() => closeBrowser().then(server.close));
-  const {page} = await openAsContractor(server);
-  await sees(page, 'Closing roof');
-  await eventually(() => page.evaluate(`window.__name = work => work; (${hasKeptOpening})()`));
-  await cutOff(page);
-  await page.addInitScript(`
+test(
+  'the app reopens on the top of its list, but never on a closed bid, a wrong count or an old copy',
+  needsChromium(),
+  async t => {
+    const rows = [
+      noticeRow({Title: 'Closing roof', ResponseDeadLine: '2027-01-06T11:00:00-07:00'}),
+      ...Array.from({length: 30}, () => noticeRow({Title: 'Lasting roof'})),
+    ];
+    const server = await startServer({rows});
+    t.after(() => closeBrowser().then(server.close));
+    const {page} = await openAsContractor(server);
+    await sees(page, 'Closing roof');
+    await eventually(() => page.evaluate(`window.__name = work => work; (${hasKeptOpening})()`));
+    await cutOff(page);
+    await page.addInitScript(`
     const realNow = Date.now;
     Date.now = () => realNow() + localStorage.hoursLater * 3600000;
     window.texts = [];
     new MutationObserver(() => texts.push(document.body?.textContent ?? ''))
       .observe(document, {subtree: true, childList: true, characterData: true});`);
 
-  /** Each text with a card in it that the page held on its way to `last`. */
-  async function reopen(hoursLater, last) {
-    await page.evaluate(hours => (localStorage.hoursLater = hours), hoursLater);
-    await page.reload();
-    await sees(page, last);
-    return (await page.evaluate('texts')).filter(text => text.includes('days left'));
-  }
+    /** Each text with a card in it that the page held on its way to `last`. */
+    async function reopen(hoursLater, last) {
+      await page.evaluate(hours => (localStorage.hoursLater = hours), hoursLater);
+      await page.reload();
+      await sees(page, last);
+      return (await page.evaluate('texts')).filter(text => text.includes('days left'));
+    }
 
-  const [first] = await reopen(0, "Couldn't refresh");
-  assert.match(first, /31 roofing bids.*Closing roof/);
+    const [first] = await reopen(0, "Couldn't refresh");
+    assert.match(first, /31 roofing bids.*Closing roof/);
 
-  const later = await reopen(3, '30 roofing bids');
-  assert.match(later[0], /Open roofing bids.*Lasting roof/);
-  assert.doesNotMatch(later.join(), /Closing roof|31 roofing/);
+    const later = await reopen(3, '30 roofing bids');
+    assert.match(later[0], /Open roofing bids.*Lasting roof/);
+    assert.doesNotMatch(later.join(), /Closing roof|31 roofing/);
 
-  assert.deepEqual(await reopen(25, "That didn't load"), []);
-});
+    assert.deepEqual(await reopen(25, "That didn't load"), []);
+  },
+);

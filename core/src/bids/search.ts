@@ -48,7 +48,8 @@ function searchedOf(bid: Bid): Searched {
   };
 }
 
-export const prepareSearch = (item: Searchable): Searched => (item.searched ??= searchedOf(item.bid));
+export const prepareSearch = (item: Searchable): Searched =>
+  (item.searched ??= searchedOf(item.bid));
 
 function seeks(parts: string[]): (text: Searched) => boolean {
   const atStart = (word: string): string => marked(word.replace(/(...)s$/, '$1'));

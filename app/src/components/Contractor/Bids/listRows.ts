@@ -40,10 +40,7 @@ export function savedRows(
   {search, sort}: ListChoices,
   now: number,
 ): ListRow[] {
-  const found = inOrder(
-    saved.filter(matchesSearch(search)),
-    sort,
-  );
+  const found = inOrder(saved.filter(matchesSearch(search)), sort);
   const isOpen = ({bid, dueAt}: Entry<SavedCard>): boolean =>
     bid.status === 'active' && dueAt > now;
   const over = found.filter(entry => !isOpen(entry));

@@ -140,7 +140,7 @@ export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
             ))}
           </Card>
         )}
-      </AfterFirstFrame>{' '}
+      </AfterFirstFrame>
     </>
   );
 }
