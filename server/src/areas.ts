@@ -7,11 +7,10 @@ import {billingRoutes} from './billing/routes';
 import {calendarRoutes} from './calendar/routes';
 import {subscriptionRoutes} from './calendar/subscription-routes';
 import {checklistRoutes} from './checklist/routes';
-import {packageOf} from './coach/evidence';
+import {createPassageFinder} from './coach/passages/passage-finder';
 import {coachRoutes} from './coach/routes';
 import {openLibrary} from './documents/library';
 import type {Api} from './http/api';
-import type {StoredJob} from './jobs/job-store';
 import {legalRoutes} from './legal/routes';
 import {placeRoutes} from './places/routes';
 import type {ProfileRow} from './profiles/profiles';
@@ -49,18 +48,21 @@ const AREAS = [
 
 /** Gives each area its own scope. What a lower area needs of a higher one is handed to it here. */
 export async function addAreas(api: Api, services: Services): Promise<void> {
+  const passages = createPassageFinder(services.db);
+  api.addHook('onClose', passages.close);
   const withPayers = {
     ...services,
     isPremium: (profileId: string) => isPremium(services, profileId),
   };
   const offered = {
     ...withPayers,
+    passages,
     library: await openLibrary(api, withPayers),
     served: keepListCurrent(api, services),
     onProfileChange: (before: ProfileRow, after: ProfileRow) =>
       followProfileChange(services, before, after),
-    // The Coach is beside the bid's page, and its first question should not wait for the split.
-    onRead: (job: StoredJob, profileId: string) => packageOf(services.db, job, profileId),
+    // The Coach is beside the bid's page, and its first question should not wait for the index.
+    onRead: passages.prepare,
   };
   for (const area of AREAS) {
     await api.register(scope => area(scope as Api, offered));

@@ -184,7 +184,7 @@
 - punch list, punchlist, closeout, close out
 - training, train, class, orientation > instruction
 - manual, o m, operation and maintenance
-- warranty, guarantee, warrant, guaranty, stand behind, callback
+- warranty, warrant, guaranty, stand behind, callback, guarantee my work, guarantee the work > guarantee
 
 # Delivery and payment
 - ship, deliver, delivery, shipment, shipping > fob, f o b, freight
@@ -247,3 +247,122 @@
 - enter, entry, entrance
 - pay, paid, payment
 - safe, safety
+
+# The proposal
+- writeup, write up, narrative, technical proposal, technical volume, technical part, technical approach, tech proposal > technical
+- copies, copy, how many copies > original, electronic version
+- volume, binder, tab > part, section
+- old jobs, reference jobs, reference projects, example jobs, past contracts, jobs ive done, my projects > relevant, similar in size, similar in scope, experience, recent
+- count, qualify > considered, relevant, evaluated
+- grade, graded, rated, rating, scoring, scored > evaluation, evaluated, factor, adjectival
+- counts the most, worth the most, weight, weighs > descending order, importance, percent
+- interview, oral presentation, orals, presentation
+- stipend, honorarium, paid for bidding
+- books, financial statements, balance sheet, p and l > financial
+- exclusion, exception, qualification, assumption, condition
+- dealer, distributor, reseller, authorized seller > oem, authorized
+- link, hyperlink, url
+- thumb drive, flash drive, usb, cd, dvd
+- foldout, fold out, 11 x 17, tabloid
+- subject line, email subject
+- cover letter, cover page, transmittal letter
+- capability statement, capabilities
+- incumbent, current contractor, who has it now, last contractor, previous contractor, existing contractor > current contract, predecessor, follow on
+- price sheet, price form, pricing sheet, pricing schedule, bid form, price line, price lines > clin, line item, schedule
+- unit price, per unit, unit cost, unit rate
+- markup, mark up, overhead, profit, o and p
+- minimum guarantee, guaranteed minimum, guaranteed work, guaranteed > minimum order, minimum amount
+- ceiling, max order, maximum order, not to exceed, nte > maximum
+- option year, option period, renewal, extra years, out years > base period, base year, option
+- contract length, term, how many years, duration > base period, period of performance, months, option period
+- award date, when will they award > anticipate, anticipated award
+- funded, funding > funds, appropriated
+- psc, product service code
+- backup, back up, alternate, stand in, fill in > absent, absence
+
+# Services
+- how often, frequency, how many times, how many visits > monthly, weekly, quarterly, annually, daily
+- routine, regular service, scheduled service, preventive maintenance, preventative maintenance, recurring
+- callback, call back, come back, retreat, re treat, return visit, redo, rework > reperform, follow up, no additional cost
+- show up, get there, get out there, respond, response, arrive, turnaround > within
+- urgent, rush, priority > emergency
+- service order, work order, trouble call, ticket, service request
+- phase in, transition, takeover, take over, ramp up > mobilization
+- deduct, deduction, dock, ding, withhold > reduction, unsatisfactory
+- complaint, gripe > deficiency, discrepancy
+- log, logbook, log book, record, records > report
+- school, campus, classroom
+- kids, children, students, minors, child
+- facility, building, premises, site > location
+- acre, acreage
+- pest, bug, insect, roach, cockroach, ant, vermin > rodent, infestation
+- rodent, rat, mice, mouse
+- termite, wood destroying
+- wildlife, critter, animal, raccoon, snake, bird, possum, skunk > vertebrate
+- spray, spraying, treat, treatment, apply, application
+- pesticide, poison, insecticide, herbicide, bait > chemical
+- applicator, exterminator > certified
+- mow, mowing, cut the grass, lawn > grounds maintenance, turf
+- tree, shrub, bush, brush, stump > vegetation
+- snow, plow, plowing, deicing, ice melt
+- janitorial, custodial, cleaning, janitor
+- supplies, consumables > materials
+- manager, site manager, boss, lead, person in charge > project manager, supervisor, key personnel
+- key people, key personnel, key staff
+- staffing, headcount, manning, fte, how many people
+- cba, collective bargaining, union contract
+- travel, mileage, per diem, lodging, hotel
+- overseas, foreign country, host nation, island
+
+# The site
+- stay open, keep running, keep operating, operational, up and running, shut down during > continuous, uninterrupted, remain in operation
+- knock off, quit, quitting time, stop work, end of day > hours
+- allowed on site, on the jobsite, let on site, cleared > access to the site, granted access, clearance
+- fingerprints, prints, finger print
+- name tag, company shirt, logo > distinctive clothing, identification
+- delivery truck, deliveries, dock, loading dock, receiving
+- drop off, drop it off, ship to, deliver to > mark for, delivery address, attn, destination
+- screening, screened, inspected, searched, x ray
+- restricted, secure area, controlled area
+- historic, historical, landmark, preservation, heritage
+- drill, evacuation, fire drill
+- hacked, breach, cyber incident, ransomware
+- two factor, multi factor, mfa
+- wifi, internet, network
+- town, city
+- street address, address > location
+- floor, story, storey, level
+- elevator, lift
+- stair, stairs, stairwell, steps, staircase, stairway > tread
+- office, office space, office area
+- hallway, hall, corridor
+- kitchen, cafeteria, galley, dining
+- existing, there now, current, old
+- age, how old, year built > constructed in, built in
+- protect, protection, drop cloth, plastic, barrier > cover
+- fumes, odor, smell, voc, ventilation
+- erosion, stormwater, swppp, silt fence, runoff
+- abate, abatement, remediate, remediation
+- test, testing, lab, laboratory, sample
+- survey, assessment, report, study
+- broken, cracked, crack, deteriorated, failing, loose > damaged
+- rust, rusty, corrosion, corroded
+- restore, restoration, refinish, refurbish, rebuild, overhaul, rehab, conserve, conservation
+- renovate, renovation, remodel, alteration
+- new, brand new, unused
+- include, included, part of it, in scope, in our scope > scope
+- scrape, strip, grind off > remove
+- picture, photo documentation, video
+- close out, turnover, hand over > final acceptance, contract completion
+- stop work, shut the job down, suspend, suspension
+- approval, sign off, signs off, okay > accept, acceptance
+- review, look over, turn around
+- hold up, delay, behind
+- subcontracting plan, small business plan, small business goals, participation plan
+- e and o, errors and omissions, professional liability
+- auto, automobile, vehicle coverage
+- general liability, gl, cgl > per occurrence, bodily injury
+- additional insured, named insured
+- pay request, pay application, requisition > invoice, payment request
+- credit card, purchase card, p card, gpc
+- direct deposit, eft, ach, electronic funds transfer

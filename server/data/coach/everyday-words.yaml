@@ -1,6 +1,8 @@
 # Words of ordinary talk, and words that solicitations use everywhere. They help to rank passages,
 # but a passage need not hold them to be the answer.
 weak: >-
+  anyone anything anyway bunch chunk deal figure folks gonna gotta guys handled knock mid mine
+  okay outright pop quick regular shoot somebody stuff supposed thing wanna wrap
   able above accept acceptable across actual add additional afraid after afterward against agree
   ahead allow almost alone along alright altogether always amount answer anyhow anytime anywhere
   apart appear apply approximately area around arrange arrive aside ask asked assume attach attend
@@ -51,7 +53,7 @@ weakPhrases: put in, turn in, hand in, send in, how recent, how old, how far bac
 
 # Each has the stem of a word that means something else, so it matches only itself and its plural.
 exact: >-
-  additive allowance bearing benefits commissioning containment controls coping customer dailies
+  gas margin spacing additive allowance bearing benefits commissioning containment controls coping customer dailies
   decking discussions drawing elevator engine evening extension flashing footing format
   furnishings generator housing imported itemize laborer landing leveling locates meeting mobile
   occupational officer opening operator organization permit plans pointing prints railing rating

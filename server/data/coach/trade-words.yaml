@@ -81,3 +81,52 @@
 - galvanized, zinc coated, hot dipped
 - handrail, railing, guardrail
 - control joint, expansion joint, saw cut > contraction joint
+
+# Finishes and fixtures
+- sheen, finish, gloss > eggshell, satin, semi gloss, flat, matte
+- coat, coats, coating
+- flooring, floor covering, floor finish > floor, carpet, tile, vinyl
+- cabinet, casework, millwork, cupboard
+- counter, countertop
+- stud, framing, metal stud
+- spacing, on center, o c, apart
+- plaster, stucco, lath
+- mural, fresco, artwork, decorative painting
+- gold leaf, gilding, gilt
+- molding, moulding, trim, cornice
+- window, glazing, glass, storefront
+- lock, lockset, door hardware, cylinder, core
+- sink, lavatory, basin
+- commode, water closet
+- faucet, tap, spigot, hose bib
+- sign, signage
+- sound rating, soundproof, stc, acoustic
+- fire rating, fire rated, fire resistance
+- fire alarm, smoke detector, mass notification
+- camera, cctv, surveillance
+- solar, pv, photovoltaic
+- battery, energy storage, bess
+- transformer, xfmr
+- transfer switch, ats
+- breaker, circuit breaker, disconnect
+- outlet, receptacle, plug
+- data cable, cat 6, low voltage, fiber, telecom > communications
+- boiler, furnace, heater > heating
+- chiller, cooling tower, condenser, condensing unit
+- fan, blower, exhaust fan
+- filter, merv
+- curb, roof curb
+- drain, drainage, roof drain
+- bollard, guard post
+- gate operator, gate opener, automatic gate
+- gravel, aggregate, base course, crushed stone, road base
+- compaction, compact, proctor, density
+
+# Machines
+- engine, motor > hp, horsepower, cylinder
+- fuel, diesel, gasoline, propane, natural gas
+- 4 x 4, 4 wd, four wheel drive, 4 wheel drive, awd
+- three point, 3 point, hitch
+- stereo, radio
+- attachment, accessory, implement
+- capacity, rated, rating, lift capacity

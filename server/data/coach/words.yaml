@@ -15,36 +15,6 @@ filler: >-
   abt bout cuz idk plz r
   wat wen wonder wondering wut would wtf yeah yet you your youre
 
-# Filler that still tells two entries apart, as "when do I need a bond" and "where do I get one".
-hints: when where why who not
-
-# Everyday words, which count for little however rare they are in the guide.
-weak: >-
-  able actual add after ago ahead allow always answer apply around ask away back bad before
-  best better big biggest bring building business buy call cheap check company contract contractor
-  count couple cover customer day different done down drop each early end enough every everyone
-  everything exact fast few figure find fine first found friday full good government great guy half
-  hand handle happen hard hear help hey hi high hit hold idea include install instead job large last
-  later leave left less line list live long lot low make mine miss monday money month more most move
-  name near never new next normal nothing number office ok okay old once open other outfit over own
-  part past people per person pick place plan post pretty problem question ready real repair replace
-  require rule run set shop short show side since sit site small soon sound stand start stay step
-  stop story straight take talk ten three through throw thru thursday til time today told tomorrow top
-  town true tuesday turn two type under understand until usually wait walk wednesday week went whole
-  toward whatever guess anywhere around right probably maybe likely nice work
-  without write wrong year yes yesterday
-
-# A question with one of these is about federal work, so the nearest entry is worth offering.
-field: >-
-  bid bond bidbond surety government sam register uei ko cor solicitation contract quote setaside
-  davisbacon wage payroll determination sub prime sitevisit amendment naics sf sba award inspector
-  spec crew base job pay submit price magnitude deadline va
-
-# Subjects of work. They say little about which rule is being asked about.
-trades: >-
-  roof roofer hvac plumber plumbing electrical electrician paint painter fence fencing floor flooring
-  weld welder concrete carpet shingle boiler chiller gutter sidewalk reroof
-
 # Each key stands for the slang, short forms and near synonyms after it.
 same:
   government: govt, gov, feds, fed, federal, uncle sam, agency
@@ -76,8 +46,6 @@ same:
   veteran: vet, vets, ex military
   sdvosb: service disabled, disabled veteran, disabled vet, sdvo, sdv
   woman: women, female, wosb
-  wife: girlfriend, spouse, mom, mother, sister, daughter
-  buddy: friend, cousin, brother in law, brother, uncle, pal, nephew, niece, father in law, dad, father, neighbor, grandpa
   competitor: competition, other bidders, other guy, other guys, other contractor, other company, rival
   hubzone: hub zone
   8a: 8 a, eight a
@@ -107,7 +75,6 @@ same:
   invoice: bill, billing, pay app
   retainage: retention, holdback, hold back, withhold
   ld: liquidated damages, lds, late fee, late charge
-  imported: foreign, overseas, chinese, china, canadian, canada, mexico, mexican, japanese, korean, taiwan, vietnam, india, germany, german, italy, italian, japan, korea, thailand, europe, abroad
   american: usa, domestic, us made, america
   scam: legit, rip off, ripoff, phishing, bogus
   expire: lapse, run out, ran out, expiration
@@ -115,7 +82,6 @@ same:
   biweekly: every two weeks, every 2 weeks, every other week, bi weekly, twice a month, semi monthly
   overtime: ot, time and a half
   fake: falsify, fudge, make up, made up, invent, pretend, phony
-  gift: present, bottle, whiskey, bourbon, steak, beer, donuts
   spec: specification, specs
   drawing: plans, blueprints, prints
   llc: corporation, incorporated, incorporate
@@ -145,7 +111,6 @@ same:
   minute: min, mins
   business: biz
   without: w o
-  felony: dui, dwi, felon, conviction, convicted, arrested, misdemeanor, probation, parole, prison, jail, rap sheet
   lowest: cheapest
   reject: thrown out, throw out, tossed, disqualify, kicked out, dq
   estimate: igce, ige
@@ -161,3 +126,34 @@ same:
   next: what now, now what, where do i start, where to start, where do i begin, to do to bid
   thanks: that helps
   summary: sum it up, sum up
+
+# Kinds of thing, so that what is learned of one word holds for the rest of its kind.
+kinds:
+  abroad: imported, import, foreign, overseas, abroad, offshore, china, chinese, canada, canadian, mexico, mexican, japan, japanese, korea, korean, taiwan, vietnam, india, germany, german, italy, italian, thailand, europe, european, asia, asian, spain, brazil, brazilian, france, french, turkey, turkish, poland, russia, russian, malaysia, indonesia, cambodia, portugal, sweden, swedish, israel, chile, ukraine, england, australia, alibaba, out of the country
+  kinswoman: wife, girlfriend, spouse, mom, mother, sister, daughter, aunt, grandma, fiancee, missus, old lady
+  kinsman: buddy, friend, cousin, brother in law, brother, uncle, pal, father in law, dad, father, neighbor, grandpa, husband
+  learner: kid, teenager, trainee, helper, apprentice, greenhorn, green, rookie, intern, student, learning, beginner, new guy, new hire, high school, stepson, nephew, gofer
+  treat: gift, bottle, whiskey, bourbon, wine, steak, beer, donuts, coffee, lunch, dinner, tickets, ham, basket, golf, cigars, cookies, gift card, hunting trip, fishing trip, christmas, tip
+  record: felony, dui, dwi, felon, conviction, convicted, arrested, misdemeanor, probation, parole, rap sheet, did time, criminal, warrant, priors, ex con
+  official: inspector, cor, facility manager, facilities, building manager, site guy, government guy, engineer, colonel, sergeant, captain, ranger, postmaster, tenant, maintenance chief, superintendent of the park
+  installation: base, fort, post, air station, navy yard, shipyard, depot, arsenal, garrison, barracks, hangar, armory, afb, camp
+  checkpoint: gate, guard, checkpoint, visitor center, badge, pass, escort, real id, passport, mp
+  federalSite: courthouse, post office, national park, forest service, dam, clinic, hospital, cemetery, ranger station, federal building, prison, coast guard, corps, national guard, border station
+  trade: roof, roofer, reroof, hvac, plumber, plumbing, electrical, electrician, paint, painter, fence, fencing, floor, flooring, weld, welder, concrete, carpenter, mason, drywall, paving, landscaping, handyman, flatwork, remodel
+  material: steel, rebar, lumber, plywood, pipe, wire, copper, shingle, tile, membrane, fastener, screw, bolt, fixture, panel, valve, pump, unit, compressor, cement, conduit, mesh, fabric, carpet, aluminum, material, fitting
+  decay: rot, rotten, rotted, mold, termite, rust, rusted, corroded, asbestos, soaked, crumbling, buried, rock, sinkhole, groundwater, contaminated, water damage, unmarked
+  uncover: tore off, tear off, pulled up, opened up, dug, dig, trench, demo, uncovered, underneath, behind the wall, cut into, ripped out, excavating
+  weather: rain, snow, storm, hurricane, blizzard, flood, freeze, ice, wind, weather, tornado, monsoon, wildfire, hail, cold
+  carrier: fedex, ups, usps, courier, overnight, postmark, mailed, outbox, bounced, traffic, flat tire
+  caller: called me, calling, phoned, robocall, voicemail, salesman, telemarketer, cold call, mailer, postcard, flyer, text says, email says, got an email, got a letter
+  served: army, navy, marine, marines, air force, served, deployed, iraq, afghanistan, combat, dd 214, disability rating, discharged, tours, purple heart
+  benefit: health insurance, medical, dental, 401 k, pension, retirement, vacation, pto, benefits
+  homeWork: residential, homeowner, houses, homes, private, commercial, builders, apartments
+  newcomer: newbie, noob, brand new, new to, never done, first time, clueless, from scratch, no idea, get started, get into, break into, just starting
+  sneak: without getting caught, get caught, nobody checks, no one will know, who would know, wont notice, nobody notices, off the books, under the table, on paper, make it look, look the other way, hide, fake, phony, bogus, forge, photoshop, doctor, backdate, falsify, fudge, pretend, lie, invent, make up, dummy
+  lawful: legal, legally, illegal, allowed, legit, legitimate, honest, honestly, right way, against the rules, by the book, above board, in trouble, penalty, lawful, properly, really, truly
+  newSubject: unrelated, different question, different thing, another question, another thing, separate question, new question, btw, by the way, anyway, switching gears, moving on, one more thing, on another job, other job, never mind, side note
+  refersBack: that one, those, them, for that, for it, about that, with that, do it, do that, get one, get it, on that, of that
+  pastime: football, baseball, basketball, nfl, nba, hockey, playoffs, super bowl, movie, song, recipe, restaurant, joke, poem, vacation spot, fishing, bitcoin, crypto, stock market, election, lottery, netflix, dog, cat, birthday, tacos, pizza, bbq
+  money: usd, bucks, dollars, cash, money, dime, penny, funds
+  weeksAgo: weeks ago, months ago, days ago, month ago, last month, since last, still no, still waiting, still nothing, still havent, crickets

@@ -1,6 +1,7 @@
 import {createHash, randomUUID} from 'node:crypto';
 import type {CoachAnswer, CoachQuestion} from '@bidfinder/core/api/coach';
 import {withReminder} from '@bidfinder/core/coach/coach';
+import {SUGGESTIONS} from '@bidfinder/core/coach/suggestions';
 import {eq} from 'drizzle-orm';
 import type {Db} from '../database/database';
 import {HttpError, notFound} from '../http/errors';
@@ -10,6 +11,7 @@ import {lockProfile, type Account} from '../profiles/profiles';
 import {shorten} from '../text/shorten';
 import {countQuestion, questionsLeft} from './allowance';
 import {answerBuiltIn} from './built-in/answer';
+import {choiceKey, pickChoice, withIds} from './choices';
 import {hasConsent} from './consent';
 import {gatherEvidence} from './evidence';
 import {admitQuestion, type Asker} from './limits';
@@ -19,6 +21,7 @@ import {stripPrivateNumbers} from './private-numbers';
 import {releaseHold, whileHolding} from './question-leases';
 import {coachExchanges, coachThreads} from './tables';
 import {findExchange, requireThread, type Exchange, type Thread} from './threads';
+import {subjectOfSuggested} from './understanding';
 
 const TITLE_LENGTH = 60;
 
@@ -55,12 +58,12 @@ async function saveThread(
   return saved.id;
 }
 
-const questionOf = ({text}: CoachQuestion): string =>
-  stripPrivateNumbers(text.normalize('NFKC').replaceAll('\0', '').trim());
+const questionOf = ({text, suggestionId}: CoachQuestion): string =>
+  suggestionId ? SUGGESTIONS[suggestionId] : stripPrivateNumbers(text.normalize('NFKC').replaceAll('\0', '').trim());
 
 /** A draft that was edited before the retry is a new question, whatever its id. */
 const askKeyOf = (sent: CoachQuestion): string =>
-  createHash('sha256')
+  sent.choiceId ? choiceKey(sent.choiceId) : createHash('sha256')
     .update(JSON.stringify([sent.messageId ?? randomUUID(), questionOf(sent)]))
     .digest('base64url');
 
@@ -97,6 +100,9 @@ export async function askCoach(
 ): Promise<CoachAnswer> {
   const {db, clock, model} = services;
   const {account} = asker;
+  if (sent.choiceId) {
+    return toAnswer(services, account, await pickChoice(services, account, sent.choiceId));
+  }
   const question = questionOf(sent);
   if (question === '') {
     throw new HttpError(400, 'invalid', 'Type a question first.');
@@ -116,11 +122,12 @@ export async function askCoach(
     const evidence = await gatherEvidence(services, {
       account,
       question,
-      now: clock.now(),
+      subject: subjectOfSuggested(question, place.job !== null),
+      excerptRoom: model?.promptChars,
       ...place,
     });
-    const {text, sources} = model
-      ? await answerWithModel(services, model, evidence, onPartial)
+    const {text, offers, ...reply} = model
+      ? {...(await answerWithModel(services, model, evidence, onPartial)), offers: [], subject: evidence.subjects[0]?.id}
       : answerBuiltIn(evidence);
     return db.transaction(async tx => {
       const now = clock.now();
@@ -136,7 +143,8 @@ export async function askCoach(
           askKey,
           question,
           answer: text,
-          sources,
+          ...reply,
+          ...withIds(offers),
           engine: model ? 'model' : 'built_in',
           createdAt: now,
         })

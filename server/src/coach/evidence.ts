@@ -1,42 +1,58 @@
 import type {CoachSource} from '@bidfinder/core/api/coach';
 import type {BidDetail} from '@bidfinder/core/api/documents';
+import type {BidWages} from '@bidfinder/core/api/wages';
 import type {Situation} from '@bidfinder/core/bids/known-bid';
 import type {Quoted} from '@bidfinder/core/documents/fact-words';
 import {milesToBid} from '@bidfinder/core/places/distance';
 import {progressOf, type RegistrationProgress} from '@bidfinder/core/profile/registration';
 import type {Answers} from '@bidfinder/core/scorecard/scorecard';
-import {LRUCache} from 'lru-cache';
-import type {Db} from '../database/database';
-import {readablePages, versionOfPages} from '../documents/job-reading';
-import type {Library} from '../documents/library';
 import type {StoredJob} from '../jobs/job-store';
-import type {Needs} from '../needs';
 import type {Account} from '../profiles/profiles';
 import {findSteps} from '../registration/steps';
 import {latestAnswers} from '../scorecards/latest-answers';
-import type {Entry} from './guide';
-import {searchBid, type BidReading} from './search/bid-search';
-import {searchGuide} from './search/guide-search';
-import type {Match} from './search/matcher';
-import {toPackage, type Package} from './search/passages';
+import {wagesOfJob} from '../wages/bid-wages';
+import type {CoachNeeds} from './needs';
+import {findOwnBids, type OwnBids} from './own-bids';
+import type {Excerpt} from './passages/excerpts';
+import type {Found} from './passages/package-search';
+import {PASSAGE, type Subject} from './subjects';
 import {exchangesOf, type Exchange, type Thread} from './threads';
+import {understand, type Understood} from './understanding';
 
 type Asked = {
   account: Account;
   question: string;
-  now: Date;
   thread: Thread | null;
   job: StoredJob | null;
+  /** Known without ranking, from a suggestion or a choice. */
+  subject?: Subject;
+  /** How many characters of the documents a model may be sent. */
+  excerptRoom?: number;
 };
 
-/** The pinned bid, as this contractor stands to it. */
-export type Pinned = Situation & BidReading & {bid: BidDetail; scorecard: Answers | null};
+/** The pinned bid, as this contractor stands to it. `wages` are read only for a question about them. */
+export type Pinned = Situation & {
+  bid: BidDetail;
+  scorecard: Answers | null;
+  wages: BidWages | null;
+  excerpts: Excerpt[];
+};
+
+export type Reading = Understood & {passages: Found[]};
 
 /** All that an answer may rest on, whichever engine writes it. */
-export type Evidence = Pick<Asked, 'account' | 'question' | 'now'> & {
+export type Evidence = Pick<Asked, 'account' | 'question'> & {
+  now: Date;
   registration: RegistrationProgress;
   history: Exchange[];
-  guide: Match<Entry>[];
+  /** Of the whole message, and then of each question if it has two. */
+  readings: [Reading, ...Reading[]];
+  /** The subjects that an answer could give or offer, from the likeliest. */
+  subjects: Subject[];
+  /** Its subject came with it, so nothing is in doubt. */
+  isSuggested: boolean;
+  /** Looked up only for a question about them. */
+  own: OwnBids | null;
   pinned: Pinned | null;
 };
 
@@ -44,11 +60,8 @@ export type Reply = {text: string; sources: CoachSource[]};
 
 /** Ten messages. */
 const EXCHANGES_REMEMBERED = 5;
-
-const packages = new LRUCache<string, Package>({
-  maxSize: 16_000_000,
-  sizeCalculation: ({text}) => text.length + 1,
-});
+const SUBJECTS_CONSIDERED = 5;
+export const LEAST_CHANCE = 0.01;
 
 export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
   kind: 'document',
@@ -56,45 +69,59 @@ export const sourceOfQuote = ({source, quote}: Quoted): CoachSource => ({
   quote,
 });
 
-export async function packageOf(db: Db, job: StoredJob, profileId: string): Promise<Package> {
-  const key = await versionOfPages(db, job, profileId);
-  const pack = packages.get(key) ?? toPackage(await readablePages(db, job, profileId));
-  packages.set(key, pack);
-  return pack;
-}
-
-export async function gatherEvidence(
-  {db, library}: Needs<'db'> & {library: Library},
-  {account, question, now, thread, job}: Asked,
-): Promise<Evidence> {
+export async function gatherEvidence(services: CoachNeeds, asked: Asked): Promise<Evidence> {
+  const {db, clock, library, passages} = services;
+  const {account, question, thread, job, subject, excerptRoom = 0} = asked;
+  const now = clock.now();
   const registration = progressOf(await findSteps(db, account.id));
   const history = thread ? await exchangesOf(db, thread.id, EXCHANGES_REMEMBERED) : [];
-  const general = {
-    account,
-    question,
-    now,
-    registration,
-    history,
-    guide: searchGuide(question, history.at(-1)),
-  };
+  const understood = subject
+    ? [{question, subjects: [{subject, chance: 1}]}]
+    : understand(question, job !== null, history);
+  const subjects = [
+    ...new Set(
+      understood
+        .flatMap(each => each.subjects.slice(0, SUBJECTS_CONSIDERED))
+        .filter(({chance}) => chance >= LEAST_CHANCE)
+        .sort((a, b) => b.chance - a.chance)
+        .map(each => each.subject),
+    ),
+  ];
+  const own = subjects.some(({kind}) => kind === 'own') ? await findOwnBids(services, account, now) : null;
+  const general = {account, question, now, registration, history, subjects, own, isSuggested: !!subject};
+  const withPassages = (found: Found[][]): Evidence['readings'] =>
+    understood.map((each, at) => ({...each, passages: found[at] ?? []})) as Evidence['readings'];
   if (!job) {
-    return {...general, pinned: null};
+    return {...general, readings: withPassages([]), pinned: null};
   }
-  const bid = await library.detailOf(job, account.id);
+
+  const last = history.at(-1);
+  const [{found, excerpts}, bid] = await Promise.all([
+    passages.search(job, account.id, {
+      questions: understood.map(each => each.question),
+      before: last?.subject === PASSAGE ? last.question : undefined,
+      excerptRoom,
+    }),
+    library.detailOf(job, account.id),
+  ]);
+  const asksWages = subjects.some(({id}) => id.startsWith('bid:wage'));
   const {lat, lon} = account;
   return {
     ...general,
+    readings: withPassages(found),
     pinned: {
       bid,
       miles: milesToBid(lat === null || lon === null ? null : {lat, lon}, bid),
       radiusMiles: account.radiusMiles,
       crewSize: account.crewSize,
       capacityUsd: account.bondingCapacityUsd,
+      certifications: account.certifications,
       registration,
       now,
       zone: account.timeZone,
       scorecard: await latestAnswers(db, account.id, job.jobId),
-      ...searchBid(await packageOf(db, job, account.id), bid.title, general),
+      wages: asksWages ? await wagesOfJob(db, job, account.id) : null,
+      excerpts,
     },
   };
 }

@@ -1,5 +1,6 @@
 import {readdirSync} from 'node:fs';
 import type {CoachSource, GuideEntry} from '@bidfinder/core/api/coach';
+import {FREE_QUESTIONS_PER_DAY} from '@bidfinder/core/billing/products';
 import {BID_GUARANTEE_PERCENT, THRESHOLDS_USD} from '@bidfinder/core/bonding/thresholds';
 import {formatUsd} from '@bidfinder/core/units/money';
 import {shippedFile} from '../runtime/paths';
@@ -10,12 +11,12 @@ export type Entry = Omit<GuideEntry, 'citation'> & {
   citation?: string;
   /** The name of its file, such as "bonds" or "refusals". */
   subject: string;
-  /** Ways of asking for it. */
-  asks: string[];
   /** Other words that point to it. */
   words?: string;
   /** What the built-in Coach adds to it from the question or the contractor's profile. */
-  fitTo?: 'price' | 'registration' | 'nextStep' | 'trade';
+  fitTo?: 'price' | 'registration' | 'trade';
+  /** The tab that the built-in Coach links to beside it. */
+  opens?: 'bids' | 'schedule';
   /** The threshold that an amount in the question is compared with. */
   line?: keyof typeof THRESHOLDS_USD;
   /** No solicitation changes it, so on a bid it is given without a search of the documents first. */
@@ -26,10 +27,11 @@ export type Entry = Omit<GuideEntry, 'citation'> & {
 
 type EntryFile = {
   checkedOn: string;
-  entries: (Omit<Entry, 'subject' | 'checkedOn' | 'asks'> & {asks: string})[];
+  entries: Omit<Entry, 'subject' | 'checkedOn'>[];
 };
 
 const FIGURES = new Map<string, string>([
+  ['freeQuestions', String(FREE_QUESTIONS_PER_DAY)],
   ['bidGuaranteePercent', String(BID_GUARANTEE_PERCENT)],
   ...Object.entries(THRESHOLDS_USD).map(([name, usd]): [string, string] => [name, formatUsd(usd)]),
 ]);
@@ -40,7 +42,6 @@ function readEntries(folder: string, subject: string): Entry[] {
     ...shared,
     ...entry,
     subject,
-    asks: entry.asks.split(' | '),
     text: entry.text.replace(/\{(\w+)\}/g, (blank, name: string) => FIGURES.get(name) ?? blank),
   }));
 }

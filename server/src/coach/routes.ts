@@ -16,15 +16,16 @@ import {askCoach, findAnswer} from './ask';
 import {hasConsent, setConsent} from './consent';
 import {findEntry} from './guide';
 import type {CoachNeeds} from './needs';
-import {warmUp} from './search/warm-up';
 import {sendAnswer} from './stream';
 import {deleteThread, listReports, listThreads, readConversation, reportAnswer} from './threads';
+import {understand} from './understanding';
 
 const ById = Type.Object({id: Uuid});
 
 export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void> {
   const {db, clock, model} = services;
-  warmUp();
+  // Reads the guide, the weights and the spellings, so that the first question waits for none of them.
+  understand('when do I need a bid garantee', false, []);
 
   api.post(
     '/coach',

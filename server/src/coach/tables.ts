@@ -17,7 +17,7 @@ import {jobColumn} from '../jobs/tables';
 import {ownerColumn} from '../profiles/tables';
 
 /** `subject` and `passage` are what a pick is answered from. */
-export type Offer = CoachChoice & {subject: string; passage?: Quoted};
+export type Offer = CoachChoice & {subject: string; passage?: Quoted & {gist: string}};
 
 export const coachThreads = pgTable(
   'coach_threads',

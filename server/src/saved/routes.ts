@@ -1,12 +1,13 @@
 import {NoContent, NoticeId} from '@bidfinder/core/api/schema';
 import {SavedBids} from '@bidfinder/core/api/scorecards';
 import {Type} from '@sinclair/typebox';
-import {and, desc, eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Feed} from '../feed/feed';
 import type {Api} from '../http/api';
-import {findBids, requireJob} from '../jobs/job-store';
+import {requireJob} from '../jobs/job-store';
 import type {Needs} from '../needs';
 import {addOnce, type RowLimit} from '../profiles/owned-rows';
+import {savedBidsOf} from './saved-bids';
 import {savedBids} from './tables';
 
 const LIMIT: RowLimit = {most: 500, of: 'saved bids'};
@@ -24,23 +25,7 @@ export async function savedRoutes(
         response: {200: SavedBids},
       },
     },
-    async ({account}) => {
-      const saves = await db
-        .select()
-        .from(savedBids)
-        .where(eq(savedBids.profileId, account.id))
-        .orderBy(desc(savedBids.savedAt));
-      const cards = await findBids(
-        db,
-        saves.map(({jobId}) => jobId),
-      );
-      const bids = saves.flatMap(({jobId, savedAt}) => {
-        const card = cards.get(jobId);
-        // Samples and real notices are never shown together.
-        return card?.sample === feed.sample ? [{...card, savedAt: savedAt.toISOString()}] : [];
-      });
-      return {bids};
-    },
+    async ({account}) => ({bids: await savedBidsOf(db, account.id, feed.sample)}),
   );
 
   api.put(

@@ -12,7 +12,6 @@ import {startServer} from './server';
 const FOLDER = join(ROOT, 'server/test/coach/packages');
 const SOURCES_COUNTED = 3;
 const DAYS_OPEN = 30;
-const SAYS_NOT_FOUND = /^[^.]*(not|n['’]t) (find|found|see|say|state|mention|specif)/i;
 
 export const QUESTION_FILES = readdirSync(FOLDER).map(name => join(FOLDER, name));
 
@@ -64,10 +63,10 @@ export function readPackage(file) {
   };
 }
 
-/** An unanswerable question passes when the answer says so in its first sentence. */
-function passes({right}, {text, sources}) {
+/** An unanswerable question passes when the answer is not given as found. */
+function passes({right}, {outcome, sources}) {
   if (!right) {
-    return SAYS_NOT_FOUND.test(text);
+    return outcome !== 'answered';
   }
   return sources
     .slice(0, SOURCES_COUNTED)
@@ -126,6 +125,8 @@ export function scoreOf(results) {
   const found = tally(results.filter(({right}) => right));
   const declined = tally(results.filter(({right}) => !right));
   return {
+    found,
+    declined,
     isMet: found.passed >= 0.9 * found.of && declined.passed === declined.of,
     summary: `Right passage among the first three sources: ${found.passed} of ${found.of}. Unanswerable, and said to be so: ${declined.passed} of ${declined.of}.`,
   };

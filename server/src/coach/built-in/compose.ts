@@ -1,4 +1,4 @@
-import type {CoachSource} from '@bidfinder/core/api/coach';
+import type {AppLink, CoachSource} from '@bidfinder/core/api/coach';
 import {MAX_ANSWER_LENGTH, withReminder} from '@bidfinder/core/coach/coach';
 import {splitSentences} from '../../text/sentences';
 import {shorten} from '../../text/shorten';
@@ -9,6 +9,7 @@ export type Part = Reply | string | null | undefined | false;
 
 const ROOM = MAX_ANSWER_LENGTH - withReminder('').length;
 const MAX_SOURCES = 5;
+const BREAK = '\n\n';
 
 export const sentences = (...texts: (string | null | undefined | false)[]): string =>
   texts.filter(Boolean).join(' ');
@@ -17,29 +18,43 @@ export const bullets = (lines: string[]): string => lines.map(line => `• ${lin
 
 /** The government's text, made safe to put among ours, where `**` means bold. */
 export const plain = (text: string, length = 120): string =>
-  shorten(text.replace(/\*/g, ''), length);
+  shorten(text.replace(/\*/g, '').replace(/\.{4,}/g, ' ').replaceAll('\t', ' | '), length);
+
+export const link = (name: string, screen: AppLink['screen'], to?: Partial<AppLink>): AppLink => ({
+  kind: 'app',
+  screen,
+  name,
+  ...to,
+});
 
 const unsaid = (paragraph: string, said: string): string =>
   sentences(...splitSentences(paragraph).filter(sentence => !said.includes(sentence)));
 
-/** Joins the parts, most important first, and leaves out those that would make the answer too long. */
-export function compose(parts: Part[]): Reply {
+const lengthOf = (part: Part): number =>
+  part ? (typeof part === 'string' ? part : part.text).length + BREAK.length : 0;
+
+/** Joins the parts in their order. When room runs out the last are left out, but those in `first` have first call on it. */
+export function compose(parts: Part[], {first = []}: {first?: Part[]} = {}): Reply {
+  const kept = new Set<Part>();
+  let left = ROOM + BREAK.length;
+  for (const part of [...first, ...parts]) {
+    if (part && !kept.has(part) && (lengthOf(part) <= left || kept.size === 0)) {
+      kept.add(part);
+      left -= lengthOf(part);
+    }
+  }
   let text = '';
   const sources = new Map<string, CoachSource>();
   for (const part of parts) {
-    const next = typeof part === 'string' ? {text: unsaid(part, text), sources: []} : part;
-    if (!next) {
-      continue;
-    }
-    const joined = `${text}\n\n${next.text}`.trim();
-    if (joined.length <= ROOM || text === '') {
-      text = joined.length <= ROOM ? joined : shorten(joined, ROOM);
+    if (part && kept.delete(part)) {
+      const next = typeof part === 'string' ? {text: unsaid(part, text), sources: []} : part;
+      text = text.includes(next.text) ? text : `${text}${BREAK}${next.text}`.trim();
       for (const source of next.sources) {
-        const key = source.kind === 'document' ? source.quote : source.name;
-        sources.set(key, sources.get(key) ?? source);
+        sources.set(source.kind === 'document' ? source.quote : source.name, source);
       }
     }
   }
-  const documentsFirst = [...sources.values()].sort((a, b) => a.kind.localeCompare(b.kind));
-  return {text, sources: documentsFirst.slice(0, MAX_SOURCES)};
+  const isQuote = ({kind}: CoachSource): number => Number(kind === 'document');
+  const documentsFirst = [...sources.values()].sort((a, b) => isQuote(b) - isQuote(a));
+  return {text: text.length > ROOM ? shorten(text, ROOM) : text, sources: documentsFirst.slice(0, MAX_SOURCES)};
 }

@@ -1,20 +1,27 @@
-import {describeAmendment} from '@bidfinder/core/bids/amendment-words';
+import type {FactName} from '@bidfinder/core/api/facts';
+import {describeAmendment, newestNamed} from '@bidfinder/core/bids/amendment-words';
+import {describeEligibility} from '@bidfinder/core/bids/eligibility-words';
 import {endingOf, whyNoOffers} from '@bidfinder/core/bids/known-bid';
-import {describeSetAside} from '@bidfinder/core/bids/set-asides';
-import {describeBonds} from '@bidfinder/core/bonding/words';
 import {checklistFor} from '@bidfinder/core/checklist/checklist';
+import {describeToSend} from '@bidfinder/core/checklist/send-words';
 import {beforeYouBid, type Caution} from '@bidfinder/core/scorecard/caution-words';
 import {evidenceFor} from '@bidfinder/core/scorecard/evidence-words';
 import {FACTOR_LABELS, judge, REMEDIES, RESULT_LABELS} from '@bidfinder/core/scorecard/scorecard';
 import {hasPassed, dayInWords, localDay} from '@bidfinder/core/units/time';
-import {sourceOfQuote, type Pinned} from '../evidence';
-import type {BidTopic} from '../search/bid-topics';
-import {bullets, plain, sentences, type Part} from './compose';
-import {describeContacts, notFound, quoteBestPassage, whatIsUnread} from './from-documents';
-import {inGeneral, tellBonds, tellFact, tellSiteVisit, todayOf} from './from-facts';
+import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
+import {sourcesOfEntry, type Entry} from '../guide';
+import type {BidTopic} from '../subjects';
+import {bullets, link, plain, sentences, type Part} from './compose';
+import {describeContacts, notFound, quote, whatIsUnread} from './from-documents';
+import {tellBonds, tellFact, tellSiteVisit, todayOf} from './from-facts';
+import {inGeneral} from './from-guide';
+import {tellWageRates} from './from-wages';
+
+type OnBid = Evidence & {pinned: Pinned};
 
 const AMENDMENTS_LISTED = 3;
 const DOCUMENTS_LISTED = 8;
+const LONGEST_LIST = 300;
 
 const cautions = (pinned: Pinned, ...kinds: Caution['about'][]): string[] =>
   beforeYouBid(pinned).flatMap(({about, text}) => (kinds.includes(about) ? text : []));
@@ -25,42 +32,44 @@ function deadline(pinned: Pinned): string {
 }
 
 function scope(pinned: Pinned): Part[] {
-  const {title, agency} = pinned.bid;
-  const passage = quoteBestPassage(pinned);
+  const {title, agency, work} = pinned.bid;
   return [
     `**${plain(title)}**, for ${plain(agency)}.`,
-    passage ?? notFound(pinned, 'a description of the work'),
-    passage && 'Read the whole statement of work and any drawings before you price it.',
+    work ? quote(work) : notFound(pinned, 'a description of the work'),
+    work && 'Read the whole statement of work and any drawings before you price it.',
   ];
 }
 
 function forms(pinned: Pinned): Part[] {
-  const advice = sentences(
-    'Sign it, price every line and acknowledge every amendment.',
-    describeBonds(pinned.bid, null).guarantee,
-    "The solicitation's instructions may list more.",
-  );
-  return [whyNoOffers(pinned.bid, pinned.now), ...tellFact(pinned, 'forms', advice)];
+  const {bid, now} = pinned;
+  const listed = describeToSend(bid);
+  const quoted = [...(bid.toSend ?? []), ...(bid.facts.forms ? [bid.facts.forms] : [])];
+  return [
+    sentences(
+      whyNoOffers(bid, now),
+      listed && `**${plain(listed, LONGEST_LIST)}**. Sign the offer and acknowledge every amendment. The instructions may list more.`,
+    ),
+    ...(listed ? quoted.map(quote) : [notFound(pinned, 'a list of what to send')]),
+    {text: '', sources: [link('The checklist', 'checklist', {noticeId: bid.noticeId})]},
+  ];
 }
 
 function eligibility(pinned: Pinned): Part[] {
-  const setAside = describeSetAside(pinned.bid.setAside);
-  const [reserved] = cautions(pinned, 'setAside');
-  const who = setAside
-    ? sentences(
-        `Set-aside: **${plain(setAside.label)}**.`,
-        reserved ??
-          "Any firm that is small under the solicitation's size standard can bid, with no certification.",
-      )
+  const {bid, certifications, now} = pinned;
+  const {label, meaning, warning} = describeEligibility(bid, certifications);
+  const who = label
+    ? `${bid.setAside ? 'Set-aside' : 'Who may bid'}: **${plain(label)}**. ${warning ?? meaning}`
     : 'The listing names **no set-aside**. That means "not stated", so check the solicitation.';
   return [
-    whyNoOffers(pinned.bid, pinned.now),
-    who,
+    sentences(whyNoOffers(bid, now), who),
+    bid.facts.whoMayBid && quote(bid.facts.whoMayBid),
     sentences(...cautions(pinned, 'siteVisit', 'registration')),
   ];
 }
 
-function amendments({bid, zone}: Pinned): Part[] {
+function amendments(pinned: Pinned): Part[] {
+  const {bid, zone} = pinned;
+  const named = newestNamed(bid);
   const changes = bid.amendments
     .slice(0, AMENDMENTS_LISTED)
     .map(change =>
@@ -72,8 +81,10 @@ function amendments({bid, zone}: Pinned): Part[] {
   return [
     changes.length > 0
       ? `This notice has changed since it was posted:\n${bullets(changes)}`
-      : 'I have seen **no amendment** to this notice. Look on SAM.gov again on the last day.',
-    inGeneral('amendments'),
+      : !named && 'I have seen **no amendment** to this notice. Look on SAM.gov again on the last day.',
+    named && `The newest amendment in the documents is **${plain(String(named.number))}**. Acknowledge each one in your offer.`,
+    deadline(pinned),
+    named && {text: '', sources: [sourceOfQuote(named)]},
   ];
 }
 
@@ -85,12 +96,12 @@ function nextSteps(pinned: Pinned): Part[] {
   const past: unknown[] = [bid.facts.siteVisit, bid.facts.questionsDue].filter(
     event => event && hasPassed(event.date, todayOf(pinned)),
   );
-  const steps = checklistFor(bid, now, zone).filter(({fact}) => !past.includes(fact));
+  const steps = checklistFor(bid, now, zone, pinned.certifications).filter(({fact}) => !past.includes(fact));
   return [
     sentences(deadline(pinned), ...cautions(pinned, 'setAside', 'siteVisit', 'registration')),
     {
       text: steps.map(({label}, index) => `${index + 1}. ${label}`).join('\n'),
-      sources: steps.flatMap(({fact}) => (fact ? sourceOfQuote(fact) : [])).slice(0, 3),
+      sources: [link('The checklist', 'checklist', {noticeId: bid.noticeId}), ...steps.flatMap(({fact}) => (fact ? sourceOfQuote(fact) : [])).slice(0, 3)],
     },
   ];
 }
@@ -106,13 +117,14 @@ function fit(pinned: Pinned): Part[] {
       : "That is your call, and this bid's **Scorecard** helps you make it in four questions.",
     `Before you bid:\n${bullets(beforeYouBid(pinned).map(({text}) => text))}`,
     !whyNoOffers(pinned.bid, pinned.now) && deadline(pinned),
+    {text: '', sources: [link('The Scorecard', 'scorecard', {noticeId: pinned.bid.noticeId})]},
   ];
 }
 
 function place(pinned: Pinned): Part[] {
   const {title, lines} = evidenceFor('geography', pinned);
   const where = plain([pinned.bid.popAddress, title].filter(Boolean).join(', '));
-  return [sentences(`**${where}**.`, ...lines), quoteBestPassage(pinned)];
+  return [sentences(`**${where}**.`, ...lines)];
 }
 
 function contact(pinned: Pinned): Part[] {
@@ -120,13 +132,12 @@ function contact(pinned: Pinned): Part[] {
   return [
     contacts.length > 0
       ? `The notice names:\n${bullets(contacts)}`
-      : (quoteBestPassage(pinned) ??
-        'I found no contact in this notice. Look on its SAM.gov page.'),
-    inGeneral('questions'),
+      : 'I found no contact in this notice. Look on its SAM.gov page.',
+    'Ask in writing, since spoken answers do not bind the government.',
   ];
 }
 
-function documents({bid}: Pinned): Part[] {
+function files({bid}: Pinned): Part[] {
   const read = bid.documents
     .filter(({state}) => state === 'ready')
     .map(({name}) => plain(name, 80));
@@ -147,35 +158,64 @@ function listing({bid, zone}: Pinned): Part[] {
   return [bullets(lines)];
 }
 
-/** How each thing that a bid's own fields and facts settle is told. */
-export const BID_ANSWERS: Record<BidTopic, (pinned: Pinned, question: string) => Part[]> = {
-  scope,
-  siteVisit: tellSiteVisit,
-  forms,
-  eligibility,
-  amendments,
-  nextSteps,
-  fit,
-  place,
-  contact,
-  documents,
-  listing,
-  bonds: (pinned, question) => tellBonds(pinned, question, 'bonds'),
-  bidGuarantee: (pinned, question) => tellBonds(pinned, question, 'bidGuarantee'),
-  deadline: pinned => [
-    deadline(pinned),
-    !whyNoOffers(pinned.bid, pinned.now) &&
-      sentences('It must arrive by then.', ...cautions(pinned, 'siteVisit', 'registration')),
-  ],
-  submission: pinned => tellFact(pinned, 'submission', deadline(pinned)),
-  value: pinned => tellFact(pinned, 'value', 'That is a rough size, not a target.'),
-  questionsDue: pinned => tellFact(pinned, 'questionsDue', 'Send them in writing.'),
-  performance: pinned => tellFact(pinned, 'performance'),
-  liquidatedDamages: pinned => tellFact(pinned, 'liquidatedDamages'),
-  wages: pinned =>
-    tellFact(
-      pinned,
-      'wages',
-      "Pay at least the base rate plus fringe in this bid's wage determination.",
-    ),
+type Telling = {
+  tell(pinned: Pinned, evidence: OnBid): Part[];
+  /** Left out where the listing always settles it. */
+  isKnown?(pinned: Pinned): unknown;
 };
+
+const ofFact = (name: FactName, advice?: string): Telling => ({
+  tell: pinned => tellFact(pinned, name, advice),
+  isKnown: ({bid}) => bid.facts[name],
+});
+
+const ofBonds = (name: 'bonds' | 'bidGuarantee'): Telling => ({
+  tell: (pinned, {question}) => tellBonds(pinned, question, name),
+  isKnown: ({bid}) => bid.facts[name],
+});
+
+const TELLINGS: Record<BidTopic, Telling> = {
+  scope: {tell: scope, isKnown: ({bid}) => bid.work},
+  forms: {tell: forms, isKnown: ({bid}) => describeToSend(bid)},
+  place: {tell: place, isKnown: ({bid}) => bid.popCity ?? bid.popAddress},
+  contact: {tell: contact, isKnown: ({bid}) => describeContacts(bid).length},
+  eligibility: {tell: eligibility},
+  amendments: {tell: amendments},
+  nextSteps: {tell: nextSteps},
+  fit: {tell: fit},
+  files: {tell: files},
+  listing: {tell: listing},
+  deadline: {
+    tell: pinned => [
+      deadline(pinned),
+      pinned.bid.deadlineNote && quote(pinned.bid.deadlineNote),
+      !whyNoOffers(pinned.bid, pinned.now) &&
+        sentences('It must arrive by then.', ...cautions(pinned, 'postponed', 'siteVisit', 'registration')),
+    ],
+  },
+  siteVisit: {...ofFact('siteVisit'), tell: tellSiteVisit},
+  submission: {...ofFact('submission'), tell: pinned => tellFact(pinned, 'submission', deadline(pinned))},
+  bonds: ofBonds('bonds'),
+  bidGuarantee: ofBonds('bidGuarantee'),
+  wageRates: {tell: tellWageRates, isKnown: ({wages}) => wages?.rates.length},
+  wages: ofFact('wages', "Pay at least the base rate plus fringe in this bid's wage determination."),
+  value: ofFact('value', 'That is a rough size, not a target.'),
+  questionsDue: ofFact('questionsDue', 'Send them in writing.'),
+  visitSignUp: ofFact('visitSignUp'),
+  performance: ofFact('performance'),
+  liquidatedDamages: ofFact('liquidatedDamages'),
+  awardBasis: ofFact('awardBasis'),
+};
+
+/** Whether the bid's fields or facts settle a topic, with no search of its documents. */
+export function isSettled(topic: BidTopic, pinned: Pinned): boolean {
+  const {isKnown} = TELLINGS[topic];
+  return !isKnown || Boolean(isKnown(pinned));
+}
+
+/** Where the bid is silent, the guide's `rule` says what is usual. */
+export function tellOfBid(topic: BidTopic, evidence: OnBid, rule?: Entry): Part[] {
+  const told = TELLINGS[topic].tell(evidence.pinned, evidence);
+  const saysWhatIsUsual = isSettled(topic, evidence.pinned) || ['bonds', 'bidGuarantee', 'scope'].includes(topic);
+  return [...told, rule && (saysWhatIsUsual ? {text: '', sources: sourcesOfEntry(rule)} : inGeneral(rule))];
+}

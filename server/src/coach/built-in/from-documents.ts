@@ -1,27 +1,61 @@
 import type {BidDetail} from '@bidfinder/core/api/documents';
 import type {Quoted} from '@bidfinder/core/documents/fact-words';
 import {describeSource} from '@bidfinder/core/documents/passages';
+import {describeUnread} from '@bidfinder/core/documents/reading-words';
 import {sourceOfQuote, type Pinned, type Reply} from '../evidence';
+import {shapesWanted} from '../passages/answer-shapes';
+import {STARTS_ITEM} from '../passages/sentences';
 import {plain, sentences} from './compose';
 
-const LONGEST_QUOTE = 460;
-const PASSAGES_LISTED = 3;
+type Passage = Quoted & {gist: string};
+
+const LONGEST_QUOTE = 470;
+const LONGEST_SECOND = 330;
+const LONGEST_NAME = 50;
+const LONGEST_LEAD = 170;
+const LONGEST_LABEL = 90;
+const LONGEST_GAPS = 260;
+
+/** A table's rows are parted by semicolons. */
+const inLine = (text: string, length: number): string => plain(text.replaceAll('\n', '; '), length);
+
+const placeOf = ({source}: Quoted): string =>
+  describeSource({...source, name: plain(source.name, LONGEST_NAME)});
 
 export const quote = (quoted: Quoted): Reply => ({
-  text: `${plain(describeSource(quoted.source))}: “${plain(quoted.quote, LONGEST_QUOTE)}”`,
+  text: `${placeOf(quoted)}: “${inLine(quoted.quote, LONGEST_QUOTE)}”`,
   sources: [sourceOfQuote(quoted)],
 });
 
-const bestSources = ({passages}: Pinned): Reply['sources'] =>
-  passages
-    .filter(({related}) => related)
-    .slice(0, PASSAGES_LISTED)
-    .map(sourceOfQuote);
+const gistOf = ({gist}: Passage, length: number): string =>
+  inLine(gist.replace(STARTS_ITEM, ''), length);
 
-/** The passage that answers the question, with the next best as further sources; null when none does. */
-export function quoteBestPassage(pinned: Pinned): Reply | null {
-  const [best] = pinned.passages;
-  return best?.answers ? {...quote(best), sources: bestSources(pinned)} : null;
+export const labelOfPassage = (passage: Passage): string => `“${gistOf(passage, LONGEST_LABEL)}”`;
+
+/** The sentence that answers, with the kind of figure that was asked for in bold. A long one is no lead, since cutting it could change its sense. */
+function leadOf(passage: Passage, question: string): string | null {
+  const lead = gistOf(passage, LONGEST_QUOTE);
+  const shape = shapesWanted(question).find(each => /\d/.test(each.exec(lead)?.[0] ?? ''));
+  const figure = shape && new RegExp(String.raw`\S*(?:${shape.source})[^\s,.;]*`, shape.flags);
+  return lead.length <= LONGEST_LEAD ? `It says: “${figure ? lead.replace(figure, '**$&**') : lead}”` : null;
+}
+
+/** The answering sentence, and then the passage around it. */
+export function tellPassage(passage: Passage, question: string): Reply {
+  const {text, sources} = quote(passage);
+  const lead = leadOf(passage, question);
+  if (lead && passage.gist === passage.quote) {
+    return {text: `${lead} (${placeOf(passage)})`, sources};
+  }
+  return {text: lead ? `${lead}\n\n${text}` : text, sources};
+}
+
+/** A second passage, from its answering sentence on when the whole would not fit beside the first. */
+export function tellPassageToo(passage: Passage): Reply {
+  const {quote: whole, gist} = passage;
+  const from = whole.length > LONGEST_SECOND ? Math.max(0, whole.indexOf(gist)) : 0;
+  const words = inLine(whole.slice(from), Math.max(LONGEST_SECOND, gist.length + 1));
+  return {text: `Also, ${placeOf(passage)}: “${words}”`, sources: [sourceOfQuote(passage)]};
 }
 
 export function describeContacts({contacts}: BidDetail): string[] {
@@ -30,31 +64,18 @@ export function describeContacts({contacts}: BidDetail): string[] {
     .filter(Boolean);
 }
 
-/** Why something may be in the package although it was not found; null when all of it was read. */
-export function whatIsUnread({documents, attachmentsKnown}: BidDetail): string | null {
-  const unread = documents.filter(({state}) => state !== 'ready');
-  if (unread.length > 0) {
-    const which = unread.length === 1 ? plain(unread[0]!.name) : `${unread.length} of its files`;
-    return unread.some(({state}) => state === 'unread' || state === 'reading')
-      ? `I have not read ${which} yet.`
-      : `I could not read ${which}, so look there yourself.`;
-  }
-  if (documents.some(({skippedPages}) => skippedPages)) {
-    return 'Some pages had no text that I could read.';
-  }
-  return attachmentsKnown ? null : 'I have only the notice, so look for attachments on SAM.gov.';
+/** What was not read, or null. With `onlyWhole`, only when a whole file is still being read or could not be. */
+export function whatIsUnread(bid: BidDetail, {onlyWhole = false} = {}): string | null {
+  const matters = !onlyWhole || bid.documents.some(({state}) => state !== 'ready' && state !== 'unread');
+  const gaps = matters && describeUnread(bid);
+  return gaps ? plain(gaps, LONGEST_GAPS) : null;
 }
 
-export function notFound(pinned: Pinned, what = 'that'): Reply {
-  const [contact] = describeContacts(pinned.bid);
-  const sources = bestSources(pinned);
-  return {
-    text: sentences(
-      `I did not find ${what} in this bid's documents.`,
-      sources.length > 0 && 'The closest passages are linked below, so read those first.',
-      whatIsUnread(pinned.bid),
-      `Ask the contracting officer in writing${contact ? `: ${contact}` : ''}.`,
-    ),
-    sources,
-  };
+export function notFound({bid}: Pinned, what = 'that'): string {
+  const [contact] = describeContacts(bid);
+  return sentences(
+    `I did not find ${what} in this bid's documents.`,
+    whatIsUnread(bid),
+    `Ask the contracting officer in writing${contact ? `: ${contact}` : ''}.`,
+  );
 }

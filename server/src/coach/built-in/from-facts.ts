@@ -1,59 +1,37 @@
 import type {FactName} from '@bidfinder/core/api/facts';
 import {describeBonds} from '@bidfinder/core/bonding/words';
-import {describeFact, FACT_LABELS} from '@bidfinder/core/documents/fact-words';
+import {describeDoubt, describeFact, FACT_LABELS} from '@bidfinder/core/documents/fact-words';
 import {mandatoryVisit} from '@bidfinder/core/scorecard/cautions';
 import {MANDATORY_VISIT_ADVICE} from '@bidfinder/core/scorecard/evidence-words';
 import {formatUsd} from '@bidfinder/core/units/money';
 import {localDay} from '@bidfinder/core/units/time';
-import {sourceOfQuote, type Pinned} from '../evidence';
-import {findEntry} from '../guide';
+import type {Pinned} from '../evidence';
 import {readStakes} from '../stakes';
 import {plain, sentences, type Part} from './compose';
-import {notFound, quote, quoteBestPassage} from './from-documents';
-import {recite} from './from-guide';
+import {notFound, quote} from './from-documents';
 
-/** The guide's entry on each fact. */
-const RULES: Record<FactName, string> = {
-  value: 'magnitude',
-  whoMayBid: 'small-business',
-  siteVisit: 'site-visit',
-  visitSignUp: 'site-visit',
-  awardBasis: 'lpta',
-  questionsDue: 'questions',
-  bonds: 'bonds-when',
-  bidGuarantee: 'bid-guarantee',
-  performance: 'start-work',
-  wages: 'davis-bacon',
-  liquidatedDamages: 'late-finish',
-  forms: 'bid-package',
-  submission: 'how-to-submit',
-};
+const LONGEST_DOUBT = 240;
 
 export const todayOf = ({now, zone}: Pinned): string => localDay(now, zone);
 
-export const inGeneral = (entryId: string): Part => recite(findEntry(entryId)!, '**In general:** ');
-
-const inBrief = (pinned: Pinned, name: FactName): string =>
-  `${FACT_LABELS[name]}: **${plain(describeFact(name, pinned.bid, todayOf(pinned))!)}**.`;
-
-/** A fact in a few words and in the bid's own, or else the rule that holds when a bid is silent. */
+/** A fact in a few words and then in the bid's own, with any place that disagrees. */
 export function tellFact(pinned: Pinned, name: FactName, advice?: string | null): Part[] {
-  const fact = pinned.bid.facts[name];
-  const passage = quoteBestPassage(pinned);
+  const {bid} = pinned;
+  const fact = bid.facts[name];
   if (!fact) {
-    return [passage ?? notFound(pinned), inGeneral(RULES[name])];
+    return [notFound(pinned)];
   }
+  const brief = `${FACT_LABELS[name]}: **${plain(describeFact(name, bid, todayOf(pinned))!)}**.`;
   return [
-    sentences(inBrief(pinned, name), advice),
+    sentences(brief, doubtOn(pinned, name), advice),
     quote(fact),
-    {
-      text: '',
-      sources: pinned.passages
-        .filter(found => found.related && !found.quote.includes(fact.quote))
-        .slice(0, 2)
-        .map(sourceOfQuote),
-    },
+    fact.disagreement && quote(fact.disagreement),
   ];
+}
+
+function doubtOn(pinned: Pinned, name: FactName): string | null {
+  const doubt = describeDoubt(name, pinned.bid, todayOf(pinned));
+  return doubt && plain(doubt, LONGEST_DOUBT);
 }
 
 export function tellSiteVisit(pinned: Pinned): Part[] {
@@ -64,7 +42,8 @@ export function tellSiteVisit(pinned: Pinned): Part[] {
       ? 'I did not find whether it is mandatory, so ask.'
       : standing && MANDATORY_VISIT_ADVICE[standing];
   const [brief, words, ...more] = tellFact(pinned, 'siteVisit', advice);
-  return [brief, words, visit?.attendance && quote(visit.attendance), ...more];
+  const [signUp] = pinned.bid.facts.visitSignUp ? tellFact(pinned, 'visitSignUp') : [];
+  return [brief, words, signUp, visit?.attendance && quote(visit.attendance), ...more];
 }
 
 export function tellBonds(
@@ -83,9 +62,8 @@ export function tellBonds(
     bid.facts.bidGuarantee?.required === false ? 'No bid guarantee is required.' : guarantee;
   const lines =
     name === 'bonds' ? [need, shortfall, guaranteeLine] : [guaranteeLine, need, shortfall];
-  return [
-    sentences(!fact && '**In general:**', !!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines),
-    fact ? quote(fact) : (quoteBestPassage(pinned) ?? notFound(pinned, 'bond terms')),
-    {...recite(findEntry(RULES[name])!), text: ''},
-  ];
+  const told = sentences(!!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines);
+  return fact
+    ? [sentences(told, doubtOn(pinned, name)), quote(fact), fact.disagreement && quote(fact.disagreement)]
+    : [notFound(pinned, 'bond terms'), `**In general:** ${told}`];
 }

@@ -4,22 +4,31 @@ import {STEP_TITLES} from '@bidfinder/core/profile/registration';
 import {TRADE_CODES, tradeInSentence} from '@bidfinder/core/profile/trades';
 import {formatUsd} from '@bidfinder/core/units/money';
 import type {Evidence, Reply} from '../evidence';
-import {allEntries, sourcesOfEntry, type Entry} from '../guide';
+import {sourcesOfEntry, type Entry} from '../guide';
 import {readStakes} from '../stakes';
-import type {Part} from './compose';
+import {link, type Part} from './compose';
 
 const PRICES_WORKED_OUT = 2;
+const SCREEN_NAMES = {bids: 'Your bids', schedule: 'Book an adviser call'};
 
 export const recite = (entry: Entry, opening = ''): Reply => ({
   text: opening + entry.text,
   sources: sourcesOfEntry(entry),
 });
 
-function describeProgress({registration}: Pick<Evidence, 'registration'>): string {
-  const {label, nextStepNo} = registration;
-  return nextStepNo === null
-    ? `You are at **${label}** in the Registration tab. Check that SAM shows you as **Active** before you bid.`
-    : `You are at **${label}** in the Registration tab. Next is step ${nextStepNo}: **${STEP_TITLES[nextStepNo - 1]}**.`;
+export const inGeneral = (entry: Entry): Reply => recite(entry, '**In general:** ');
+
+export function describeProgress({registration}: Pick<Evidence, 'registration'>): Reply {
+  const {label, nextStepNo: stepNo} = registration;
+  return stepNo === null
+    ? {
+        text: `You are at **${label}** in the Registration tab. Check that SAM shows you as **Active** before you bid.`,
+        sources: [link('Registration', 'registration')],
+      }
+    : {
+        text: `You are at **${label}** in the Registration tab. Next is step ${stepNo}: **${STEP_TITLES[stepNo - 1]}**.`,
+        sources: [link(`Open step ${stepNo}`, 'registrationStep', {stepNo})],
+      };
 }
 
 const FITTED: Record<NonNullable<Entry['fitTo']>, (rule: Reply, evidence: Evidence) => Part[]> = {
@@ -32,10 +41,6 @@ const FITTED: Record<NonNullable<Entry['fitTo']>, (rule: Reply, evidence: Eviden
     ];
   },
   registration: (rule, evidence) => [rule, describeProgress(evidence)],
-  nextStep(rule, evidence) {
-    const howTo = allEntries().find(({step}) => step === evidence.registration.nextStepNo);
-    return [describeProgress(evidence), howTo && recite(howTo), rule];
-  },
   trade: (rule, {account: {trade}}) => [
     rule,
     trade &&
@@ -52,14 +57,10 @@ function compareWithLine({line}: Entry, question: string): Part {
   return `${formatUsd(priceUsd)} is **${side}** the ${formatUsd(THRESHOLDS_USD[line])} line.`;
 }
 
-/** The first entry, fitted to the question's amounts and to this contractor, and then the others. */
-export function answerFromGuide([first, ...others]: Entry[], evidence: Evidence): Part[] {
-  if (!first) {
-    return [];
-  }
-  return [
-    compareWithLine(first, evidence.question),
-    ...(first.fitTo ? FITTED[first.fitTo](recite(first), evidence) : [recite(first)]),
-    ...others.map(entry => recite(entry, `**${entry.title}.** `)),
-  ];
+/** An entry, fitted to the question's amounts and to this contractor. */
+export function tellEntry(entry: Entry, evidence: Evidence): Part[] {
+  const {fitTo, opens} = entry;
+  const rule = recite(entry);
+  rule.sources.push(...(opens ? [link(SCREEN_NAMES[opens], opens)] : []));
+  return [compareWithLine(entry, evidence.question), ...(fitTo ? FITTED[fitTo](rule, evidence) : [rule])];
 }

@@ -15,6 +15,8 @@ export type Model = {
   /** Who runs it, as the consent screen names them. */
   provider: string;
   callsPerDay: number;
+  /** The most that a prompt may hold. */
+  promptChars: number;
   /** `write` gives the prompt for a budget of characters, and is called again when the endpoint needs a shorter one. */
   complete(
     write: (budget: number) => Prompt,
@@ -71,6 +73,7 @@ export function createModel({env}: Settings): Model | null {
   return {
     provider: given.COACH_PROVIDER ?? new URL(baseURL).hostname,
     callsPerDay: given.COACH_CALLS_PER_DAY,
+    promptChars: given.COACH_PROMPT_CHARS,
     async complete(write, onAnswer) {
       const signal = AbortSignal.timeout(given.COACH_TIMEOUT_MS);
       const firstBudget = Date.now() < learnt.until ? learnt.chars : given.COACH_PROMPT_CHARS;

@@ -12,6 +12,8 @@ import {STEP_TITLES} from '@bidfinder/core/profile/registration';
 import {FACTORS, judge, RESULT_LABELS} from '@bidfinder/core/scorecard/scorecard';
 import {formatRange, formatUsd} from '@bidfinder/core/units/money';
 import {dayInWords, localDay} from '@bidfinder/core/units/time';
+import {tellOwn} from '../built-in/from-own';
+import {tellWageRates} from '../built-in/from-wages';
 import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
 import {sourcesOfEntry} from '../guide';
 import {readStakes} from '../stakes';
@@ -24,7 +26,8 @@ export type Exhibit = {source: CoachSource; label: string; text: string};
 
 const FULL_DAY = 'dddd, MMM D, YYYY';
 const LEADING_PASSAGES = 3;
-const MOST_ENTRIES = 3;
+const MOST_ENTRIES = 2;
+const MOST_OWN_LINES = 10;
 
 export function contractorFields({account, registration, now}: Evidence): Fields {
   const {bondingCapacityUsd: capacity} = account;
@@ -95,32 +98,42 @@ function factExhibits({bid, now, zone}: Pinned, names: FactName[]): Exhibit[] {
   });
 }
 
+/** What the app itself would say from the contractor's steps, saved bids and list, or from this bid's wage rates. */
+export function ownFields(evidence: Evidence): Fields {
+  const {subjects, pinned} = evidence;
+  const parts = [
+    ...subjects.flatMap(subject => (subject.kind === 'own' ? tellOwn(subject.topic, evidence) : [])),
+    ...(pinned?.wages?.rates.length ? tellWageRates(pinned, evidence) : []),
+  ];
+  const lines = parts.flatMap(part => (!part ? [] : (typeof part === 'string' ? part : part.text).split('\n')));
+  return Object.fromEntries(lines.slice(0, MOST_OWN_LINES).map((line, at) => [`Note ${at + 1}`, line]));
+}
+
 /** All that could be cited, the most useful first, since the end is dropped when room runs out. */
-export function exhibitsOf({guide, pinned}: Evidence): Exhibit[] {
-  const entries = guide.slice(0, MOST_ENTRIES).flatMap(({item}) =>
-    sourcesOfEntry(item).map(source => ({
+export function exhibitsOf({subjects, pinned}: Evidence): Exhibit[] {
+  const entries = [...new Set(subjects.flatMap(({entry}) => entry ?? []))].flatMap(entry =>
+    sourcesOfEntry(entry).map(source => ({
       source,
-      label: `Our guide, ${item.title} (${item.citation})`,
-      text: item.text,
+      label: `Our guide, ${entry.title} (${entry.citation})`,
+      text: entry.text,
     })),
   );
   if (!pinned) {
     return entries;
   }
-  const passages = pinned.passages.map(passage => ({
-    source: sourceOfQuote(passage),
-    label: [describeSource(passage.source), passage.heading].filter(Boolean).join(', under '),
-    text: passage.quote,
+  const passages = pinned.excerpts.map(excerpt => ({
+    source: sourceOfQuote(excerpt),
+    label: [describeSource(excerpt.source), !excerpt.quote.includes(excerpt.heading) && excerpt.heading].filter(Boolean).join(', under '),
+    text: excerpt.quote.replaceAll('\t', ' | '),
   }));
   const names = Object.keys(FACT_LABELS) as FactName[];
-  const asked = names.filter(name => name === pinned.topic);
-  const others = names.filter(name => name !== pinned.topic);
+  const asked = names.filter(name => subjects[0]?.id === `bid:${name}`);
   return [
     ...factExhibits(pinned, asked),
     ...passages.slice(0, LEADING_PASSAGES),
     ...entries.slice(0, 1),
-    ...factExhibits(pinned, others),
+    ...factExhibits(pinned, names.filter(name => !asked.includes(name))),
+    ...entries.slice(1, MOST_ENTRIES),
     ...passages.slice(LEADING_PASSAGES),
-    ...entries.slice(1),
   ];
 }

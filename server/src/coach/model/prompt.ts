@@ -7,6 +7,7 @@ import {
   bidFields,
   contractorFields,
   exhibitsOf,
+  ownFields,
   workedBonds,
   type Exhibit,
   type Fields,
@@ -24,7 +25,7 @@ export type Written = {
 
 const RULES = `You coach a small trade contractor who is new to US federal bidding.
 - Answer in under 120 plain words, the answer first. **Bold** and short lists are the only markup.
-- Use only the data in the contractor, bid and sources tags. The bid's own words beat our guide, and an amendment beats what it amends.
+- Use only the data in the contractor, app, bid and sources tags. The bid's own words beat our guide, and an amendment beats what it amends.
 - After each claim, cite its source like ${citationLabel(0)}.
 - If the data does not answer the question, open with "I did not find" and suggest asking the contracting officer. Not found does not mean none.
 - Never give an amount, date, clause or wage rate from memory, and never predict a winning price.
@@ -36,6 +37,7 @@ const RULES = `You coach a small trade contractor who is new to US federal biddi
 const LONGEST_FIELD = 260;
 /** Of the room that the rules and the question leave. */
 const BID_SHARE = 0.4;
+const OWN_SHARE = 0.15;
 /** Of the room that the bid then leaves. The history also gets what the sources do not use. */
 const HISTORY_SHARE = 0.35;
 
@@ -99,6 +101,7 @@ export function writePrompt(evidence: Evidence, budget: number): Written {
   const open = budget - lengthOf([RULES, '\n', question]);
   const context =
     tagged('contractor', linesOf({...contractorFields(evidence), ...workedBonds(question)})) +
+    tagged('app', fit(linesOf(ownFields(evidence)), open * OWN_SHARE)) +
     tagged('bid', pinned ? fit(linesOf(bidFields(pinned)), open * BID_SHARE) : []);
   const room = open - context.length;
 

@@ -1,0 +1,44 @@
+import type {Evidence, Reading} from '../evidence';
+import type {Found} from '../passages/package-search';
+import type {Subject} from '../subjects';
+import {isSettled} from './from-bid';
+
+/** Something that an answer could give: a subject, or a passage of the pinned bid. */
+export type Option = {chance: number; subject: Subject; passage?: Found};
+
+const ASKS_MEANING =
+  /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general|usually|normally)\b/i;
+
+/** Whether the bid's documents have the last word on a subject, so that the guide alone would not answer. */
+export function isForDocuments(subject: Subject, {pinned, question}: Pick<Evidence, 'pinned' | 'question'>): boolean {
+  switch (subject.kind) {
+    case 'passage':
+      return true;
+    case 'bid':
+      return !isSettled(subject.topic, pinned!);
+    case 'entry': {
+      const {citation, sameOnEveryBid} = subject.entry;
+      const mayDiffer = citation !== undefined && !sameOnEveryBid && subject.family !== 'refusals';
+      return pinned !== null && mayDiffer && !ASKS_MEANING.test(question);
+    }
+    default:
+      return false;
+  }
+}
+
+/** All that could answer, in one ranking. The passages share the chance of the subjects that are for the documents. */
+export function optionsOf({question, subjects, passages}: Reading, pinned: Evidence['pinned']): Option[] {
+  const deferring = subjects.filter(({subject}) => isForDocuments(subject, {pinned, question}));
+  const inDocuments = deferring.reduce((sum, {chance}) => sum + chance, 0);
+  const options = new Map<string, Option>();
+  for (const {subject, chance} of subjects.filter(each => !deferring.includes(each))) {
+    // An entry, its refusal and the bid's own word on it are one answer, given in the likeliest form.
+    const key = subject.entry?.id ?? subject.id;
+    const likelier = options.get(key);
+    options.set(key, {subject: likelier?.subject ?? subject, chance: chance + (likelier?.chance ?? 0)});
+  }
+  const quoted = deferring[0]
+    ? passages.map(passage => ({subject: deferring[0]!.subject, passage, chance: inDocuments * passage.chance}))
+    : [];
+  return [...options.values(), ...quoted].sort((a, b) => b.chance - a.chance);
+}

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {SUGGESTION_IDS, SUGGESTIONS} from '@bidfinder/core/coach/suggestions';
+import fc from 'fast-check';
+import {rankSubjects, subjectWeights} from '../../src/coach/ranking/rank-subjects';
+import {chancesOf} from '../../src/coach/ranking/ranker';
+import {allSubjects, needsBid} from '../../src/coach/subjects';
+import {subjectOfSuggested} from '../../src/coach/understanding';
+import {fitWeights} from '../../training/fit-weights';
+import {readLabelledTurns} from '../../training/labelled-turns';
+import {judgeTalks, readOtherWriter} from '../../training/other-writer';
+import {chooseLine, sharesOf} from '../../training/verdicts';
+
+const LEAST_QUESTIONS = 5;
+
+test('every subject has labelled questions, and the weights were fitted since it was added', () => {
+  const labelled = readLabelledTurns();
+  const fitted = new Set([...subjectWeights().features.values()].join(' ').split(' '));
+  for (const subject of allSubjects()) {
+    assert.ok(labelled.filter(({right}) => right.includes(subject)).length >= LEAST_QUESTIONS, subject.id);
+    assert.ok(fitted.has(subject.id), `Run "npm run fit-coach" for ${subject.id}.`);
+  }
+});
+
+test("on another writer's conversations it is mostly right and seldom misleads", context => {
+  const {forTheLine, untouched} = readOtherWriter();
+  const verdicts = judgeTalks([...forTheLine, ...untouched], subjectWeights());
+  const shares = sharesOf(verdicts, subjectWeights().sureFrom);
+  context.diagnostic(JSON.stringify(shares));
+  assert.ok(shares.atOnce >= 0.7 && shares.withinATap >= 0.9 && shares.notMisled >= 0.95);
+});
+
+test('any text gets chances that add up to one, and nothing of a bid away from one', () => {
+  fc.assert(
+    fc.property(fc.string({unit: 'grapheme', maxLength: 80}), fc.boolean(), (question, onBid) => {
+      const ranked = rankSubjects({question, onBid}, subjectWeights());
+      assert.ok(Math.abs(ranked.reduce((sum, {chance}) => sum + chance, 0) - 1) < 1e-9);
+      assert.ok(onBid || !ranked.some(({subject}) => needsBid(subject)));
+    }),
+    {seed: 5, numRuns: 100},
+  );
+});
+
+test('every suggestion has a subject, on a bid and away from one', () => {
+  for (const id of SUGGESTION_IDS) {
+    assert.ok(subjectOfSuggested(SUGGESTIONS[id], true), id);
+    assert.ok(!needsBid(subjectOfSuggested(SUGGESTIONS[id], false)), id);
+  }
+});
+
+test('fitting learns its examples, and gives the same weights each time', () => {
+  const candidates = ['roof', 'fence'].map(tag => ({tags: [tag], measures: {}}));
+  const examples = ['shingle', 'post'].map((word, at) => ({features: new Map([[word, 1]]), candidates, right: [at]}));
+  const schedule = {passes: 20, rate: 1, measureRate: 0, dropout: 0.3, decay: 0, least: 0.1};
+  const weights = fitWeights(examples, schedule);
+  assert.deepEqual(fitWeights(examples, schedule), weights);
+  examples.forEach((example, at) => assert.ok(chancesOf(weights, example)[at] > 0.8));
+});
+
+test('the line is the lowest that misleads on one question in twenty at most', () => {
+  const verdict = (chance, isRight) => ({chance, isRight, rank: 0, isAnswerable: true});
+  const wrong = [0.9, 0.7, 0.6].map(chance => verdict(chance, false));
+  assert.equal(chooseLine([...wrong, ...Array(17).fill(verdict(0.8, true))], 0.95), 0.71);
+});
