@@ -1,5 +1,5 @@
-import {contestOfPassages, searchPackage} from '../src/coach/passages/package-search';
 import {toPackage, type Package} from '../src/coach/passages/package-index';
+import {contestOfPassages, searchPackage} from '../src/coach/passages/package-search';
 import type {Place} from '../src/coach/passages/passage-measures';
 import {quoteOf} from '../src/coach/passages/sentences';
 import type {Fitted} from '../src/coach/ranking/weights-file';

@@ -54,7 +54,8 @@ export function compose(parts: Part[], {first = []}: {first?: Part[]} = {}): Rep
       }
     }
   }
-  const isQuote = ({kind}: CoachSource): number => Number(kind === 'document');
-  const documentsFirst = [...sources.values()].sort((a, b) => isQuote(b) - isQuote(a));
-  return {text: text.length > ROOM ? shorten(text, ROOM) : text, sources: documentsFirst.slice(0, MAX_SOURCES)};
+  // No quote loses its source, which is how a report knows that it shows an added file.
+  const quotes = [...sources.values()].filter(({kind}) => kind === 'document');
+  const others = [...sources.values()].filter(({kind}) => kind !== 'document');
+  return {text: text.length > ROOM ? shorten(text, ROOM) : text, sources: [...quotes, ...others.slice(0, Math.max(1, MAX_SOURCES - quotes.length))]};
 }
