@@ -4,7 +4,12 @@ import type {Place} from '../src/coach/passages/passage-measures';
 import {quoteOf} from '../src/coach/passages/sentences';
 import type {Fitted} from '../src/coach/ranking/weights-file';
 import {fitWeights, type Example} from './fit-weights';
-import {holdsAny, readLabelledPackages, type LabelledPackage, type PackageQuestion} from './labelled-packages';
+import {
+  holdsAny,
+  readLabelledPackages,
+  type LabelledPackage,
+  type PackageQuestion,
+} from './labelled-packages';
 import {numberOf} from './random';
 import {chooseLine, report, verdictOf} from './verdicts';
 
@@ -16,14 +21,19 @@ const SENTENCES_IN_A_NOTICE = 24;
 /** When no passage on the shortlist answers, saying nothing is right. */
 function exampleOf(pack: Package, {question, words}: PackageQuestion): Example & {places: Place[]} {
   const contest = contestOfPassages(pack, question);
-  const right = contest.places.flatMap((place, at) => (holdsAny(quoteOf(pack.sentences, place), words) ? at : []));
+  const right = contest.places.flatMap((place, at) =>
+    holdsAny(quoteOf(pack.sentences, place), words) ? at : [],
+  );
   return {...contest, right: right.length > 0 ? right : [contest.places.length]};
 }
 
 /** Many bids have only a short notice, so a few sentences of a package stand in for one. */
 function noticeAround({sentences}: Package, at: number): Package {
   const first = Math.max(0, at - SENTENCES_IN_A_NOTICE / 2);
-  const text = sentences.slice(first, first + SENTENCES_IN_A_NOTICE).map(({words, opens}) => (opens ? `\n\n${words}` : words)).join(' ');
+  const text = sentences
+    .slice(first, first + SENTENCES_IN_A_NOTICE)
+    .map(({words, opens}) => (opens ? `\n\n${words}` : words))
+    .join(' ');
   return toPackage([{source: sentences[at]!.source, text}]);
 }
 
@@ -43,12 +53,18 @@ export async function fitPassages(): Promise<Fitted> {
   const verdicts = packages.flatMap(({pack, questions}, at) => {
     const trial = fitWeights(examples.toSpliced(at, 1).flat(), SCHEDULE);
     return questions.map(({question, words}) =>
-      verdictOf(searchPackage(pack, question, trial), ({quote}) => holdsAny(quote, words), words.length > 0),
+      verdictOf(
+        searchPackage(pack, question, trial),
+        ({quote}) => holdsAny(quote, words),
+        words.length > 0,
+      ),
     );
   });
   const sureFrom = chooseLine(verdicts, LEAST_NOT_MISLED);
 
-  console.log(`Passages, from ${verdicts.length} questions on ${packages.length} packages. The line is ${sureFrom}.`);
+  console.log(
+    `Passages, from ${verdicts.length} questions on ${packages.length} packages. The line is ${sureFrom}.`,
+  );
   report('Each package left out in turn', verdicts, sureFrom);
   return {...fitWeights(examples.flat(), SCHEDULE), sureFrom};
 }

@@ -17,7 +17,9 @@ const LEAST_NOT_MISLED = {heldOut: 0.92, otherWriter: 0.97};
 function* examplesOf(labelled: Labelled[]): Generator<Example> {
   for (const lesson of [...labelled.flatMap(lessonsOf), ...lessonsOfCues(), ...lessonsOfGuide()]) {
     const subjects = subjectsFor(lesson.onBid);
-    const right = [...new Set(lesson.right)].map(subject => subjects.indexOf(subject)).filter(at => at >= 0);
+    const right = [...new Set(lesson.right)]
+      .map(subject => subjects.indexOf(subject))
+      .filter(at => at >= 0);
     yield {...contestOfSubjects(lesson), right};
   }
 }
@@ -26,17 +28,26 @@ const fit = (labelled: Labelled[]): Weights => fitWeights(examplesOf(labelled), 
 
 /** Chooses the line with some questions held out, and then fits to all of them. */
 export function fitSubjects(): Fitted {
-  const ofPackages = readPackageQuestions().flatMap(({questions}) => questions.flatMap(({question, isOfAFact}) => (isOfAFact ? [] : aboutDocuments(question))));
+  const ofPackages = readPackageQuestions().flatMap(({questions}) =>
+    questions.flatMap(({question, isOfAFact}) => (isOfAFact ? [] : aboutDocuments(question))),
+  );
   const labelled = [...readLabelledTurns(), ...ofPackages];
   const isHeldOut = ({question}: Labelled): boolean => numberOf(question) % ONE_IN === 0;
   const trial = fit(labelled.filter(each => !isHeldOut(each)));
-  const heldOut = labelled.filter(isHeldOut).map(each =>
-    verdictOf(rankSubjects(lessonsOf(each)[0]!, trial), ({subject}) => isAmong(each.right, subject)),
-  );
+  const heldOut = labelled
+    .filter(isHeldOut)
+    .map(each =>
+      verdictOf(rankSubjects(lessonsOf(each)[0]!, trial), ({subject}) =>
+        isAmong(each.right, subject),
+      ),
+    );
   const weights = fit(labelled);
   const {forTheLine, untouched} = readOtherWriter();
   const ofOtherWriter = judgeTalks(forTheLine, weights);
-  const sureFrom = Math.max(chooseLine(heldOut, LEAST_NOT_MISLED.heldOut), chooseLine(ofOtherWriter, LEAST_NOT_MISLED.otherWriter));
+  const sureFrom = Math.max(
+    chooseLine(heldOut, LEAST_NOT_MISLED.heldOut),
+    chooseLine(ofOtherWriter, LEAST_NOT_MISLED.otherWriter),
+  );
 
   console.log(`Subjects, from ${labelled.length} questions. The line is ${sureFrom}.`);
   report('Held out, same writer', heldOut, sureFrom);

@@ -70,7 +70,11 @@ function toCells(owned: [string, number][][], numberOf: (name: string) => number
   return cells;
 }
 
-function addScores(scores: number[], {owners, numbers, values}: Cells, weights: Float32Array): void {
+function addScores(
+  scores: number[],
+  {owners, numbers, values}: Cells,
+  weights: Float32Array,
+): void {
   for (let at = 0; at < owners.length; at++) {
     scores[owners[at]!]! += weights[numbers[at]!]! * values[at]!;
   }
@@ -86,7 +90,12 @@ function gradientOf({owners, numbers, values}: Cells, errors: number[]): [number
   return large;
 }
 
-function step(row: Row, gradient: [number, number][], strength: number, {rate, decay}: Schedule): void {
+function step(
+  row: Row,
+  gradient: [number, number][],
+  strength: number,
+  {rate, decay}: Schedule,
+): void {
   for (const [column, slope] of gradient) {
     if (row.isFree[column]) {
       const pull = slope * strength - decay * row.values[column]!;
@@ -118,8 +127,14 @@ export function fitWeights(examples: Iterable<Example>, schedule: Schedule): Wei
       seen,
       right,
       count: candidates.length,
-      tagged: toCells(candidates.map(each => each.tags.map(tag => [tag, 1])), tags.numberOf),
-      measured: toCells(candidates.map(each => Object.entries(each.measures)), measures.numberOf),
+      tagged: toCells(
+        candidates.map(each => each.tags.map(tag => [tag, 1])),
+        tags.numberOf,
+      ),
+      measured: toCells(
+        candidates.map(each => Object.entries(each.measures)),
+        measures.numberOf,
+      ),
     };
   });
   for (const [feature, row] of rows) {
@@ -147,7 +162,9 @@ export function fitWeights(examples: Iterable<Example>, schedule: Schedule): Wei
       addScores(scores, tagged, byTag);
       addScores(scores, measured, ofMeasures.values);
       const errors = toChances(scores).map(chance => -chance);
-      toChances(right.map(at => scores[at]!)).forEach((share, at) => (errors[right[at]!]! += share));
+      toChances(right.map(at => scores[at]!)).forEach(
+        (share, at) => (errors[right[at]!]! += share),
+      );
 
       step(ofMeasures, gradientOf(measured, errors), 1, {...schedule, rate: schedule.measureRate});
       const gradient = gradientOf(tagged, errors);

@@ -10,7 +10,12 @@ import {groupsOf} from './labelled-turns';
 /** A passage answers when it holds any of `words`. With none, the package does not say. A ~ marks one that the bid's facts answer too. */
 export type PackageQuestion = {question: string; words: string[]; isOfAFact: boolean};
 
-export type LabelledPackage = {name: string; pages: TextPage[]; pack: Package; questions: PackageQuestion[]};
+export type LabelledPackage = {
+  name: string;
+  pages: TextPage[];
+  pack: Package;
+  questions: PackageQuestion[];
+};
 
 const SHARED_DATA = fileURLToPath(new URL('../../../shared/data/', import.meta.url));
 
@@ -22,24 +27,43 @@ export const holdsAny = (text: string, words: string[]): boolean =>
 async function pagesOf(path: string): Promise<TextPage[]> {
   const file = {id: path, name: basename(path)};
   const bytes = new Uint8Array(readFileSync(path));
-  const {pageCount = null, pages = []} = await readFile({...file, bytes, postedAt: '2026-01-01', maxPages: 2000});
+  const {pageCount = null, pages = []} = await readFile({
+    ...file,
+    bytes,
+    postedAt: '2026-01-01',
+    maxPages: 2000,
+  });
   return toTextPages({...file, pageCount, pages: pages.map(page => JSON.parse(page))});
 }
 
 const filesAt = (path: string): string[] =>
-  statSync(path).isDirectory() ? readdirSync(path).sort().map(name => join(path, name)) : [path];
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .map(name => join(path, name))
+    : [path];
 
 /** `paths` are of files or folders in the shared data. */
-export function readPackageQuestions(): {name: string; paths: string[]; questions: PackageQuestion[]}[] {
+export function readPackageQuestions(): {
+  name: string;
+  paths: string[];
+  questions: PackageQuestion[];
+}[] {
   const folder = new URL('packages/', import.meta.url);
-  return readdirSync(folder).sort().map(name => {
-    const [paths, lines] = groupsOf(new URL(name, folder))[0]!;
-    const questions = lines.map(line => {
-      const [question, places] = line.split(/ :: ?/);
-      return {question: question!.replace(/^~/, ''), isOfAFact: line.startsWith('~'), words: places ? places.split(' | ') : []};
+  return readdirSync(folder)
+    .sort()
+    .map(name => {
+      const [paths, lines] = groupsOf(new URL(name, folder))[0]!;
+      const questions = lines.map(line => {
+        const [question, places] = line.split(/ :: ?/);
+        return {
+          question: question!.replace(/^~/, ''),
+          isOfAFact: line.startsWith('~'),
+          words: places ? places.split(' | ') : [],
+        };
+      });
+      return {name, paths: paths.split(' '), questions};
     });
-    return {name, paths: paths.split(' '), questions};
-  });
 }
 
 export async function readLabelledPackages(): Promise<LabelledPackage[]> {

@@ -17,9 +17,15 @@ function rightOnBid(right: Subject[]): Subject[] {
   const twins = allSubjects().filter(
     ({kind, entry}) => kind === 'bid' && right.some(({id}) => id === entry?.id),
   );
-  const mayDiffer = right.some(({entry, family}) => entry?.citation && !entry.sameOnEveryBid && family !== 'refusals');
+  const mayDiffer = right.some(
+    ({entry, family}) => entry?.citation && !entry.sameOnEveryBid && family !== 'refusals',
+  );
   const forBid = {'my:next': 'bid:nextSteps', 'my:ready': 'bid:eligibility'}[right[0]!.id];
-  return [...right, ...twins, ...[mayDiffer ? PASSAGE : forBid].flatMap(id => findSubject(id) ?? [])];
+  return [
+    ...right,
+    ...twins,
+    ...[mayDiffer ? PASSAGE : forBid].flatMap(id => findSubject(id) ?? []),
+  ];
 }
 
 function inAStory(question: string, random: Random): string {
@@ -31,7 +37,9 @@ function inAStory(question: string, random: Random): string {
 /** As a follow-up is: the last clause only, with some of its words left to the conversation. */
 const inBrief = (question: string, random: Random): string =>
   wordsOf(clausesOf(question).at(-1) ?? question)
-    .map(word => (language().filler.has(word) || random.next() < 0.6 ? word : random.pick(['it', 'that', ''])))
+    .map(word =>
+      language().filler.has(word) || random.next() < 0.6 ? word : random.pick(['it', 'that', '']),
+    )
     .join(' ');
 
 /** A question from the labelled packages. */
@@ -62,7 +70,12 @@ export function lessonsOf({question, right, after, needsAll}: Labelled): Lesson[
     {question: inAStory(question, random), onBid, right},
     random.next() < 0.5
       ? {question: turned, onBid, right, last: random.pick(others)}
-      : {question: inBrief(question, random), onBid, right, last: random.pick([right[0]!, random.pick(kin)])},
+      : {
+          question: inBrief(question, random),
+          onBid,
+          right,
+          last: random.pick([right[0]!, random.pick(kin)]),
+        },
   ];
   if (!onBid && right[0]!.id !== 'which-bid' && random.next() < 0.25) {
     lessons.push({question, onBid: true, right: rightOnBid(right)});

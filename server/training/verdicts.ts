@@ -15,12 +15,19 @@ export function verdictOf<T extends {chance: number}>(
   return {chance, isRight: shown.some(answers), rank: ranked.findIndex(answers), isAnswerable};
 }
 
-export function sharesOf(verdicts: Verdict[], line: number): Record<'atOnce' | 'withinATap' | 'notMisled', number> {
-  const share = (holds: (verdict: Verdict) => boolean): number => verdicts.filter(holds).length / verdicts.length;
-  const atOnce = (each: Verdict): boolean => (each.chance >= line ? each.isRight : !each.isAnswerable);
+export function sharesOf(
+  verdicts: Verdict[],
+  line: number,
+): Record<'atOnce' | 'withinATap' | 'notMisled', number> {
+  const share = (holds: (verdict: Verdict) => boolean): number =>
+    verdicts.filter(holds).length / verdicts.length;
+  const atOnce = (each: Verdict): boolean =>
+    each.chance >= line ? each.isRight : !each.isAnswerable;
   return {
     atOnce: share(atOnce),
-    withinATap: share(each => atOnce(each) || (each.chance < line && each.rank >= 0 && each.rank < WITHIN_A_TAP)),
+    withinATap: share(
+      each => atOnce(each) || (each.chance < line && each.rank >= 0 && each.rank < WITHIN_A_TAP),
+    ),
     notMisled: share(each => each.chance < line || each.isRight),
   };
 }
@@ -32,6 +39,10 @@ export function chooseLine(verdicts: Verdict[], leastNotMisled: number): number 
 }
 
 export function report(name: string, verdicts: Verdict[], line: number): void {
-  const [atOnce, withinATap, notMisled] = Object.values(sharesOf(verdicts, line)).map(share => `${(100 * share).toFixed(0)}%`);
-  console.log(`  ${name} (${verdicts.length}): ${atOnce} right at once, ${withinATap} within one tap, ${notMisled} not misled`);
+  const [atOnce, withinATap, notMisled] = Object.values(sharesOf(verdicts, line)).map(
+    share => `${(100 * share).toFixed(0)}%`,
+  );
+  console.log(
+    `  ${name} (${verdicts.length}): ${atOnce} right at once, ${withinATap} within one tap, ${notMisled} not misled`,
+  );
 }

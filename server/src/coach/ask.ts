@@ -59,13 +59,17 @@ async function saveThread(
 }
 
 const questionOf = ({text, suggestionId}: CoachQuestion): string =>
-  suggestionId ? SUGGESTIONS[suggestionId] : stripPrivateNumbers(text.normalize('NFKC').replaceAll('\0', '').trim());
+  suggestionId
+    ? SUGGESTIONS[suggestionId]
+    : stripPrivateNumbers(text.normalize('NFKC').replaceAll('\0', '').trim());
 
 /** A draft that was edited before the retry is a new question, whatever its id. */
 const askKeyOf = (sent: CoachQuestion): string =>
-  sent.choiceId ? choiceKey(sent.choiceId) : createHash('sha256')
-    .update(JSON.stringify([sent.messageId ?? randomUUID(), questionOf(sent)]))
-    .digest('base64url');
+  sent.choiceId
+    ? choiceKey(sent.choiceId)
+    : createHash('sha256')
+        .update(JSON.stringify([sent.messageId ?? randomUUID(), questionOf(sent)]))
+        .digest('base64url');
 
 async function toAnswer(
   {db, clock}: Needs<'db' | 'clock'>,
@@ -127,7 +131,11 @@ export async function askCoach(
       ...place,
     });
     const {text, offers, ...reply} = model
-      ? {...(await answerWithModel(services, model, evidence, onPartial)), offers: [], subject: evidence.subjects[0]?.id}
+      ? {
+          ...(await answerWithModel(services, model, evidence, onPartial)),
+          offers: [],
+          subject: evidence.subjects[0]?.id,
+        }
       : answerBuiltIn(evidence);
     return db.transaction(async tx => {
       const now = clock.now();

@@ -23,11 +23,18 @@ export function withIds(offers: Omit<Offer, 'id'>[]): Pick<Exchange, 'id' | 'cho
 }
 
 /** Answers a choice that this contractor was offered, from what was stored with it. Nothing is counted, and no model is asked. */
-export async function pickChoice(services: CoachNeeds, account: Account, choiceId: string): Promise<Exchange> {
+export async function pickChoice(
+  services: CoachNeeds,
+  account: Account,
+  choiceId: string,
+): Promise<Exchange> {
   const {db, clock} = services;
   const [, exchangeId] = CHOICE_ID.exec(choiceId) ?? [];
   const [offering] = exchangeId
-    ? await db.select().from(coachExchanges).where(and(eq(coachExchanges.profileId, account.id), eq(coachExchanges.id, exchangeId)))
+    ? await db
+        .select()
+        .from(coachExchanges)
+        .where(and(eq(coachExchanges.profileId, account.id), eq(coachExchanges.id, exchangeId)))
     : [];
   const offer = offering?.choices.find(({id}) => id === choiceId);
   const subject = findSubject(offer?.subject);
@@ -42,12 +49,22 @@ export async function pickChoice(services: CoachNeeds, account: Account, choiceI
 
   const thread = await requireThread(db, account.id, offering.threadId);
   const job = thread.noticeId ? await requireJob(db, thread.noticeId) : null;
-  const evidence = await gatherEvidence(services, {account, question: offering.question, thread, job, subject});
+  const evidence = await gatherEvidence(services, {
+    account,
+    question: offering.question,
+    thread,
+    job,
+    subject,
+  });
   const {text, sources, outcome} = answerAsGiven({subject, passage: offer.passage}, evidence);
   return db.transaction(async tx => {
     const now = clock.now();
     await lockProfile(tx, account.id);
-    const [kept] = await tx.update(coachThreads).set({updatedAt: now}).where(eq(coachThreads.id, thread.id)).returning();
+    const [kept] = await tx
+      .update(coachThreads)
+      .set({updatedAt: now})
+      .where(eq(coachThreads.id, thread.id))
+      .returning();
     if (!kept) {
       throw notFound('conversation');
     }

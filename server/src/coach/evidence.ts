@@ -87,8 +87,19 @@ export async function gatherEvidence(services: CoachNeeds, asked: Asked): Promis
         .map(each => each.subject),
     ),
   ];
-  const own = subjects.some(({kind}) => kind === 'own') ? await findOwnBids(services, account, now) : null;
-  const general = {account, question, now, registration, history, subjects, own, isSuggested: !!subject};
+  const own = subjects.some(({kind}) => kind === 'own')
+    ? await findOwnBids(services, account, now)
+    : null;
+  const general = {
+    account,
+    question,
+    now,
+    registration,
+    history,
+    subjects,
+    own,
+    isSuggested: !!subject,
+  };
   const withPassages = (found: Found[][]): Evidence['readings'] =>
     understood.map((each, at) => ({...each, passages: found[at] ?? []})) as Evidence['readings'];
   if (!job) {

@@ -30,7 +30,13 @@ export async function findOwnBids(
   const choices = {radius, certifications, sort: 'distance', search: ''} as const;
   const saved = (await savedBidsOf(db, account.id, feed.sample)).filter(bid => !endingOf(bid, now));
   return {
-    list: served.list.revision > 0 ? arrange(orderOnce(mergeLists(lists, home)), choices, query.nowMs) : null,
-    saved: inOrder(saved.map(bid => toEntry(bid, home)), 'deadline'),
+    list:
+      served.list.revision > 0
+        ? arrange(orderOnce(mergeLists(lists, home)), choices, query.nowMs)
+        : null,
+    saved: inOrder(
+      saved.map(bid => toEntry(bid, home)),
+      'deadline',
+    ),
   };
 }

@@ -63,25 +63,21 @@ function subjectsOfEntry(entry: Entry): Subject[] {
 
 export const allSubjects = lazily((): Subject[] => [
   ...allEntries().flatMap(subjectsOfEntry),
-  ...Object.entries(OWN_TOPICS).map(
-    ([topic, label]): Subject => ({
-      id: `my:${topic}`,
-      label,
-      family: 'own',
-      kind: 'own',
-      topic: topic as OwnTopic,
-    }),
-  ),
-  ...Object.entries(BID_TOPICS).map(
-    ([topic, [label, entryId]]): Subject => ({
-      id: `bid:${topic}`,
-      label,
-      family: 'bid',
-      kind: 'bid',
-      topic: topic as BidTopic,
-      entry: allEntries().find(({id}) => id === entryId),
-    }),
-  ),
+  ...Object.entries(OWN_TOPICS).map(([topic, label]): Subject => ({
+    id: `my:${topic}`,
+    label,
+    family: 'own',
+    kind: 'own',
+    topic: topic as OwnTopic,
+  })),
+  ...Object.entries(BID_TOPICS).map(([topic, [label, entryId]]): Subject => ({
+    id: `bid:${topic}`,
+    label,
+    family: 'bid',
+    kind: 'bid',
+    topic: topic as BidTopic,
+    entry: allEntries().find(({id}) => id === entryId),
+  })),
   {id: PASSAGE, label: 'The documents', family: 'documents', kind: 'passage'},
 ]);
 

@@ -173,7 +173,8 @@ describe('on a bid', () => {
       {
         'when is it due and is there a walk thru': /Jan 27.*Jan 12/s,
         'is there a site visit? whats the warranty': /Jan 12.*20-year/s,
-        'small roofer here, never done federal, wondering if theres a walkthrough': /Site visit: \*\*Jan 12/,
+        'small roofer here, never done federal, wondering if theres a walkthrough':
+          /Site visit: \*\*Jan 12/,
       },
       ROOF,
     ));
@@ -206,7 +207,10 @@ describe('on a bid', () => {
   });
 
   test('every topic, and any odd text, gets a well-formed answer', async () => {
-    const topics = [...Object.values(BID_TOPICS).map(([label]) => label), ...Object.values(OWN_TOPICS)];
+    const topics = [
+      ...Object.values(BID_TOPICS).map(([label]) => label),
+      ...Object.values(OWN_TOPICS),
+    ];
     const odd = ['?', '🙂', 'constructor __proto__', '$'.repeat(1000), 'bond? '.repeat(160)];
     for (const question of [...topics, ...odd]) {
       assert.ok((await ask(question, SILENT)).text.length > VERIFY_REMINDER.length + 20, question);

@@ -53,14 +53,22 @@ describe('when it is unsure', () => {
     const picks = [];
     for (const {id} of unsure.choices) {
       const pick = await say(user, 'what is a hubzone', {choiceId: id});
-      assert.deepEqual([pick.threadId, pick.choices, pick.questionsLeft], [unsure.threadId, [], unsure.questionsLeft]);
+      assert.deepEqual(
+        [pick.threadId, pick.choices, pick.questionsLeft],
+        [unsure.threadId, [], unsure.questionsLeft],
+      );
       assert.doesNotMatch(pick.text, /HUBZone/);
       picks.push(pick);
     }
     assert.equal(new Set(picks.map(({text}) => text)).size, picks.length);
 
-    const again = await Promise.all([1, 2].map(() => say(user, 'x', {choiceId: unsure.choices[0].id})));
-    assert.deepEqual(again.map(({id}) => id), [picks[0].id, picks[0].id]);
+    const again = await Promise.all(
+      [1, 2].map(() => say(user, 'x', {choiceId: unsure.choices[0].id})),
+    );
+    assert.deepEqual(
+      again.map(({id}) => id),
+      [picks[0].id, picks[0].id],
+    );
     const {messages} = (await user.get(`/coach/threads/${unsure.threadId}`)).body;
     assert.deepEqual(messages[1].choices, unsure.choices);
     assert.deepEqual(
@@ -124,8 +132,14 @@ test('the same follow-up means what the subject before it makes it, even after a
 });
 
 test('two questions in one message get both answers', async () => {
-  const {sources} = await say(await server.newContractor(), 'what is a cage code and do they hold retainage');
-  assert.deepEqual(sources.map(({entryId}) => entryId), ['cage', 'retainage']);
+  const {sources} = await say(
+    await server.newContractor(),
+    'what is a cage code and do they hold retainage',
+  );
+  assert.deepEqual(
+    sources.map(({entryId}) => entryId),
+    ['cage', 'retainage'],
+  );
 });
 
 describe('it knows the contractor', () => {
@@ -134,7 +148,9 @@ describe('it knows the contractor', () => {
     const answer = await say(user, 'got any work around here');
     assert.match(answer.text, /\*\*2 jobs\*\* for roofing within 100 miles.*leaves out 1 job/s);
     assert.deepEqual(
-      linksOf(answer).flatMap(({noticeId}) => noticeId ?? []).sort(),
+      linksOf(answer)
+        .flatMap(({noticeId}) => noticeId ?? [])
+        .sort(),
       [SOON.NoticeId, LATER.NoticeId].sort(),
     );
   });
@@ -152,7 +168,10 @@ describe('it knows the contractor', () => {
     const user = await server.newContractor();
     const early = await say(user, 'can i bid yet');
     assert.match(early.text, /^\*\*Not yet/);
-    assert.deepEqual(linksOf(early).map(({screen, stepNo}) => [screen, stepNo]), [['registrationStep', 1]]);
+    assert.deepEqual(
+      linksOf(early).map(({screen, stepNo}) => [screen, stepNo]),
+      [['registrationStep', 1]],
+    );
     for (let stepNo = 1; stepNo <= 7; stepNo++) {
       await user.put(`/registration/${stepNo}`, {status: 'done'});
     }
@@ -169,19 +188,33 @@ describe('on a bid', () => {
     assert.match(text, /^It says: “Gutters shall be \*\*6 inch\*\* copper\.”\n\nNotice: “/);
   });
 
-  test("an added file gives its owner passages and wage rates, and nobody else", async () => {
+  test('an added file gives its owner passages and wage rates, and nobody else', async () => {
     const [owner, other] = [await server.newContractor(), await server.newContractor()];
     const skylights = 'does it have skylights';
     assert.equal((await say(owner, skylights, onBid)).outcome, 'not_found');
     await addFile(owner, SOON.NoticeId, 'Wages.txt', Buffer.from(WAGES));
-    await addFile(owner, SOON.NoticeId, 'Notes.txt', Buffer.from('Four skylights shall be replaced.'));
+    await addFile(
+      owner,
+      SOON.NoticeId,
+      'Notes.txt',
+      Buffer.from('Four skylights shall be replaced.'),
+    );
     await untilRead(owner, SOON.NoticeId);
 
     assert.match((await say(owner, skylights, onBid)).text, /Four skylights/);
-    assert.match((await say(owner, 'what do i have to pay my guys', onBid)).text, /^• Roofer: \*\*\$27\.15 \+ \$8\.40.*Laborer/is);
-    assert.match((await say(owner, 'whats the electrician rate', onBid)).text, /^• Electrician: \*\*\$41\.00/i);
+    assert.match(
+      (await say(owner, 'what do i have to pay my guys', onBid)).text,
+      /^• Roofer: \*\*\$27\.15 \+ \$8\.40.*Laborer/is,
+    );
+    assert.match(
+      (await say(owner, 'whats the electrician rate', onBid)).text,
+      /^• Electrician: \*\*\$41\.00/i,
+    );
     for (const question of [skylights, 'whats the electrician rate']) {
-      assert.doesNotMatch(JSON.stringify(await say(other, question, onBid)), /Four|41\.00|Notes|Wages\.txt/);
+      assert.doesNotMatch(
+        JSON.stringify(await say(other, question, onBid)),
+        /Four|41\.00|Notes|Wages\.txt/,
+      );
     }
   });
 
@@ -190,7 +223,10 @@ describe('on a bid', () => {
     await addFile(user, LATER.NoticeId, 'Specs.pdf', Buffer.from('%PDF-1.7 cut short'));
     await untilRead(user, LATER.NoticeId);
     for (const question of ['is a crane needed', 'when is it due']) {
-      assert.match((await say(user, question, {noticeId: LATER.NoticeId})).text, /Specs\.pdf could not be read/);
+      assert.match(
+        (await say(user, question, {noticeId: LATER.NoticeId})).text,
+        /Specs\.pdf could not be read/,
+      );
     }
   });
 });

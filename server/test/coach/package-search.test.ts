@@ -79,24 +79,41 @@ test('an amendment that restates a sentence takes its place, and the newest wins
   const pack = toPackage(
     [
       page('rfq', 'WARRANTY\nThe roof membrane warranty shall run for 10 years from acceptance.'),
-      page('second', 'Now reads: the roof membrane warranty shall run for 25 years from acceptance.'),
-      page('first', 'Now reads: the roof membrane warranty shall run for 20 years from acceptance.'),
+      page(
+        'second',
+        'Now reads: the roof membrane warranty shall run for 25 years from acceptance.',
+      ),
+      page(
+        'first',
+        'Now reads: the roof membrane warranty shall run for 20 years from acceptance.',
+      ),
     ],
     ['first', 'second'],
   );
   const found = search(pack, 'how long is the roof warranty');
   assert.match(found[0].gist, /25 years/);
   assert.ok(isSure(found));
-  assert.doesNotMatch(toShow(found).shown.map(({gist}) => gist).join(), /(10|20) years/);
+  assert.doesNotMatch(
+    toShow(found)
+      .shown.map(({gist}) => gist)
+      .join(),
+    /(10|20) years/,
+  );
 });
 
 test("a model's excerpts lead with the match, then prefer the job's own text to standard clauses", () => {
-  const clause = '(ii) As used in this clause, and pursuant to 48 CFR 2, a thing is a thing. '.repeat(11);
+  const clause =
+    '(ii) As used in this clause, and pursuant to 48 CFR 2, a thing is a thing. '.repeat(11);
   const own = 'Oak trees line the drive. '.repeat(12);
   const pack = packageOf([...Array(20).fill(clause), own, 'Flashing shall be copper.']);
   const excerpts = excerptsOf(pack, search(pack, 'what is the flashing made of'), 300);
   assert.deepEqual(excerpts.map(({source}) => source.page).slice(0, 2), [22, 21]);
-  assert.equal(excerptsOf(pack, [], 40_000).map(({quote}) => quote).join(' ').length, pack.sentences.at(-1).end);
+  assert.equal(
+    excerptsOf(pack, [], 40_000)
+      .map(({quote}) => quote)
+      .join(' ').length,
+    pack.sentences.at(-1).end,
+  );
 });
 
 test('every passage is a short, true quote of the page that it names', () => {

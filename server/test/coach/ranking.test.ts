@@ -17,7 +17,10 @@ test('every subject has labelled questions, and the weights were fitted since it
   const labelled = readLabelledTurns();
   const fitted = new Set([...subjectWeights().features.values()].join(' ').split(' '));
   for (const subject of allSubjects()) {
-    assert.ok(labelled.filter(({right}) => right.includes(subject)).length >= LEAST_QUESTIONS, subject.id);
+    assert.ok(
+      labelled.filter(({right}) => right.includes(subject)).length >= LEAST_QUESTIONS,
+      subject.id,
+    );
     assert.ok(fitted.has(subject.id), `Run "npm run fit-coach" for ${subject.id}.`);
   }
 });
@@ -50,7 +53,11 @@ test('every suggestion has a subject, on a bid and away from one', () => {
 
 test('fitting learns its examples, and gives the same weights each time', () => {
   const candidates = ['roof', 'fence'].map(tag => ({tags: [tag], measures: {}}));
-  const examples = ['shingle', 'post'].map((word, at) => ({features: new Map([[word, 1]]), candidates, right: [at]}));
+  const examples = ['shingle', 'post'].map((word, at) => ({
+    features: new Map([[word, 1]]),
+    candidates,
+    right: [at],
+  }));
   const schedule = {passes: 20, rate: 1, measureRate: 0, dropout: 0.3, decay: 0, least: 0.1};
   const weights = fitWeights(examples, schedule);
   assert.deepEqual(fitWeights(examples, schedule), weights);

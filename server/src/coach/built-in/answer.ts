@@ -8,13 +8,24 @@ import type {Subject} from '../subjects';
 import type {Offer} from '../tables';
 import {compose, type Part} from './compose';
 import {tellOfBid} from './from-bid';
-import {labelOfPassage, notFound, quote, tellPassage, tellPassageToo, whatIsUnread} from './from-documents';
+import {
+  labelOfPassage,
+  notFound,
+  quote,
+  tellPassage,
+  tellPassageToo,
+  whatIsUnread,
+} from './from-documents';
 import {inGeneral, recite, tellEntry} from './from-guide';
 import {tellOwn} from './from-own';
 import {isForDocuments, optionsOf, type Option} from './options';
 
 /** `offers` get their ids when the answer is stored. */
-export type BuiltInReply = Reply & {outcome: CoachOutcome; subject: string; offers: Omit<Offer, 'id'>[]};
+export type BuiltInReply = Reply & {
+  outcome: CoachOutcome;
+  subject: string;
+  offers: Omit<Offer, 'id'>[];
+};
 
 type Given = Pick<Offer, 'passage'> & {subject: Subject};
 
@@ -64,42 +75,73 @@ function tellAlso({subject, passage}: Option, evidence: Evidence): Part[] {
 const quotesAny = (parts: Part[], words: string): boolean =>
   parts
     .flatMap(part => (part && typeof part === 'object' ? part.sources : []))
-    .some(source => source.kind === 'document' && (source.quote.includes(words) || words.includes(source.quote)));
+    .some(
+      source =>
+        source.kind === 'document' &&
+        (source.quote.includes(words) || words.includes(source.quote)),
+    );
 
 function answerSurely([first, second]: Option[], evidence: Evidence): BuiltInReply {
   const {subject} = first!;
   const [reading] = evidence.readings;
   const reply = {subject: subject.id, offers: []};
-  if (subject.kind === 'cheat' && reading.subjects.some(each => each.subject === subject && each.chance >= REFUSED_FROM)) {
+  if (
+    subject.kind === 'cheat' &&
+    reading.subjects.some(each => each.subject === subject && each.chance >= REFUSED_FROM)
+  ) {
     return {...recite(subject.entry, "I can't help with that. "), ...reply, outcome: 'refused'};
   }
   const told = tell(first!, evidence).filter(Boolean);
   const isNew = ({passage}: Option): boolean => !passage || !quotesAny(told, passage.gist);
   // The documents may say more on a fact than the fact does, or make an exception to a rule.
-  const beside = first!.passage || !subject.entry?.citation || second?.passage ? [] : reading.passages;
-  const exception = beside.map(passage => ({subject, passage, chance: passage.chance})).find(each => each.chance >= GUESSED_FROM && isNew(each));
-  const more = [second, exception].map(next => (next && isNew(next) ? tellAlso(next, evidence) : []));
-  const unread = (first!.passage || subject.kind === 'bid') && whatIsUnread(evidence.pinned!.bid, {onlyWhole: true});
+  const beside =
+    first!.passage || !subject.entry?.citation || second?.passage ? [] : reading.passages;
+  const exception = beside
+    .map(passage => ({subject, passage, chance: passage.chance}))
+    .find(each => each.chance >= GUESSED_FROM && isNew(each));
+  const more = [second, exception].map(next =>
+    next && isNew(next) ? tellAlso(next, evidence) : [],
+  );
+  const unread =
+    (first!.passage || subject.kind === 'bid') &&
+    whatIsUnread(evidence.pinned!.bid, {onlyWhole: true});
   const {text, sources} = compose([...told, ...more.flat(), unread], {
-    first: [...told.slice(0, first!.passage ? 1 : 2), ...more.map(parts => parts.find(Boolean)), unread],
+    first: [
+      ...told.slice(0, first!.passage ? 1 : 2),
+      ...more.map(parts => parts.find(Boolean)),
+      unread,
+    ],
   });
   return {text, sources, ...reply, outcome: subject.id === 'off-topic' ? 'refused' : 'answered'};
 }
 
 const isWorthOffering = ({subject, passage, chance}: Option): boolean =>
-  chance >= LEAST_CHANCE && (passage !== undefined || subject.kind !== 'entry' || !['thanks', 'off-topic', 'frustrated'].includes(subject.id));
+  chance >= LEAST_CHANCE &&
+  (passage !== undefined ||
+    subject.kind !== 'entry' ||
+    !['thanks', 'off-topic', 'frustrated'].includes(subject.id));
 
 const toOffer = ({subject, passage}: Option): Omit<Offer, 'id'> =>
   passage
-    ? {label: labelOfPassage(passage), subject: subject.id, passage: {source: passage.source, quote: passage.quote, gist: passage.gist}}
+    ? {
+        label: labelOfPassage(passage),
+        subject: subject.id,
+        passage: {source: passage.source, quote: passage.quote, gist: passage.gist},
+      }
     : {label: subject.label, subject: subject.kind === 'cheat' ? subject.entry.id : subject.id};
 
 function answerUnsurely(evidence: Evidence): BuiltInReply {
-  const {pinned, readings: [reading]} = evidence;
+  const {
+    pinned,
+    readings: [reading],
+  } = evidence;
   const options = optionsOf(reading, pinned).filter(isWorthOffering);
   // Many passages that each might answer are no reason to say that nothing was found.
-  const rivals = options[0]?.passage ? options.filter(({passage}) => passage).slice(0, MOST_CHOICES) : options.slice(0, 1);
-  const guess = rivals.reduce((sum, {chance}) => sum + chance, 0) >= GUESSED_FROM ? options.shift() : undefined;
+  const rivals = options[0]?.passage
+    ? options.filter(({passage}) => passage).slice(0, MOST_CHOICES)
+    : options.slice(0, 1);
+  const guess =
+    rivals.reduce((sum, {chance}) => sum + chance, 0) >= GUESSED_FROM ? options.shift() : undefined;
   const offers = options.slice(0, MOST_CHOICES).map(toOffer);
   const {subject} = reading.subjects[0]!;
   const reply = {offers, subject: (guess?.subject ?? subject).id};
@@ -109,16 +151,26 @@ function answerUnsurely(evidence: Evidence): BuiltInReply {
       ? 'I am **not sure** that the documents answer this. The closest passage:'
       : `I am **not sure** what you mean. My best guess is **${guess.subject.label}**:`;
     const parts = guess.passage
-      ? [quote(guess.passage), whatIsUnread(pinned!.bid), guess.subject.entry && inGeneral(guess.subject.entry)]
+      ? [
+          quote(guess.passage),
+          whatIsUnread(pinned!.bid),
+          guess.subject.entry && inGeneral(guess.subject.entry),
+        ]
       : tell(guess, evidence);
     return {...compose([doubt, ...parts, orPick]), ...reply, outcome: 'unsure'};
   }
   if (pinned && isForDocuments(subject, evidence)) {
-    const parts = subject.kind === 'bid' ? tell({subject}, evidence) : [notFound(pinned), subject.entry && inGeneral(subject.entry)];
+    const parts =
+      subject.kind === 'bid'
+        ? tell({subject}, evidence)
+        : [notFound(pinned), subject.entry && inGeneral(subject.entry)];
     const leads = offers.length > 0 && 'These may be related, and cost no question.';
     return {...compose([...parts, leads]), ...reply, outcome: 'not_found'};
   }
-  const help = offers.length > 0 ? 'Pick one of these, which costs no question, or try other words.' : 'Try other words.';
+  const help =
+    offers.length > 0
+      ? 'Pick one of these, which costs no question, or try other words.'
+      : 'Try other words.';
   const text = `I am **not sure** what you mean, and I only cover federal bidding. ${help}`;
   return {text, sources: [], ...reply, outcome: 'unsure'};
 }
@@ -128,7 +180,12 @@ export function answerAsGiven(given: Given, evidence: Evidence): BuiltInReply {
   const {subject, passage} = given;
   const isSilent = subject.kind === 'bid' && !passage && isForDocuments(subject, evidence);
   const unread = subject.kind === 'bid' && whatIsUnread(evidence.pinned!.bid, {onlyWhole: true});
-  return {...compose([...tell(given, evidence), unread]), subject: subject.id, offers: [], outcome: isSilent ? 'not_found' : 'answered'};
+  return {
+    ...compose([...tell(given, evidence), unread]),
+    subject: subject.id,
+    offers: [],
+    outcome: isSilent ? 'not_found' : 'answered',
+  };
 }
 
 /** Composes an answer from the evidence alone, with no model. */
@@ -138,7 +195,10 @@ export function answerBuiltIn(evidence: Evidence): BuiltInReply {
   }
   const [whole, ...parts] = evidence.readings.map(reading => sureOptions(reading, evidence));
   const [first, second] = parts.map(options => options?.[0]);
-  const areTwo = first && second && (first.passage?.quote ?? first.subject) !== (second.passage?.quote ?? second.subject);
+  const areTwo =
+    first &&
+    second &&
+    (first.passage?.quote ?? first.subject) !== (second.passage?.quote ?? second.subject);
   const sure = areTwo ? [first, second] : whole;
   return sure ? answerSurely(sure, evidence) : answerUnsurely(evidence);
 }

@@ -18,7 +18,13 @@ export const bullets = (lines: string[]): string => lines.map(line => `• ${lin
 
 /** The government's text, made safe to put among ours, where `**` means bold. */
 export const plain = (text: string, length = 120): string =>
-  shorten(text.replace(/\*/g, '').replace(/\.{4,}/g, ' ').replaceAll('\t', ' | '), length);
+  shorten(
+    text
+      .replace(/\*/g, '')
+      .replace(/\.{4,}/g, ' ')
+      .replaceAll('\t', ' | '),
+    length,
+  );
 
 export const link = (name: string, screen: AppLink['screen'], to?: Partial<AppLink>): AppLink => ({
   kind: 'app',
@@ -57,5 +63,8 @@ export function compose(parts: Part[], {first = []}: {first?: Part[]} = {}): Rep
   // No quote loses its source, which is how a report knows that it shows an added file.
   const quotes = [...sources.values()].filter(({kind}) => kind === 'document');
   const others = [...sources.values()].filter(({kind}) => kind !== 'document');
-  return {text: text.length > ROOM ? shorten(text, ROOM) : text, sources: [...quotes, ...others.slice(0, Math.max(1, MAX_SOURCES - quotes.length))]};
+  return {
+    text: text.length > ROOM ? shorten(text, ROOM) : text,
+    sources: [...quotes, ...others.slice(0, Math.max(1, MAX_SOURCES - quotes.length))],
+  };
 }

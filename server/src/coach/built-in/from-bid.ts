@@ -47,7 +47,8 @@ function forms(pinned: Pinned): Part[] {
   return [
     sentences(
       whyNoOffers(bid, now),
-      listed && `**${plain(listed, LONGEST_LIST)}**. Sign the offer and acknowledge every amendment. The instructions may list more.`,
+      listed &&
+        `**${plain(listed, LONGEST_LIST)}**. Sign the offer and acknowledge every amendment. The instructions may list more.`,
     ),
     ...(listed ? quoted.map(quote) : [notFound(pinned, 'a list of what to send')]),
     {text: '', sources: [link('The checklist', 'checklist', {noticeId: bid.noticeId})]},
@@ -81,8 +82,10 @@ function amendments(pinned: Pinned): Part[] {
   return [
     changes.length > 0
       ? `This notice has changed since it was posted:\n${bullets(changes)}`
-      : !named && 'I have seen **no amendment** to this notice. Look on SAM.gov again on the last day.',
-    named && `The newest amendment in the documents is **${plain(String(named.number))}**. Acknowledge each one in your offer.`,
+      : !named &&
+        'I have seen **no amendment** to this notice. Look on SAM.gov again on the last day.',
+    named &&
+      `The newest amendment in the documents is **${plain(String(named.number))}**. Acknowledge each one in your offer.`,
     deadline(pinned),
     named && {text: '', sources: [sourceOfQuote(named)]},
   ];
@@ -96,12 +99,17 @@ function nextSteps(pinned: Pinned): Part[] {
   const past: unknown[] = [bid.facts.siteVisit, bid.facts.questionsDue].filter(
     event => event && hasPassed(event.date, todayOf(pinned)),
   );
-  const steps = checklistFor(bid, now, zone, pinned.certifications).filter(({fact}) => !past.includes(fact));
+  const steps = checklistFor(bid, now, zone, pinned.certifications).filter(
+    ({fact}) => !past.includes(fact),
+  );
   return [
     sentences(deadline(pinned), ...cautions(pinned, 'setAside', 'siteVisit', 'registration')),
     {
       text: steps.map(({label}, index) => `${index + 1}. ${label}`).join('\n'),
-      sources: [link('The checklist', 'checklist', {noticeId: bid.noticeId}), ...steps.flatMap(({fact}) => (fact ? sourceOfQuote(fact) : [])).slice(0, 3)],
+      sources: [
+        link('The checklist', 'checklist', {noticeId: bid.noticeId}),
+        ...steps.flatMap(({fact}) => (fact ? sourceOfQuote(fact) : [])).slice(0, 3),
+      ],
     },
   ];
 }
@@ -190,15 +198,24 @@ const TELLINGS: Record<BidTopic, Telling> = {
       deadline(pinned),
       pinned.bid.deadlineNote && quote(pinned.bid.deadlineNote),
       !whyNoOffers(pinned.bid, pinned.now) &&
-        sentences('It must arrive by then.', ...cautions(pinned, 'postponed', 'siteVisit', 'registration')),
+        sentences(
+          'It must arrive by then.',
+          ...cautions(pinned, 'postponed', 'siteVisit', 'registration'),
+        ),
     ],
   },
   siteVisit: {...ofFact('siteVisit'), tell: tellSiteVisit},
-  submission: {...ofFact('submission'), tell: pinned => tellFact(pinned, 'submission', deadline(pinned))},
+  submission: {
+    ...ofFact('submission'),
+    tell: pinned => tellFact(pinned, 'submission', deadline(pinned)),
+  },
   bonds: ofBonds('bonds'),
   bidGuarantee: ofBonds('bidGuarantee'),
   wageRates: {tell: tellWageRates, isKnown: ({wages}) => wages?.rates.length},
-  wages: ofFact('wages', "Pay at least the base rate plus fringe in this bid's wage determination."),
+  wages: ofFact(
+    'wages',
+    "Pay at least the base rate plus fringe in this bid's wage determination.",
+  ),
   value: ofFact('value', 'That is a rough size, not a target.'),
   questionsDue: ofFact('questionsDue', 'Send them in writing.'),
   visitSignUp: ofFact('visitSignUp'),
@@ -216,6 +233,10 @@ export function isSettled(topic: BidTopic, pinned: Pinned): boolean {
 /** Where the bid is silent, the guide's `rule` says what is usual. */
 export function tellOfBid(topic: BidTopic, evidence: OnBid, rule?: Entry): Part[] {
   const told = TELLINGS[topic].tell(evidence.pinned, evidence);
-  const saysWhatIsUsual = isSettled(topic, evidence.pinned) || ['bonds', 'bidGuarantee', 'scope'].includes(topic);
-  return [...told, rule && (saysWhatIsUsual ? {text: '', sources: sourcesOfEntry(rule)} : inGeneral(rule))];
+  const saysWhatIsUsual =
+    isSettled(topic, evidence.pinned) || ['bonds', 'bidGuarantee', 'scope'].includes(topic);
+  return [
+    ...told,
+    rule && (saysWhatIsUsual ? {text: '', sources: sourcesOfEntry(rule)} : inGeneral(rule)),
+  ];
 }

@@ -37,7 +37,9 @@ function leadOf(passage: Passage, question: string): string | null {
   const lead = gistOf(passage, LONGEST_QUOTE);
   const shape = shapesWanted(question).find(each => /\d/.test(each.exec(lead)?.[0] ?? ''));
   const figure = shape && new RegExp(String.raw`\S*(?:${shape.source})[^\s,.;]*`, shape.flags);
-  return lead.length <= LONGEST_LEAD ? `It says: “${figure ? lead.replace(figure, '**$&**') : lead}”` : null;
+  return lead.length <= LONGEST_LEAD
+    ? `It says: “${figure ? lead.replace(figure, '**$&**') : lead}”`
+    : null;
 }
 
 /** The answering sentence, and then the passage around it. */
@@ -66,7 +68,8 @@ export function describeContacts({contacts}: BidDetail): string[] {
 
 /** What was not read, or null. With `onlyWhole`, only when a whole file is still being read or could not be. */
 export function whatIsUnread(bid: BidDetail, {onlyWhole = false} = {}): string | null {
-  const matters = !onlyWhole || bid.documents.some(({state}) => state !== 'ready' && state !== 'unread');
+  const matters =
+    !onlyWhole || bid.documents.some(({state}) => state !== 'ready' && state !== 'unread');
   const gaps = matters && describeUnread(bid);
   return gaps ? plain(gaps, LONGEST_GAPS) : null;
 }

@@ -64,6 +64,10 @@ export function tellBonds(
     name === 'bonds' ? [need, shortfall, guaranteeLine] : [guaranteeLine, need, shortfall];
   const told = sentences(!!priceUsd && `At **${formatUsd(priceUsd)}**:`, ...lines);
   return fact
-    ? [sentences(told, doubtOn(pinned, name)), quote(fact), fact.disagreement && quote(fact.disagreement)]
+    ? [
+        sentences(told, doubtOn(pinned, name)),
+        quote(fact),
+        fact.disagreement && quote(fact.disagreement),
+      ]
     : [notFound(pinned, 'bond terms'), `**In general:** ${told}`];
 }

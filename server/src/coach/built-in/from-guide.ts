@@ -62,5 +62,8 @@ export function tellEntry(entry: Entry, evidence: Evidence): Part[] {
   const {fitTo, opens} = entry;
   const rule = recite(entry);
   rule.sources.push(...(opens ? [link(SCREEN_NAMES[opens], opens)] : []));
-  return [compareWithLine(entry, evidence.question), ...(fitTo ? FITTED[fitTo](rule, evidence) : [rule])];
+  return [
+    compareWithLine(entry, evidence.question),
+    ...(fitTo ? FITTED[fitTo](rule, evidence) : [rule]),
+  ];
 }

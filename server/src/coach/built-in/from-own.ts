@@ -23,12 +23,17 @@ const STILL_LOADING = 'The bids are still loading. Ask again in a moment.';
 function listJobs(opening: string, entries: Entry[], {now, account}: Evidence): Reply {
   const listed = entries.slice(0, JOBS_LISTED);
   const lines = listed.map(({bid, miles}) => {
-    const due = `${STAGE_WORDS[bid.stage].dateLabel} ${describeDue(bid, now, account.timeZone)}`;
-    return [`**${plain(bid.title, 70)}**`, miles !== null && describeMiles(miles, bid), due].filter(Boolean).join(' · ');
+    const date = `${STAGE_WORDS[bid.stage].dateLabel} ${describeDue(bid, now, account.timeZone)}`;
+    return [`**${plain(bid.title, 70)}**`, miles !== null && describeMiles(miles, bid), date]
+      .filter(Boolean)
+      .join(' · ');
   });
   return {
     text: `${opening}\n${bullets(lines)}`,
-    sources: [...listed.map(({bid}) => link(plain(bid.title, 40), 'bid', {noticeId: bid.noticeId})), TO_BIDS],
+    sources: [
+      ...listed.map(({bid}) => link(plain(bid.title, 40), 'bid', {noticeId: bid.noticeId})),
+      TO_BIDS,
+    ],
   };
 }
 
@@ -46,11 +51,17 @@ function jobs(evidence: Evidence): Part[] {
   const found = `for ${tradesOf(evidence)} ${rangeOf(evidence)}`;
   return [
     shown.length > 0
-      ? listJobs(`Your list has **${countOf(shown.length, 'job')}** ${found}. The nearest:`, shown, evidence)
+      ? listJobs(
+          `Your list has **${countOf(shown.length, 'job')}** ${found}. The nearest:`,
+          shown,
+          evidence,
+        )
       : {text: `Your list has **no open job** ${found} now.`, sources: [TO_BIDS]},
     sentences(
-      folded.uncertified.length > 0 && `It leaves out ${countOf(folded.uncertified.length, 'job')} for certified firms.`,
-      wider && `Widening it to ${wider.radius === null ? 'any distance' : `${wider.radius} miles`} adds ${wider.more}.`,
+      folded.uncertified.length > 0 &&
+        `It leaves out ${countOf(folded.uncertified.length, 'job')} for certified firms.`,
+      wider &&
+        `Widening it to ${wider.radius === null ? 'any distance' : `${wider.radius} miles`} adds ${wider.more}.`,
     ),
     shown.length === 0 && recite(findEntry('small-jobs')!),
   ];
@@ -67,15 +78,26 @@ function due(evidence: Evidence): Part[] {
     return [NO_PROFILE];
   }
   const soon = dueSoon(own.saved, evidence);
-  const others = dueSoon(own.list?.shown ?? [], evidence).filter(({bid}) => !soon.some(each => each.bid.jobId === bid.jobId));
+  const others = dueSoon(own.list?.shown ?? [], evidence).filter(
+    ({bid}) => !soon.some(each => each.bid.jobId === bid.jobId),
+  );
   const within = `in the next ${DAYS_AHEAD} days`;
   return [
-    soon.length > 0 && listJobs(`You have **${countOf(soon.length, 'saved bid')}** due ${within}:`, soon, evidence),
+    soon.length > 0 &&
+      listJobs(`You have **${countOf(soon.length, 'saved bid')}** due ${within}:`, soon, evidence),
     soon.length === 0 &&
       (own.saved.length > 0
         ? listJobs(`**None** of your saved bids is due ${within}. The next:`, own.saved, evidence)
-        : {text: 'You have **no open saved bids**. Save one, and I can follow its date.', sources: [TO_BIDS]}),
-    others.length > 0 && listJobs(`Your list has ${countOf(others.length, 'other job')} due ${within}:`, others, evidence),
+        : {
+            text: 'You have **no open saved bids**. Save one, and I can follow its date.',
+            sources: [TO_BIDS],
+          }),
+    others.length > 0 &&
+      listJobs(
+        `Your list has ${countOf(others.length, 'other job')} due ${within}:`,
+        others,
+        evidence,
+      ),
   ];
 }
 
@@ -83,9 +105,15 @@ function next(evidence: Evidence): Part[] {
   const {registration, own, account} = evidence;
   const soon = dueSoon(own?.saved ?? [], evidence);
   const urgent = soon.length > 0 && listJobs('Due soon, from your saved bids:', soon, evidence);
-  const bonding = account.bondingCapacityUsd === null && 'Talk to a surety agent about bonding, and put your limit in your profile.';
+  const bonding =
+    account.bondingCapacityUsd === null &&
+    'Talk to a surety agent about bonding, and put your limit in your profile.';
   if (registration.nextStepNo === null) {
-    return [describeProgress(evidence), urgent || jobs(evidence)[0], sentences('Take the Scorecard on a job before you price it.', bonding)];
+    return [
+      describeProgress(evidence),
+      urgent || jobs(evidence)[0],
+      sentences('Take the Scorecard on a job before you price it.', bonding),
+    ];
   }
   const howTo = allEntries().find(({step}) => step === registration.nextStepNo)!;
   const count = own?.list?.shown.length;
@@ -94,14 +122,20 @@ function next(evidence: Evidence): Part[] {
     describeProgress(evidence),
     recite(howTo),
     urgent,
-    sentences(bonding, !!count && `Meanwhile, look at the ${countOf(count, 'job')} in your Bids tab to learn what they ask for.`),
+    sentences(
+      bonding,
+      !!count &&
+        `Meanwhile, look at the ${countOf(count, 'job')} in your Bids tab to learn what they ask for.`,
+    ),
   ];
 }
 
 function ready(evidence: Evidence): Part[] {
   const isDone = evidence.registration.nextStepNo === null;
   const progress = describeProgress(evidence);
-  const verdict = isDone ? '**Yes, once SAM shows you as Active.**' : '**Not yet,** going by your steps here.';
+  const verdict = isDone
+    ? '**Yes, once SAM shows you as Active.**'
+    : '**Not yet,** going by your steps here.';
   return [{...progress, text: `${verdict} ${progress.text}`}, recite(findEntry('sam-active')!)];
 }
 
@@ -109,9 +143,12 @@ function status({account: {certifications}}: Evidence): Part[] {
   const held = certifications?.map(each => CERTIFICATION_WORDS[each].name) ?? [];
   const text = sentences(
     'You can bid jobs with no set-aside and, if your firm is small, **small business** set-asides.',
-    held.length > 0 && `Your profile says **${listInWords(held)}**, so you can bid those set-asides too.`,
-    certifications?.length === 0 && 'Your profile lists no certification, so on other set-asides you can only subcontract.',
-    !certifications && 'If you hold a certification, add it to your profile, and your list will show what it opens.',
+    held.length > 0 &&
+      `Your profile says **${listInWords(held)}**, so you can bid those set-asides too.`,
+    certifications?.length === 0 &&
+      'Your profile lists no certification, so on other set-asides you can only subcontract.',
+    !certifications &&
+      'If you hold a certification, add it to your profile, and your list will show what it opens.',
   );
   return [{text, sources: [TO_PROFILE]}, recite(findEntry('certifications')!)];
 }

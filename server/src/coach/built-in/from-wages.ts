@@ -15,13 +15,19 @@ import {bullets, link, plain, sentences, type Part} from './compose';
 const RATES_LISTED = 5;
 const LONGEST_NOTE = 300;
 /** Words of a classification's name that name no craft. */
-const NO_CRAFT = new Set(stemsOf('pay rate wage fringe hour hourly base scale sheet include exclude'));
+const NO_CRAFT = new Set(
+  stemsOf('pay rate wage fringe hour hourly base scale sheet include exclude'),
+);
 
 /** The rates whose names hold the most of the question's words. */
 function ratesNamed(rates: WageRate[], question: string): WageRate[] {
   const asked = wordsOf(question)
     .filter(word => !language().filler.has(word) && !isEveryday([word]))
-    .map(word => wordingsOf([word]).flatMap(({words, likeness}) => (likeness === 'hint' ? [] : stemsOf(words.join(' ')).join(' '))))
+    .map(word =>
+      wordingsOf([word]).flatMap(({words, likeness}) =>
+        likeness === 'hint' ? [] : stemsOf(words.join(' ')).join(' '),
+      ),
+    )
     .filter(([own]) => !NO_CRAFT.has(own!));
   const counts = rates.map(({name}) => {
     const stems = ` ${stemsOf(name.replace(/\(.*/, '')).join(' ')} `;
@@ -38,18 +44,30 @@ const lineOf = (rate: WageRate): string =>
   );
 
 /** The crafts that the question names, or else the contractor's own and laborers. */
-export function tellWageRates({wages, bid}: Pinned, {question, account}: Pick<Evidence, 'question' | 'account'>): Part[] {
+export function tellWageRates(
+  {wages, bid}: Pinned,
+  {question, account}: Pick<Evidence, 'question' | 'account'>,
+): Part[] {
   if (!wages || wages.rates.length === 0) {
-    return [sentences("I did not find this bid's wage rates.", wages && plain(describeMissingWages(wages), LONGEST_NOTE))];
+    return [
+      sentences(
+        "I did not find this bid's wage rates.",
+        wages && plain(describeMissingWages(wages), LONGEST_NOTE),
+      ),
+    ];
   }
   const named = ratesNamed(wages.rates, question);
   const {own, laborers, rest} = ratesFor(wages.rates, account.trades);
   const likely = [...own.slice(0, RATES_LISTED - 1), ...laborers.slice(0, 1)];
-  const listed = (named.length > 0 ? named : likely.length > 0 ? likely : rest).slice(0, RATES_LISTED);
+  const listed = (named.length > 0 ? named : likely.length > 0 ? likely : rest).slice(
+    0,
+    RATES_LISTED,
+  );
   const from = [...new Set(listed.map(rate => wages.determinations[rate.determination]!))];
   const caveat = sentences(
     LAW_MEANINGS[from[0]!.law],
-    from.length > 1 && 'These come from more than one determination, so check which covers your work.',
+    from.length > 1 &&
+      'These come from more than one determination, so check which covers your work.',
     named.length === 0 && 'A craft that is not shown here has another rate, or may not be listed.',
   );
   return [

@@ -10,7 +10,10 @@ const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general|usually|normally)\b/i;
 
 /** Whether the bid's documents have the last word on a subject, so that the guide alone would not answer. */
-export function isForDocuments(subject: Subject, {pinned, question}: Pick<Evidence, 'pinned' | 'question'>): boolean {
+export function isForDocuments(
+  subject: Subject,
+  {pinned, question}: Pick<Evidence, 'pinned' | 'question'>,
+): boolean {
   switch (subject.kind) {
     case 'passage':
       return true;
@@ -27,7 +30,10 @@ export function isForDocuments(subject: Subject, {pinned, question}: Pick<Eviden
 }
 
 /** All that could answer, in one ranking. The passages share the chance of the subjects that are for the documents. */
-export function optionsOf({question, subjects, passages}: Reading, pinned: Evidence['pinned']): Option[] {
+export function optionsOf(
+  {question, subjects, passages}: Reading,
+  pinned: Evidence['pinned'],
+): Option[] {
   const deferring = subjects.filter(({subject}) => isForDocuments(subject, {pinned, question}));
   const inDocuments = deferring.reduce((sum, {chance}) => sum + chance, 0);
   const options = new Map<string, Option>();
@@ -35,10 +41,17 @@ export function optionsOf({question, subjects, passages}: Reading, pinned: Evide
     // An entry, its refusal and the bid's own word on it are one answer, given in the likeliest form.
     const key = subject.entry?.id ?? subject.id;
     const likelier = options.get(key);
-    options.set(key, {subject: likelier?.subject ?? subject, chance: chance + (likelier?.chance ?? 0)});
+    options.set(key, {
+      subject: likelier?.subject ?? subject,
+      chance: chance + (likelier?.chance ?? 0),
+    });
   }
   const quoted = deferring[0]
-    ? passages.map(passage => ({subject: deferring[0]!.subject, passage, chance: inDocuments * passage.chance}))
+    ? passages.map(passage => ({
+        subject: deferring[0]!.subject,
+        passage,
+        chance: inDocuments * passage.chance,
+      }))
     : [];
   return [...options.values(), ...quoted].sort((a, b) => b.chance - a.chance);
 }

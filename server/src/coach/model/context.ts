@@ -102,11 +102,17 @@ function factExhibits({bid, now, zone}: Pinned, names: FactName[]): Exhibit[] {
 export function ownFields(evidence: Evidence): Fields {
   const {subjects, pinned} = evidence;
   const parts = [
-    ...subjects.flatMap(subject => (subject.kind === 'own' ? tellOwn(subject.topic, evidence) : [])),
+    ...subjects.flatMap(subject =>
+      subject.kind === 'own' ? tellOwn(subject.topic, evidence) : [],
+    ),
     ...(pinned?.wages?.rates.length ? tellWageRates(pinned, evidence) : []),
   ];
-  const lines = parts.flatMap(part => (!part ? [] : (typeof part === 'string' ? part : part.text).split('\n')));
-  return Object.fromEntries(lines.slice(0, MOST_OWN_LINES).map((line, at) => [`Note ${at + 1}`, line]));
+  const lines = parts.flatMap(part =>
+    !part ? [] : (typeof part === 'string' ? part : part.text).split('\n'),
+  );
+  return Object.fromEntries(
+    lines.slice(0, MOST_OWN_LINES).map((line, at) => [`Note ${at + 1}`, line]),
+  );
 }
 
 /** All that could be cited, the most useful first, since the end is dropped when room runs out. */
@@ -123,7 +129,12 @@ export function exhibitsOf({subjects, pinned}: Evidence): Exhibit[] {
   }
   const passages = pinned.excerpts.map(excerpt => ({
     source: sourceOfQuote(excerpt),
-    label: [describeSource(excerpt.source), !excerpt.quote.includes(excerpt.heading) && excerpt.heading].filter(Boolean).join(', under '),
+    label: [
+      describeSource(excerpt.source),
+      !excerpt.quote.includes(excerpt.heading) && excerpt.heading,
+    ]
+      .filter(Boolean)
+      .join(', under '),
     text: excerpt.quote.replaceAll('\t', ' | '),
   }));
   const names = Object.keys(FACT_LABELS) as FactName[];
@@ -132,7 +143,10 @@ export function exhibitsOf({subjects, pinned}: Evidence): Exhibit[] {
     ...factExhibits(pinned, asked),
     ...passages.slice(0, LEADING_PASSAGES),
     ...entries.slice(0, 1),
-    ...factExhibits(pinned, names.filter(name => !asked.includes(name))),
+    ...factExhibits(
+      pinned,
+      names.filter(name => !asked.includes(name)),
+    ),
     ...entries.slice(1, MOST_ENTRIES),
     ...passages.slice(LEADING_PASSAGES),
   ];

@@ -5,7 +5,7 @@ const NUMBER = String.raw`(?:\b\d[\d,./]{0,11}|\b(?:one|two|three|four|five|six|
 const counted = (units: string): string => String.raw`${NUMBER}\)?[ -]?(?:[a-z]+ )?(?:${units})`;
 const either = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'i');
 
-const DURATION = counted("(?:minute|hour|(?:work)?day|week|month|year)s?");
+const DURATION = counted('(?:minute|hour|(?:work)?day|week|month|year)s?');
 const LENGTH = counted(String.raw`inch|in\.|f[eo]*t\b|["”']|mils?\b|mm\b|ga(?:uge)?\b|lf\b|mile`);
 const SIZE = counted(
   String.raw`%|percent|[kmg][bw]\b|megabyte|page|point|sq|g?sf\b|ton|psi|gal|amp|volt|hp\b`,
@@ -15,11 +15,20 @@ const DAY = String.raw`\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z
 
 const SHAPES: Shape[] = [
   {asked: /\bhow long\b/, looks: either(DURATION, LENGTH, 'page limit')},
-  {asked: /\bhow (soon|far|early|fast|quick(ly)?|old|recent)|\bhow many (minute|hour|day|week|month|year)s\b|\bnotice\b/, looks: either(DURATION)},
-  {asked: /\bwhen (is|are|do|does|will|can|did)\b|\bwhat days?\b|\b(due|date)\b|\bthe deadline (for|to)\b/, looks: either(DURATION, DAY)},
+  {
+    asked:
+      /\bhow (soon|far|early|fast|quick(ly)?|old|recent)|\bhow many (minute|hour|day|week|month|year)s\b|\bnotice\b/,
+    looks: either(DURATION),
+  },
+  {
+    asked:
+      /\bwhen (is|are|do|does|will|can|did)\b|\bwhat days?\b|\b(due|date)\b|\bthe deadline (for|to)\b/,
+    looks: either(DURATION, DAY),
+  },
   {
     asked: /\bhow often\b/,
-    looks: /daily|weekly|monthly|quarterly|annual|\b(each|every|per|times an?) (\w+ )?(day|week|month|year)/i,
+    looks:
+      /daily|weekly|monthly|quarterly|annual|\b(each|every|per|times an?) (\w+ )?(day|week|month|year)/i,
   },
   {
     asked: /\bhow many\b/,
@@ -41,10 +50,22 @@ const SHAPES: Shape[] = [
     asked: /^(can|could|may) (i|we|my|our)\b|\ballowed\b/,
     looks: /\b(allowed|permitted|prohibited|permission|may|cannot|not be accepted)\b/,
   },
-  {asked: /\bcolou?rs?\b/, looks: /\b(colou?r|white|black|gr[ae]y|brown|tan|beige|bronze|green|blue|red)\b/i},
-  {asked: /\b(brand|make|model|whose|manufacturer)\b/, looks: /\b(manufacture[rd]|model|brand|or (approved )?equal|s\/n)\b/i},
-  {asked: /\bwho (pays|supplies|provides|furnishes|buys|handles|hauls)\b|\bon (me|us)\b/, looks: /\b(expense|cost|responsib\w+|furnish\w*|provided?|pay)\b/i},
-  {asked: /\baddress\b|\bwhere (do|does|is)\b/, looks: /\b[A-Z]{2},? \d{5}\b|\b(Bldg|Building|Room|Gate)\b\.? ?\d|\blocated\b/},
+  {
+    asked: /\bcolou?rs?\b/,
+    looks: /\b(colou?r|white|black|gr[ae]y|brown|tan|beige|bronze|green|blue|red)\b/i,
+  },
+  {
+    asked: /\b(brand|make|model|whose|manufacturer)\b/,
+    looks: /\b(manufacture[rd]|model|brand|or (approved )?equal|s\/n)\b/i,
+  },
+  {
+    asked: /\bwho (pays|supplies|provides|furnishes|buys|handles|hauls)\b|\bon (me|us)\b/,
+    looks: /\b(expense|cost|responsib\w+|furnish\w*|provided?|pay)\b/i,
+  },
+  {
+    asked: /\baddress\b|\bwhere (do|does|is)\b/,
+    looks: /\b[A-Z]{2},? \d{5}\b|\b(Bldg|Building|Room|Gate)\b\.? ?\d|\blocated\b/,
+  },
   {
     asked: /\b(what|which) (\w+ )?(level|revision|class|grade)\b/,
     looks: /\b(Level|Rev|REV|Revision|Class|Grade)\.? ([A-Z]|[IV]+|\d+)(?![A-Za-z])/,
@@ -57,4 +78,7 @@ export function shapesWanted(question: string): RegExp[] {
 }
 
 export const lacksEssentialShape = (question: string, quote: string): boolean =>
-  SHAPES.some(({asked, looks, essential}) => essential && asked.test(question.toLowerCase()) && !looks.test(quote));
+  SHAPES.some(
+    ({asked, looks, essential}) =>
+      essential && asked.test(question.toLowerCase()) && !looks.test(quote),
+  );

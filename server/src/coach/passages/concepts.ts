@@ -17,7 +17,8 @@ export type Concept = {
 
 /** These ask for a kind of figure, and the documents will not use them. */
 const ASKS_A_MEASURE = /\bhow (?:big|long|large|soon|fast|quick(?:ly)?|early)\b/gi;
-const WANTED = /\b(?:whats?|which|whose|how many|how much|how|(?:is|are) there(?: an?| any)?|need(?: an?| any)?)(?: is| are)?(?: the)?(?: (?:kind|type|sort) of)? (\w+)/;
+const WANTED =
+  /\b(?:whats?|which|whose|how many|how much|how|(?:is|are) there(?: an?| any)?|need(?: an?| any)?)(?: is| are)?(?: the)?(?: (?:kind|type|sort) of)? (\w+)/;
 
 const MAX_CONCEPTS = 16;
 const SHORTEST_KIN = 5;
@@ -50,7 +51,9 @@ const halvesOf = (word: string): Wording[] =>
 function kinOf(word: string, {roots}: Package): Wording[] {
   const root = rootOf(word);
   const isKin = (other: string): boolean =>
-    other.length >= SHORTEST_KIN && other !== root && (other.startsWith(root) || root.startsWith(other));
+    other.length >= SHORTEST_KIN &&
+    other !== root &&
+    (other.startsWith(root) || root.startsWith(other));
   return root.length < SHORTEST_KIN || root !== stemmer(word)
     ? []
     : [...roots.keys()].filter(isKin).map(other => ({words: [other], likeness: 'kin'}));
@@ -68,7 +71,9 @@ function withOtherForms(concepts: Concept[], pack: Package): Concept[] {
         ? [own(word)]
         : [
             ...[pairs[at - 1], pairs[at]].flatMap(pair => (pair ? own(pair) : [])),
-            ...(weak || word.length > LONGEST_WORD ? [] : [...halvesOf(word), ...kinOf(word, pack)]),
+            ...(weak || word.length > LONGEST_WORD
+              ? []
+              : [...halvesOf(word), ...kinOf(word, pack)]),
           ];
     return {...concept, wordings: [...wordings, ...others]};
   });

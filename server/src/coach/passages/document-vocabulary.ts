@@ -48,9 +48,7 @@ function readSynonyms(groups: string[][][]): Map<string, Map<string, Likeness>> 
     for (const phrase of alike) {
       const key = rootsOf(wordsOf(phrase));
       const others = synonyms.get(key) ?? new Map<string, Likeness>();
-      hints.forEach(hint =>
-        others.set(hint, others.get(hint) ?? 'hint'),
-      );
+      hints.forEach(hint => others.set(hint, others.get(hint) ?? 'hint'));
       written.forEach(other => others.set(other, 'same'));
       others.delete(phrase);
       synonyms.set(key, others);
@@ -85,4 +83,3 @@ export const wordingsOf = (words: string[]): Wording[] => [
 
 export const isEveryday = (words: string[]): boolean =>
   everyday().weak.has(words.join(' ')) && !everyday().exact.has(rootsOf(words));
-

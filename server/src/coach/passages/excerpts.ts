@@ -43,7 +43,10 @@ export function excerptsOf(pack: Package, found: Found[], room: number): Excerpt
     while (span.first > from && isFree(span.first - 1)) {
       span.first -= 1;
     }
-    while (isFree(span.last + 1) && sentences[span.last + 1]!.end - sentences[span.first]!.start <= LONGEST_EXCERPT) {
+    while (
+      isFree(span.last + 1) &&
+      sentences[span.last + 1]!.end - sentences[span.first]!.start <= LONGEST_EXCERPT
+    ) {
       span.last += 1;
     }
     for (let at = span.first; at <= span.last; at++) {

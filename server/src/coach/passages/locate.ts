@@ -6,11 +6,16 @@ import {placesOf, type Package} from './package-index';
 export type Mention = {likeness: number; worth: number; places: number[]};
 
 /** A concept's mentions by sentence. Its `weight` is its rarity, which is greatest when the package never names it. */
-export type Located = Omit<Concept, 'wordings'> & {weight: number; isNamed: boolean; mentions: Map<number, Mention>};
+export type Located = Omit<Concept, 'wordings'> & {
+  weight: number;
+  isNamed: boolean;
+  mentions: Map<number, Mention>;
+};
 
 export function locate(pack: Package, {wordings, ...traits}: Concept): Located {
   // Inverse document frequency, which the 100 keeps from vanishing in a short notice.
-  const rarity = (count: number): number => Math.log(1 + (pack.sentences.length + 100) / (count + 2));
+  const rarity = (count: number): number =>
+    Math.log(1 + (pack.sentences.length + 100) / (count + 2));
   const found = wordings.map(({words}) => placesOf(words, pack));
   const anywhere = found.reduce((sum, {length}) => sum + length, 0);
   const weight = rarity(Math.sqrt(anywhere * (found[0]!.length || 1)));
@@ -40,7 +45,10 @@ export function shortlist({sentences}: Package, located: Located[], most: number
     const around = [at - 1, at + 1, ...sentences[at]!.headings];
     let score = 0;
     for (const {weak, mentions} of located) {
-      const near = around.reduce((best, other) => Math.max(best, mentions.get(other)?.worth ?? 0), 0);
+      const near = around.reduce(
+        (best, other) => Math.max(best, mentions.get(other)?.worth ?? 0),
+        0,
+      );
       score += Math.max(mentions.get(at)?.worth ?? 0, near / 2) / (weak ? 3 : 1);
     }
     scores.set(at, score);

@@ -23,7 +23,14 @@ const UNTICKED_CAPTION = new RegExp(`${UNTICKED}[^☒.;\\t]{0,60}`, 'g');
 
 export function toPackage(pages: TextPage[], amendments: string[] = []): Package {
   const sentences = toSentences(pages);
-  const pack: Package = {sentences, roots: new Map(), places: [], rootAt: [], sentenceAt: [], amendments};
+  const pack: Package = {
+    sentences,
+    roots: new Map(),
+    places: [],
+    rootAt: [],
+    sentenceAt: [],
+    amendments,
+  };
   const known = new Map<string, number>();
   function numberOf(word: string): number {
     const root = rootOf(word === '%' ? 'percent' : word);

@@ -15,18 +15,28 @@ const LEAST_WORDS_RESTATED = 4;
 const SHARE_RESTATED = 0.75;
 
 /** The last candidate is that nothing answers. `isUnnamed` when the package never names the very thing asked for. */
-export function contestOfPassages(pack: Package, question: string): Contest & {places: Place[]; isUnnamed: boolean} {
+export function contestOfPassages(
+  pack: Package,
+  question: string,
+): Contest & {places: Place[]; isUnnamed: boolean} {
   const located = conceptsOf(question, pack).map(concept => locate(pack, concept));
   const search = {pack, located, shapes: shapesWanted(question)};
   const places = shortlist(pack, located, MOST_MEASURED)
     .map(key => ({key, ...spanAround(pack.sentences, key)}))
     .filter(place => {
- const quote = quoteOf(pack.sentences, place);
- return !IS_A_LIST_OF_TITLES.test(quote) && !lacksEssentialShape(question, quote);
-});
+      const quote = quoteOf(pack.sentences, place);
+      return !IS_A_LIST_OF_TITLES.test(quote) && !lacksEssentialShape(question, quote);
+    });
   const measured = [...places.map(place => measurePassage(search, place)), measureSilence(search)];
-  const isUnnamed = search.shapes.length === 0 && located.some(({isWanted, weak, mentions}) => isWanted && !weak && mentions.size === 0);
-  return {places, isUnnamed, features: new Map(), candidates: measured.map(measures => ({tags: [], measures}))};
+  const isUnnamed =
+    search.shapes.length === 0 &&
+    located.some(({isWanted, weak, mentions}) => isWanted && !weak && mentions.size === 0);
+  return {
+    places,
+    isUnnamed,
+    features: new Map(),
+    candidates: measured.map(measures => ({tags: [], measures})),
+  };
 }
 
 function toFound({sentences}: Package, place: Place, chance: number): Found {
@@ -42,7 +52,8 @@ function toFound({sentences}: Package, place: Place, chance: number): Found {
   };
 }
 
-const wordsBesideFigures = ({gist}: Found): Set<string> => new Set(gist.toLowerCase().match(/[a-z]{3,}/g));
+const wordsBesideFigures = ({gist}: Found): Set<string> =>
+  new Set(gist.toLowerCase().match(/[a-z]{3,}/g));
 
 /** Whether most words of the shorter of two sentences are in the other, as when an amendment changes a figure. */
 function restates(a: Found, b: Found): boolean {
@@ -61,10 +72,13 @@ export function searchPackage(pack: Package, question: string, weights: Weights)
     .map((place, at) => toFound(pack, place, share * chances[at]!))
     .sort((a, b) => b.chance - a.chance);
   const newness = ({source}: Found): number => pack.amendments.indexOf(source.documentId);
-  const amending = ranked.filter(found => newness(found) >= 0).sort((a, b) => newness(b) - newness(a));
+  const amending = ranked
+    .filter(found => newness(found) >= 0)
+    .sort((a, b) => newness(b) - newness(a));
   const kept: Found[] = [];
   for (const found of ranked) {
-    const current = amending.find(other => newness(other) > newness(found) && restates(other, found)) ?? found;
+    const current =
+      amending.find(other => newness(other) > newness(found) && restates(other, found)) ?? found;
     const {key} = current.place;
     const holder = kept.find(
       ({place, gist}) => (place.first <= key && key <= place.last) || gist === current.gist,

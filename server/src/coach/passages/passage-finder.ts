@@ -69,7 +69,7 @@ export function createPassageFinder(db: Db): PassageFinder {
       await thread.shelf.add(key, pages, await amendmentsOf(db, job, profileId));
       return {thread, length};
     },
-    dispose: ({thread}, key) => void thread.shelf.drop(key).catch(() => {}),
+    dispose: ({thread}, key) => thread.shelf.drop(key).catch(() => {}),
   });
 
   async function shelve(job: StoredJob, profileId: string): Promise<Thread & {key: string}> {
@@ -81,7 +81,11 @@ export function createPassageFinder(db: Db): PassageFinder {
     return {...thread, key};
   }
 
-  async function search(job: StoredJob, profileId: string, order: SearchOrder): Promise<SearchResult> {
+  async function search(
+    job: StoredJob,
+    profileId: string,
+    order: SearchOrder,
+  ): Promise<SearchResult> {
     const {shelf, key} = await shelve(job, profileId);
     const result = await shelf.search(key, order);
     if (result) {

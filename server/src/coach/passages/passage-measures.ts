@@ -93,7 +93,10 @@ function coverage({pack, located}: Search, {key, first, last}: Place): Measures 
       }
     }
     const repeats = range(first, last).filter(at => concept.mentions.has(at)).length;
-    add('repeats', telling.includes(concept) ? (Math.log(repeats || 1) * concept.weight) / whole : 0);
+    add(
+      'repeats',
+      telling.includes(concept) ? (Math.log(repeats || 1) * concept.weight) / whole : 0,
+    );
   }
   const missing = telling.filter(concept => !bestAmong(concept, scopes.passage));
   const named = located.filter(({isPart}) => !isPart);
@@ -105,9 +108,17 @@ function coverage({pack, located}: Search, {key, first, last}: Place): Measures 
     wantedInKey: Number(located.some(concept => concept.isWanted && concept.mentions.has(key))),
     firstMissing: Number(missing.includes(telling[0]!)),
     lastMissing: Number(missing.includes(telling.at(-1)!)),
-    everydayMissing: Math.log1p(named.filter(concept => concept.weak && !held.includes(concept)).length),
+    everydayMissing: Math.log1p(
+      named.filter(concept => concept.weak && !held.includes(concept)).length,
+    ),
     wantedAbsent: Number(missing.some(({isWanted, mentions}) => isWanted && mentions.size === 0)),
-    onlyHinted: Number(telling.every(concept => [undefined, LIKENESSES.indexOf('hint')].includes(bestAmong(concept, scopes.passage)?.likeness))),
+    onlyHinted: Number(
+      telling.every(concept =>
+        [undefined, LIKENESSES.indexOf('hint')].includes(
+          bestAmong(concept, scopes.passage)?.likeness,
+        ),
+      ),
+    ),
     holdsOne: Number(held.length === 1),
     shareOfAllWords: held.length / named.length,
     rarestMissing: Math.max(0, ...missing.map(({weight}) => weight)) / 5,
@@ -157,7 +168,8 @@ export function measureSilence({pack, located, shapes}: Search): Measures {
     silence: 1,
     'silence, by share absent': absent.length / (telling.length || 1),
     'silence, any absent': Number(absent.length > 0),
-    'silence, by share unnamed': telling.filter(({isNamed}) => !isNamed).length / (telling.length || 1),
+    'silence, by share unnamed':
+      telling.filter(({isNamed}) => !isNamed).length / (telling.length || 1),
     'silence, by words': Math.log1p(telling.length),
     'silence, by rarity': sumOf(telling.map(({weight}) => weight)) / 10,
     'silence, nothing telling': Number(located.every(({weak}) => weak)),

@@ -24,7 +24,11 @@ const packages = new Map<string, Package>();
 function searchEachWay(pack: Package, question: string, before?: string): Found[] {
   const bare = questionsIn(question).filter(part => !refersBack(part));
   const leans = before && (refersBack(question) || question.split(' ').length < FEWEST_WORDS_ALONE);
-  const ways = new Set([question, ...(bare.length === 1 ? bare : []), ...(leans ? [`${before} ${question}`] : [])]);
+  const ways = new Set([
+    question,
+    ...(bare.length === 1 ? bare : []),
+    ...(leans ? [`${before} ${question}`] : []),
+  ]);
   return [...ways]
     .map(way => searchPackage(pack, way, weights))
     .reduce((best, found) => (toShow(found).chance > toShow(best).chance ? found : best));

@@ -34,7 +34,10 @@ const BLOCK_BREAK = new RegExp(
 const PIECE = /\S.{0,199}(?= |$)|\S{200}/gu;
 
 /** A line with a tab between two cells. One after an item's number is only an indent. */
-const ROW = new RegExp(String.raw`^(?![ \t]*${ITEM_NUMBER}[ \t]*[^\t\n]*$)([^\t\n]*[^\s]) *(\t.*\S.*)$`, 'gm');
+const ROW = new RegExp(
+  String.raw`^(?![ \t]*${ITEM_NUMBER}[ \t]*[^\t\n]*$)([^\t\n]*[^\s]) *(\t.*\S.*)$`,
+  'gm',
+);
 
 const squeeze = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
@@ -87,7 +90,14 @@ export function toSentences(pages: TextPage[]): Sentence[] {
         } else if (start > reach && headings.length > 0) {
           headings = [];
         }
-        sentences.push({source, words, start, end: start + words.length, headings, opens: index === 0});
+        sentences.push({
+          source,
+          words,
+          start,
+          end: start + words.length,
+          headings,
+          opens: index === 0,
+        });
         start += words.length + 1;
       }
     }
@@ -109,7 +119,10 @@ export function spanAround(sentences: Sentence[], at: number, room = LONGEST_PAS
     }
   }
   function growBack(may: (first: Sentence, before: Sentence) => boolean): void {
-    while (fits(span.first - 1, span.last) && may(sentences[span.first]!, sentences[span.first - 1]!)) {
+    while (
+      fits(span.first - 1, span.last) &&
+      may(sentences[span.first]!, sentences[span.first - 1]!)
+    ) {
       span.first -= 1;
     }
   }

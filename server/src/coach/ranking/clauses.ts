@@ -10,8 +10,7 @@ export const clausesOf = (text: string): string[] =>
 
 /** The clauses of a message that ask something, without the story around them. */
 export const questionsIn = (text: string): string[] =>
-  clausesOf(text)
-    .flatMap(clause => (ASKS.test(clause) ? clause.split(SECOND_QUESTION) : []));
+  clausesOf(text).flatMap(clause => (ASKS.test(clause) ? clause.split(SECOND_QUESTION) : []));
 
 /** Whether it may lean on something said before. */
 export const refersBack = (text: string): boolean => REFERS_BACK.test(text);

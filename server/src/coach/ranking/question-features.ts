@@ -26,7 +26,10 @@ export function featuresOf(question: string): Map<string, number> {
   const telling = words.filter(word => !language().filler.has(word));
   const terms = termsOf(words);
   // A short question is also known whole, both as it was put and by its terms alone.
-  const whole = words.length <= SHORT ? [`"${stems.join('_')}`, `&${terms.toSorted().join('_').replaceAll(' ', '_')}`] : [];
+  const whole =
+    words.length <= SHORT
+      ? [`"${stems.join('_')}`, `&${terms.toSorted().join('_').replaceAll(' ', '_')}`]
+      : [];
   const groups = [
     whole,
     ['*', `#${Math.min(telling.length, MOST_WORDS_COUNTED)}`],
@@ -39,7 +42,10 @@ export function featuresOf(question: string): Map<string, number> {
   const features = new Map<string, number>();
   for (const group of groups.map(each => new Set(each))) {
     for (const feature of group) {
-      features.set(feature, (features.get(feature) ?? 0) + 1 / Math.sqrt(group.size + LENGTH_ADDED));
+      features.set(
+        feature,
+        (features.get(feature) ?? 0) + 1 / Math.sqrt(group.size + LENGTH_ADDED),
+      );
     }
   }
   return features;

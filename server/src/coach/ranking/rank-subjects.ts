@@ -62,7 +62,10 @@ export function contestOfSubjects({question, onBid, last}: Turn): Contest {
 }
 
 const speller = lazily(() =>
-  createSpeller([...language().words, ...allEntries().flatMap(({title, text}) => wordsOf(`${title} ${text}`))]),
+  createSpeller([
+    ...language().words,
+    ...allEntries().flatMap(({title, text}) => wordsOf(`${title} ${text}`)),
+  ]),
 );
 
 /** Runs of letters catch a misspelt word, but not the phrase that it is part of, such as "bid guarentee". */
@@ -72,7 +75,10 @@ const respelt = (question: string, {features}: Weights): string =>
   );
 
 export function rankSubjects(turn: Turn, weights: Weights): Ranked[] {
-  const chances = chancesOf(weights, contestOfSubjects({...turn, question: respelt(turn.question, weights)}));
+  const chances = chancesOf(
+    weights,
+    contestOfSubjects({...turn, question: respelt(turn.question, weights)}),
+  );
   return subjectsFor(turn.onBid)
     .map((subject, at) => ({subject, chance: chances[at]!}))
     .sort((a, b) => b.chance - a.chance);

@@ -11,6 +11,7 @@ type Props = {visible: boolean; onGranted: () => void; onCancel: () => void};
 const SENT = [
   'Your question and the last 10 messages of that conversation',
   'Your trade, ZIP, state, crew size, bonding limit and registration progress',
+  'When you ask about them: your certifications, saved bids and nearest jobs',
   'For a bid: its details, passages of its documents, its distance from you and your Scorecard answers',
 ];
 
