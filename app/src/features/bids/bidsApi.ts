@@ -3,8 +3,8 @@ import type {Trade} from '@bidfinder/core/profile/trades';
 import {HOUR_MS} from '@bidfinder/core/units/time';
 import type {UseQueryOptions} from '@tanstack/react-query';
 import {queryClient} from '../cache/queryClient';
-import {keptForADay} from '../cache/storedQueries';
-import {request} from '../http/request';
+import {keptForADayIfChanged} from '../cache/storedQueries';
+import {requestIfChanged} from '../http/request';
 import {RequestError} from '../http/RequestError';
 import {findOpening} from './listOpening';
 
@@ -13,7 +13,7 @@ const WHILE_LOADING_MS = 5000;
 const FRESH_MS = 30_000;
 
 async function fetchList(trade: Trade): Promise<BidList> {
-  const list = await request<BidList>({url: '/bids', params: {trade, radius: 'any'}});
+  const list = await requestIfChanged({url: '/bids', params: {trade, radius: 'any'}}, queryClient.getQueryData<BidList>(['bids', trade]));
   // A server whose first load failed must not read as "no bids", nor replace the copy on this device.
   if (list.updatedAt === null) {
     throw new RequestError(
@@ -29,7 +29,7 @@ export function listQuery(trade: Trade): UseQueryOptions<BidList> {
   return {
     queryKey: ['bids', trade],
     queryFn: () => fetchList(trade),
-    persister: keptForADay,
+    persister: keptForADayIfChanged,
     staleTime: FRESH_MS,
     refetchInterval: ({state}) =>
       state.error instanceof RequestError && state.error.code === NOT_LOADED

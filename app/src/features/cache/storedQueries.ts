@@ -1,4 +1,4 @@
-import {DAY_MS} from '@bidfinder/core/units/time';
+import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {experimental_createQueryPersister as createPersister} from '@tanstack/query-persist-client-core';
 import {hashKey, type QueryKey} from '@tanstack/react-query';
 import {cacheStorage} from './cacheStorage';
@@ -28,6 +28,25 @@ const inTurn =
 /** A query's `persister` option: its last reply shows at once, also offline, while a new one is fetched. */
 export const keptOnDevice = inTurn(lasting.persisterFn);
 export const keptForADay = inTurn(daily.persisterFn);
+
+const RENEWAL_MS = 15 * MINUTE_MS;
+const storedAt = new Map<string, number>();
+
+/** For a long reply whose query gives the same object while it is unchanged. That is stored again only to renew its day. */
+export const keptForADayIfChanged: Persister = async (fetch, context, query) => {
+  const held = query.state.data;
+  if (held === undefined) {
+    return keptForADay(fetch, context, query);
+  }
+  const {queryHash} = query;
+  const reply = await fetch(context);
+  const isRecent = Date.now() - (storedAt.get(queryHash) ?? 0) < RENEWAL_MS;
+  if (reply === held && isRecent) {
+    return reply;
+  }
+  storedAt.set(queryHash, Date.now());
+  return daily.persisterFn(() => reply, context, query);
+};
 
 /** Puts a kept reply in memory, as stale, so that the first screen to show it also fetches a new one. */
 export async function recall<Data>(key: QueryKey, from = lasting): Promise<Data | undefined> {

@@ -1,4 +1,4 @@
-import axios, {type AxiosRequestConfig} from 'axios';
+import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
 import {SERVER_URL} from '../../constants/buildSettings';
 import {store} from '../../store/deviceStore';
 import {endSession} from '../session/endSession';
@@ -7,6 +7,8 @@ import {RequestError} from './RequestError';
 import {noteServerTime} from './serverClock';
 
 const WAIT_MS = 10_000;
+const UNCHANGED = 304;
+const BODILESS = [204, UNCHANGED];
 
 const client = axios.create({baseURL: SERVER_URL, validateStatus: null});
 const currentToken = (): string => store.getState().session.token;
@@ -24,10 +26,10 @@ export function noReply(message: string, code: 'slow' | 'unreachable'): RequestE
 }
 
 /** The one way to the server: it adds the token, gives up after 10 seconds, and ends the session on a 401. */
-export async function request<Reply>({
+async function exchange({
   timeout = WAIT_MS,
   ...config
-}: AxiosRequestConfig): Promise<Reply> {
+}: AxiosRequestConfig): Promise<AxiosResponse> {
   const token = currentToken();
   // axios's own timeout only measures silence on iOS.
   const patience = new AbortController();
@@ -52,19 +54,32 @@ export async function request<Reply>({
     throw new RequestError('This session has ended.', 'session_changed');
   }
   // A guest network's sign-in page or a proxy's error page is not our server speaking.
-  if (reply.status !== 204 && (typeof reply.data !== 'object' || reply.data === null)) {
+  if (!BODILESS.includes(reply.status) && (typeof reply.data !== 'object' || reply.data === null)) {
     throw noReply("The server isn't answering properly. Try again in a moment.", 'unreachable');
   }
   noteServerTime(reply.headers.date);
   if (reply.status === 401) {
     await endSession();
   }
-  if (reply.status >= 300) {
+  if (reply.status >= 300 && reply.status !== UNCHANGED) {
     throw new RequestError(
       reply.data.message ?? 'The server refused that.',
       reply.data.code ?? 'refused',
       reply.status,
     );
   }
-  return reply.data;
+  return reply;
+}
+
+export async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  return (await exchange(config)).data;
+}
+
+/** Gives `held` itself back while the server has nothing newer, so that a long reply is not parsed and compared again. */
+export async function requestIfChanged<Reply>(
+  config: AxiosRequestConfig,
+  held: (Reply & {etag?: string}) | undefined,
+): Promise<Reply & {etag?: string}> {
+  const {status, data, headers} = await exchange({...config, headers: {'If-None-Match': held?.etag}});
+  return status === UNCHANGED && held ? held : {...data, etag: headers.etag};
 }
