@@ -13,7 +13,10 @@ const WHILE_LOADING_MS = 5000;
 const FRESH_MS = 30_000;
 
 async function fetchList(trade: Trade): Promise<BidList> {
-  const list = await requestIfChanged({url: '/bids', params: {trade, radius: 'any'}}, queryClient.getQueryData<BidList>(['bids', trade]));
+  const list = await requestIfChanged(
+    {url: '/bids', params: {trade, radius: 'any'}},
+    queryClient.getQueryData<BidList>(['bids', trade]),
+  );
   // A server whose first load failed must not read as "no bids", nor replace the copy on this device.
   if (list.updatedAt === null) {
     throw new RequestError(

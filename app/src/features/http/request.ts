@@ -80,6 +80,9 @@ export async function requestIfChanged<Reply>(
   config: AxiosRequestConfig,
   held: (Reply & {etag?: string}) | undefined,
 ): Promise<Reply & {etag?: string}> {
-  const {status, data, headers} = await exchange({...config, headers: {'If-None-Match': held?.etag}});
+  const {status, data, headers} = await exchange({
+    ...config,
+    headers: {'If-None-Match': held?.etag},
+  });
   return status === UNCHANGED && held ? held : {...data, etag: headers.etag};
 }
