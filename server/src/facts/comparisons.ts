@@ -38,7 +38,10 @@ export const COMPARISONS: {[Name in Weighed]: Comparison<Found<Name>>} = {
   whoMayBid: {
     differ: ({limit: a}, {limit: b}) => a !== b && !narrows(a, b) && !narrows(b, a),
     saysMore: (a, b) =>
-      narrows(a.limit, b.limit) && !/\b(?:changed?|converted) (?:\S+ ){0,8}to\b/i.test(b.quote),
+      narrows(a.limit, b.limit) &&
+      !/\b(?:changed?|converted) (?:\S+ ){0,8}to\b|\b(?:is|be) now\b|\bnow be\b|\binstead\b|\bin lieu\b|\bre-?solicited/i.test(
+        b.quote,
+      ),
   },
   siteVisit: {
     differ: (a, b) => both(a.date, b.date) || a.offered !== b.offered,

@@ -19,6 +19,9 @@ function settledIn<Name extends Weighed>(
   return fact || standing === 'changed' ? {fact, standing} : null;
 }
 
+const disagreementOf = <Fact>(fact: Fact): Fact | undefined =>
+  (fact as {disagreement?: Fact}).disagreement;
+
 function combine<Fact extends Quoted>(
   comparison: Comparison<Fact>,
   earlier: Settled<Fact> | null,
@@ -33,6 +36,17 @@ function combine<Fact extends Quoted>(
   const [winner, loser] = keepsEarlier ? [earlier, later] : [later, earlier];
   if (!winner.fact || !loser.fact) {
     return winner;
+  }
+  const other = disagreementOf(winner.fact);
+  if (
+    relation === 'replaces' &&
+    winner === later &&
+    other &&
+    !disagreementOf(loser.fact) &&
+    !comparison.differ(winner.fact, loser.fact)
+  ) {
+    // An amendment that gives the known value and another one shows the old text and the new.
+    return {...winner, fact: sideBySide(comparison, other, winner.fact)};
   }
   if (mayAddDetail(loser, winner) && comparison.saysMore?.(loser.fact, winner.fact)) {
     return {...winner, fact: loser.fact};

@@ -1,6 +1,6 @@
 import type {FactSource} from '@bidfinder/core/api/facts';
 import {findOldText} from './judging/old-text';
-import {findExchanges, type Exchange} from './judging/questions';
+import {findBiddersClaims, findExchanges, type Exchange} from './judging/questions';
 import {findClauses, findPrintedForms, type Clause} from './judging/standard-text';
 import {findUnticked} from './judging/ticks';
 import {lastFrom, united, type Span} from './spans';
@@ -24,6 +24,8 @@ export type Prose = {
   text: string;
   printed: Printed;
   cuts: Cut[];
+  /** The words that the document replaces or strikes. */
+  oldText: string;
   clauses: Clause[];
   exchanges: Exchange[];
   /** Supplies the year for dates written without one. */
@@ -73,14 +75,17 @@ function without(
 
 export function toProse(textPages: TextPage[], postedAt: Date): Prose {
   const printed = joinPages(textPages);
+  const old = united(findOldText(printed));
   const {text, cuts} = without(printed.text, [
-    ...findOldText(printed).map(span => ({...span, wasOld: true})),
+    ...old.map(span => ({...span, wasOld: true})),
     ...findUnticked(printed),
+    ...findBiddersClaims(printed),
     ...findPrintedForms(printed),
   ]);
   return {
     text,
     cuts,
+    oldText: old.map(({start, end}) => printed.text.slice(start, end)).join('. '),
     printed,
     postedAt,
     clauses: findClauses(text),

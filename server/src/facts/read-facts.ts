@@ -2,7 +2,8 @@ import {COMPARISONS} from './comparisons';
 import {NOTHING_FOUND, WEIGHED, type Findings, type Found, type Weighed} from './findings';
 import {findEvents} from './judging/events';
 import type {Reading} from './judging/standing';
-import {toProse, type TextPage} from './prose';
+import {findChanges} from './judging/unread-changes';
+import {toProse, type Prose, type TextPage} from './prose';
 import {readNamedAmendments} from './readers/amendments';
 import {readAwardBasis} from './readers/award-basis';
 import {readBonds} from './readers/bonds';
@@ -24,12 +25,9 @@ export type {TextPage};
 
 export type Readings = {[Name in Weighed]: Reading<Found<Name>>[]};
 
-/** What one document says. `postedAt` supplies the year for dates written without one. */
-export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
-  const prose = toProse(textPages, postedAt);
+function readingsOf(prose: Prose): Readings {
   const events = findEvents(prose);
-  const blocks: Partial<Readings> = readFormBlocks(prose.printed);
-  const readings: Readings = {
+  return {
     value: readValue(prose),
     whoMayBid: readWhoMayBid(prose),
     siteVisit: readSiteVisit(prose, events),
@@ -44,6 +42,22 @@ export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
     awardBasis: readAwardBasis(prose),
     deadlineNote: readDeadlineNote(prose, events),
   };
+}
+
+const TAKEN_BACK: Reading<never> = {fact: null, standing: 'changed', rank: -1, amendment: 0};
+/** Shorter old text is a bare figure, which names no fact. */
+const SHORTEST_OLD_STATEMENT = 25;
+
+/** What one document says. `postedAt` supplies the year for dates written without one. */
+export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
+  const prose = toProse(textPages, postedAt);
+  const blocks: Partial<Readings> = readFormBlocks(prose.printed);
+  const readings = readingsOf(prose);
+  const struck =
+    prose.oldText.length < SHORTEST_OLD_STATEMENT
+      ? null
+      : readingsOf(toProse([{...textPages[0]!, text: prose.oldText}], postedAt));
+  const changes = findChanges(prose);
   const findings: Findings = {
     ...NOTHING_FOUND,
     toSend: readToSend(prose),
@@ -53,7 +67,10 @@ export function readFacts(textPages: TextPage[], postedAt: Date): Findings {
   };
   function decide<Name extends Weighed>(name: Name): void {
     const all: Reading<Found<Name>>[] = [...(blocks[name] ?? []), ...readings[name]];
-    const settled = settle(COMPARISONS[name], all);
+    const change = changes.find(each => each.name === name);
+    // What a text strikes or changes is unknown until it gives a new value that can be read.
+    const isTakenBack = all.length === 0 ? change || struck?.[name].length : change?.isRelative;
+    const settled = settle(COMPARISONS[name], isTakenBack ? [...all, TAKEN_BACK] : all);
     findings[name] = (settled?.fact ?? null) as Findings[Name];
     if (settled && settled.standing !== 'stated') {
       findings.standings[name] = settled.standing;

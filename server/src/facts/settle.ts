@@ -37,6 +37,7 @@ export function settle<Fact extends Quoted>(
     .sort(
       (a, b) =>
         weightOf(b) - weightOf(a) ||
+        (a.amendment && b.amendment && b.amendment - a.amendment) ||
         changedDay(b).localeCompare(changedDay(a)) ||
         b.amendment - a.amendment ||
         b.rank - a.rank,
@@ -52,8 +53,9 @@ export function settle<Fact extends Quoted>(
   );
   const rival = others.find(
     other =>
-      standing === 'stated' &&
+      (standing === 'stated' || (standing === 'changed' && !dayOf)) &&
       other.standing === standing &&
+      other.amendment === best.amendment &&
       other.rank >= Math.floor(best.rank) &&
       other.fact &&
       differ(fact, other.fact),

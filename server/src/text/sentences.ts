@@ -10,6 +10,8 @@ const SENTENCE_END = new RegExp(
     String.raw`\.(?<!\b(?:${ABBREVIATIONS}|[A-Za-z]|[ap]m|[AP]M)\.)(?= [^a-z]| [a-z][.)] [A-Z]|[A-Z][a-z ]|[A-Z]{4}|[*?]|$)(?![\w.-]{1,40}@)`,
     String.raw`\.(?<=[ap]\.?m\.|[AP]\.?M\.)(?= (?:The|All|Any|An?|Please|This|Questions|Quotes|Offers|Proposals|Bids|Offerors|Contractors|Attendance|If|To|In|No|Late|There|Those|Failure) )`,
     String.raw`[!?](?= [A-Z]|$)`,
+    // A form's answer, which runs into its next line.
+    String.raw`(?:Yes|No)(?= [A-Z])(?<=(?:\?|[?:] [☒☑]) ?\w+)`,
     String.raw`•|-{3,}|\*(?<!\b(?:due|by|on|than|is|are|for|be|to|a):? ?\*|\*\*)\*+`,
   ].join('|'),
   'g',
@@ -33,7 +35,7 @@ export function sentenceEnd(text: string, at: number): number {
   SENTENCE_END.lastIndex = at - from;
   const end = SENTENCE_END.exec(near);
   if (end) {
-    return from + end.index + ('.!?'.includes(end[0]) ? 1 : 0);
+    return from + end.index + (/^[•*-]/.test(end[0]) ? 0 : end[0].length);
   }
   return at + REACH_ON >= text.length ? text.length : Math.max(at, from + near.lastIndexOf(' '));
 }

@@ -26,7 +26,10 @@ describe('performance and payment bonds', () =>
         'Unless the price is $150,000 or less, the winner shall furnish performance and payment bonds.',
         {required: true, aboveUsd: 150_000},
       ],
-      ['Performance bonds are not required for prices under $150,000.', null],
+      [
+        'Performance bonds are not required for prices under $150,000.',
+        {required: true, aboveUsd: 150_000},
+      ],
       ['If the option is used, a performance bond is required.', null],
       ['52.228-15 Performance and Payment Bonds-Construction Jun 2020', null],
       ['The offeror agrees to furnish any required performance and payment bonds.', null],

@@ -59,7 +59,7 @@ const ASKING_PERIOD =
 export const CARRIES_ON =
   /(?:^\W*|\b(?=(?:date|when)\b))(?:(?:date(?:\(s\)|s)?(?: ?(?:and|&|\/) ?time)?|time(?: ?(?:and|&|\/) ?date)?|when)(?: of (?:the )?visit)? ?[:–-]|(?:it|they|this|the (?:visit|tour|walk|date|meeting|deadline|cut-? ?off|due date|last day))\b|(?:attendees|participants|contractors|we) (?:will|shall|should) meet|(?:please )?(?:send|submit|e-?mail) (?:them|these|this|it|the (?:above )?information)\b|meet\b|deadline|due\b|nlt|no later than|projnet will (?:be (?:disabled|closed)|close)|(?:[a-z]{3,6}day,? )?$)(?:[^.]|(?<=\b[ap]|[ap]\.m)\.){0,90}$/i;
 const NAMED_NEXT =
-  /^(?:,? (?:at|@|by) [\w:. ]{3,20}?)?(?:,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
+  /^(?:,? (?:(?:at|@|by) |(?=\d))[\w:. ]{3,20}?)?(?: \(|,? (?:(?:there will be|we will hold|the government will \w+) )?(?:an? |the )?(?:[\w-]+ )?| ?[:–-] (?:[\w-]+ )?)$/i;
 
 /** Of two events named side by side, whether the visit is the first or the second; null when neither is one. */
 export function placeOfVisit(words: string): 0 | 1 | null {
@@ -99,7 +99,11 @@ function asksByThen({word, lead, gap}: Named): boolean {
       /\b(?:due|date|deadline|cut-? ?off|last day|final day|period|extend(?:s|ed)?)\b[^.:]{0,60}$/i.test(
         lead,
       ));
-  return isDeadline && !isTheNotice && !NOT_A_BIDDERS_QUESTION.test(lead.slice(-70));
+  const isOfTheOffer =
+    /(?:,| and) the (?:due date|deadline) (?:is|has been) (?:\w+ )?(?:extended|changed)/i.test(gap);
+  return (
+    isDeadline && !isTheNotice && !isOfTheOffer && !NOT_A_BIDDERS_QUESTION.test(lead.slice(-70))
+  );
 }
 
 function isSignUp(words: string, {prose, start, before, after}: Mention, gap = words): boolean {
@@ -162,7 +166,11 @@ export function eventOf(
       (gap.length <= 90 ||
         CARRIES_ON.test(afterLast(gap, /\. (?=[A-Z])/g) ?? gap) ||
         /\bon:? (?:\w+day,? )?$/i.test(gap));
-  return {event: cue === 'visit' && isTheDay && !isDuringTheWork(lead) ? 'visit' : null, at};
+  const isAnotherVisit =
+    isDuringTheWork(lead) ||
+    /\b(?:no|(?:designer|engineer|architect)['’]s) $/i.test(lead) ||
+    /(?<!moved )up to $|\b(?:previous|prior|earlier) (?:solicitation|contract)/i.test(gap);
+  return {event: cue === 'visit' && isTheDay && !isAnotherVisit ? 'visit' : null, at};
 }
 
 /** "On May 4 there will be a site visit", and the row "May 4 – Questions due". */
@@ -170,7 +178,7 @@ export function eventNamedNext({
   after,
 }: Mention): {event: EventName | null; length: number} | undefined {
   const [next] = cuesIn(after.slice(0, 90));
-  if (!next || !NAMED_NEXT.test(next.lead)) {
+  if (!next || !NAMED_NEXT.test(next.lead.replace(/ +/g, ' '))) {
     return undefined;
   }
   const signsUp = /^ (?:regist|rsvp|sign|request)/i.test(next.gap);

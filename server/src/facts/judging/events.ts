@@ -65,6 +65,20 @@ function pairedVisit(
   return undefined;
 }
 
+/** A date in a table's first column, or under a heading for two events, belongs to the name after it. */
+function labelFollows(mention: Mention, own: string): boolean {
+  const {prose, start, end, after} = mention;
+  const {lined} = prose.printed;
+  const at = printedAt(prose, start);
+  const opensARow =
+    /(?:^|[\n\r])(?:[a-z]{3,9},?[ \t])?$/i.test(textBefore(lined, at, 12)) &&
+    /^[^\n\r]{0,25}\t[^\n\r]{8}/.test(lined.slice(at + end - start, at + end - start + 35)) &&
+    !/(?:visit|questions)\W+$/i.test(textBefore(lined, at, 12).replace(/.*[\n\r]/s, ''));
+  const isLabelled =
+    /^ ?(?:[:–-] |\()/.test(after) && (placeOfVisit(own) !== null || /^ \(/.test(after));
+  return (opensARow || isLabelled) && eventNamedNext(mention) !== undefined;
+}
+
 /** Gives each date to the event that is named nearest before it, or to none. */
 export function findEvents(prose: Prose): DatedEvent[] {
   const {text} = prose;
@@ -76,7 +90,8 @@ export function findEvents(prose: Prose): DatedEvent[] {
     const {before, answers} = mention;
     const sincePrevious = Math.max(0, date.start - previous.end);
     const own = textBefore(before, before.length, sincePrevious);
-    const isRow: boolean = previous.wasNamedNext && /^ ?[:–-] /.test(mention.after);
+    const isRow: boolean =
+      (previous.wasNamedNext && /^ ?[:–-] /.test(mention.after)) || labelFollows(mention, own);
     let words = own;
     let found = isRow ? undefined : eventOf(own, mention);
     const next: ReturnType<typeof eventNamedNext> =

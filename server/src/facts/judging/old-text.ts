@@ -1,12 +1,13 @@
 import {sentenceEnd, sentenceStart} from '../../text/sentences';
 import type {Printed} from '../prose';
 import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
+import {cellsUnder} from './tables';
 
-const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extension|re-?schedul\w+|postpon\w+|mov(?:e[ds]?|ing)|revis(?:e[ds]?|ing)|updat(?:e[ds]?|ing)|correct(?:s|ed|ion)|amend(?:s|ed)|(?:in|de)creas(?:e[ds]?|ing)|reduc(?:e[ds]?|ing)|raised|lowered|shortened|adjusted|modified|converted|pushed(?: back)?|re-?opened`;
+const CHANGE_WORDS = String.raw`chang(?:e[ds]?|ing)|extend(?:s|ed|ing)?|extension|re-?schedul\w+|postpon\w+|mov(?:e[ds]?|ing)|revis(?:e[ds]?|ing)|updat(?:e[ds]?|ing)|correct(?:s|ed|ion)|amend(?:s|ed)|(?:in|de)creas(?:e[ds]?|ing)|reduc(?:e[ds]?|ing)|raised|lowered|go(?:es)? (?:up|down)|shortened|adjusted|modified|converted|pushed(?: back)?|re-?opened`;
 
 /** Words that tell of a change that was made, and not of one that may be. */
 export const CHANGE = new RegExp(
-  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:is|are|been|hereby) (?:deleted|waived|rescinded)|hereby removed|(?:to|should|now) reads?|in error|erroneous(?:ly)?)\b(?! order)`,
+  String.raw`\b(?<!(?:may|can|could|not|cannot|to|if|unless|any|of|as|been no) (?:be |been |\w+ly )?(?=\w+ed|change |changes |extension))(?:${CHANGE_WORDS}|(?:is|are|will) now|no longer|(?:is|are|been|hereby) (?:deleted|waived|rescinded|withdrawn|dissolved|reinstated)|hereby removed|(?:to|should|now) reads?|in error|erroneous(?:ly)?)\b(?! order)`,
   'i',
 );
 const JUST_CHANGED = new RegExp(String.raw`\b(?:${CHANGE_WORDS})(?: as follows)?:? $`, 'i');
@@ -26,11 +27,11 @@ const OLD_AT_END = new RegExp(String.raw`(?:${FIGURE}|["“][^"“”]{3,300}["�
 const FROM = /\bfrom:? /gi;
 const IS_A_RANGE = /\b(?:rang(?:e|es|ing)|runs?|is|are|be|held|open|lasts?|days) $/i;
 const NO_LONGER =
-  /\b(?:in lieu of|instead of|rather than|vice|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|(?:,|is|are) not|not (?:be held|take place) on|which (?:was|were) (?:due|set|scheduled)(?: (?:on|by|for))?) /gi;
+  /\b(?:in lieu of|instead of|rather than|vice|disregard(?: [a-z]+){0,6}|(?:previously|formerly|originally)(?: (?:scheduled|set|planned|due|stated|listed))?(?: (?:for|on|as|by))?|\(was:?|(?:,|is|are) not|not (?:be held|take place) on|which (?:was|were) (?:due|set|scheduled)(?: (?:on|by|for))?) /gi;
 const REPLACED =
   /\b(?:is|are|was|has been|have been) (?:hereby |now )?(?:(?:changed|revised|corrected|amended|extended|moved|re-?scheduled|increased|reduced) (?:to|for|until)|(?:deleted|removed|struck|rescinded|replaced|superseded))\b|\bshould (?:now )?read\b|\b(?:and|but) (?:is|are) now\b/gi;
 const STRUCK = new RegExp(
-  String.raw`\b(?:(?:delete|strike|remove|replace)s?:? (?:the (?:\w+ ){1,2})?(["“][^"“”]{3,400}["”])|replaces? (?:\w+ ){0,6}?((?:${FIGURE}))(?= with )|(?:was|were) (to be (?:[^.]|\.\S){3,120}))`,
+  String.raw`\b(?:(?:delete|strike|remove|replace)s?:? (?:(?:the|from|in) (?:[\w.()]+,? ){0,6}?[\w.()]+[:,]? )?(["“][^"“”]{3,400}["”])|replaces? (?:\w+ ){0,6}?((?:${FIGURE}))(?= with )|(?:(?:was|were) (?=to be)|(?<=(?:amendment(?: \S+)?|solicitation|notice|previously|originally) )(?:stated|said|indicated) that )((?:[^.;]|\.\S){6,160}))`,
   'gi',
 );
 
@@ -40,18 +41,57 @@ const WHAT_WAS_TOLD =
   /\b(?!(?:marked|checked) (?:in error|by mistake|incorrectly))(?:stat(?:e[sd]|ing|ement)|sa(?:ys|id|ying)|show(?:s|ed|ing|n)|indicat(?:e[sd]|ing)|list(?:s|ed)|marked|checked|reads?|gave|given)\b(.{3,200}?)(?=,? (?:(?:is|was|were) (?:\w+ )?(?:in error|erroneous|incorrect|a mistake|a typo)|in error|by mistake)|[;,] (?:however|but|and|the correct|it should)|; |\.?$)/i;
 
 const OLD_LABEL =
-  /:(?<=\b(FROM|From|BEFORE|Before|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten)) ?:)/g;
+  /:(?<=\b(FROM|From|BEFORE|Before|WAS|Was|(?:OLD|Old|ORIGINAL|Original|PREVIOUS|Previous|EXISTING|Existing|SUPERSEDED|Superseded)(?: (?:text|Text|TEXT|wording|language|Language))?|DELETE|Delete|REMOVE|Remove|STRIKE|Strike|READS|(?:[Cc]urrently|CURRENTLY|[Pp]reviously|PREVIOUSLY|[Ff]ormerly|As|AS|which|that) (?:[Rr]eads?|READS?|[Ss]tate[sd]|[Ww]ritten)) ?:)/g;
 const NEW_LABEL =
-  /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?<![a-z,] )after|(?:new|revised|corrected)(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
+  /\b(?:(?:is |hereby )*(?:changed?|revised|amended) to(?: read)?(?: as follows)?|(?:to|should|now|shall) reads?|(?<![a-z,] (?=to))to|now|(?<![a-z,] )(?:after|is)|(?:new|revised|corrected|amended|replacement|current(?= text))(?: text| wording| language)?|insert|add|substitute|replaced? with)\s?:/i;
 const HEADED_OLD_BLOCK =
   /\b(?:FROM|WAS|OLD(?: TEXT)?)[\n\r](?<=(?:^|[\n\r])[A-Z ]{3,8}.?[\n\r])[^]{10,1500}?[\n\r](?=(?:TO|NOW|NEW(?: TEXT)?)[\n\r])/g;
 const LONGEST_OLD_BLOCK = 2500;
 
-const OLD_COLUMN =
-  /^(?:from|was|old|original|previous|current|before|currently reads|as reads)(?: \w+)?:?$/i;
-const NEW_COLUMN =
-  /^(?:to|now|is|new|revised|amended|updated|after|changed? to|should read)(?: \w+)?:?$/i;
-const MOST_LINES_BETWEEN_ROWS = 2;
+const heading = (words: string): RegExp =>
+  new RegExp(String.raw`^(?:as |changed? )?(?:${words})(?: \w+)?:?$`, 'i');
+const NEW_HEADINGS =
+  'to|now|is|new|revised|amended|updated|corrected|replacement|after|insert|add|should read';
+const OLD_COLUMN = heading(
+  'from|was|old|original|previous|prior|existing|issued|superseded|before|delete|remove',
+);
+const NEW_COLUMN = heading(NEW_HEADINGS);
+const OLD_COLUMNS_PARTNER = heading(`${NEW_HEADINGS}|current`);
+const CURRENT_COLUMN = heading('current|currently|reads');
+
+/** "Current" heads the old text beside "revised", and the new text beside "previous". */
+const oldColumns = (lined: string): Span[] => [
+  ...cellsUnder(lined, OLD_COLUMN, OLD_COLUMNS_PARTNER),
+  ...cellsUnder(lined, CURRENT_COLUMN, NEW_COLUMN),
+];
+
+const UNITS = [/\$/, /day\b|days\b/i, /%|percent/i];
+/** Words between two figures that put the second in place of the first. */
+const TURNS =
+  /^ ?(?:-+>|=>|→) ?$|\b(?:now (?:\w+ ){0,4}|becomes? |read |(?:wrong|incorrect|in error|no longer \w+)[;,] (?:\w+ ){0,4})$/i;
+const TURN_WORD = /->|=>|→|\b(?:now|becomes?|read|wrong|incorrect|in error|no longer)\b/gi;
+
+/** "120 days -> 180 days", and "$300 no longer applies; the rate is $450". */
+function overtakenFigures(text: string): Span[] {
+  const unitOf = ([figure]: RegExpExecArray): number =>
+    UNITS.findIndex(unit => unit.test(figure.replace(/[a-z]{3,6}day/i, '')));
+  return matchesOf(TURN_WORD, text).flatMap(({index}) => {
+    const from = Math.max(0, index - 110);
+    if (!/\d/.test(text.slice(from, index))) {
+      return [];
+    }
+    const start = sentenceStart(text, index, 110);
+    const sentence = text.slice(start, Math.min(index + 90, sentenceEnd(text, index)));
+    const figures = matchesOf(ANY_FIGURE, sentence);
+    const old = figures.findLast(figure => start + endOf(figure) <= index);
+    const next = figures.find(figure => start + figure.index > index);
+    const gap =
+      old && next && unitOf(old) === unitOf(next) && sentence.slice(endOf(old), next.index);
+    return gap && TURNS.test(gap) && !/\band\b/i.test(gap)
+      ? {start: start + old.index, end: start + endOf(old)}
+      : [];
+  });
+}
 
 /** "Changed from X to Y" and "changed to Y from X". */
 function changedFrom(text: string): Span[] {
@@ -128,32 +168,6 @@ function oldBlocks(text: string): Span[] {
   });
 }
 
-/** The cells of a table's old column. Empty cells leave no trace, so a short row is counted from its fuller end. */
-function oldColumns(lined: string): Span[] {
-  const spans: Span[] = [];
-  let table: {old: number; width: number; plainLines: number} | null = null;
-  for (const row of lined.includes('\t') ? matchesOf(/[^\n\r]+/g, lined) : []) {
-    const cells = row[0].split('\t');
-    const old = cells.findIndex(cell => OLD_COLUMN.test(cell));
-    if (old >= 0 && cells.some(cell => NEW_COLUMN.test(cell))) {
-      table = {old, width: cells.length, plainLines: 0};
-    } else if (table && cells.length === 1) {
-      table = ++table.plainLines > MOST_LINES_BETWEEN_ROWS ? null : table;
-    } else if (table) {
-      const fromEnd = table.width - table.old;
-      const column = Math.max(
-        0,
-        fromEnd <= 2 ? cells.length - fromEnd : Math.min(table.old, cells.length - 2),
-      );
-      const start =
-        row.index + cells.slice(0, column).reduce((length, cell) => length + cell.length + 1, 0);
-      spans.push({start, end: start + cells[column]!.length});
-      table.plainLines = 0;
-    }
-  }
-  return spans;
-}
-
 /** The words that an amendment shows only to replace them. */
 export const findOldText = ({text, lined}: Printed): Span[] => [
   ...changedFrom(text),
@@ -162,4 +176,5 @@ export const findOldText = ({text, lined}: Printed): Span[] => [
   ...oldBlocks(text),
   ...headedBlocks(lined),
   ...oldColumns(lined),
+  ...overtakenFigures(text),
 ];

@@ -1,5 +1,7 @@
 import {sentenceEnd, sentenceStart} from '../../text/sentences';
+import type {Printed} from '../prose';
 import {endOf, lastFrom, matchesOf, textBefore, type Span} from '../spans';
+import {cellsUnder} from './tables';
 
 /** A bidder's question, and the buyer's answer to it. */
 export type Exchange = Span & {
@@ -34,13 +36,16 @@ const REPLIES: [Exchange['reply'], RegExp][] = [
   ],
   [
     'required',
-    /^(?:yes[,.] )?(?:(?:it|they|both|that|this|one|attendance) (?:is|are|will be) )?(?:required|mandatory)\b/i,
+    /^(?:(?:yes|no)[,.] )?(?:(?:it|they|both|that|this|one|attendance) (?:is|are|will be) )?(?:required|mandatory)\b/i,
   ],
   [
     'yes',
-    /^(?:yes|correct|confirmed|concur|agreed|affirmative|(?:it|they) (?:is|are|do|does|will)(?=[,.])|that is correct|this is correct|approved|granted)\b(?![^.]*(?:\d(?![\d.]* ?(?:%|percent))|\bbut\b|\bhowever\b|\bonly\b))/i,
+    /^(?:yes|correct|confirmed|concur|agreed|affirmative|(?:it|they) (?:is|are|do|does|will)(?=[,.])|that is correct|this is correct|approved|granted)\b(?! (?:was|is|box)\b|[^.]*(?:\d(?![\d.]* ?(?:%|percent))|\b(?:but|however|only|if|unless|provided)\b))/i,
   ],
-  ['no', /^(?:no(?=[,.;]| ?$| [-–])|incorrect|negative|denied)/i],
+  [
+    'no',
+    /^(?:no(?=[,.;]| ?$| [-–])|(?:it|they) (?:is|are|do|does|will) not(?=[,.])|incorrect|negative|denied)/i,
+  ],
 ];
 
 function toExchange(text: string, start: number, end: number, answerStart: number): Exchange {
@@ -97,6 +102,19 @@ export function findExchanges(text: string): Exchange[] {
   }
   return exchanges;
 }
+
+const QUESTION_COLUMN =
+  /^(?:(?:contractor|offeror|bidder|vendor|industry)\S{0,2} )?(?:question|inquiry|comment)s?(?: ?(?:\/|or|and) ?\w+)?:?$/i;
+const ANSWER_COLUMN = /^(?:\S+ )?(?:answer|response|reply)s?:?$/i;
+
+/** What a bidder claims in a log's question column, ahead of any question that it asks. */
+export const findBiddersClaims = ({text, lined}: Printed): Span[] =>
+  cellsUnder(lined, QUESTION_COLUMN, ANSWER_COLUMN).map(({start, end}) => {
+    const asks = text
+      .slice(start, end)
+      .search(/\?|\bplease (?:confirm|clarify)|^(?:is|are|will|do|does|can|what|when|how)\b/i);
+    return {start, end: asks < 0 ? end : sentenceStart(text, start + asks)};
+  });
 
 export function exchangeAt(
   exchanges: Exchange[],

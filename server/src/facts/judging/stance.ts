@@ -20,14 +20,14 @@ export function statementOf({before, word, after}: Mention): {before: string; af
 
 const NOT = String.raw`(?:\bnot|n['’]t|\bcannot|\bnever|\bno longer)\b(?! (?:later|less|more|only|limited|(?:to )?exceed|be (?:less|more)))`;
 const DENIED_BEFORE = new RegExp(
-  String.raw`\b(?:no(?! later| less| more|\.| \d)|neither|nor|waive[sd]?|waiving|exempt from|remov(?:e[sd]?|ing)|delet(?:e[sd]?|ing)|eliminat\w+|prohibits?|rescind\w*|other than)\b(?: [\w/&()-]+,?){0,8}? $|${NOT}(?: [\w/&()'’-]+,?){0,14} $`,
+  String.raw`\b(?:no(?! later| less| more|\.| \d)|neither|nor|waive[sd]?|waiving|exempt from|remov(?:e[sd]?|ing)|delet(?:e[sd]?|ing)|eliminat\w+|prohibits?|rescind\w*|other than|nothing|none of)\b(?: [\w/&()-]+,?){0,8}? $|\b(?:instead of|rather than|in (?:lieu|place) of)(?: [\w-]+){0,4} $|${NOT}(?: [\w/&()'’-]+,?){0,14} $`,
   'i',
 );
 /** A denial reaches no further than the next verb that has a subject of its own. */
 const NEW_STATEMENT =
   /\b(?:and|so|therefore|because|since|as),? (?:\S+ ){0,4}(?:is|are|shall|must|will)\b|\b(?:shall|must|please)\b(?! not)|: /gi;
 const DENIED_AFTER = new RegExp(
-  String.raw`^(?:[^.:]{0,110}?(?:${NOT} (?:be |being |been |going to be )?(?:\w+ly )?(?:requir|need|necessar|applica|apply|accept|allow|permit|authoriz|use[d ]|utiliz|assess|impos|includ|consider|retriev|a requirement)|\b(?:is|are|was|been|be) (?:hereby |now )?(?:waived|deleted|removed|rescinded|prohibited|unnecessary|inapplicable|unacceptable|optional))|s?(?: \([^)]{1,30}\))?(?: (?:is )?required| requirements?| applies)? ?[:?–-]? ?(?:[☒☑] ?|\[x\] ?)?(?:(?<=[:?–☒☑\]-] ?|required )no(?=[,;]|\.(?! ?\d)| ?$| [A-Z☒☑])|none|n\/a|not (?:applicable|required)|waived)(?![a-z]))`,
+  String.raw`^(?:(?: act)? (?:does|do) not\b(?! exceed)|[^.:]{0,110}?(?:${NOT} (?:be |being |been |going to be )?(?:\w+ly )?(?:requir|need|necessar|applica|apply|accept|allow|permit|authoriz|use[d ]|utiliz|assess|impos|includ|consider|retriev|a requirement)|\b(?:is|are|was|been|be) (?:hereby |now )?(?:waived|deleted|removed|rescinded|withdrawn|dissolved|prohibited|unnecessary|inapplicable|unacceptable|optional))|s?(?: \([^)]{1,30}\))?(?: (?:is )?required| requirements?| applies)? ?[:?–-]? ?(?:[☒☑] ?|\[x\] ?)?(?:(?<=[:?–☒☑\]-] ?|required )no(?=[,;]|\.(?! ?\d)| ?$| [A-Z☒☑])|none|n\/a|not (?:applicable|required)|waived)(?![a-z]))`,
   'i',
 );
 const AFFIRMED_FIRST =
@@ -35,9 +35,9 @@ const AFFIRMED_FIRST =
 
 /** "An offer without it will be rejected" demands it. */
 const LACKING =
-  /\b(?:without|lacking|missing|omit\w*|fail(?:s|ure|ing)? to|not (?:\w+ )?(?:include|contain|accompanied|submit|provide|furnish|attend|have))\b[^.]{0,170}$/i;
+  /\b(?:without|lack(?:s|ing)?|missing|omit\w*|fail(?:s|ure|ing)? to|not (?:\w+ )?(?:include|contain|accompanied|submit|provide|furnish|attend|have)|(?:no|not)\b[^.]{0,60}\bunless (?:it is |they are )?accompanied)\b[^.]{0,170}$/i;
 const PENALTY =
-  /\b(?:reject|non-? ?(?:responsive|compliant)|ineligible|not (?:be )?(?:considered|eligible|evaluated|accepted)|unacceptable|disqualif|eliminated|excluded)/i;
+  /\b(?:reject|non-? ?(?:responsive|compliant)|ineligible|(?:not|no \w+ (?:will|shall)) (?:be )?(?:considered|eligible|evaluated|accepted)|unacceptable|disqualif|eliminated|excluded)/i;
 
 export const isDemandedOnPain = (mention: Mention): boolean =>
   LACKING.test(mention.before) &&
@@ -46,6 +46,17 @@ export const isDemandedOnPain = (mention: Mention): boolean =>
     sentenceOf(mention),
   );
 
+const LIFTS = String.raw`(?:waive|remove|delete|eliminate|drop|relax|rescind)\w*|optional|exempt\w*`;
+const UPHELD_BEFORE = new RegExp(
+  String.raw`(?:${NOT}|\bno\b)(?: \w+){0,3} (?:${LIFTS}|exceptions?)(?: [\w-]+){0,6} $`,
+  'i',
+);
+const UPHELD_AFTER = new RegExp(String.raw`^[^.,:]{0,60}?${NOT} (?:be |been )?(?:${LIFTS})`, 'i');
+
+/** Two denials, as in "will not be waived", make a demand. */
+const isUpheld = ({before, after}: {before: string; after: string}): boolean =>
+  UPHELD_BEFORE.test(before.slice(-100)) || UPHELD_AFTER.test(after);
+
 export function isDenied(mention: Mention): boolean {
   const {before, after} = statementOf(mention);
   const denial = DENIED_AFTER.exec(after)?.[0];
@@ -53,14 +64,15 @@ export function isDenied(mention: Mention): boolean {
   return (
     (DENIED_BEFORE.test(afterLast(lead, NEW_STATEMENT) ?? lead) ||
       (denial !== undefined && !AFFIRMED_FIRST.test(denial))) &&
+    !isUpheld({before, after}) &&
     !isDemandedOnPain(mention)
   );
 }
 
 const CONDITION_BEFORE =
-  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|whether|should (?:the|an?|any) |depending|to determine|reserves the right|business(?:es)? only(?=:))\b/i;
+  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|in case|provided that|assuming|we (?:assume|believe|understand)|whether|should (?:the|an?|any) |for example,? (?:if|a)|(?:who|that|which) (?:are|is) required to|depending|to determine|reserves the right|business(?:es)? only(?=:))\b|^\W*(?:should|were|(?:for|on|under) (?:contracts|acquisitions|procurements|solicitations))\b/i;
 const CONDITION_AFTER =
-  /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
+  /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|at the (?:\S+ ){0,3}discretion|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
 const POSSIBILITY =
   /\b(?:may|might|could) (?:also |or may not )?(?:be (?:required|requested|needed|set|used|assessed|subject|asked)|require|request|apply|result|set)\b/i;
 
@@ -143,7 +155,7 @@ function answeredStance(mention: Mention): boolean | null {
 }
 
 const LIFTED_BEFORE = new RegExp(
-  String.raw`${NOT} (?:be )?(?:(?:required|obligated|asked|expected|necessary|need|have) to \w+|requir(?:e|ing)\b|need\b|ask(?:ing)? for|request(?:ing)?\b)|\bexempt from\b|\bno obligation\b|\bneed not\b|\bdo not (?:send|submit|furnish) (?:an? )?(?:\w+ )?$|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
+  String.raw`${NOT} (?:be |being |(?:intend|plan|going) to )?(?:(?:required|obligated|asked|expected|necessary(?: for (?:the )?\w+)?|need|have) to \w+|requir(?:e|ing)\b|need\b|ask(?:ing)? for|request(?:ing)?\b)|\bexempt from\b|\bno obligation\b|\bneed not\b|\b(?:do|should) not (?:send|submit|furnish) (?:an? )?(?:\w+ )?$|\bno (?:\w+ )?(?:requirement|need)s? (?:for|to)\b|\b(?:waiv|remov|delet|eliminat|rescind)\w+|(?:^|\band )not an? (?:\w+ )?$|\bthere (?:is|are|will be) no\b|\bthere will not be\b`,
   'i',
 );
 const LIFTED_AFTER = new RegExp(
@@ -155,6 +167,13 @@ const NONE_IS = /^[^.]{0,80}\b(?:requir|need|necessary|appl[iy]|requested|assess
 const QUALIFIED =
   /\b(?:until|at this (?:time|stage)|phase (?:one|1|i)\b|original|hard ?cop|wet\b|raised|seal\b|notariz|separate|additional|subcontractors?|options?\b|(?:under|below|less than) the)|\$/i;
 
+/** "Not required for the design phase" and "need not be on the SF 24" lift only a part of the demand. */
+const LIFTED_IN_PART =
+  /\b(?:required|needed|necessary|need|apply|applicable) (?:to|for|on|in|during|from) (?!(?:\w+ ){0,2}(?:this|these|such)\b|(?:the |your |an? |any )?(?:subject |current |resulting |resultant )?(?:project|solicitation|contract|order|work|job|requirement|acquisition|procurement|purchase|effort|award|rf[pq]|ifb|offer|quot|proposal|bid|accordance|submi\w+ (?:an? |the |your )?(?:offer|quot|proposal|bid))|be (?:submitted|provided|furnished|included)(?:[.,;]|$| with| for))/i;
+const DENIAL = /\b(?:no(?!\.| later)|not|never|cannot|waiv\w+)\b|n['’]t\b/gi;
+/** A demand that is made of some firms or for some work. */
+const DEMANDED_IN_PART = /\bbusiness(?:es)? only\b|\bonly (?:for|of|from|on) (?!this)/i;
+
 /** Whether a denial says that the thing is not needed. "Faxed bonds are not accepted" does not. */
 function isLifted(mention: Mention): boolean {
   const {before, after} = statementOf(mention);
@@ -163,9 +182,26 @@ function isLifted(mention: Mention): boolean {
     LIFTED_BEFORE.test(lead) ||
     LIFTED_AFTER.test(after.slice(0, 130)) ||
     (/\b(?:no|neither|nor)\b/i.test(lead) && NONE_IS.test(after));
+  const own =
+    (afterLast(lead, /, |\band\b/gi) ?? lead) +
+    after.split(/[,(]|\b(?:and|because|since|as)\b/i)[0]!;
   return (
-    isSaid && !QUALIFIED.test(lead.slice(-70) + after.slice(0, 110)) && !isConditional(mention)
+    isSaid &&
+    matchesOf(DENIAL, own).length <= 1 &&
+    !QUALIFIED.test(lead.slice(-70) + after.slice(0, 110)) &&
+    !LIFTED_IN_PART.test(after.slice(0, 160)) &&
+    !isConditional(mention)
   );
+}
+
+const UP_TO_A_PRICE =
+  /^[^.$]{0,40}\b(?:required|needed|necessary),? (?:unless\b[^.$]{0,50}\b(?:exceeds?|over|above|than) |(?:for|on|if)\b[^.$]{0,50}(?:\b(?:under|below|less than) |(?=\$[\d,.]+ or less)))(?=\$)/i;
+
+/** "Not required unless the price exceeds $150,000" is a demand above that price. */
+function liftedUpTo({after}: Mention): number | undefined {
+  const words = UP_TO_A_PRICE.exec(after);
+  const price = words && readAmounts(after.slice(words[0].length), '');
+  return price?.highUsd ?? price?.lowUsd ?? undefined;
 }
 
 export type Stance = {required: boolean; aboveUsd?: number};
@@ -178,12 +214,14 @@ export function stanceOf(mention: Mention, isDemanded = false): Stance | null {
   }
   const {before, after} = statementOf(mention);
   if (isDenied(mention)) {
-    return isLifted(mention) ? {required: false} : null;
+    const line = liftedUpTo(mention);
+    return line ? {required: true, aboveUsd: line} : isLifted(mention) ? {required: false} : null;
   }
   if (
     !isDemanded &&
     !DEMANDED_BEFORE.test(before) &&
     !DEMANDED_AFTER.test(after) &&
+    !isUpheld({before, after}) &&
     !isDemandedOnPain(mention)
   ) {
     return null;
@@ -192,5 +230,8 @@ export function stanceOf(mention: Mention, isDemanded = false): Stance | null {
   if (aboveUsd) {
     return {required: true, aboveUsd};
   }
-  return isConditional(mention) ? null : {required: true};
+  const isInDoubt =
+    (isConditional(mention) && !/\bunless (?:\w+ ){0,2}accompanied/i.test(before)) ||
+    DEMANDED_IN_PART.test(before.slice(-60) + after.slice(0, 60));
+  return isInDoubt ? null : {required: true};
 }

@@ -1,4 +1,5 @@
 import {sentenceEnd} from '../../text/sentences';
+import {CHANGE} from '../judging/old-text';
 import {isDemandedOnPain, stanceOf} from '../judging/stance';
 import {tellsOfChange} from '../judging/standing';
 import {sentenceOf, type Mention} from '../mentions';
@@ -8,11 +9,14 @@ export type Attendance = {mandatory: boolean; mention: Mention; end: number};
 
 const URGED = /\b(?:encouraged|urged|recommended|suggested|advised)\b/i;
 const OPTIONAL =
-  /\b(?:not|non)[ -]?(?:be |a )?(?:mandatory|required|requirement|compulsory|obligatory)|\b(?:optional|voluntary)\b|\bno (?:mandatory|site visit is required)|\bnot\b[^,.]{0,20}\b(?:mandatory|required)|\bnon-?attendance will not|\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:rescinded|waived|removed)/i;
+  /\b(?:not|non)[ -]?(?:be |a )?(?:mandatory|required|requirement|compulsory|obligatory)|\b(?:optional|voluntary)\b|\bno (?:mandatory|site visit is required)|\bnot\b[^,.]{0,20}\b(?:mandatory|required)|\b(?:non-?attendance|failure to attend(?: the site visit)?) (?:will|does|shall) not (?:disqualify|preclude|prevent|affect|bar)|\bnon-?attendance will not|\bnot a (?:prerequisite|condition)|\b(?:not (?:have|need) to|need not|no \w+ (?:is|are|will be) required to) attend|\bno longer (?:be )?(?:mandatory|required)|\bmandatory\b[^.]{0,60}\b(?:rescinded|waived|removed)/i;
 const MANDATORY =
-  /\b(?:mandatory|compulsory)\b|\b(?:must|shall|required to) (?:attend|be present|participate)\b|\b(?:attendance|visit|walk-?through)\b[^,.]{0,30}\b(?:is|are|will be) (?:required|a (?:prerequisite|condition))\b(?! to (?!be (?:eligible|considered)|submit|bid))|\bonly (?:\w+ ){0,6}(?:who|that) attend(?:ed)?\b|\b(?:an?|the|one) required site visit/i;
+  /\b(?:mandatory|compulsory)\b|\b(?:must|shall|required to) (?:attend|be present|participate)\b|\b(?:attendance|visit|walk-?through)\b[^,.]{0,30}\b(?:is|are|will be) (?:required|a (?:prerequisite|condition))\b(?! to (?!be (?:eligible|considered)|submit|bid))|\bonly (?:\w+ ){0,6}(?:(?:who|that) attend(?:ed)?\b|from attendees)|\b(?:an?|the|one) required site visit/i;
 const OTHER_DUTY =
   /\b(?:not )?required to (?!attend|visit|participate|be |(?:submit|make) (?:an? )?(?:bid|quot|offer|propos)|bid)|\b(?:rsvp|(?:pre-?)?regist\w+|identification|\bids?|ppe|badges?|passports?|forms?|masks?|notice|clearance|information|escorts?|appointments?|boots|hats?|sign-?(?:in|up))\b[^,.;]{0,45}?\b(?:mandatory|required|optional|voluntary|encouraged|recommended)|\bmandatory (?!(?:\S+ ){0,2}(?:site|walk|job|attendance|pre)|for|to|and|but|in order)(?=[a-z])|\b(?:encouraged|urged|recommended|advised) (?:to (?!attend|visit|inspect|participate|make|conduct|perform|schedule)|that)|\burged and expected\b/gi;
+/** Words on another event, or on those who do not bid. */
+const OF_OTHERS =
+  /\battend (?:an?|the) (?:\w+ )?(?:briefing|orientation|training)|\b(?:mandatory|optional) (?:[\w-]+ )?(?:conference|webinar)\b(?! ?(?:and|&|\/) ?site)|\b(?:optional|not (?:required|mandatory)) for sub\w+|\bsubcontractors?\b[^,.;]{0,40}\b(?:optional|not (?:required|mandatory))/gi;
 const ON_ATTENDING =
   /^ ?(?:\S+ ){0,9}?(?:attend(?!ees)|participation|skip|miss(?:es)?\b)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
 const SENTENCES_FOLLOWED = 3;
@@ -22,13 +26,18 @@ export const isOnlyUrged = (words: string): boolean => URGED.test(words) && !OPT
 
 function saysMandatory(words: string): boolean | null {
   const sentence = words
+    .replace(OF_OTHERS, '')
     .replace(OTHER_DUTY, '')
-    .replace(/\bnot (?:optional|voluntary)/i, 'mandatory');
+    .replace(
+      /\bnot (?:optional|voluntary|(?:just|merely|only) (?:recommended|encouraged))/i,
+      'mandatory',
+    );
   if (/\b(?:if|whether)\b[^,]{0,40}\b(?:mandatory|required)/i.test(sentence)) {
     return null;
   }
   if (OPTIONAL.test(sentence)) {
-    return false;
+    const saysBoth = /\bmandatory/i.test(sentence.split(OPTIONAL).join(' '));
+    return saysBoth && !CHANGE.test(sentence) ? null : false;
   }
   const barsAbsentees =
     /\b(?:(?:not|fail\w* to) attend|skip|miss(?:es)?\b)[^.]{0,80}\b(?:ineligible|may not (?:bid|submit)|not be (?:considered|eligible|accepted|evaluated)|disqualif|will be rejected)/i.test(

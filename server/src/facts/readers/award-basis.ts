@@ -17,7 +17,7 @@ const SIGNS: {words: string; basis: Basis; rank: number; needs?: RegExp}[] = [
     rank: 3,
   },
   {
-    words: String.raw`\blowest(?=[^.]{0,70}\b(?:technical(?:ly)? acceptab|acceptability standards|acceptable (?:quot|offer|proposal|rating))|[ -]priced? (?:\w+ )?(?:that|which|who) meets)`,
+    words: String.raw`\blowest(?=[^.]{0,70}\b(?:technical(?:ly)? acceptab|acceptability standards|acceptable (?:quot|offer|proposal|rating))|[ -]priced? (?:\w+ )?(?:that|which|who) meets)|lowest(?<=technically acceptable (?:\w+ ){1,4}lowest)`,
     basis: 'lowest_price',
     rank: 2,
   },
@@ -91,6 +91,7 @@ function readBasis(mention: Mention): Reading<Found<'awardBasis'>> | null {
   if (
     (needs && !needs.test(sentence)) ||
     isHedged ||
+    (rank === 0 && /\blowest\b/i.test(sentence) && !HEDGED.test(sentence)) ||
     isAboutTheWork(mention) ||
     isLeftBlank(mention) ||
     isClauseTitle(mention) ||

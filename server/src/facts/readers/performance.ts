@@ -17,19 +17,19 @@ const PERIOD_FOLLOWS = new RegExp(
 );
 const WORK = '(?:work|project|construction|contract|performance|job|services|repairs|installation)';
 const FINISH = new RegExp(
-  String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\bfinal(?:ly)? complet(?:e|ion)\b|\band (?:\w+ ){0,2}completed?(?: it)?(?= within| no)`,
+  String.raw`\b(?:complet(?:e|ion of)|finish) (?:(?:all|the|this|entire|of|required|contract) )*${WORK}\b|\b${WORK}\b[^.]{0,70}?\b(?:be|is) (?:\w+ly )?(?:completed?|finished)\b|\bfinal(?:ly)? complet(?:e|ion)\b|\band (?:\w+ ){0,2}(?:completed?|finish)(?: it)?(?= within| no)`,
   'gi',
 );
 const LIMIT = /\b(?:within|in|than|nlt|exceed|by)\b[a-z (*_:-]{0,45}$|^:? $/i;
 
 const OTHER_COUNT =
-  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz)|\bby (?:an? )?$|\bextended (?:for |up to )?$|\bextension|\d ?(?:-|–|to|and) ?$/i;
+  /\b(?:begin|start|commenc|submit|submission|prior|before|notif|invoic|warrant|valid|accept|report|cancel|expir|additional|(?<!all |including |with |and )option|ordering|phase|mobiliz|includes $|(?:less than|over) $)|\bby (?:an? )?$|\bextended (?:for |up to )?$|\bextension|\d ?(?:-|–|to|and) ?$/i;
 const OTHER_COUNT_FOLLOWS =
-  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following|of(?= (?:the )?(?:call|request|notif|discov))) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|call|discovery|close|end of)|per\b|a (?:week|year)|each|extension|transition|phase|mobiliz|notice)/i;
+  /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following|of(?= (?:the )?(?:call|request|notif|discov))) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|call|discovery|close|end of)|per\b|a (?:week|year)|each|(?:for|of) (?:the )?(?:design(?! and)|submittal|each|(?:\w+ )?weather|procurement|review|mobiliz)|[^.]{0,30}\bplus (?:\w+ )?\(?\d+\)? (?:\w+ )?days|extension|transition|phase|mobiliz|notice)/i;
 /** In "starts at award and runs for 90 days", the start is no part of the count. */
 const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
 const OTHER_TASK =
-  /task orders?|punch|emergency|routine|urgent|corrective|service (?:call|order)|work orders?|deficienc|submittal|registration|training|warranty/i;
+  /task orders?|punch|emergency|routine|urgent|corrective|service (?:call|order)|work orders?|deficienc|submittal|registration|training|warranty|outage|shut-?down|closure/i;
 
 const OF_OTHER_JOBS =
   /\ballow\b|\beach project\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
@@ -37,6 +37,9 @@ const OF_OTHER_JOBS =
 const NAMED_PERIOD = /period of performance|performance period|contract duration/gi;
 const OTHER_MEASURE =
   /^[^.]{0,60}?(?:\d\)?[ -](?:weeks?|months?|years?)\b|\b20\d\d,? (?:to|through|thru|-|–) [^.]{0,20}?\b20\d\d)/i;
+
+const WITHOUT_WEEKENDS =
+  /^[^.]{0,40}\b(?:exclu\w+(?: of)?|not (?:including|counting)) (?:weekends|saturdays)/i;
 
 const NEARBY = /perform|complet|finish|duration|length|period|time|\bpop\b|take|last/i;
 
@@ -72,7 +75,9 @@ function readCount(mention: Mention): Performance | null {
   const isOfTheWhole = isNamed || /entire work|all work/i.test(lead);
   return readingOf(
     mention,
-    /work|business/i.test(word) ? {days: null, workingDays: count} : {days: count},
+    /work|business/i.test(word) || WITHOUT_WEEKENDS.test(after)
+      ? {days: null, workingDays: count}
+      : {days: count},
     {
       rank: (isOfTheWhole ? 2 : 1) - (/substantial/i.test(lead) ? 0.5 : 0),
       standing: standingOfFigure(mention),

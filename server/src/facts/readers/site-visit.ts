@@ -4,6 +4,7 @@ import {isDuringTheWork, VISIT} from '../judging/event-names';
 import type {DatedEvent} from '../judging/events';
 import {isConditional} from '../judging/stance';
 import {
+  amendmentOf,
   readingOf,
   standingOf,
   standingOfFigure,
@@ -29,6 +30,11 @@ const NONE_AFTER =
 const CALLED_OFF =
   /^[^;]{0,70}?\b(?:is|been|was) (?:hereby )?(cancell?ed|postponed)\b(?! (?:to|until) (?!a |further))/i;
 const ONE_MORE = /\b(?:second|2nd|third|3rd|additional|another|new|follow-?up) (?:\S+ ){0,3}$/i;
+
+const isCalledOff = ({before, after}: Mention): boolean =>
+  CALLED_OFF.test(after) ||
+  (/^[^;]{0,50}?\bwill (?:not|no longer) (?:take place|be held|occur)/i.test(after) &&
+    /\d $|scheduled/i.test(before.slice(-12) + (/^ \w*\s?scheduled/.exec(after)?.[0] ?? '')));
 
 type Said = Pick<Visit, 'date' | 'time' | 'offered'> &
   Span & {mention: Mention; standing: Standing};
@@ -73,6 +79,11 @@ function datedVisits(events: DatedEvent[]): Said[] {
     });
 }
 
+function newestFirst(a: Said, b: Said): number {
+  const [first, second] = [amendmentOf(a.mention), amendmentOf(b.mention)];
+  return (first && second && second - first) || b.date!.localeCompare(a.date!);
+}
+
 /** A text may offer several days. The latest that it marks as a change stands, or else the first. */
 export function readSiteVisit(prose: Prose, events: DatedEvent[]): Reading<Visit>[] {
   const all = readMentions(prose, {anchor: ANCHOR, withQuestions: true}, mention =>
@@ -80,9 +91,7 @@ export function readSiteVisit(prose: Prose, events: DatedEvent[]): Reading<Visit
   );
   const rule = attendanceOf(all);
   const mentions = all.filter(({asked}) => !asked);
-  const calledOff = mentions.find(
-    mention => CALLED_OFF.test(mention.after) && !isConditional(mention),
-  );
+  const calledOff = mentions.find(mention => isCalledOff(mention) && !isConditional(mention));
   const how = calledOff && CALLED_OFF.exec(calledOff.after);
   const [droppedDay] = findDates(how?.[0] ?? '', prose.postedAt).map(({day}) => day);
   const dated = datedVisits(events).filter(
@@ -93,7 +102,7 @@ export function readSiteVisit(prose: Prose, events: DatedEvent[]): Reading<Visit
         : standing === 'changed' && mention.start > calledOff.end + (how?.[0].length ?? 0)),
   );
   const changed = dated.filter(({standing}) => standing === 'changed');
-  const visit = changed.sort((a, b) => b.date!.localeCompare(a.date!))[0] ?? dated[0];
+  const visit = changed.sort(newestFirst)[0] ?? dated[0];
   if (visit) {
     return [toReading(visit, rule)];
   }

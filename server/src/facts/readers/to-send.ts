@@ -5,14 +5,19 @@ import {backward, onward, readMentions, sentenceOf, whichAt, type Mention} from 
 import type {Prose} from '../prose';
 import {isQuotable, quoteOf} from '../quotes';
 import {endOf, matchesOf} from '../spans';
-import {ANY_ITEM, EACH_ITEM} from './send-items';
+import {ANY_ITEM, ANY_LOOSE_ITEM, EACH_ITEM, EACH_LOOSE_ITEM, LOOSE_NAMES} from './send-items';
 
-const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|volume)s?(?! schedule| item)`;
-const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
-const GIVE = String.raw`(?:submit|provide|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|document|have(?= \w+ (?:parts|volumes|sections))|utilize|detail|explain|outline|be accompanied)`;
+const OFFER = String.raw`(?:quot(?:e|ation)|offer|proposal|bid|response|submission|submittal(?<=your \w+)|volume)s?(?! schedule| item)`;
+const BIDDER = String.raw`(?:offer[oe]r|quoter|bidder|vendor|contractors(?= (?:shall|must) propose)|proposer|respondent|firm|interested (?:part(?:y|ies)|\w+))s?(?:\(s\))?`;
+const GIVE = String.raw`(?:submit|provide|propose|specify|include|contain|furnish|attach|send|consist|demonstrate|describe|address|indicate|identify|list|show|complete|return|present|state|document|have(?=:| \w+ (?:parts|volumes|sections))|be (?:submitted|organized|divided|separated) (?:in|into|as)(?= \w+ (?:\(\d\) )?(?:separate )?(?:parts|volumes|sections|files))|utilize|detail|explain|outline|be accompanied)`;
 const MUST = String.raw`(?:shall|must|should|(?:is|are|will be) (?:required|requested|asked) to|(?:is|are) to|needs? to|will(?= (?:submit|provide|include)))(?: also| each| clearly|,? at a minimum,?| only)?`;
 const DEMAND = String.raw`\b(?:${BIDDER}|${OFFER}|narrative|you)\b(?:[^.:]{0,60}? )?${MUST} (?:[^.:]{0,60}? and(?:\/or)? )?${GIVE}`;
 const BIDDER_MUST = new RegExp(DEMAND, 'i');
+/** A heading, or "For past performance", and then the demand. */
+const TOLD_NEXT = new RegExp(
+  String.raw`^s?[,:]? (?:the |each |all )?${BIDDER} ${MUST} ${GIVE}\b`,
+  'i',
+);
 const ORDER = new RegExp(
   String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to|to be considered(?: for award)?,?) )(?:submit|provide|include|attach|furnish|e-?mail|send|state|indicate|list)\b[^.]{0,150}$`,
   'i',
@@ -24,7 +29,7 @@ const WITH_THE_OFFER = new RegExp(
 const IS_SENT =
   /^[^.]{0,90}?\b(?:shall|must|should|is to|are to) be (?:submitted|provided|included|e-?mailed|sent|returned|attached|completed|signed)|^(?: \w+)? (?:is|are) required\b/i;
 const LIST_DEMAND = new RegExp(
-  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include|return|send|attach)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\bsubmi(?:ttal|ssion) requirements?(?:\(s\))?:|\b(?:submission|${OFFER}) (?:requirements|checklist|contents)(?= \(?[1a][.)] )|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}`,
+  String.raw`${DEMAND}[^.:]{0,110}(?:[:—]|--|\bfollowing\b)|\b(?:submit|provide|include|return|send|attach)\b[^.:]{0,30}\bfollowing\b[^.:]{0,60}\b${OFFER}|\bfollowing\b[^.:]{0,50}\b(?:shall|must) be (?:submitted|included|provided)[^.:]{0,25}\b${OFFER}|\bfollowing volumes|\b(?:items|documents) (?:to (?:return|submit)|(?:to be|required to be) (?:returned|submitted))[^.:]{0,30}:|\bdocuments required[^.:]{0,30}\b${OFFER}|\b(?:complete|responsive) ${OFFER}(?: package)? (?:consist|includ|contain)\w+|\bsubmi(?:ttal|ssion) requirements?(?:\(s\))?:|\b(?:submission|${OFFER}) (?:requirements|checklist|contents)(?= \(?[1a][.)] )|\b${OFFER} (?:contents?|checklist|(?:submission )?requirements|format|organization):|\brequired (?:documents|submittals) (?:with|for) (?:the |your )?${OFFER}|\b${OFFER} package:|\bwhat to (?:submit|send|include)\b|\bfollowing (?:\w+ )?(?:is|are) required[^.:]{0,30}\b(?:considered|${OFFER})|\b(?:submit an? ${OFFER}|complete package)[^.:]{0,80}\binclud(?:e|ing)\b`,
   'gi',
 );
 const LIST_ENDS =
@@ -38,7 +43,7 @@ const BY_THE_BUYER =
   /\b(?:government|contracting officer|evaluators?|agency)(?:['’]s)? (?:will|may|shall|reserves|intends)\b[^.]{0,120}$|\b(?:without|lacks?|no) (?:a )?(?:record|relevant|recent)/i;
 /** Items whose names are common in other senses need a word of their own beside them. */
 const NEEDS: Partial<Record<SendItem, RegExp>> = {
-  licence: /\b(?:proof|cop(?:y|ies)|evidence|documentation|submit|provide|include)\b/i,
+  licence: /\b(?:proof|cop(?:y|ies)|evidence|documentation|submit(?:tal)?|provide|include)\b/i,
   subcontracting_limit: /cert|sign|with (?:the|their|your)|form\b|complete/i,
   representations:
     /^(?!.*(?:paragraph|online|electronic)).*(?:complet|cop(?:y|ies)|submit|include)/i,
@@ -62,7 +67,7 @@ export function listDemandOf(mention: Mention): number | null {
 }
 
 const IS_A_FACTOR =
-  /\b(?:sub)?factor (?:\d\S{0,2}|[ivx]{1,4}|[a-h])\W{1,4}(?:\w+ ){0,2}$|\b(?:evaluation factors|following factors|factors (?:are|include|will be))\b[^.]{0,60}(?::|are|include)[^.]{0,130}$/i;
+  /\b(?:sub)?factor (?:\d\S{0,2}|[ivx]{1,4}|[a-h])\W{1,4}(?:\w+ ){0,2}$|\b(?:evaluation (?:factors|criteria)|following (?:factors|criteria))\b[^.]{0,80}(?::|are|include)(?:[^.]|\.(?<=\b\w\.)|\.(?= \(?\w[.)])){0,130}$|\bfactors (?:are|include|will be)\b[^.]{0,130}$|\b(?:quot(?:e|ation)|offer|proposal|bid)(?:e?r|or)?s (?:will|shall) be evaluated (?:based )?on\b[^.]{0,100}$/i;
 const FROM_THE_BUYERS_RECORDS =
   /\b(?:cpars?|sprs|ppirs|fapiis|own (?:records|knowledge)|supplier performance risk)\b/i;
 
@@ -73,12 +78,18 @@ function isEvaluated(mention: Mention, item: SendItem): boolean {
     item === 'past_performance' &&
     FROM_THE_BUYERS_RECORDS.test(backward(mention, 300) + onward(mention, 700));
   const isFactor =
-    IS_A_FACTOR.test(before) || /^[^.]{0,60}\bare (?:\S+ ){0,2}factors\b/i.test(after);
+    IS_A_FACTOR.test(backward(mention, Math.max(before.length, before.length < 12 ? 200 : 0))) ||
+    /^[^.]{0,60}\bare (?:\S+ ){0,2}factors\b/i.test(after);
   const isScored =
     item === 'technical' ||
     item === 'past_performance' ||
     /factor (?:\d\S{0,2}|[ivx]{1,4}|[a-h])\W{1,4}(?:\w+ ){0,2}$/i.test(before);
-  return isFactor && isScored && !isLookedUp && !/^ acceptability/i.test(after);
+  return (
+    isFactor &&
+    isScored &&
+    !isLookedUp &&
+    (!/^ acceptability/i.test(after) || /non-price/i.test(before))
+  );
 }
 
 /** From 4, for a sentence that tells the offeror to send it, down to 1, for a factor of the evaluation. 0 is no demand. */
@@ -101,19 +112,19 @@ function firmnessOf(mention: Mention, item: SendItem): number {
   if (BY_THE_BUYER.test(before)) {
     return leastFirm;
   }
-  if (BIDDER_MUST.test(before.slice(-240) + word)) {
+  if (BIDDER_MUST.test(before.slice(-240) + word) || TOLD_NEXT.test(after)) {
     return 4;
   }
   const isDemanded =
     isDemandedOnPain(mention) ||
     (withTheOffer &&
-      /\b(?:submit|provide|include|furnish|attach|required|accompany|return|state\b)/i.test(
+      /\b(?:submit|provide|include|furnish|attach|required|accompany|return|state\b|due\b)/i.test(
         sentence,
       )) ||
     (/proposal|volume|quot|statement|questionnaire|references|narrative|certif/i.test(
       word + after.slice(0, 16),
     ) &&
-      (IS_SENT.test(after) || /^s? (?:shall|must) /i.test(after))) ||
+      (IS_SENT.test(after) || /^s? (?:shall|must|(?:is|are) limited to) /i.test(after))) ||
     (/\bcontractor must provide documentation/i.test(sentence) && item === 'technical');
   if (isDemanded) {
     return 3;
@@ -131,7 +142,7 @@ function firmnessOf(mention: Mention, item: SendItem): number {
     new RegExp(
       String.raw`\b(?:offer[oe]r|quoter|bidder|vendor|respondent|interested|factor \d|quot(?:e|ation)|proposal|solicitation|to be considered|references)`,
       'i',
-    ).test(backward(mention, 300) + after);
+    ).test(backward(mention, 300) + word + after);
   return isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null ? 2 : leastFirm;
 }
 
@@ -155,6 +166,21 @@ const isCertificate = (mention: Mention): boolean =>
   /852\.219[-–]7[5-8]/.test(backward(mention, 60)) &&
   !/^[^.]{0,120}\.{4}/.test(mention.prose.text.slice(mention.end, mention.end + 130));
 
+const OF_AN_OFFER = /offer|quot|bid|propos|vendor|evaluat|submit/i;
+const OBJECT_OF_A_DEMAND = new RegExp(
+  String.raw`(?:${DEMAND}|^\W*(?:please )?(?:submit|provide|include))\b[^.]{0,90}$`,
+  'i',
+);
+
+/** An everyday word counts as the object of a demand, or as an entry in a list of things to send or of factors. */
+function looseFirmness(mention: Mention, item: SendItem): number {
+  const isAnEntry = /(?:\(?\w[.)]|[:;•-]) $/.test(backward(mention, 5));
+  const mayCount = OBJECT_OF_A_DEMAND.test(mention.before.slice(-240)) || isAnEntry;
+  return mayCount && !clauseOf(mention)?.match(/^52\.2(?!12-[12])/)
+    ? firmnessOf(mention, item) / 5
+    : 0;
+}
+
 export function readToSend(prose: Prose): ToSend[] {
   const mentions = readMentions(prose, {anchor: ANY_ITEM}, mention => {
     const item = SEND_ITEMS[whichAt(EACH_ITEM, mention)]!;
@@ -169,10 +195,16 @@ export function readToSend(prose: Prose): ToSend[] {
       firmness: isStock ? 0 : isCertificate(mention) ? 2 : firmnessOf(mention, item),
     };
   });
+  const loose = readMentions(prose, {anchor: ANY_LOOSE_ITEM, nearby: OF_AN_OFFER}, mention => {
+    const item = LOOSE_NAMES[whichAt(EACH_LOOSE_ITEM, mention)]!;
+    return {mention, item, firmness: looseFirmness(mention, item)};
+  });
   const things = SEND_ITEMS.flatMap(item => {
     const own = mentions.filter(each => each.item === item);
     const {mention} =
-      own.filter(({firmness}) => firmness > 0).sort((a, b) => b.firmness - a.firmness)[0] ?? {};
+      [...own, ...loose.filter(each => each.item === item)]
+        .filter(({firmness}) => firmness > 0)
+        .sort((a, b) => b.firmness - a.firmness)[0] ?? {};
     const pageLimit =
       mention &&
       own.map(each => pageLimitOf(each.mention)).find(limit => limit && isQuotable(limit));

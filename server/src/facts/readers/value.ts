@@ -22,9 +22,13 @@ const OTHER_SUM =
   /size standard|\bstandard\b|bond|insur|liquidated|damages|guarantee|threshold|receipts|revenue|minimum|wage|\bfees?\b|\bfine\b|allowance|base year/i;
 /** These make the whole sentence about something else, wherever they stand in it. */
 const OTHER_WORK =
-  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:\w+ )?(?:project|order|call|year)/i;
+  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous(?!ly ?,)|\b(?:of|for) (?:the |bid )?(?:option|alternate|additive)\b|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:\w+ )?(?:project|order|call|year)/i;
 const OTHER_SUM_FOLLOWS =
   /^,? ?(?:\(?(?:small business )?size standard|in (?:average |annual )|per\b|each\b|annually|a year|\/|square|sq\b|[sl]f\b|cubic|cy\b|gallon|linear|tons?\b|feet|acres)/i;
+
+/** A lone sum is the job's only when it is not said to be that of some other thing. */
+const OF_SOMETHING_ELSE =
+  /\b(?:cost|value|price|budget) (?:of|for) (?!this\b|(?:[\w-]+ ){0,3}(?:project|contract|work|construction|requirement|acquisition|procurement|order|award|effort|job|services?|agreement|bpa|idiq)\b|approx|about|up to|between|less|more|over|under)[a-z]/i;
 
 const SHORT_LEAD = 40;
 const REACH = 200;
@@ -48,10 +52,11 @@ function readSum(mention: Mention): Reading<Found<'value'>> | null {
   const isRange = lowUsd !== null && highUsd !== null && lowUsd < highUsd;
   // Experience rules also name a "construction cost", so a lone figure must be called an estimate.
   const isVague = !isRange && (gap.length > 70 || !CALLED_AN_ESTIMATE.test(lead));
+  const isOfSomethingElse = !isRange && OF_SOMETHING_ELSE.test(lead);
   const isOneOfAList = /^[.,;]? ?(?:\(?[a-h\d][.)] )?(?:between )?\$[\d,]+ (?:and|to|-) \$/i.test(
     onward(mention, length + 50).slice(length - word.length),
   );
-  if (isVague || isOneOfAList || (!isRange && isThreshold(mention))) {
+  if (isVague || isOfSomethingElse || isOneOfAList || (!isRange && isThreshold(mention))) {
     return null;
   }
   return readingOf(

@@ -46,7 +46,7 @@ const FOR_HOLDERS = new RegExp(
 
 /** Market research, and what was done on another contract, say nothing of who may bid on this one. */
 const UNDECIDED =
-  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|may be set|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|confirm|recommend\w*|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
+  /\b(?:determin(?:e|ing|ation)|decision|decide[ds]?|potential|possib\w+|consider(?:ing|ation|s)?|provided|desires?|categories|be able|may be set|feasib\w+|appropriate|market research|sources sought|previous(?:ly)?|earlier|former|prior (?:contract|solicitation)|incumbent|current contract|originally|was\b|were\b|tbd|in order (?:for|to)|sufficient|adequate|two or more|such as|e\.g|i\.e|identify|confirm|recommend\w*|indicate|(?<!aside )status|task orders? may|ensure|promote|candidates?|oasis)\b/i;
 
 const toReading = (
   mention: Mention,
@@ -64,6 +64,10 @@ const isSettled = (mention: Mention): boolean =>
 const limitOf = (program: RegExpExecArray): BidderLimit =>
   PROGRAMS.find((_, index) => program[index + 1])![0];
 
+/** Programs that are named after these words are not the one that the job is set aside for. */
+const OTHER_MATTER =
+  /\b(?:naics|size standard|north american|including|(?:and|but|however),? (?=[^.]{0,70}\b(?:encouraged|welcome|invited|may also)))/i;
+
 /** The program named nearest to the words. A list of several is no choice among them. */
 function programBeside({
   before,
@@ -72,8 +76,7 @@ function programBeside({
   start,
 }: Mention): {limit: BidderLimit; start: number; end: number} | null {
   const lead = /aside/i.test(word) ? before.slice(-85) : '';
-  const near =
-    lead + word + after.slice(0, 130).split(/\b(?:naics|size standard|north american)/i)[0];
+  const near = lead + word + after.slice(0, 130).split(OTHER_MATTER)[0];
   const named = matchesOf(PROGRAM, near).map(match => ({
     limit: limitOf(match),
     start: start - lead.length + match.index,
@@ -126,7 +129,7 @@ function readSetAside(mention: Mention): WhoMayBid | null {
     const isOpen =
       isSetAside &&
       (!program || program.limit === 'small') &&
-      /\b(?:not|no)\b (?:\S+ ){0,5}$/i.test(before);
+      /\b(?<!may )(?:not|no)\b (?:(?!on |with |under )\S+ ){0,5}$/i.test(before);
     return isOpen || (isSetAside && /^(?: type)?: ?(?:none|no\b)/i.test(after))
       ? toReading(mention, 'anyone', standing)
       : null;
@@ -168,7 +171,8 @@ function readSoleSource(mention: Mention): WhoMayBid | null {
     /brand[ -]name|source (?:items?|products?|components?|materials?|equipment|parts?)\b|set-aside (?:for, )?or|\bsingle[ -]source (?:of|for|manufactur|respons|warrant)|from a single/i.test(
       sentence,
     );
-  const isDeniedHere = /\b(?:not|no) (?:\S+ ){0,2}$/i.test(mention.before);
+  const isDeniedHere =
+    /\b(?:not|no) (?:\S+ ){0,2}$|\bnot (?:intend|plan|be)\w* (?:\w+ ){0,6}$/i.test(mention.before);
   return isMeant &&
     !isOfAProduct &&
     !isDeniedHere &&

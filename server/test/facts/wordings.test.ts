@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
+import {describe, test} from 'node:test';
+import {findingFields} from '../../src/facts/findings';
+import {mergeFacts} from '../../src/facts/merge-facts';
+import {read} from './reading';
+
+/*
+ * Each line of a file in wordings/ is "name=value … | text", where ">>>" starts an amendment.
+ * A value of "-" is a blank. One that ends in "?" is right, but the reader may leave it blank.
+ */
+const FIELDS = {
+  value: ({value}) => value && `${value.lowUsd}-${value.highUsd}`,
+  visit: ({siteVisit}) => siteVisit?.date?.slice(5),
+  mandatory: ({siteVisit}) => siteVisit?.mandatory,
+  signUp: ({visitSignUp}) => visitSignUp?.date.slice(5),
+  questions: ({questionsDue}) => questionsDue?.date.slice(5),
+  days: ({performance}) => performance?.days,
+  bonds: ({bonds}) => bonds?.required,
+  bondsAbove: ({bonds}) => bonds?.aboveUsd,
+  guarantee: ({bidGuarantee}) => bidGuarantee?.required,
+  percent: ({bidGuarantee}) => bidGuarantee?.percent,
+  guaranteeAbove: ({bidGuarantee}) => bidGuarantee?.aboveUsd,
+  wages: ({wages}) => wages?.law,
+  damages: ({liquidatedDamages}) => liquidatedDamages?.perDayUsd,
+  forms: ({forms}) => forms?.names.join().replaceAll(' ', ''),
+  submission: ({submission}) => submission?.method,
+  who: ({whoMayBid}) => whoMayBid?.limit,
+  award: ({awardBasis}) => awardBasis?.basis,
+  putOff: ({deadlineNote}) => deadlineNote && true,
+  send: facts =>
+    findingFields(facts)
+      .toSend.map(({item}) => item)
+      .filter(item => item !== 'price')
+      .sort()
+      .join() || null,
+};
+
+const readJob = text =>
+  text
+    .replaceAll('\\n', '\n')
+    .replaceAll('\\t', '\t')
+    .split(' >>> ')
+    .map(each => read(each))
+    .reduce((earlier, later) => mergeFacts(earlier, later));
+
+for (const name of ['facts', 'to-send']) {
+  describe(`wordings of ${name}`, () => {
+    const lines = readFileSync(new URL(`wordings/${name}.txt`, import.meta.url), 'utf8');
+    for (const line of lines.trim().split('\n')) {
+      const [labels, text] = line.split(' | ');
+      test(text, () => {
+        const facts = readJob(text);
+        for (const [field, label] of labels.split(' ').map(each => each.split('='))) {
+          const found = String(FIELDS[field](facts) ?? '-');
+          if (found !== '-' || !label.endsWith('?')) {
+            assert.equal(found, label.replace('?', ''), field);
+          }
+        }
+      });
+    }
+  });
+}
