@@ -133,7 +133,7 @@ describe('the Bids list', needsChromium(), () => {
       size: 'narrow',
     });
     await sees(page, 'No open bids for your trade within 25 miles');
-    await sees(page, /The nearest is \d+ miles away. \d bids? (is|are) open within 250 miles/);
+    await sees(page, /The nearest bid is \d+ miles away. \d bids? (is|are) open within 250 miles/);
     await checkScreen(page, 'bids-empty');
     await tap(page, 'Widen to 250 miles');
     await sees(page, 'within 250 miles of Durango, CO');

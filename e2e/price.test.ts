@@ -5,6 +5,7 @@ import {awardRow} from '../server/test/awards/support';
 import {noticeRow} from '../server/test/support/extract';
 import {eventually} from '../server/test/support/scratch';
 import {startServer} from '../server/test/support/server';
+import {determination, row, table} from '../server/test/wages/support';
 import {openBid, seesPassage, viewerIn} from './support/bid-page';
 import {
   button,
@@ -117,7 +118,7 @@ describe('what to charge', needsChromium(), () => {
     });
   });
 
-  test('a saved job names its winner, and a bid with no wages or too few awards says so', async t => {
+  test('a saved job names its winner, a bid with no wages takes a file of them, and too few awards are said so', async t => {
     const [won, open] = [noticeRow({Title: 'Reroof the depot'}), noticeRow()];
     const award = awardRow({'Sol#': won['Sol#'], PostedDate: '2027-01-05', Title: 'Depot roof'});
     const server = await startServer({rows: [won, open, award]});
@@ -126,6 +127,14 @@ describe('what to charge', needsChromium(), () => {
     await tap(page, /None found: where to look/);
     await sees(page, /Look them up at sam\.gov\/wage-determinations/);
     await checkScreen(page, 'price-no-wages');
+    const rates = determination([table('ROOF0001-001', row('ROOFER', '31.25', '9.10'))]);
+    const [picker] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add a file')]);
+    await picker.setFiles({name: 'Wages.txt', mimeType: 'text/plain', buffer: Buffer.from(rates)});
+    await button(page, 'Add Roofer to the worksheet').waitFor();
+    await tap(page, 'Back');
+    await tap(page, /^How to submit/);
+    await tap(page, 'Open the worksheet');
+    await sees(page, 'Total $0.00');
     await openTab(page, 'Past awards');
     await sees(page, /too few prices to compare/);
     await page.getByRole('link', {name: 'Award notice on SAM.gov: Depot roof'}).waitFor();

@@ -61,6 +61,10 @@ test("the newest change is a moved date where there is one, and else the buyer's
     /^The deadline moved[^.]+\.$/,
   );
   assert.match(change({amendments: version(reworded), namedAmendments}).text, /adds the gutters/);
+  for (const quote of ['AMENDMENT/MODIFICATION NUMBER 002', 'Amendment 0002 is attached.']) {
+    const bare = [{...namedAmendments[0], quote}];
+    assert.equal(change({namedAmendments: bare}).text, 'Read it to see what changed');
+  }
   assert.equal(change({namedAmendments}).label, 'Amendment 0002');
   assert.equal(change({amendments: version(reworded)}).label, 'Changed Jan 5');
 });
@@ -70,6 +74,7 @@ test('the work is shown without a stock opening, and never with a qualifier cut 
   for (const opening of [
     'The contractor shall furnish all labor, materials, and equipment necessary to ',
     'Scope of Work: Provide all plant, labor, special tools, transportation and supervision required to ',
+    'Project Title: Replace Fence Project Location: Lakewood This project is all labor, tools and materials to ',
     'Solicitation number 12AB27Q0001 is issued as a Request for Quotation (RFQ) for ',
   ]) {
     assert.equal(gistOfWork(opening + work), `…${work}`);

@@ -82,6 +82,16 @@ const VAGUE: Change['what'][] = ['description', 'documents'];
 /** An opening such as "4/28/27 Amendment 0003 issued: ", which the label already says. */
 const NAMES_ITSELF = /^[\d/ *-]{0,16}amendment (?:no\. )?\d{1,5}(?: issued)?[ :–-]{1,3}(?=.{20})/i;
 
+/** Words that only say that there is an amendment, or where it is. */
+const ANNOUNCES =
+  /\b(?:amendments?|modification|number|no|see|attached|this|the|is|was|has|been|provided|posted|issued|on|and|purpose|of|to)\b/gi;
+
+function quoteChange({quote}: NamedAmendment): string {
+  return /[a-z]/i.test(quote.replace(ANNOUNCES, ''))
+    ? `“${quote.replace(NAMES_ITSELF, '…')}”`
+    : 'Read it to see what changed';
+}
+
 /** A deadline that moved to another day, without the hours. */
 function movedDays(change: Change | undefined, zone: string): string | null {
   const [from, to] = [change?.from, change?.to].map(
@@ -115,5 +125,5 @@ export function describeNewestChange(
     );
     return {label, text: text.join(' '), named};
   }
-  return named ? {label, text: `“${named.quote.replace(NAMES_ITSELF, '…')}”`, named} : null;
+  return named ? {label, text: quoteChange(named), named} : null;
 }

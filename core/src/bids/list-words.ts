@@ -54,7 +54,7 @@ function describeFurther({wider, foldedBeyond}: Arrangement, searching: boolean)
   const verb = (searching ? ['matches', 'match'] : ['is open', 'are open'])[more === 1 ? 0 : 1];
   return nearestMiles === null
     ? `${countOf(more, 'bid')} with no stated US location ${verb}.`
-    : `The nearest is ${countOf(Math.ceil(nearestMiles), 'mile')} away. ${countOf(more, 'bid')} ${verb} ${within(radius)}.`;
+    : `The nearest bid is ${countOf(Math.ceil(nearestMiles), 'mile')} away. ${countOf(more, 'bid')} ${verb} ${within(radius)}.`;
 }
 
 /** Why the list shows no card, naming whatever hides one. */

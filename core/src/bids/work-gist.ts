@@ -1,5 +1,7 @@
 const SHORTEST_GIST = 25;
 
+/** The page's heading already gives the title and the place. */
+const TITLE_BLOCK = /^project (?:title|name):[^.]{0,200}?(?=this (?:project|is) )/i;
 const HEADING =
   /^.{0,140}?\b(?:(?:scope|statement|description) of work|project (?:scope|description)|general intention)(?: \(sow\))?: */i;
 const KIND_OF_NOTICE =
@@ -37,10 +39,13 @@ const MATTERS =
 
 /** The buyer's words on the work, less any stock opening. Nothing is reworded, and an ellipsis marks the cut. */
 export function gistOfWork(quote: string): string {
-  const gist = OPENINGS.reduce((text, openingOf) => {
-    const opening = openingOf(text) ?? '';
-    const canGo = text.length - opening.length >= SHORTEST_GIST && !MATTERS.test(opening);
-    return canGo ? text.slice(opening.length) : text;
-  }, quote);
+  const gist = OPENINGS.reduce(
+    (text, openingOf) => {
+      const opening = openingOf(text) ?? '';
+      const canGo = text.length - opening.length >= SHORTEST_GIST && !MATTERS.test(opening);
+      return canGo ? text.slice(opening.length) : text;
+    },
+    quote.replace(TITLE_BLOCK, ''),
+  );
   return gist === quote && !/^[a-z]/.test(quote) ? quote : `…${gist}`;
 }

@@ -49,6 +49,9 @@ export function SimilarAwards({bid}: Props): ReactElement {
               ? `The ${similar.length} nearest and newest`
               : 'Nearest and newest first'
           }>
+          <Txt kind="caption" ink="muted">
+            Miles are from this job.
+          </Txt>
           {similar.map(award => (
             <AwardRow key={award.noticeId} award={award} sample={sample} />
           ))}

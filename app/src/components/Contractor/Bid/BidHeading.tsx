@@ -41,7 +41,7 @@ export function BidHeading({situation, titleLines, broad}: Props): ReactElement 
           {isOpen && !invites && !ending && (
             <Pill label={bid.deadlineWithdrawn ? 'Postponed' : 'Taking offers'} tone="amber" />
           )}
-          <Pill label={describeValue(bid)} tone="grey" />
+          {bid.valueUsd !== null && <Pill label={describeValue(bid)} tone="grey" />}
           {bid.sample && <SamplePill />}
         </View>
       </View>

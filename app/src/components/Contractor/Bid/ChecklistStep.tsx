@@ -4,6 +4,8 @@ import {draftsFor} from '@bidfinder/core/bids/mail-drafts';
 import type {ChecklistItem} from '@bidfinder/core/checklist/checklist';
 import {passageOf, type Quoted} from '@bidfinder/core/documents/fact-words';
 import {describeSource} from '@bidfinder/core/documents/passages';
+import {useNavigation} from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
 import FileText from 'lucide-react-native/icons/file-text';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import type {ReactElement} from 'react';
@@ -21,6 +23,8 @@ type Props = {step: ChecklistItem; situation: Situation; ticked: boolean};
 export function ChecklistStep({step, situation: {bid, now, zone}, ticked}: Props): ReactElement {
   const {id, label, detail, fact, also} = step;
   const contractor = useContractor();
+  const navigation = useNavigation();
+  const isPrice = id === 'price';
   const {show} = useBidMoves(bid.noticeId);
   const draft = step.draft && draftsFor(bid, now, zone).find(({kind}) => kind === step.draft);
   const linkTo = (quoted: Quoted, before = ''): ReactElement => (
@@ -28,6 +32,7 @@ export function ChecklistStep({step, situation: {bid, now, zone}, ticked}: Props
       icon={FileText}
       label={`${before}${describeSource(quoted.source)}`}
       onPress={() => show({passage: passageOf(quoted)})}
+      style={styles.source}
     />
   );
   return (
@@ -38,10 +43,19 @@ export function ChecklistStep({step, situation: {bid, now, zone}, ticked}: Props
         checked={ticked}
         onChange={to => setTicked(bid, id, to)}
       />
-      {(fact || also || draft) && (
+      {(fact || also || draft || isPrice) && (
         <View style={styles.links}>
           {fact && linkTo(fact)}
           {also && linkTo(also.fact, `${also.label}: `)}
+          {isPrice && (
+            <TextLink
+              icon={Calculator}
+              label="Open the worksheet"
+              onPress={() =>
+                navigation.navigate('Price', {noticeId: bid.noticeId, tab: 'Worksheet'})
+              }
+            />
+          )}
           {draft && (
             <TextLink
               icon={MailPlus}
@@ -58,6 +72,7 @@ export function ChecklistStep({step, situation: {bid, now, zone}, ticked}: Props
 
 const styles = StyleSheet.create({
   step: {paddingTop: 10, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.line},
+  source: {paddingVertical: 10},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

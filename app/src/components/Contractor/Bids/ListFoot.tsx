@@ -31,4 +31,4 @@ export function ListFoot({arranged: {shown, wider, unplaced}, onRefresh}: Props)
   );
 }
 
-const styles = StyleSheet.create({foot: {paddingBottom: 16, paddingHorizontal: 4}});
+const styles = StyleSheet.create({foot: {paddingBottom: 16}});

@@ -1,4 +1,5 @@
 import type {BidDocument} from '@bidfinder/core/api/documents';
+import {fileLabels} from '@bidfinder/core/documents/file-labels';
 import {useEffect, useRef, type ComponentRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET} from '../../../constants/theme';
@@ -6,26 +7,6 @@ import {DOCUMENT_STATE_WORDS} from '../../../features/documents/documentStates';
 import {Chip} from '../../ui/Chip';
 
 type Props = {documents: BidDocument[]; chosenId: string; onChoose: (id: string) => void};
-
-const NAME_START = 12;
-const NAME_END = 16;
-
-/** A bid's file names often differ only at the end, so a long one loses its middle. */
-function shorten(name: string): string {
-  return name.length > NAME_START + NAME_END + 1
-    ? `${name.slice(0, NAME_START).trimEnd()}…${name.slice(-NAME_END).trimStart()}`
-    : name;
-}
-
-/** How many characters of whole words begin every attachment's name, such as the solicitation number. */
-function sharedStart([, first, ...others]: BidDocument[]): number {
-  const name = others.length > 0 ? first!.name : '';
-  const ends = [...name.matchAll(/[ _-]+(?=[a-z]{2})/gi)].map(gap => gap.index + gap[0].length);
-  return Math.max(
-    0,
-    ...ends.filter(end => others.every(other => other.name.startsWith(name.slice(0, end)))),
-  );
-}
 
 export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -40,7 +21,9 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
     }
   }
   useEffect(revealChosen, [chosenId]);
-  const shared = sharedStart(documents);
+  const names = documents.map(({name}) => name);
+  // The first is the notice, whose name shares nothing with the files'.
+  const labels = [...names.slice(0, 1), ...fileLabels(names.slice(1))];
 
   return (
     <ScrollView
@@ -58,7 +41,7 @@ export function DocumentChips({documents, chosenId, onChoose}: Props): ReactElem
             collapsable={false}
             style={styles.grown}>
             <Chip
-              label={shorten(name.slice(index === 0 ? 0 : shared))}
+              label={labels[index]!}
               aria-label={
                 state === 'ready' ? name : `${name}, ${DOCUMENT_STATE_WORDS[state].label}`
               }

@@ -90,6 +90,7 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
       {tab === 'Wages' &&
         (wages.data ? (
           <Wages
+            noticeId={bid.noticeId}
             wages={wages.data}
             onOpen={passage => navigation.push('Bid', {noticeId: bid.noticeId, passage})}
             onAdd={addRow}

@@ -26,36 +26,50 @@ import {Quote} from '../../ui/Quote';
 import {ShowingSome} from '../../ui/ShowingSome';
 import {TextField} from '../../ui/TextField';
 import {Txt} from '../../ui/Txt';
+import {AddFile} from '../Documents/AddFile';
 import {DeterminationCard} from './DeterminationCard';
 import {RateRow} from './RateRow';
 
-type Props = {wages: BidWages; onOpen: (passage: Passage) => void; onAdd: (rate: WageRate) => void};
+type Props = {
+  noticeId: string;
+  wages: BidWages;
+  onOpen: (passage: Passage) => void;
+  onAdd: (rate: WageRate) => void;
+};
 
 const FIRST_SHOWN = {own: 8, laborers: 3, rest: 8};
 
-function NoWages({wages}: Pick<Props, 'wages'>): ReactElement {
+function NoWages({noticeId, wages}: Pick<Props, 'noticeId' | 'wages'>): ReactElement {
   const message = describeMissingWages(wages);
   return wages.isReading ? (
     <EmptyState icon={Hourglass} tone="blue" title="Looking for wage rates" message={message} />
   ) : (
-    <EmptyState icon={FileSearch} title="No wage rates found" message={message}>
-      <Button
-        look="outline"
-        icon={ExternalLink}
-        label="Look up on SAM.gov"
-        onPress={() => openExternal(WAGE_LOOKUP_URL)}
-      />
-    </EmptyState>
+    <>
+      <EmptyState icon={FileSearch} title="No wage rates found" message={message}>
+        <Button
+          look="outline"
+          icon={ExternalLink}
+          label="Look up on SAM.gov"
+          onPress={() => openExternal(WAGE_LOOKUP_URL)}
+        />
+      </EmptyState>
+      <Card title="Have the wage determination?">
+        <Txt kind="small" ink="muted">
+          It is usually among the solicitation's attachments. Add it, and its rates show here.
+        </Txt>
+        <AddFile noticeId={noticeId} />
+      </Card>
+    </>
   );
 }
 
-export function Wages({wages, onOpen, onAdd}: Props): ReactElement {
+export function Wages({noticeId, wages, onOpen, onAdd}: Props): ReactElement {
   const {determinations, rates} = wages;
   const trades = tradesOf(useContractor());
   const [search, setSearch] = useState('');
   const {own, laborers, rest} = useMemo(() => ratesFor(rates, trades), [rates, trades]);
   if (rates.length === 0) {
-    return <NoWages wages={wages} />;
+    return <NoWages noticeId={noticeId} wages={wages} />;
   }
   const found = search.trim() ? searchRates(rates, search) : rest;
   const notes = [...new Set(determinations.flatMap(determination => determination.notes))];
