@@ -4,7 +4,7 @@ import {afterLast, endOf, matchesOf} from '../spans';
 export type EventName = 'visit' | 'signUp' | 'questions' | 'offers';
 
 export const VISIT = String.raw`\b(?:site(?:\(s\))?[ -]?(?:visi?t(?:ation)?|walk(?:[ -]?(?:through|thru))?|tour|showing|inspection|meeting|orientation|viewing)s?\b|walk[ -]?(?:through|thru|down)s?\b|job[ -]?(?:walk|showing)s?\b|(?:visit|tour|view|walk|inspect(?<=may inspect)) (?:of )?the (?:(?:project|work|job) )?(?:site|premises)\b|(?:pre-? ?(?:bid|proposal|quote)|facility|field) (?:visit|walk|tour)\b|show[ -]me (?:trip|tour)\b)`;
-const QUESTIONS = String.raw`questions?\b|[ie]nquir(?:y|ies)|\b(?:rf[il]|ppi|rfc)(?:['’]?s)?\b|requests? for (?:information|clarification)|clarifications?\b|\bq ?& ?a\b`;
+const QUESTIONS = String.raw`questions?\b|[ie]nquir(?:y|ies)|\b(?:rf[il]|ppi|rfc)(?:['’]?s)?\b|requests? for (?:additional )?(?:information|clarification)|clarifications?\b|\bq ?& ?a\b`;
 const CONFERENCE = String.raw`\bconference\b(?! room)|\bpre-? ?(?:bid|proposal|quote|solicitation) meeting|\bindustry (?:day|call)|\bthe call\b|\bteleconference|\bbriefing|\b(?:virtual|online|teams|zoom) (?:meeting|call)|\bwebinar|\bsession\b`;
 
 const CUES = {
@@ -40,7 +40,7 @@ const ASIDE = new RegExp(
 const SIGN_UP =
   /\b(?:rsvps?|r\.s\.v\.p|(?:pre-?)?regist(?:er|ration|ering)(?! (?:in|with|at) (?:the )?(?:sam|system))|sign(?:ing)?[ -]?up|attendees?|to (?:attend|participate)|attend(?:ing|ance)|participants?|names|(?:full|last) name|(?:base|site|gate|installation|facility) (?:access|pass|entry)|access (?:request|form|list|roster)|(?:pass|visit|visitor|your|a|badge) requests?|visitors?|background check|ncic|eals?|gain (?:access|entry)|forms? (?:must|shall|are|is)|roster|paperwork|security (?:form|clearance|screening)|let [^.]{0,30}know|dbids|secnav|vetting|driver['’]?s? licen[sc]es?|reserv(?:e|ation)|confirm|notify|to (?:schedule|arrange|request))\b/i;
 const DEADLINE =
-  /\b(?:due|later than|nlt|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extend\w*|extension|ends?|suspense|last day|final day|(?:must|shall|should) be (?:submitted|received|sent|e-?mailed))\b/i;
+  /\b(?:due|later than|nlt|ntl|deadline|cut-? ?off|clos(?:e[ds]?|ing)|until|through|before|prior to|after|extend\w*|extension|ends?|suspense|last day|final day|(?:must|shall|should) be (?:submitted|received|sent|e-?mailed))\b/i;
 const BY =
   /\bby:? (?:\W|\d|the |close of business|cob|noon|end of (?:the )?(?:business )?day|[ap]\.?m|hours|hrs|on |local|eastern|central|mountain|pacific|standard|daylight|time|[a-z]{1,3}t\b|[a-z]{3,6}day)*$/i;
 const HELD =

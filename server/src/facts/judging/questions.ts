@@ -27,6 +27,8 @@ const ITEM_NUMBER = /(?<=^|[.?] )\d{1,3} ?[.)] (?=[A-Z])/;
 const ASKS =
   /\?|\b(?:please|kindly|advise|tell us|explain|confirm|clarify|request(?:ed|ing)?|question)\b|\bQ ?\d{0,3}[:.]/i;
 const LONGEST_QUESTION = 900;
+/** How far a question's label may stand before its question mark. */
+const LONGEST_CLAIM = 300;
 const OPENING_OF_ANSWER = 130;
 
 const REPLIES: [Exchange['reply'], RegExp][] = [
@@ -96,7 +98,13 @@ export function findExchanges(text: string): Exchange[] {
       const end = mark[0] === '?' ? endOf(mark) : sentenceEnd(text, endOf(mark));
       const label = LABELLED.exec(text.slice(end, end + 40));
       const answerStart = end + (label && label.index <= 14 ? endOf(label) : 0);
-      const start = Math.max(sentenceStart(text, mark.index), exchanges.at(-1)?.end ?? 0, answered);
+      const earliest = Math.max(exchanges.at(-1)?.end ?? 0, answered);
+      const from = Math.max(earliest, mark.index - LONGEST_CLAIM);
+      const opening = matchesOf(QUESTION_LABEL, text.slice(from, mark.index)).at(-1);
+      const start = Math.max(
+        earliest,
+        Math.min(sentenceStart(text, mark.index), from + (opening?.index ?? Infinity)),
+      );
       exchanges.push(toExchange(text, start, end, answerStart));
     }
   }

@@ -70,7 +70,7 @@ export function isDenied(mention: Mention): boolean {
 }
 
 const CONDITION_BEFORE =
-  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|in case|provided that|assuming|we (?:assume|believe|understand)|whether|should (?:the|an?|any) |for example,? (?:if|a)|(?:who|that|which) (?:are|is) required to|depending|to determine|reserves the right|business(?:es)? only(?=:))\b|^\W*(?:should|were|(?:for|on|under) (?:contracts|acquisitions|procurements|solicitations))\b/i;
+  /\b(?:if(?! (?:awarded|selected|successful|interested|(?:you|your (?:firm|company)) (?:are interested|is interested|wish|would|plan|intend|choose|want)))|when(?! (?:combined|submitting|responding|preparing))|whenever|where(?! (?:the )?work)|unless|in the event|in case|provided that|assuming|we (?:assume|believe|understand)|whether|should (?:the|an?|any) |for example,? (?:if|a)|(?:who|that|which) (?:are|is) required to|contracts (?:that|which) require|depending|to determine|reserves the right|business(?:es)? only(?=:))\b|^\W*(?:should|were|(?:for|on|under) (?:contracts|acquisitions|procurements|solicitations))\b/i;
 const CONDITION_AFTER =
   /^[^.]{0,90}?\b(?:(?:if|when|where|as) (?:applicable|required|necessary|requested|needed|any)\b|only (?:if|when|where|after)\b|upon request|at the (?:\S+ ){0,3}discretion|(?:required|appl(?:y|ies)|needed) (?:if|when|where)(?! submitting))/i;
 const POSSIBILITY =
@@ -95,10 +95,11 @@ export const isAboutTheWork = ({before, word, after}: Mention): boolean =>
   OF_THE_WORK.test(before.slice(-160) + word + after.slice(0, 40));
 
 const APPLICABILITY =
-  /\b(?:appli(?:es|cable)|apply|used|required|included?|insert(?:ed)?|only)\b[^.]{0,25}\b(?:to|on|in|for|where|when|if)\b[^.]{0,90}$|\b(?:sub)?(?:contracts|orders|acquisitions|awards|solicitations|procurements|actions|projects|(?:each|any) (?:project|contract))\b[^.]{0,70}$/i;
+  /\b(?:appli(?:es|cable)|apply|used?|required|included?|insert(?:ed)?|only)\b[^.]{0,25}\b(?:to|on|in|for|where|when|if)\b[^.]{0,90}$|\b(?:sub)?(?:contracts|orders|acquisitions|awards|solicitations|procurements|actions|projects|(?:each|any) (?:project|contract))\b[^.]{0,70}$/i;
 const COMPARED_BEFORE =
   /\b(?:than|over|above|exceed\w*|excess of|at least|below|under)\b[^.]{0,12}$/i;
-const COMPARED_AFTER = /^[^.]{0,25}?\b(?:or|and) (?:more|greater|longer|above|over|less|higher)\b/i;
+const COMPARED_AFTER =
+  /^[^.]{0,25}?\b(?:or|and) (?:more|greater|longer|above|over|less|higher|up(?! to))\b/i;
 
 /** Whether a figure is the line at which some rule starts to apply, and so not this job's own. */
 export const isThreshold = ({before, after}: Mention): boolean =>
@@ -108,7 +109,8 @@ export const isThreshold = ({before, after}: Mention): boolean =>
 
 const ABOVE_PRICE =
   /\b(?:exceed(?:s|ing)?|over|above|greater than|more than|excess of) (?=\$)|\bunless\b[^$]{0,50}(?=\$[\d,.]+ or less)|(?=\$[\d,.]+k? (?:or|and) (?:more|greater|above|over))/gi;
-const CAP = /\b(?:not?|never|cap(?:ped)?|maximum|up to)\b(?: \w+){0,3} $|\bwhichever\b/i;
+const CAP =
+  /\b(?:not?|never|cap(?:ped)?|maximum|up to)\b(?: \w+){0,3} $|\bwhichever\b|\b(?:assets|limit|capacity|amounts)\b/i;
 
 /** The price above which a demand holds. A cap on its amount is no such price. */
 export function priceCondition(mention: Mention): number | undefined {

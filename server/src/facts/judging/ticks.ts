@@ -3,12 +3,15 @@ import type {Printed} from '../prose';
 import {endOf, matchesOf, spanOf, textBefore, type Span} from '../spans';
 
 /** A ticked box, as a character or as typed. */
-export const TICK = String.raw`[☒☑✓✔✗✘⊠■]|\[ ?(?:[xX✓✔]|XX) ?\]|\( ?X ?\)|_{1,6} ?(?:[xX✓✔]|XX) ?_{1,6}`;
-const EMPTY_BOX = String.raw`[☐□❏❑]|\[ ?_{0,4} ?\]|\( \)`;
+export const TICK = String.raw`[☒☑✓✔✗✘⊠■◼✅◉]|\[ ?(?:[xX✓✔]|XX) ?\]|\( ?X ?\)|_{1,6} ?(?:[xX✓✔]|XX) ?_{1,6}`;
+const EMPTY_BOX = String.raw`[☐□❏❑◻⬜]|\[ ?_{0,4} ?\]|\( \)`;
 /** A line to mark counts as a box only before a listed clause or a range, since a blank to fill in looks the same. */
 const EMPTY_LINE = String.raw`_(?<![_$xX]_)_{1,7}(?= ?(?:\((?:\d{1,2}|[ivx]{1,4}|[a-h])\)|(?:FAR )?\d{2,4}\.2\d\d|(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) \$|\$[\d,.]+ ?(?:to|and|-|–)))|_(?<=[ :]_)_{1,2}(?= [A-Z])`;
 
-const BOX = new RegExp(`(${TICK})|${EMPTY_BOX}|${EMPTY_LINE}`, 'g');
+/** A ring is also a bullet, and the last is an empty box in Wingdings. */
+const EMPTY_RING = String.raw`[○◯¨](?= ?(?:(?:[Bb]etween|[Ll]ess than|[Mm]ore than|[Oo]ver|[Uu]nder) )?\$)`;
+
+const BOX = new RegExp(`(${TICK})|${EMPTY_BOX}|${EMPTY_LINE}|${EMPTY_RING}`, 'g');
 const LONGEST_CAPTION = 260;
 const LISTED_CLAUSE = /^.{0,24}\d\.2\d\d/;
 const YES_OR_NO = /\b(?:yes|no) ?$/i;
@@ -42,6 +45,20 @@ const trails = (text: string, box: RegExpExecArray): boolean =>
   /\byes ?$/i.test(textBefore(text, box.index, 4)) &&
   /^,? ?no ?[^\w .]/i.test(text.slice(endOf(box), endOf(box) + 7)) &&
   !/(?:[☒☑☐□\]_]|\)) ?yes ?$/i.test(textBefore(text, box.index, 6));
+
+const YES_NO_TABLE =
+  /\t(?:yes|required)\t(?:no|not required|n\/a)(?:\tn\/a)?((?:[\n\r][^\n\r]{1,300}){1,40})/gi;
+const NOT_MARKED_YES =
+  /(?<=[\n\r])[^\n\r\t]+(?:\t[^\n\r\t]{2,})*\t(?:[☐□](?:\t.)+|[xX✓✔])(?![^\n\r])/g;
+
+/** Rows of a yes-or-no table whose first box is empty. A lone mark could stand in either column. */
+const rowsNotMarkedYes = (lined: string): Span[] =>
+  matchesOf(YES_NO_TABLE, lined).flatMap(table =>
+    matchesOf(NOT_MARKED_YES, table[0]).map(row => ({
+      start: table.index + row.index,
+      end: table.index + endOf(row),
+    })),
+  );
 
 /** The captions of empty boxes, which are choices that the buyer did not make. */
 export function findUnticked(printed: Printed): Span[] {
@@ -77,5 +94,10 @@ export function findUnticked(printed: Printed): Span[] {
       ({0: words, index}) => !/[☒☑X\]_] ?$/.test(textBefore(text, index, 2)) || /\//.test(words),
     )
     .map(spanOf);
-  return [...unticked, ...unmarked, ...matchesOf(BOTH_CAPTIONS, text).map(spanOf)];
+  return [
+    ...unticked,
+    ...unmarked,
+    ...rowsNotMarkedYes(lined),
+    ...matchesOf(BOTH_CAPTIONS, text).map(spanOf),
+  ];
 }

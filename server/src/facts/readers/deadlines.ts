@@ -51,7 +51,7 @@ export function readSignUp(events: DatedEvent[]): Reading<Found<'visitSignUp'>>[
 }
 
 const PUT_OFF =
-  /\b(?:postpon(?:e[ds]?|ing)|suspend(?:ed|s)?|cancel(?:s|l?ed)?|(?:delayed|deferred|withdrawn)(?! by)|on hold|paused|indefinitely|until further notice|(?:new|revised) (?:\w+ ){0,3}date|tb[da]|to be determined)\b/gi;
+  /\b(?:postpon(?:e[ds]?|ing)|suspend(?:ed|s)?|(?:delayed|deferred|withdrawn)(?! by)|on hold|paused|indefinitely|until further notice|(?:new|revised) (?:\w+ ){0,3}date|tb[da]|to be determined)\b/gi;
 const DEADLINE_WORDS = String.raw`(?:(?:proposal|offer|quot(?:e|ation)|bid|response|solicitation|rf[pq])s?['’]? (?:\w+ )?(?:due date|deadline|closing|opening)|(?:due|closing) date|receipt of (?:proposals|offers|quot(?:e|ation)s|bids)|(?:this|the) (?:solicitation|rf[pq]|procurement|acquisition)(?: \w*\d\S*)?)`;
 const DEADLINE_BEFORE = new RegExp(
   String.raw`${DEADLINE_WORDS}(?: (?:and time|date|for (?:\S+ ){0,3}?(?:proposals|offers|quotes|bids|solicitation)))*(?::| (?:is|are|has been|have been|will be|was|changed to)) ?(?:hereby |being |now |currently |temporarily |placed |put |extended |delayed |changed to |to |a (?:later |future )?date )*$`,
@@ -76,12 +76,11 @@ export function readDeadlineNote(
     const isPutOff = /date$/i.test(word)
       ? /due|closing|opening|response/i.test(word) && DATE_TO_COME.test(after)
       : DEADLINE_BEFORE.test(before) ||
-        (/^(?:postpon|suspend|cancel)/i.test(word) && DEADLINE_AFTER.test(after));
+        (/^(?:postpon|suspend)/i.test(word) && DEADLINE_AFTER.test(after));
     const givesADate = /^[^.]{0,60}\b(?:to|until) (?:\w+,? ){0,2}\d/i.test(after);
     const isOpen =
       !givesADate &&
       !/\b(?:may|might|could|right|reserves?)\b[^,]{0,60}$/i.test(before) &&
-      !/\b(?:re-?issu|re-?solicit|previous|original)/i.test(sentenceOf(mention)) &&
       !OTHER_EVENT.test(sentenceOf(mention)) &&
       !isDenied(mention) &&
       !isConditional(mention);

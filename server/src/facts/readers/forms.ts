@@ -13,9 +13,12 @@ const OFFER_FORM = /^SF (?:1442|1449|18|33)$/;
 const RETURNED_BEFORE =
   /\b(?:submit|return(?:ing)?|complete[d]?|sign(?:ed)?|fill(?:ed)? (?:in|out)|provide|attach|use)\b(?:(?!\bblock 13|\bspecified|\bstated|\bsee\b|\blisted|\bshown|\bfound)[^.]){0,70}$/i;
 const RETURNED_AFTER =
-  /^[^.]{0,60}?\b(?:(?:be|are) (?:\w+ly )?(?:signed|completed|returned|submitted|filled|acknowledged)|duly executed)\b/i;
+  /^[^.]{0,60}?\b(?:(?:be|are) (?:\w+ly )?(?:signed|completed|returned|submitted|filled|acknowledged)|duly executed)\b|^,? \(?(?:signed|completed)\b/i;
 const BY_THE_GOVERNMENT =
-  /\b(?:government|contracting officer) (?:will|shall)|\bpurpose of\b|\bamendment is\b|\bafter (?:contract )?award/i;
+  /\b(?:government|contracting officer) (?:will|shall)|\bpurpose of\b|\bamendment is\b|\b(?:after|of) (?:contract )?award/i;
+/** A form that only some offerors return. */
+const BY_SOME =
+  /\b(?:(?:offeror|bidder|quoter|firm)s (?:that|who|which) (?!wish|want|intend|are interested)|joint ventures?|large business)/i;
 const ONLY_CITED =
   /\b(?:block|item|box|page) \S{1,5} (?:of|on) (?:the )?$|\b(?:specified|stated|listed|shown|found|see) (?:\S+ ){0,3}$/i;
 
@@ -36,6 +39,7 @@ function isAskedFor(mention: Mention): boolean {
   return (
     (isSaid || (!ONLY_CITED.test(before) && listDemandOf(mention) !== null)) &&
     !BY_THE_GOVERNMENT.test(before) &&
+    !BY_SOME.test(before) &&
     !isConditional(mention) &&
     !isDenied(mention)
   );

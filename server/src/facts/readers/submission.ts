@@ -18,7 +18,7 @@ const PORTALS: [RegExp, string][] = [
   [/^coupa/i, 'Coupa'],
 ];
 const CHANNEL =
-  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|coupa|portal)\b|\belectronically to\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|\bby (?:u\.?s\.? )?(?:mail|hand|courier)\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\b(?:ring )?binders?\b|\bpaper (?:form|cop\w+)/gi;
+  /\be-?mail(?:ed|ing)?\b|\belectronic mail\b|@(?=[a-z])|\b(?:piee|procurement integrated enterprise|fedconnect|dibbs|neco|e-?buy|unison|fedbid|dod safe|asfi|coupa|vipr|kiteworks|portal)\b|\belectronically to\b|hand[ -](?:deliver|carri)\w*|(?<!e-)\bmailed\b|\bby (?:u\.?s\.? )?(?:mail|hand|courier)\b|sealed envelope|\bhard ?cop(?:y|ies)\b|\b(?:ring )?binders?\b|\bpaper (?:form|cop\w+)/gi;
 const BY_MAIL = /^(?:e-?mail|electronic|@)/i;
 
 const OFFER = String.raw`\b(?:quot(?:e|ation)|offer|proposal|bid|response|submission)(?:s|\(s\))?(?![a-z])(?<!(?:pre-|for |in |of (?:the|this) |with (?:the|your|their) )\w+)(?! (?:bond|guarant|opening|schedule|number|due date))`;
@@ -28,7 +28,7 @@ const OFFER_IS_SENT = new RegExp(
   [
     String.raw`${OFFER}(?:[^.]|\.\S|\.(?<=\b\w\.)){0,110}?\b(?:(?:shall|must|will|should|may|can|(?:(?:are|is)(?: required)? |needs? )?to)(?: only| also| now)? be|are|is|only) (?:\w+ly |only )?(?:(?:${SENT})\b|$)`,
     String.raw`\b(?:submit(?:ting)?|send|upload|e-?mail(?:ing)?|deliver|return|forward|transmit|provide|address|accepts?) (?:(?!with )[\w/'’(),-]+ ){0,5}?${OFFER}(?!,? which)`,
-    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your )?(?:quot|offer|proposal|bid)\w*|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due(?! date)|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
+    String.raw`\b(?:(?:submission|submittal|transmission|receipt) (?:method )?(?:of|for) (?:an? |the |your |any |all )?(?:quot|offer|proposal|bid)\w*|submit the package|allows for electronic responses|(?:quote|quotation|offer|proposal|bid) (?:submission|submittal)s?(?: \w+)?(?::| is)|only authorized transmission method|\b(?:quote|offer|proposal|bid)s? (?:(?:are )?due(?! date)|(?:should )?go(?:es)?)\b|\bsubmission method\b|(?:returned|submit|along) (?:\S+ ){0,12}?(?:with )?(?:your|their) (?:company )?(?:quot(?:e|ation)|offer|proposal)|respond to this (?:rf[qp]|solicitation)|(?:quote|offer|proposal|bid)s? (?:submitted|sent|uploaded|received)(?= (?:through|via|in|by|to)\b))`,
   ].join('|'),
   'gi',
 );
@@ -36,7 +36,7 @@ const NOT_THE_OFFER =
   /question|inquir|\brole\b|\brfis?\b|site visit|invoic|protest|letterhead|past performance|notif|\bbonds?\b|confirm|courtesy|spare|backup|regist|subject line|debrief|subcontractor (?:quot|bid)|withdraw (?:an?|the|your) |amendments? (?:will|may)|modifications|request(?:s|ed|ing)? (?:for (?!quot|propos)|a |the )|(?:information|assistance|problems?),? (?:please )?contact|point of contact|phone|government(?:['’]s)? respon/i;
 /** An email address is one of the things that an offer must show. */
 const ONLY_A_DETAIL =
-  /^ ?(?:address(?:es)?(?! (?:for|below|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;
+  /^ ?(?:address(?:es)?(?! (?:for|below|above|in the|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;
 const REFUSED_AT_LAST = /\bnot be (?:accepted|retrieved|considered|evaluated)|\brejected/i;
 const OPENS_ON_QUESTIONS = /^\W*(?:all |any )?(?:\w+ )?(?:questions|inquiries) (?!and|&|or )/i;
 const ONLY_WAY = /\b(?:only|official|must|shall|required)\b/i;
@@ -85,12 +85,12 @@ function readChannel(mention: Mention): Submission | null {
   // A paragraph that ends in an address has no full stop, so its subject must not carry over.
   const subject = context
     .slice(Math.max(0, from - 40), from)
-    .replace(/^.*@\S*|^.*[;:]|^.*\d{4}/, '');
+    .replace(/^.*@\S*|^.*[;:]|^.*\d{4}|^.*\.gov\b/, '');
   const lead = subject + context.slice(from) + (opensOrder ? after.slice(0, 30) : '');
   const own = {
     ...mention,
-    before: before.slice(from - context.length - 80),
-    after: word === '@' ? '' : after,
+    before: before.slice(from - context.length - 80).replace(/ \(if \w+\)/gi, ''),
+    after: word === '@' || opensOrder ? '' : after,
   };
   const isInALink =
     /https?:\S*$|www\.\S*$/.test(before) && !/(?:via|through|at|to):? \(?\S*$/i.test(before);

@@ -22,7 +22,7 @@ const OTHER_SUM =
   /size standard|\bstandard\b|bond|insur|liquidated|damages|guarantee|threshold|receipts|revenue|minimum|wage|\bfees?\b|\bfine\b|allowance|base year/i;
 /** These make the whole sentence about something else, wherever they stand in it. */
 const OTHER_WORK =
-  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous(?!ly ?,)|\b(?:of|for) (?:the |bid )?(?:option|alternate|additive)\b|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|subcontract|\b(?:each|per|any) (?:\w+ )?(?:project|order|call|year)/i;
+  /task orders?|delivery orders?|orders? (?:limit|value|will)|ordering|ceiling|capacity|aggregate|combined|experience|past perf|similar|\bexamples?\b(?!\.\w)|guaranteed|maximum|comparable|relevant|(?<!be )completed|incumbent|previous(?!ly ?,)|\b(?:of|for) (?:the |bid )?(?:option|alternate|additive)\b|current contract|\bprojects (?:with|valued|of|that|between|rang|over)|\bcontracts (?:with|valued|of|that|over)|\b(?:if|when|unless) (?:the|a|an|your)\b|^\W*for (?:construction|work) (?:valued|estimated)|statutory (?!.*\bthis\b)|subcontract|\b(?:each|per|any) (?:\w+ )?(?:project|order|call|year)/i;
 const OTHER_SUM_FOLLOWS =
   /^,? ?(?:\(?(?:small business )?size standard|in (?:average |annual )|per\b|each\b|annually|a year|\/|square|sq\b|[sl]f\b|cubic|cy\b|gallon|linear|tons?\b|feet|acres)/i;
 
@@ -53,9 +53,10 @@ function readSum(mention: Mention): Reading<Found<'value'>> | null {
   // Experience rules also name a "construction cost", so a lone figure must be called an estimate.
   const isVague = !isRange && (gap.length > 70 || !CALLED_AN_ESTIMATE.test(lead));
   const isOfSomethingElse = !isRange && OF_SOMETHING_ELSE.test(lead);
-  const isOneOfAList = /^[.,;]? ?(?:\(?[a-h\d][.)] )?(?:between )?\$[\d,]+ (?:and|to|-) \$/i.test(
-    onward(mention, length + 50).slice(length - word.length),
-  );
+  const isOneOfAList =
+    /^[.,;]? ?(?:\(?[a-h\d][.)] |\S ?)?(?:between )?\$[\d,]+ (?:and|to|-) \$/i.test(
+      onward(mention, length + 50).slice(length - word.length),
+    );
   if (isVague || isOfSomethingElse || isOneOfAList || (!isRange && isThreshold(mention))) {
     return null;
   }

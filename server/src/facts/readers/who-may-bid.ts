@@ -164,7 +164,7 @@ function readOpenToAll(mention: Mention): WhoMayBid | null {
 function readSoleSource(mention: Mention): WhoMayBid | null {
   const sentence = sentenceOf(mention);
   const isMeant =
-    /\bintends?\b|\bintent\b|\banticipates\b|\b(?:will|shall) (?:be )?(?:award|issue|negotiate|procure|solicit|made)|\b(?:this|it) (?:\w+ )?(?:is|will be) (?:an? |being )|\bis being\b|\bis sole[ -]sourced\b|on an? (?:sole|single)[ -]source basis/i.test(
+    /(?:[☒☑]|_X_) ?sole|\bintends?\b|\bintent\b|\banticipates\b|\b(?:will|shall) (?:be )?(?:award|issue|negotiate|procure|solicit|made)|\b(?:this|it) (?:\w+ )?(?:is|will be) (?:an? |being )|\bis being\b|\bis sole[ -]sourced\b|on an? (?:sole|single)[ -]source basis/i.test(
       sentence,
     );
   const isOfAProduct =
