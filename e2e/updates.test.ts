@@ -75,6 +75,7 @@ describe('updates', needsChromium(), () => {
     const reconnect = await cutOff(page);
     await page.reload();
     await tap(page, 'Updates, 2 new');
+    await sees(page, /^New job$/);
     assert.deepEqual(await shown(page, /^(Changed|New job)$/).allTextContents(), [
       'Changed',
       'New job',

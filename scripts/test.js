@@ -11,7 +11,8 @@ const testsUnder = folder => filesUnder(folder).filter(file => /\.test\.[jt]s$/.
 const isOperations = file => file.includes('/operations/');
 const apiTests = testsUnder('server/test').filter(file => !isOperations(file));
 
-const startsAServer = file => /\bstart(Server|OnFirstRelease)|\/support'|\/shop'/.test(readFileSync(join(ROOT, file), 'utf8'));
+const startsAServer = file =>
+  /\bstart(Server|OnFirstRelease)|\/support'|\/shop'/.test(readFileSync(join(ROOT, file), 'utf8'));
 
 async function onPostgres() {
   const {tsImport} = await import('tsx/esm/api');
