@@ -15,7 +15,7 @@ import {chooseLine, report, verdictOf} from './verdicts';
 
 const SCHEDULE = {passes: 15, rate: 0, measureRate: 0.15, dropout: 0, decay: 0.003, least: 0};
 
-const LEAST_NOT_MISLED = 0.95;
+const LEAST_NOT_MISLED = 0.97;
 const SENTENCES_IN_A_NOTICE = 24;
 
 /** When no passage on the shortlist answers, saying nothing is right. */

@@ -64,10 +64,11 @@
   <li>
     <b>{{aiProvider}}</b> runs the AI that writes Coach answers, and gets nothing until you allow
     it. It then gets your question, the last 10 messages of that conversation, and your trade, ZIP,
-    state, crew size, bonding capacity and registration progress, and when you ask about them your certifications, saved bids and nearest jobs. For a bid it also gets the bid's
-    details, passages of its documents and of any files that you added to it, its distance from you
-    and your Scorecard answers. It does not get your email or registration notes. You can withdraw
-    your consent in Settings.
+    state, crew size, bonding capacity and registration progress, and when you ask about them your
+    certifications, saved bids and nearest jobs. For a bid it also gets the bid's details, passages
+    of its documents and of any files that you added to it, its distance from you and your Scorecard
+    answers. It does not get your email or registration notes. You can withdraw your consent in
+    Settings.
   </li>
   {{/aiProvider}} {{^aiProvider}}
   <li><b>No AI service.</b> The Coach answers on our own server.</li>

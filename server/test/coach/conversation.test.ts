@@ -210,6 +210,9 @@ describe('on a bid', () => {
       (await say(owner, 'whats the electrician rate', onBid)).text,
       /^• Electrician: \*\*\$41\.00/i,
     );
+    const unlisted = await say(owner, 'what is the wage rate for glaziers', onBid);
+    assert.equal(unlisted.outcome, 'not_found');
+    assert.match(unlisted.text, /^I did not find a rate for \*\*glaziers/);
     for (const question of [skylights, 'whats the electrician rate']) {
       assert.doesNotMatch(
         JSON.stringify(await say(other, question, onBid)),

@@ -15,7 +15,7 @@ import {bullets, link, plain, sentences, type Part} from './compose';
 import {describeContacts, notFound, quote, whatIsUnread} from './from-documents';
 import {tellBonds, tellFact, tellSiteVisit, todayOf} from './from-facts';
 import {inGeneral} from './from-guide';
-import {tellWageRates} from './from-wages';
+import {craftUnlisted, tellWageRates} from './from-wages';
 
 type OnBid = Evidence & {pinned: Pinned};
 
@@ -169,7 +169,7 @@ function listing({bid, zone}: Pinned): Part[] {
 type Telling = {
   tell(pinned: Pinned, evidence: OnBid): Part[];
   /** Left out where the listing always settles it. */
-  isKnown?(pinned: Pinned): unknown;
+  isKnown?(pinned: Pinned, question: string): unknown;
 };
 
 const ofFact = (name: FactName, advice?: string): Telling => ({
@@ -211,7 +211,10 @@ const TELLINGS: Record<BidTopic, Telling> = {
   },
   bonds: ofBonds('bonds'),
   bidGuarantee: ofBonds('bidGuarantee'),
-  wageRates: {tell: tellWageRates, isKnown: ({wages}) => wages?.rates.length},
+  wageRates: {
+    tell: tellWageRates,
+    isKnown: ({wages}, question) => wages?.rates.length && !craftUnlisted(wages.rates, question),
+  },
   wages: ofFact(
     'wages',
     "Pay at least the base rate plus fringe in this bid's wage determination.",
@@ -225,16 +228,17 @@ const TELLINGS: Record<BidTopic, Telling> = {
 };
 
 /** Whether the bid's fields or facts settle a topic, with no search of its documents. */
-export function isSettled(topic: BidTopic, pinned: Pinned): boolean {
+export function isSettled(topic: BidTopic, pinned: Pinned, question: string): boolean {
   const {isKnown} = TELLINGS[topic];
-  return !isKnown || Boolean(isKnown(pinned));
+  return !isKnown || Boolean(isKnown(pinned, question));
 }
 
 /** Where the bid is silent, the guide's `rule` says what is usual. */
 export function tellOfBid(topic: BidTopic, evidence: OnBid, rule?: Entry): Part[] {
   const told = TELLINGS[topic].tell(evidence.pinned, evidence);
   const saysWhatIsUsual =
-    isSettled(topic, evidence.pinned) || ['bonds', 'bidGuarantee', 'scope'].includes(topic);
+    isSettled(topic, evidence.pinned, evidence.question) ||
+    ['bonds', 'bidGuarantee', 'scope', 'wageRates'].includes(topic);
   return [
     ...told,
     rule && (saysWhatIsUsual ? {text: '', sources: sourcesOfEntry(rule)} : inGeneral(rule)),

@@ -9,7 +9,8 @@ import {plain, sentences} from './compose';
 
 type Passage = Quoted & {gist: string};
 
-const LONGEST_QUOTE = 470;
+/** A passage, and the marks that part a table's cells. */
+const LONGEST_QUOTE = 540;
 const LONGEST_SECOND = 330;
 const LONGEST_NAME = 50;
 const LONGEST_LEAD = 170;
@@ -37,7 +38,7 @@ function leadOf(passage: Passage, question: string): string | null {
   const lead = gistOf(passage, LONGEST_QUOTE);
   const shape = shapesWanted(question).find(each => /\d/.test(each.exec(lead)?.[0] ?? ''));
   const figure = shape && new RegExp(String.raw`\S*(?:${shape.source})[^\s,.;]*`, shape.flags);
-  return lead.length <= LONGEST_LEAD
+  return lead.length <= LONGEST_LEAD && !lead.endsWith(':')
     ? `It says: “${figure ? lead.replace(figure, '**$&**') : lead}”`
     : null;
 }

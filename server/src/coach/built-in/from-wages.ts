@@ -7,6 +7,7 @@ import {
   describeRate,
   LAW_MEANINGS,
 } from '@bidfinder/core/pricing/wage-words';
+import {stemmer} from 'stemmer';
 import {sourceOfQuote, type Evidence, type Pinned} from '../evidence';
 import {isEveryday, wordingsOf} from '../passages/document-vocabulary';
 import {language, stemsOf, wordsOf} from '../ranking/words';
@@ -43,6 +44,18 @@ const lineOf = (rate: WageRate): string =>
     plain(describeFringe(rate) ?? ''),
   );
 
+const CRAFT = /^(?!labor$).*(?:[a-z]{3}(?:er|or|ian)|mason|mechanic|tech)s?$/;
+
+/** A craft that the question asks about and the determination does not list. */
+export function craftUnlisted(rates: WageRate[], question: string): string | undefined {
+  const isCraft = (word: string): boolean =>
+    CRAFT.test(word) &&
+    !language().filler.has(word) &&
+    !isEveryday([word]) &&
+    !NO_CRAFT.has(stemmer(word));
+  return ratesNamed(rates, question).length > 0 ? undefined : wordsOf(question).find(isCraft);
+}
+
 /** The crafts that the question names, or else the contractor's own and laborers. */
 export function tellWageRates(
   {wages, bid}: Pinned,
@@ -55,6 +68,12 @@ export function tellWageRates(
         wages && plain(describeMissingWages(wages), LONGEST_NOTE),
       ),
     ];
+  }
+  const unlisted = craftUnlisted(wages.rates, question);
+  const allRates = link('All the rates', 'bid', {noticeId: bid.noticeId});
+  if (unlisted) {
+    const text = `I did not find a rate for **${plain(unlisted)}** in this bid's wage determination. It may go by another name there, so read the list. If it is missing, ask the contracting officer to add it on SF 1444.`;
+    return [{text, sources: [allRates]}];
   }
   const named = ratesNamed(wages.rates, question);
   const {own, laborers, rest} = ratesFor(wages.rates, account.trades);
@@ -74,7 +93,7 @@ export function tellWageRates(
     {text: bullets(listed.map(lineOf)), sources: listed.slice(0, 3).map(sourceOfQuote)},
     {
       text: `From ${plain(from.map(describeDetermination).join(' and '), LONGEST_NOTE)}. ${caveat}`,
-      sources: [link('All the rates', 'bid', {noticeId: bid.noticeId})],
+      sources: [allRates],
     },
   ];
 }

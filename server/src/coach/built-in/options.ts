@@ -18,7 +18,7 @@ export function isForDocuments(
     case 'passage':
       return true;
     case 'bid':
-      return !isSettled(subject.topic, pinned!);
+      return !isSettled(subject.topic, pinned!, question);
     case 'entry': {
       const {citation, sameOnEveryBid} = subject.entry;
       const mayDiffer = citation !== undefined && !sameOnEveryBid && subject.family !== 'refusals';

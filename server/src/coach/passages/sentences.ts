@@ -112,6 +112,8 @@ export function spanAround(sentences: Sentence[], at: number, room = LONGEST_PAS
     sentences[first]?.source === source &&
     sentences[last]?.source === source &&
     sentences[last].end - sentences[first].start <= room;
+  const opensSection = (position: number): boolean =>
+    sentences[position]!.headings.at(-1) === position;
   const span = {first: at, last: at};
   function growOn(may: (next: Sentence) => boolean): void {
     while (fits(span.first, span.last + 1) && may(sentences[span.last + 1]!)) {
@@ -126,12 +128,16 @@ export function spanAround(sentences: Sentence[], at: number, room = LONGEST_PAS
       span.first -= 1;
     }
   }
-  growOn(({opens}) => !opens);
+  // What a colon leads into is the answer, however it is laid out.
+  growOn(({opens}) => !opens || sentences[at]!.words.endsWith(':'));
   growBack(({opens}) => !opens);
-  growOn(next => next.headings === headings);
+  growOn(next => next.headings === headings || sentences[span.last]!.words.endsWith(':'));
   growBack((_first, before) => before.headings === headings);
   // Short items and the lines of a form are often taken for headings.
   growOn(({words}) => words.length <= LONGEST_HEADING);
+  while (span.last > at + 1 && opensSection(span.last) && !opensSection(span.last - 1)) {
+    span.last -= 1;
+  }
   return span;
 }
 

@@ -3,7 +3,7 @@ import {shippedFile} from '../../runtime/paths';
 import type {Weights} from './ranker';
 
 /** `sureFrom` is the line: an answer whose chance is lower is given as a guess. */
-export type Fitted = Weights & {sureFrom: number};
+export type Fitted = Weights & {sureFrom: number; sureOnBidFrom?: number};
 
 export const weightsPath = (name: string): string => shippedFile(`data/coach/${name}.weights`);
 
