@@ -60,6 +60,25 @@ describe('the built-in Coach', needsChromium(), () => {
     await checkScreen(page, 'coach-guide');
   });
 
+  test('when it is unsure, one choice and then another are answered for free', async () => {
+    const {page} = await openCoach(server, {size: 'narrow'});
+    await ask(page, 'what about the paperwork deadline');
+    await sees(page, /I am not sure/);
+    await sees(page, '4 of 5 free questions left today');
+    await checkScreen(page, 'coach-choices');
+
+    const choices = page.getByRole('group', {name: 'What you may mean'}).getByRole('button');
+    for (const picked of [0, 1]) {
+      const label = await choices.nth(picked).innerText();
+      await choices.nth(picked).click();
+      await shown(page, REMINDER)
+        .nth(picked + 1)
+        .waitFor();
+      assert.equal(await page.getByText(label, {exact: true}).count(), 2, 'offered, then asked');
+    }
+    await sees(page, '4 of 5 free questions left today');
+  });
+
   test('limits a question to 1,000 characters, and shows markup as text', async () => {
     const {page} = await openCoach(server, {size: 'narrow'});
     await box(page).focus();

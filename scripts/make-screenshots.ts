@@ -61,12 +61,17 @@ await answerYes();
 await app.getByLabel(/Bonding capacity/i).fill('150k');
 await app.keyboard.press('Enter');
 await shootPhone();
-await saveSideBySide(phoneShots, `${FOLDER}/phone.png`);
-
 await answerYes();
 await answerYes();
 await tap(app, 'Save');
+await tap(app, /^Wage rates/);
+await button(app, 'Add Roofer to the worksheet').waitFor();
+await shootPhone();
+await saveSideBySide(phoneShots, `${FOLDER}/phone.png`);
+
+await tap(app, 'Back');
 await app.setViewportSize(SIZES.wide);
+await app.getByRole('heading', {name: 'Scorecard'}).scrollIntoViewIfNeeded();
 await ask(app, 'is there a walk thru');
 await sees(app, 'Built-in Coach, not AI');
 await button(app, /^Solicitation\.pdf, page/)

@@ -18,6 +18,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {corners, palette} from '../../../constants/theme';
 import {useDeviceState} from '../../../store/deviceStore';
+import {textScale} from '../../../utils/textScale';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 import {colorOf, Txt} from '../../ui/Txt';
@@ -34,6 +35,8 @@ type Props = Firm & {
   now: number;
   zone: string;
 };
+
+const TITLE_LINES = 3;
 
 // Made once, so that a card reused for another bid skips them.
 const PIN = <MapPin size={15} color={palette.muted} />;
@@ -79,7 +82,7 @@ export const BidCard = memo(function Card({
           </Txt>
         </View>
         <View style={styles.words}>
-          <Txt kind="strong" numberOfLines={3}>
+          <Txt kind="strong" numberOfLines={Math.ceil(TITLE_LINES * textScale())}>
             {bid.title}
           </Txt>
           <Txt kind="caption" ink="muted">

@@ -11,7 +11,7 @@ type Props = {choices: CoachChoice[]; onPick: (choice: CoachChoice) => void};
 /** What an unsure Coach could have been asked. They stay, so that another can be picked. */
 export function Choices({choices, onPick}: Props): ReactElement {
   return (
-    <View style={styles.choices}>
+    <View role="group" aria-label="What you may mean" style={styles.choices}>
       {choices.map(choice => (
         <Touchable key={choice.id} onPress={() => onPick(choice)} style={styles.choice}>
           <Txt kind="smallStrong" style={styles.label}>
@@ -20,9 +20,6 @@ export function Choices({choices, onPick}: Props): ReactElement {
           <ChevronRight aria-hidden size={18} color={palette.ink} />
         </Touchable>
       ))}
-      <Txt kind="caption" ink="muted">
-        Picking one uses no question.
-      </Txt>
     </View>
   );
 }

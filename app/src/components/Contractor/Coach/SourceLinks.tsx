@@ -49,6 +49,7 @@ export function SourceLinks({sources, onOpenPassage}: Props): ReactElement {
           icon={ICONS[source.kind]}
           label={labels[index]!}
           onPress={() => open(source)}
+          style={styles.source}
         />
       ))}
     </View>
@@ -56,5 +57,6 @@ export function SourceLinks({sources, onOpenPassage}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  source: {paddingVertical: 6},
   sources: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, minHeight: 6},
 });

@@ -84,7 +84,7 @@ export function PricePage({situation, firstTab}: Props): ReactElement {
       {tab === 'Wages' && wages.data && wages.isError && (
         <Banner
           icon={CloudOff}
-          message="These are the rates kept on this device. An amendment may have changed them."
+          message="Couldn't refresh. An amendment may have changed the wage rates."
         />
       )}
       {tab === 'Wages' &&
