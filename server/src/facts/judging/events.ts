@@ -20,6 +20,9 @@ export type DatedEvent = {
 const ANCHOR =
   /visi?t|walk|tour|show|site (?:insp|meet|orie|view)|the (?:site|premises)|question|nquir|\b(?:rf[ilc]|ppi|q ?& ?a)|clarif|for information|exten[ds]/gi;
 const WERE_ANSWERED = /^,? (?:are|have been|were) (?:answered|addressed|attached|listed|included)/i;
+/** Words between two dates that make the second the event's, as in "announced May 1, will be held May 9". */
+const LEADS_TO_THE_DAY =
+  /^(?:(?: conference and|,) (?:is|will be) (?:held|set|scheduled)(?: on| for)?|,? but (?:no later than|before|by)) (?:\w+day,? )?$/i;
 const HEADING_REACH = 420;
 
 function datesNearAnchors({text, postedAt}: Prose): WrittenDate[] {
@@ -86,6 +89,13 @@ export function findEvents(prose: Prose): DatedEvent[] {
   let previous = {end: 0, wasNamedNext: false};
   const dates = datesNearAnchors(prose);
   for (const [index, date] of dates.entries()) {
+    const following = dates[index + 1];
+    if (
+      following &&
+      LEADS_TO_THE_DAY.test(text.slice(date.end, Math.min(following.start, date.end + 80)))
+    ) {
+      continue;
+    }
     const mention = mentionAt(prose, date.start, date.end);
     const {before, answers} = mention;
     const sincePrevious = Math.max(0, date.start - previous.end);

@@ -19,6 +19,9 @@ const OF_OTHERS =
   /\battend (?:an?|the) (?:\w+ )?(?:briefing|orientation|training)|\b(?:mandatory|optional) (?:[\w-]+ )?(?:conference|webinar)\b(?! ?(?:and|&|\/) ?site)|\b(?:optional|not (?:required|mandatory)) for sub\w+|\bsubcontractors?\b[^,.;]{0,40}\b(?:optional|not (?:required|mandatory))/gi;
 const ON_ATTENDING =
   /^ ?(?:\S+ ){0,9}?(?:attend(?!ees)|participation|skip|miss(?:es)?\b)|^ ?(?:It|This(?: visit)?|The visit) is\b/i;
+/** A further visit. That it is optional says nothing of the first. */
+export const ONE_MORE =
+  /\b(?:second|2nd|third|3rd|additional|another|new|follow-?up),? (?:\S+ ){0,3}$/i;
 const SENTENCES_FOLLOWED = 3;
 
 /** Urging a visit does not lift a demand for one. */
@@ -27,6 +30,10 @@ export const isOnlyUrged = (words: string): boolean => URGED.test(words) && !OPT
 function saysMandatory(words: string): boolean | null {
   const sentence = words
     .replace(OF_OTHERS, '')
+    .replace(
+      /\b(?:was|were) (?:\w+ly )?(?:optional|mandatory|not mandatory)\b(?=.{0,30}\bnow\b)/i,
+      '',
+    )
     .replace(OTHER_DUTY, '')
     .replace(
       /\bnot (?:optional|voluntary|(?:just|merely|only) (?:recommended|encouraged))/i,
@@ -77,7 +84,9 @@ function readAttendance(mention: Mention): Attendance | null {
 
 /** A change goes first, and then a demand, since a text may urge a visit and go on to require one. */
 export function attendanceOf(visits: Mention[]): Attendance | undefined {
-  const said = visits.flatMap(mention => readAttendance(mention) ?? []);
+  const said = visits
+    .flatMap(mention => readAttendance(mention) ?? [])
+    .filter(({mandatory, mention}) => mandatory || !ONE_MORE.test(mention.before));
   const isChange = ({mention, end}: Attendance): boolean =>
     Boolean(tellsOfChange(mention) || mention.asked || mention.answers) &&
     !isOnlyUrged(mention.prose.text.slice(mention.start - mention.before.length, end));

@@ -54,13 +54,14 @@ const PUT_OFF =
   /\b(?:postpon(?:e[ds]?|ing)|suspend(?:ed|s)?|(?:delayed|deferred|withdrawn)(?! by)|on hold|paused|indefinitely|until further notice|(?:new|revised) (?:\w+ ){0,3}date|tb[da]|to be determined)\b/gi;
 const DEADLINE_WORDS = String.raw`(?:(?:proposal|offer|quot(?:e|ation)|bid|response|solicitation|rf[pq])s?['’]? (?:\w+ )?(?:due date|deadline|closing|opening)|(?:due|closing) date|receipt of (?:proposals|offers|quot(?:e|ation)s|bids)|(?:this|the) (?:solicitation|rf[pq]|procurement|acquisition)(?: \w*\d\S*)?)`;
 const DEADLINE_BEFORE = new RegExp(
-  String.raw`${DEADLINE_WORDS}(?: (?:and time|date|for (?:\S+ ){0,3}?(?:proposals|offers|quotes|bids|solicitation)))*(?::| (?:is|are|has been|have been|will be|was|changed to)) ?(?:hereby |being |now |currently |temporarily |placed |put |extended |delayed |changed to |to |a (?:later |future )?date )*$`,
+  String.raw`${DEADLINE_WORDS}(?: (?:and time|date|for (?:\S+ ){0,3}?(?:proposals|offers|quotes|bids|solicitation)))*(?::|(?<=date|deadline)(?= $)| (?:is|are|has been|have been|will be|was|changed to)) ?(?:hereby |being |now |currently |temporarily |placed |put |extended |delayed |changed to |to |a (?:later |future )?date )*$`,
   'i',
 );
 const DEADLINE_AFTER = new RegExp(String.raw`^ (?:the )?${DEADLINE_WORDS}`, 'i');
 const DATE_TO_COME =
   /^(?: and time)?(?: for (?:\w+ ){1,3})? ?(?:will|to) be (?:provided|announced|established|set|issued|posted|determined)/i;
-const OTHER_EVENT = /site visit|question|\brfi|conference|inquir/i;
+const OTHER_EVENT =
+  /site visit|question|\brfi|conference|inquir|\b(?:work|performance) under\b|\blast year\b/i;
 
 /** Words that take the deadline away, and any that give a new one after them. */
 export function readDeadlineNote(

@@ -28,11 +28,14 @@ const OTHER_COUNT_FOLLOWS =
   /^ (?:prior|before|in advance|of (?:the )?(?:\w+ )?completion|(?:after|from|following|of(?= (?:the )?(?:call|request|notif|discov))) (?:the )?(?:\w+ )?(?:completion|acceptance|notification|request|call|discovery|close|end of)|per\b|a (?:week|year)|each|(?:for|of) (?:the )?(?:design(?! and)|submittal|each|(?:\w+ )?weather|procurement|review|mobiliz)|[^.]{0,30}\bplus (?:\w+ )?\(?\d+\)? (?:\w+ )?days|extension|transition|phase|mobiliz|notice)/i;
 /** In "starts at award and runs for 90 days", the start is no part of the count. */
 const RUNS_ON = /\band (?:will |shall )?(?:runs?|lasts?|continues?|ends?)\b/gi;
+/** The time for a job runs from its award or its start, and a repair's from "a report" or "any call". */
+const FROM_ANY_EVENT =
+  /^ (?:of|after|from|following) (?:an?|any|each) (?!(?:\w+ ){0,2}(?:award|notice|ntp|contract|order|signed))/i;
 const OTHER_TASK =
   /task orders?|punch|emergency|routine|urgent|corrective|service (?:call|order)|work orders?|deficienc|submittal|registration|training|warranty|outage|shut-?down|closure/i;
 
 const OF_OTHER_JOBS =
-  /^\W*for an? period|\ballow\b|\beach project\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
+  /^\W*for an? period|^\W*each (?:building|unit|room|floor|site)\b|\balternate \w{1,2}\W{1,3}$|\bexpiration of\b|\ballow\b|\beach project\b|\b(?:each|any|individual) (?:task |delivery )?order|\b(?:relevant|recent|similar|past) (?:projects?|contracts?|performance)/i;
 
 const NAMED_PERIOD = /period of performance|performance period|contract duration/gi;
 const OTHER_MEASURE =
@@ -49,7 +52,12 @@ function readCount(mention: Mention): Performance | null {
   const {before, word, after, start} = mention;
   const context = leadOf(mention, before.length < 25, 30);
   const lead = afterLast(context, EARLIER_COUNT) ?? context;
-  if (OTHER_COUNT_FOLLOWS.test(after) || isThreshold(mention) || OF_OTHER_JOBS.test(lead)) {
+  if (
+    OTHER_COUNT_FOLLOWS.test(after) ||
+    FROM_ANY_EVENT.test(after) ||
+    isThreshold(mention) ||
+    OF_OTHER_JOBS.test(lead)
+  ) {
     return null;
   }
   const afterPeriod = afterLast(lead, PERIOD);

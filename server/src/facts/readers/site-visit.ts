@@ -14,7 +14,7 @@ import {
 import {readMentions, sentenceOf, type Mention} from '../mentions';
 import type {Prose} from '../prose';
 import type {Span} from '../spans';
-import {attendanceOf, type Attendance} from './attendance';
+import {attendanceOf, ONE_MORE, type Attendance} from './attendance';
 
 type Visit = Found<'siteVisit'>;
 
@@ -29,7 +29,6 @@ const NONE_AFTER =
   /^(?::? (?:none|n\/?a)\b| (?:will|is|has|are) not (?:be |been |being )?(?:held|scheduled|conducted|offered|planned|available))/i;
 const CALLED_OFF =
   /^[^;]{0,70}?\b(?:is|been|was) (?:hereby )?(cancell?ed|postponed)\b(?! (?:to|until) (?!a |further))/i;
-const ONE_MORE = /\b(?:second|2nd|third|3rd|additional|another|new|follow-?up) (?:\S+ ){0,3}$/i;
 
 const isCalledOff = ({before, after}: Mention): boolean =>
   CALLED_OFF.test(after) ||

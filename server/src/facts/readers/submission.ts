@@ -33,7 +33,7 @@ const OFFER_IS_SENT = new RegExp(
   'gi',
 );
 const NOT_THE_OFFER =
-  /question|inquir|\brole\b|\brfis?\b|site visit|invoic|protest|letterhead|past performance|notif|\bbonds?\b|confirm|courtesy|spare|backup|regist|subject line|debrief|subcontractor (?:quot|bid)|withdraw (?:an?|the|your) |amendments? (?:will|may)|modifications|request(?:s|ed|ing)? (?:for (?!quot|propos)|a |the )|(?:information|assistance|problems?),? (?:please )?contact|point of contact|phone|government(?:['’]s)? respon/i;
+  /question|inquir|\brole\b|\brfis?\b|site visit|invoic|protest|letterhead|past performance|notif|\bbonds?\b|confirm|courtesy|spare|backup|regist|subject line|debrief|\bsamples? (?:for|of|shall|must)|subcontractor (?:quot|bid)|withdraw (?:an?|the|your) |amendments? (?:will|may)|modifications|request(?:s|ed|ing)? (?:for (?!quot|propos)|a |the )|(?:information|assistance|problems?),? (?:please )?contact|point of contact|phone|government(?:['’]s)? respon/i;
 /** An email address is one of the things that an offer must show. */
 const ONLY_A_DETAIL =
   /^ ?(?:address(?:es)?(?! (?:for|below|above|in the|listed|is|of the contract)|:? \S+@)|size|attachments? |system|server|file)/i;

@@ -19,7 +19,7 @@ const TOLD_NEXT = new RegExp(
   'i',
 );
 const ORDER = new RegExp(
-  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to|to be considered(?: for award)?,?) )(?:submit|provide|include|attach|furnish|e-?mail|send|state|indicate|list)\b[^.]{0,150}$`,
+  String.raw`(?:^\W*(?:[a-z\d]{1,2}[.)] )?|[:–-] ?|\(\w{1,2}\) |\b(?:please|sure to|to be considered(?: for award)?,?) )(?:submit|provide|include|attach|furnish|e-?mail|send|return|state|indicate|list)\b[^.]{0,150}$`,
   'i',
 );
 const WITH_THE_OFFER = new RegExp(
@@ -140,7 +140,7 @@ function firmnessOf(mention: Mention, item: SendItem): number {
       /^describe/i.test(word) ||
       /^: (?:_{3}|(?:please )?(?:provide|submit)\b)/i.test(after)) &&
     new RegExp(
-      String.raw`\b(?:offer[oe]r|quoter|bidder|vendor|respondent|interested|factor \d|quot(?:e|ation)|proposal|solicitation|to be considered|references)`,
+      String.raw`\b(?:offer[oe]r|quoter|bidder|vendor|respondent|interested|factor \d|quot(?:e|ation)|proposal|solicitation|to be considered|references|a reference|sf \d)`,
       'i',
     ).test(backward(mention, 300) + word + after);
   return isOrdered || IS_A_VOLUME.test(before) || listDemandOf(mention) !== null ? 2 : leastFirm;

@@ -117,7 +117,7 @@ function readSetAside(mention: Mention): WhoMayBid | null {
     const program = isSetAside ? programBeside(title) : null;
     return program && readListedNotice(mention, program.limit);
   }
-  const isOfAPart = /\b(?:subcontract\w*|preference|partial(?:ly)?)\b/i.test(
+  const isOfAPart = /\b(?:subcontract\w*|parking|preference|partial(?:ly)?)\b/i.test(
     before.slice(-80) + after.slice(0, 30),
   );
   if (clauseOf(mention)?.includes('.219') || isOfAPart || !isSettled(mention)) {
@@ -168,7 +168,7 @@ function readSoleSource(mention: Mention): WhoMayBid | null {
       sentence,
     );
   const isOfAProduct =
-    /brand[ -]name|source (?:items?|products?|components?|materials?|equipment|parts?)\b|set-aside (?:for, )?or|\bsingle[ -]source (?:of|for|manufactur|respons|warrant)|from a single/i.test(
+    /brand[ -]name|source (?:items?|products?|components?|materials?|equipment|parts?|subcontractors?|suppliers?(?= for the))\b|set-aside (?:for, )?or|\bsingle[ -]source (?:of|for|manufactur|respons|warrant)|from a single/i.test(
       sentence,
     );
   const isDeniedHere =
