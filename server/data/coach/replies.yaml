@@ -45,7 +45,7 @@ entries:
       I'm the built-in Coach, not an AI, a person or the government. I answer from a guide to
       federal bidding, from your steps and saved bids and, when you ask from a bid, from its
       documents. Try "Any jobs near me?" or "Do I need a bond on a $90,000 job?"
-    words: robot, chatgpt, howdy, yo, morning
+    words: robot, chatgpt, howdy, yo
 
   - id: thanks
     title: Thanks

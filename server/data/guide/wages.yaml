@@ -19,8 +19,8 @@ entries:
       I can't give a wage rate from memory, because rates differ by county, kind of
       construction and date. Use the Davis-Bacon **wage determination** attached to the
       solicitation, or look it up on SAM.gov. Find each worker's classification and add the
-      base rate and the fringe: you must pay at least that total. Ask me from a bid's page,
-      and I will look in its determination.
+      base rate and the fringe: you must pay at least that total. A bid's page lists the rates
+      once its determination has been read.
     words: journeyman, current, heavy, highway, residential
 
   - id: independent-workers

@@ -164,6 +164,12 @@ describe('it knows the contractor', () => {
     assert.match((await say(user, 'whats due this week')).text, /1 saved bid.*pump house.*Jan 9/s);
   });
 
+  test("a beginner's first move is to register, with a link to the first step", async () => {
+    const answer = await say(await server.newContractor(), 'What do I do Monday morning?');
+    assert.match(answer.text, /^Start by registering.*step 1/s);
+    assert.equal(linksOf(answer)[0].stepNo, 1);
+  });
+
   test('whether they can bid follows their steps', async () => {
     const user = await server.newContractor();
     const early = await say(user, 'can i bid yet');
@@ -192,6 +198,8 @@ describe('on a bid', () => {
     const [owner, other] = [await server.newContractor(), await server.newContractor()];
     const skylights = 'does it have skylights';
     assert.equal((await say(owner, skylights, onBid)).outcome, 'not_found');
+    const noRates = await say(owner, 'what do i have to pay my guys', onBid);
+    assert.match(noRates.text, /^I did not find this bid's wage rates/);
     await addFile(owner, SOON.NoticeId, 'Wages.txt', Buffer.from(WAGES));
     await addFile(
       owner,

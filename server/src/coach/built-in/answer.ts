@@ -48,7 +48,9 @@ function sureOptions(reading: Reading, {pinned}: Evidence): Option[] | null {
   );
   const {sureFrom, sureOnBidFrom = sureFrom} = subjectWeights();
   const line = shown[0]?.passage ? passageLine() : pinned ? sureOnBidFrom : sureFrom;
-  return chance >= line ? shown : null;
+  const isEnough =
+    shown[0]?.passage && shown[0].chance >= line && (shown[1]?.chance ?? 0) < GUESSED_FROM;
+  return chance >= line ? shown.slice(0, isEnough ? 1 : undefined) : null;
 }
 
 /** The most important part first. */
@@ -106,7 +108,7 @@ function answerSurely([first, second]: Option[], evidence: Evidence): BuiltInRep
     first!.passage || !subject.entry?.citation || second?.passage ? [] : reading.passages;
   const exception = beside
     .map(passage => ({subject, passage, chance: passage.chance}))
-    .find(each => each.chance >= passageLine() && isNew(each));
+    .find(each => each.chance >= passageLine() && !quotesAny(told, each.passage.quote));
   const more = [second, exception].map(next =>
     next && isNew(next) ? tellAlso(next, evidence) : [],
   );
@@ -148,14 +150,8 @@ function answerUnsurely(evidence: Evidence): BuiltInReply {
   const rivals = options[0]?.passage
     ? options.filter(({passage}) => passage).slice(0, MOST_CHOICES)
     : options.slice(0, 1);
-  const isUnlistedCraft =
-    reading.subjects[0]!.subject.id === 'bid:wageRates' &&
-    pinned!.wages?.rates.length &&
-    options[0]?.passage;
   const guess =
-    !isUnlistedCraft && rivals.reduce((sum, {chance}) => sum + chance, 0) >= GUESSED_FROM
-      ? options.shift()
-      : undefined;
+    rivals.reduce((sum, {chance}) => sum + chance, 0) >= GUESSED_FROM ? options.shift() : undefined;
   const offers = options.slice(0, MOST_CHOICES).map(toOffer);
   const {subject} = reading.subjects[0]!;
   const reply = {offers, subject: (guess?.subject ?? subject).id};

@@ -76,7 +76,9 @@ export function whatIsUnread(bid: BidDetail, {onlyWhole = false} = {}): string |
 }
 
 export function notFound({bid}: Pinned, what = 'that'): string {
-  const [contact] = describeContacts(bid);
+  const [contact] = bid.contacts.flatMap(({name, email}) =>
+    email ? plain([name, email].filter(Boolean).join(', ')) : [],
+  );
   return sentences(
     `I did not find ${what} in this bid's documents.`,
     whatIsUnread(bid),

@@ -94,7 +94,7 @@ function due(evidence: Evidence): Part[] {
           }),
     others.length > 0 &&
       listJobs(
-        `Your list has ${countOf(others.length, 'other job')} due ${within}:`,
+        `Your list has ${countOf(others.length, soon.length > 0 ? 'other job' : 'job')} due ${within}:`,
         others,
         evidence,
       ),

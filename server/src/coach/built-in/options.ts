@@ -6,6 +6,9 @@ import {isSettled} from './from-bid';
 /** Something that an answer could give: a subject, or a passage of the pinned bid. */
 export type Option = {chance: number; subject: Subject; passage?: Found};
 
+/** A rate comes only from a wage determination that was read as one, never from a passage with a sum in it. */
+const WAGE_RATES = 'wage-rates';
+
 const ASKS_MEANING =
   /\bwhat(?:['’]?s| is| are) an? |\b(?:mean|means|meaning|stands? for|define|difference|in general|usually|normally)\b/i;
 
@@ -35,7 +38,9 @@ export function optionsOf(
   pinned: Evidence['pinned'],
 ): Option[] {
   const deferring = subjects.filter(({subject}) => isForDocuments(subject, {pinned, question}));
-  const inDocuments = deferring.reduce((sum, {chance}) => sum + chance, 0);
+  const inDocuments = deferring
+    .filter(({subject}) => subject.entry?.id !== WAGE_RATES)
+    .reduce((sum, {chance}) => sum + chance, 0);
   const options = new Map<string, Option>();
   for (const {subject, chance} of subjects.filter(each => !deferring.includes(each))) {
     // An entry, its refusal and the bid's own word on it are one answer, given in the likeliest form.
