@@ -101,8 +101,15 @@ function asksByThen({word, lead, gap}: Named): boolean {
       ));
   const isOfTheOffer =
     /(?:,| and) the (?:due date|deadline) (?:is|has been) (?:\w+ )?(?:extended|changed)/i.test(gap);
+  const isAnOpening = /\bnot (?:send|submit) $/i.test(lead) && /\b(?:before|until) $/i.test(gap);
+  const isOfTheWork = /\b(?:invoices?|payments?)\b/i.test(gap);
   return (
-    isDeadline && !isTheNotice && !isOfTheOffer && !NOT_A_BIDDERS_QUESTION.test(lead.slice(-70))
+    isDeadline &&
+    !isTheNotice &&
+    !isOfTheOffer &&
+    !isAnOpening &&
+    !isOfTheWork &&
+    !NOT_A_BIDDERS_QUESTION.test(lead.slice(-70))
   );
 }
 
