@@ -8,6 +8,7 @@ import {startServer} from '../server/test/support/server';
 import {determination, row, table} from '../server/test/wages/support';
 import {openBid, seesPassage, viewerIn} from './support/bid-page';
 import {
+  ask,
   button,
   checkScreen,
   closeBrowser,
@@ -89,6 +90,16 @@ describe('what to charge', needsChromium(), () => {
       await sees(page, 'Total $170,500.00');
       await tap(page, 'Use “12”');
       await sees(page, 'Total $173,600.00');
+      await page.close();
+    });
+
+    test("the Coach's answer on wages leads to all the rates", async () => {
+      const {page} = await openBid(server, TITLE);
+      await sees(page, 'Roofer: $26.50 + $7.80 fringe');
+      await openTab(page, 'Coach');
+      await ask(page, 'what do I have to pay my guys');
+      await tap(page, 'All the rates');
+      await button(page, 'Add Roofer to the worksheet').waitFor();
       await page.close();
     });
 

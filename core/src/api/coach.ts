@@ -9,6 +9,7 @@ const APP_SCREENS = [
   'bid',
   'scorecard',
   'checklist',
+  'wages',
   'registration',
   'registrationStep',
   'schedule',
@@ -19,7 +20,7 @@ export const AppLink = Type.Object({
   kind: Type.Literal('app'),
   screen: OneOf(APP_SCREENS),
   name: Type.String({description: "The link's label"}),
-  noticeId: Type.Optional(Type.String({description: 'With bid, scorecard and checklist'})),
+  noticeId: Type.Optional(Type.String({description: 'With bid, scorecard, checklist and wages'})),
   stepNo: Type.Optional(Type.Integer({description: 'With registrationStep'})),
 });
 export type AppLink = Static<typeof AppLink>;

@@ -9,7 +9,7 @@ const LAW_NAMES = {construction: 'Davis-Bacon', service: 'Service Contract Act'}
 
 export const LAW_MEANINGS = {
   construction:
-    'The least that you may pay each worker on site, an hour. Fringe is paid as benefits or as cash.',
+    'The least that you may pay each worker on site, an hour, unless a minimum wage is higher. Fringe is paid as benefits or as cash.',
   service:
     'The least that you may pay each worker, an hour. The fringe is health and welfare; paid holidays and vacation come on top.',
 } as const;

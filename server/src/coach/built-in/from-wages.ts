@@ -70,7 +70,7 @@ export function tellWageRates(
     ];
   }
   const unlisted = craftUnlisted(wages.rates, question);
-  const allRates = link('All the rates', 'bid', {noticeId: bid.noticeId});
+  const allRates = link('All the rates', 'wages', {noticeId: bid.noticeId});
   if (unlisted) {
     const text = `I did not find a rate for **${plain(unlisted)}** in this bid's wage determination. It may go by another name there, so read the list. If it is missing, ask the contracting officer to add it on SF 1444.`;
     return [{text, sources: [allRates]}];

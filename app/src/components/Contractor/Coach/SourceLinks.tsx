@@ -24,6 +24,7 @@ export function SourceLinks({sources, onOpenPassage}: Props): ReactElement {
       bid: () => navigation.navigate('Bid', {noticeId}),
       scorecard: () => navigation.navigate('Scorecard', {noticeId}),
       checklist: () => navigation.navigate('Checklist', {noticeId}),
+      wages: () => navigation.navigate('Price', {noticeId, tab: 'Wages'}),
       registrationStep: () => navigation.navigate('RegistrationStep', {stepNo}),
       profile: () => navigation.navigate('EditProfile'),
     };
