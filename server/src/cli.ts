@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
-import {StartupError} from './runtime/env';
+import {StartupError} from './runtime/startup-error';
 import {readSettings, type Flags} from './runtime/settings';
 import {serve} from './server';
 

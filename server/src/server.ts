@@ -8,7 +8,7 @@ import type {Api} from './http/api';
 import {createMailer} from './mail/mailer';
 import {vocabulary} from './matching/vocabulary';
 import {createClock} from './runtime/clock';
-import {StartupError} from './runtime/env';
+import {StartupError} from './runtime/startup-error';
 import {createLog, type Log} from './runtime/log';
 import {type Settings} from './runtime/settings';
 import type {Services} from './services';

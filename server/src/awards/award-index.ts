@@ -2,7 +2,8 @@ import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import {and, eq, gt} from 'drizzle-orm';
 import type {Db} from '../database/database';
-import {awardOf, lastPostings, oldestDayKept} from './award-store';
+import {awardOf, lastPostings} from './award-store';
+import {oldestDayKept} from './keeping';
 import type {AwardPlace, AwardTerms} from './read-award';
 import {awardNotices, awardStates} from './tables';
 

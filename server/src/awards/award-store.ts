@@ -3,6 +3,7 @@ import {and, eq, lt, sql} from 'drizzle-orm';
 import {isAmong} from '../database/among';
 import type {Db} from '../database/database';
 import {findBids} from '../jobs/job-store';
+import {oldestDayKept} from './keeping';
 import {
   isPlaced,
   placeOrJobs,
@@ -12,18 +13,11 @@ import {
 } from './read-award';
 import {awardNotices, awardStates} from './tables';
 
-const YEARS_KEPT = 5;
-
 export type AwardRow = ReadAward & {fingerprint: string};
 type StoredAward = Pick<
   ReadAward,
   'id' | 'awardKey' | 'postedAt' | 'awardedOn' | 'terms' | 'place'
 >;
-
-/** The first day, as YYYY-MM-DD, whose awards are still kept. */
-export function oldestDayKept(now: Date): string {
-  return `${now.getUTCFullYear() - YEARS_KEPT}${now.toISOString().slice(4, 10)}`;
-}
 
 export function awardOf({id, awardedOn, terms, place}: StoredAward): Award {
   const {popCity, popState, popCountry, placedBy} = JSON.parse(place) as AwardPlace;

@@ -1,6 +1,7 @@
 import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {givenSettings, readEnv, StartupError, wholeSetting, type Env} from '../runtime/env';
+import {givenSettings, readEnv, wholeSetting, type Env} from '../runtime/env';
+import {StartupError} from '../runtime/startup-error';
 
 export type AppStoreSettings = {
   bundleId: string;

@@ -1,7 +1,7 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import {StartupError} from '../runtime/env';
+import {StartupError} from '../runtime/startup-error';
 import type {Log} from '../runtime/log';
 import {shippedFile} from '../runtime/paths';
 import {DRIZZLE_OPTIONS, type Database, type Db} from './database';

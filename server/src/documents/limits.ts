@@ -1,5 +1,6 @@
 import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
-import {listSetting, readEnv, StartupError, wholeSetting} from '../runtime/env';
+import {listSetting, readEnv, wholeSetting} from '../runtime/env';
+import {StartupError} from '../runtime/startup-error';
 import {type Settings} from '../runtime/settings';
 
 export const MEGABYTE = 1024 * 1024;

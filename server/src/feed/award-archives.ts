@@ -10,7 +10,7 @@ import {FeedError} from './feed-error';
 import {withIncomingFile} from './incoming-file';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
-import {startReader} from './reader-thread';
+import {startReaders} from './readers';
 import {readSamSettings} from './sam-settings';
 import {saveChangedAwards} from './save-awards';
 
@@ -25,26 +25,21 @@ async function loadFile(
   const startedAt = performance.now();
   const progress = progressLog(log);
   const input = {files: [file], notices: []};
-  const reader = startReader(input, signal, rows => progress(`Reading ${file.name}`, {rows}));
+  const readers = startReaders(input, signal, rows => progress(`Reading ${file.name}`, {rows}));
   try {
     const storedJobs = await db.select({id: jobs.id}).from(jobs);
     const stored = new Map(storedJobs.map(({id}) => [id, '']));
-    const scan = await reader.scan({stored, rules: await rulesVersion(), awardsOnly: true});
+    const scan = await readers.scan({stored, rules: await rulesVersion(), awardsOnly: true});
     const found = scan.awards;
-    const changed = await saveChangedAwards(services, {
-      reader,
-      input,
-      found,
-      sample: false,
-      signal,
-    });
+    const counts = {rows: scan.rowCount, awards: found.length};
+    const changed = await saveChangedAwards(services, {readers, found, sample: false});
     for (const [flaw, rows] of Object.entries(scan.flaws)) {
       log.warn({rows}, `Rows with ${flaw}`);
     }
     const ms = Math.round(performance.now() - startedAt);
-    log.info({rows: scan.rowCount, awards: found.length, changed, ms}, 'Loaded awards');
+    log.info({...counts, changed, ms}, 'Loaded awards');
   } finally {
-    await reader.close();
+    await readers.close();
   }
 }
 

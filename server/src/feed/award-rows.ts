@@ -1,4 +1,5 @@
-import {oldestDayKept, type AwardRow} from '../awards/award-store';
+import type {AwardRow} from '../awards/award-store';
+import {oldestDayKept} from '../awards/keeping';
 import {readAward} from '../awards/read-award';
 import {isStage, type Notice} from '../jobs/notice';
 import {mergeVersions} from '../jobs/versions';

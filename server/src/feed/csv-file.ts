@@ -1,10 +1,10 @@
 import {isUtf8} from 'node:buffer';
-import {readSync} from 'node:fs';
+import {fstatSync, readSync} from 'node:fs';
 import iconv from 'iconv-lite';
 import {inferSchema, initParser, type Parser} from 'udsv';
 import {FeedError} from './feed-error';
 
-const BLOCK_BYTES = 4 * 2 ** 20;
+const BLOCK_BYTES = 3 * 2 ** 20;
 const LONGEST_ROW_BYTES = 2 ** 20;
 const QUOTE = 0x22;
 const CR = 0x0d;
@@ -14,6 +14,12 @@ const END_OF_ROW = '|';
 
 /** `cells` is null for a row that does not fit the header. */
 type RowVisitor = (cells: string[] | null, bytes: Buffer, offset: number) => void;
+
+/** One of `count` about equal shares of a file, from 0. */
+export type Share = {index: number; count: number};
+
+/** Offsets in a file. */
+export type Stretch = {from: number; to: number};
 
 /** SAM.gov writes Windows-1252, and a spreadsheet may save it again as UTF-8. */
 const decode = (bytes: Buffer): string =>
@@ -61,20 +67,41 @@ export class CsvFile {
       : null;
   }
 
-  /** Throws when the file stops in the middle of a row. */
-  eachRow(visit: RowVisitor): void {
+  /**
+   * Throws when the file stops in the middle of a row. Where a later share starts is a guess,
+   * which holds if the share before it ends there.
+   */
+  eachRow({index, count}: Share, visit: RowVisitor): Stretch {
+    const from = index === 0 ? this.#firstRowAt : this.#rowAfter(index / count);
+    const until = index + 1 === count ? Infinity : this.#rowAfter((index + 1) / count);
     const space = Buffer.allocUnsafe(BLOCK_BYTES);
-    for (let offset = this.#firstRowAt, atEnd = false; !atEnd;) {
+    let offset = from;
+    for (let atEnd = false; !atEnd && offset < until;) {
       const block = space.subarray(0, readSync(this.#fd, space, 0, BLOCK_BYTES, offset));
       atEnd = block.length < BLOCK_BYTES;
       // A row is begun only where the longest one would fit.
       const limit = atEnd ? block.length : BLOCK_BYTES - LONGEST_ROW_BYTES;
       let start = 0;
-      while (start < limit) {
+      while (start < limit && offset + start < until) {
         start = this.#visitRow(block, start, offset, visit) + 1;
       }
-      offset += start;
+      offset += Math.min(start, block.length);
     }
+    return {from, to: offset};
+  }
+
+  /** The start of the first line that is a whole row, after a fraction of the file. Failing that, of the next line. */
+  #rowAfter(fraction: number): number {
+    const offset = Math.max(this.#firstRowAt, Math.floor(fstatSync(this.#fd).size * fraction));
+    const block = readBytes(this.#fd, offset, LONGEST_ROW_BYTES);
+    const nextLine = this.#endOfLine(block, 0) + 1;
+    for (let start = nextLine, end; start < block.length; start = end + 1) {
+      end = this.#endOfLine(block, start);
+      if (this.parse(block.subarray(start, end))) {
+        return offset + start;
+      }
+    }
+    return offset + Math.min(nextLine, block.length);
   }
 
   /** Gives where the row ended. A broken row costs only its own line, whatever quote it left open. */

@@ -7,7 +7,7 @@ import {jobs, noticeIds} from '../jobs/tables';
 import {rulesVersion} from '../runtime/rules-version';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
-import {startReader} from './reader-thread';
+import {startReaders} from './readers';
 import {saveChangedAwards} from './save-awards';
 import {saveChanged} from './save-changed';
 import type {Scan} from './scan';
@@ -48,21 +48,24 @@ export async function loadNotices(
   const sample = input.sampleAttachments !== undefined;
   const startedAt = performance.now();
   const progress = progressLog(log);
-  const reader = startReader(input, signal, rows => progress('Reading notices', {rows}));
+  const readers = startReaders(input, signal, rows => progress('Reading notices', {rows}));
   try {
     const storedJobs = await readStoredJobs(db, sample);
     const stored = new Map(storedJobs.map(({id, fingerprint}) => [id, fingerprint]));
     const rules = await rulesVersion();
-    const scan = await reader.scan({stored, rules});
+    const scan = await readers.scan({stored, rules});
     const accepted = accept?.(scan);
     const {changed, unchanged} = scan;
+    const present = new Set([...unchanged, ...changed.map(({id}) => id)]);
+    const counts = {rows: scan.rowCount, jobs: present.size, changed: changed.length};
     const lastLoad = await readLastLoad(db, sample, rules);
     // Before the jobs, so that whoever learns that one was awarded finds its winner.
-    await saveChangedAwards(services, {reader, input, found: scan.awards, sample, signal});
-    const failed = await saveChanged(services, {reader, input, changed, stored, lastLoad, signal});
+    await saveChangedAwards(services, {readers, found: scan.awards, sample});
+    const failed = await saveChanged(services, {readers, changed, stored, lastLoad});
+    // Their memory is then free for the new list.
+    await readers.close();
 
     const now = clock.now();
-    const present = new Set([...unchanged, ...changed.map(({id}) => id)]);
     const awaited = new Set(keeps === 'awaited' ? await awaitedJobIds(db, now) : []);
     const isKept = ({id, leftFeedAt}: StoredJob): boolean =>
       !leftFeedAt && (keeps === 'all' || awaited.has(id));
@@ -80,9 +83,8 @@ export async function loadNotices(
     for (const [flaw, rows] of Object.entries(scan.flaws)) {
       log.warn({rows}, `Rows with ${flaw}`);
     }
-    const counts = {rows: scan.rowCount, jobs: present.size, changed: changed.length};
     log.info({...counts, ms: Math.round(performance.now() - startedAt)}, 'Loaded notices');
   } finally {
-    await reader.close();
+    await readers.close();
   }
 }

@@ -1,9 +1,11 @@
-import {parentPort, workerData} from 'node:worker_threads';
-import {createBirpc, type BirpcReturn} from 'birpc';
+import {workerData} from 'node:worker_threads';
+import {answerCalls, type Caller} from '../runtime/threads';
 import {buildAwardRows, type AwardOrder} from './award-rows';
+import type {Share} from './csv-file';
 import {FeedError} from './feed-error';
 import {buildRows, type BuildOrder} from './job-rows';
-import {scan, type ScanOrder} from './scan';
+import {scan} from './scan';
+import {scanShare, type ScannedPart, type ScanOrder} from './scan-share';
 import {Sources, type LoadInput} from './sources';
 
 let opened: Sources | undefined;
@@ -18,18 +20,14 @@ function withSources<T>(read: (sources: Sources) => T): T {
 }
 
 const reading = {
-  scan: (order: ScanOrder) =>
-    withSources(sources => scan(sources, order, rows => parent.onProgress.asEvent(rows))),
+  scanShare: (order: ScanOrder, share: Share) =>
+    withSources(sources => scanShare(sources, order, share, parent.onProgress.asEvent)),
+  scan: (order: ScanOrder, shares: ScannedPart[][]) =>
+    withSources(sources => scan(sources, order, shares)),
   build: (order: BuildOrder) => withSources(sources => buildRows(sources, order)),
   buildAwards: (order: AwardOrder) => withSources(sources => buildAwardRows(sources, order)),
 };
 
 export type NoticeReading = typeof reading;
 
-const parent: BirpcReturn<{onProgress(rowsRead: number): void}, object> = createBirpc(
-  reading as object,
-  {
-    post: message => parentPort?.postMessage(message),
-    on: listener => parentPort?.on('message', listener),
-  },
-);
+const parent: Caller<{onProgress(moreRows: number): void}> = answerCalls(reading);

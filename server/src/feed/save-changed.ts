@@ -3,17 +3,17 @@ import type {Db} from '../database/database';
 import type {LastLoad} from '../jobs/events';
 import {saveJobs} from '../jobs/save-jobs';
 import {jobs} from '../jobs/tables';
-import {inBatches, type Reading} from './in-batches';
-import type {BuiltRows, StoredCopy} from './job-rows';
+import type {StoredCopy} from './job-rows';
 import type {LoadServices} from './load-services';
 import {progressLog} from './progress';
-import type {ReaderThread} from './reader-thread';
+import type {Readers} from './readers';
 import type {ChangedJob} from './scan';
 
-/** Small, because the embedded database holds up requests while it writes. */
+/** Small, because a request that needs the embedded database waits for the batch. */
 const JOBS_PER_BATCH = 50;
 
-export type Changes = Reading & {
+export type Changes = {
+  readers: Readers;
   changed: ChangedJob[];
   stored: Map<string, unknown>;
   lastLoad: LastLoad | null;
@@ -30,34 +30,30 @@ async function storedCopiesOf(db: Db, ids: string[]): Promise<Map<string, Stored
   return new Map(rows.map(row => [row.id, row]));
 }
 
-/** Has threads read the changed jobs, and stores them in batches. Gives the ids of those that could not be read. */
+/** Has the threads read the changed jobs, and stores them. Empties `changed`, and gives the ids of those that could not be read. */
 export async function saveChanged(
   {db, clock, log}: LoadServices,
-  {changed, stored, lastLoad, ...reading}: Changes,
+  {readers, changed, stored, lastLoad}: Changes,
 ): Promise<Set<string>> {
   const now = clock.now();
   const failed = new Set<string>();
   const progress = progressLog(log);
-
-  async function build(thread: ReaderThread, batch: ChangedJob[]): Promise<BuiltRows> {
-    const storedIds = batch.map(({id}) => id).filter(id => stored.has(id));
-    const copies = await storedCopiesOf(db, storedIds);
-    return thread.build({
-      changed: batch.map(job => ({...job, stored: copies.get(job.id)})),
-      lastLoad,
-      now,
-    });
-  }
-
-  async function save(built: BuiltRows, left: number): Promise<void> {
-    await saveJobs(db, built);
-    for (const {jobId, err} of built.failures) {
-      failed.add(jobId);
-      log.error({jobId, err}, 'A job could not be read');
-    }
-    progress('Storing jobs', {left});
-  }
-
-  await inBatches(reading, {items: changed, batchSize: JOBS_PER_BATCH, build, save});
+  await readers.drain(changed, {
+    size: JOBS_PER_BATCH,
+    async prepare(batch) {
+      const storedIds = batch.map(({id}) => id).filter(id => stored.has(id));
+      const copies = await storedCopiesOf(db, storedIds);
+      return {changed: batch.map(job => ({...job, stored: copies.get(job.id)})), lastLoad, now};
+    },
+    build: (thread, order) => thread.build(order),
+    async save(built) {
+      await saveJobs(db, built);
+      for (const {jobId, err} of built.failures) {
+        failed.add(jobId);
+        log.error({jobId, err}, 'A job could not be read');
+      }
+      progress('Storing jobs', {left: changed.length});
+    },
+  });
   return failed;
 }

@@ -77,6 +77,7 @@ export class Sources {
   readonly isWhole: boolean;
   readonly #input: LoadInput;
   readonly #files: OpenFile[] = [];
+  #replies: SearchPage[] | undefined;
 
   constructor(input: LoadInput) {
     this.#input = input;
@@ -93,16 +94,16 @@ export class Sources {
     return this.#files[file]!.fd;
   }
 
-  eachExtract(read: (extract: Extract, file: number) => void): void {
-    this.#files.forEach(
-      ({name, extract}, file) => extract && about(name, () => read(extract, file)),
+  eachExtract<T>(read: (extract: Extract, file: number) => T): T[] {
+    return this.#files.flatMap(({name, extract}, file) =>
+      extract ? [about(name, () => read(extract, file))] : [],
     );
   }
 
   searchReplies(): Omit<SearchPage, 'total'> {
-    const pages = this.#files
+    const pages = (this.#replies ??= this.#files
       .filter(({extract}) => !extract)
-      .map(({name, fd}) => about(name, () => readReply(fd)));
+      .map(({name, fd}) => about(name, () => readReply(fd))));
     return {
       notices: [...this.#input.notices, ...pages.flatMap(page => page.notices)],
       skipped: pages.reduce((sum, page) => sum + page.skipped, 0),

@@ -1,7 +1,8 @@
 import {readEmail} from '@bidfinder/core/profile/sign-in';
 import type {Stores} from '../billing/stores';
 import type {Needs} from '../needs';
-import {readEnv, StartupError, textSetting} from '../runtime/env';
+import {readEnv, textSetting} from '../runtime/env';
+import {StartupError} from '../runtime/startup-error';
 
 type Operator = {name: string; email: string};
 

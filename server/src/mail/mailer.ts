@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, rename, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {readEmail} from '@bidfinder/core/profile/sign-in';
-import {readEnv, StartupError, textSetting, urlSetting} from '../runtime/env';
+import {readEnv, textSetting, urlSetting} from '../runtime/env';
+import {StartupError} from '../runtime/startup-error';
 import {type Settings} from '../runtime/settings';
 
 export type Mail = {

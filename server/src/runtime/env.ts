@@ -1,11 +1,9 @@
 import {Type, type Static, type TObject, type TProperties} from '@sinclair/typebox';
 import {Ajv, type ErrorObject} from 'ajv';
 import envSchema from 'env-schema';
+import {StartupError} from './startup-error';
 
 export type Env = Record<string, string | undefined>;
-
-/** A reason not to start that the operator can act on. It is shown without a stack. */
-export class StartupError extends Error {}
 
 /** Blank and `none` both mean "not set". */
 export function givenSettings(env: Env): Env {

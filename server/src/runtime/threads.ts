@@ -7,10 +7,12 @@ export function startThread(name: string, options: WorkerOptions): Worker {
   return new Worker(shippedFile(`dist/${name}.worker.js`), {...options, execArgv: []});
 }
 
-/** The functions that a thread gave to `answerCalls`. A call may take any time. */
-export function callsTo<Functions extends object>(worker: Worker): BirpcReturn<Functions, object> {
+export type Caller<Functions extends object> = BirpcReturn<Functions, object>;
+
+/** The functions that a thread gave to `answerCalls`. A call may take any time, and the thread may call `listeners`. */
+export function callsTo<Functions extends object>(worker: Worker, listeners = {}): Caller<Functions> {
   return createBirpc<Functions, object>(
-    {},
+    listeners,
     {
       post: message => worker.postMessage(message),
       on: listener => worker.on('message', listener),
@@ -19,8 +21,8 @@ export function callsTo<Functions extends object>(worker: Worker): BirpcReturn<F
   );
 }
 
-export function answerCalls(functions: object): void {
-  createBirpc(functions, {
+export function answerCalls<Listeners extends object>(functions: object): Caller<Listeners> {
+  return createBirpc<Listeners, object>(functions, {
     post: message => parentPort?.postMessage(message),
     on: listener => parentPort?.on('message', listener),
   });

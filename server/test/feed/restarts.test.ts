@@ -69,7 +69,7 @@ test('files of both kinds replace the list together, and unchanged jobs are not 
 
 test('new rules reach unchanged notices', async t => {
   const sources = new Sources({files: [{path: writeExtract(rows), name: ''}], notices: []});
-  const changedBy = (rules, stored) => scan(sources, {rules, stored}, () => {}).changed;
+  const changedBy = (rules, stored) => scan(sources, {rules, stored}).changed;
   const stored = new Map(changedBy('old', new Map()).map(job => [job.id, job.fingerprint]));
   assert.deepEqual([changedBy('old', stored).length, changedBy('new', stored).length], [0, 2]);
 

@@ -66,7 +66,7 @@ export function readFiles(...contents) {
     name: 'The file',
   }));
   const sources = new Sources({files, notices: []});
-  const {changed, flaws} = scan(sources, {stored: new Map(), rules: ''}, () => {});
+  const {changed, flaws} = scan(sources, {stored: new Map(), rules: ''});
   const {rows, notices, events, failures} = buildRows(sources, {
     changed,
     lastLoad: null,

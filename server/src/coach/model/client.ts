@@ -1,5 +1,6 @@
 import {DAY_MS} from '@bidfinder/core/units/time';
-import {readEnv, StartupError, textSetting, urlSetting, wholeSetting} from '../../runtime/env';
+import {readEnv, textSetting, urlSetting, wholeSetting} from '../../runtime/env';
+import {StartupError} from '../../runtime/startup-error';
 import {type Settings} from '../../runtime/settings';
 import {
   ModelFailure,
