@@ -11,6 +11,7 @@ import {dropUnusedConnectionsOnClose} from './http/unused-connections';
 import {compileValidator} from './http/validation';
 import {sweepCounters} from './limits/counters';
 import {requireAccess} from './profiles/access';
+import {keepingLast} from './runtime/keeping-last';
 import {shippedFile} from './runtime/paths';
 import type {Services} from './services';
 
@@ -36,7 +37,11 @@ export async function buildApp(services: Services): Promise<Api> {
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: replyWithError,
   }).withTypeProvider<TypeBoxTypeProvider>();
-  const headers = {...SECURITY_HEADERS, ...(settings.production && HTTPS_ONLY_HEADERS)};
+  const headersAt = keepingLast((second: number) => ({
+    ...SECURITY_HEADERS,
+    ...(settings.production && HTTPS_ONLY_HEADERS),
+    date: new Date(second * 1000).toUTCString(),
+  }));
 
   api.setValidatorCompiler(compileValidator);
   api.setErrorHandler(replyWithError);
@@ -44,10 +49,11 @@ export async function buildApp(services: Services): Promise<Api> {
     throw notFound('page');
   });
   api.addHook('onRequest', (request, reply, done) => {
-    reply.headers(headers).header('date', clock.now().toUTCString());
+    reply.headers(headersAt(Math.floor(clock.now().getTime() / 1000)));
     // Clients often name a type for a body that they do not send.
-    if (!Number(request.headers['content-length']) && !request.headers['transfer-encoding']) {
-      delete request.headers['content-type'];
+    const {headers} = request;
+    if (headers['content-type'] !== undefined && !Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
     }
     done();
   });

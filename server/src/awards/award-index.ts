@@ -1,4 +1,3 @@
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
 import {and, eq, gt} from 'drizzle-orm';
 import type {Db} from '../database/database';
@@ -7,8 +6,8 @@ import {oldestDayKept} from './keeping';
 import type {AwardPlace, AwardTerms} from './read-award';
 import {awardNotices, awardStates} from './tables';
 
-/** The embedded database holds up requests while it reads. */
-const ROWS_PER_TURN = 1000;
+/** A request that needs the embedded database waits while it reads. */
+const ROWS_PER_TURN = 500;
 
 type Row = typeof awardNotices.$inferSelect;
 
@@ -37,7 +36,7 @@ function entryOf(row: Row): AwardEntry {
   const {popLat, popLon, popCountry} = JSON.parse(row.place) as AwardPlace;
   const award: AwardTerms = awardOf(row);
   return {
-    ...{id, awardKey, jobId, postedAt, awardedOn, popLat, popLon, popCountry},
+    id, awardKey, jobId, postedAt, awardedOn, popLat, popLon, popCountry,
     trades: row.trades.split(','),
     hasPrice: award.amountUsd !== null && !award.isCeiling,
     json: Buffer.from(`${JSON.stringify(award).slice(0, -1)},"distanceMiles":`),
@@ -59,11 +58,15 @@ export function emptyAwardIndex(sample: boolean): AwardIndex {
   return {sample, revision: 0, oldestDay: '', byNotice: new Map(), byTrade: byTradeOf([], '')};
 }
 
+export async function readAwardRevision(db: Db, sample: boolean): Promise<number> {
+  const [state] = await db.select().from(awardStates).where(eq(awardStates.sample, sample));
+  return state?.revision ?? 0;
+}
+
 /** Gives `known` back while it is current, and otherwise reads only what has changed. */
 export async function readAwardIndex(db: Db, known: AwardIndex, now: Date): Promise<AwardIndex> {
   const {sample} = known;
-  const [state] = await db.select().from(awardStates).where(eq(awardStates.sample, sample));
-  const revision = state?.revision ?? 0;
+  const revision = await readAwardRevision(db, sample);
   const oldestDay = oldestDayKept(now);
   if (revision === known.revision && oldestDay === known.oldestDay) {
     return known;
@@ -81,7 +84,6 @@ export async function readAwardIndex(db: Db, known: AwardIndex, now: Date): Prom
       .limit(ROWS_PER_TURN);
     rows.forEach(row => byNotice.set(row.id, entryOf(row)));
     after = rows[ROWS_PER_TURN - 1]?.id;
-    await letRequestsIn();
   }
   return {sample, revision, oldestDay, byNotice, byTrade: byTradeOf(byNotice.values(), oldestDay)};
 }

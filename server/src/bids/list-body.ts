@@ -1,5 +1,6 @@
 import type {BidList} from '@bidfinder/core/api/bids';
 import {isWithinRadius, milesToBid, type Point, type Radius} from '@bidfinder/core/places/distance';
+import {keepingLast} from '../runtime/keeping-last';
 import type {Section, TradeList} from './open-list';
 
 /** A degree of latitude is 69.1 miles. Rounding down errs on the side of a wider box. */
@@ -34,10 +35,14 @@ export function nearby<T>(
 }
 
 function find(section: Section, {from, radius, nowMs}: ListQuery): Found[] {
-  return (from && radius !== null ? nearby(section, from, radius) : section.entries)
-    .filter(({deadlineMs}) => deadlineMs > nowMs)
-    .map(entry => ({json: entry.json, miles: milesToBid(from, entry)}))
-    .filter(({miles}) => isWithinRadius(miles, radius));
+  const found: Found[] = [];
+  for (const entry of from && radius !== null ? nearby(section, from, radius) : section.entries) {
+    const miles = milesToBid(from, entry);
+    if (entry.deadlineMs > nowMs && isWithinRadius(miles, radius)) {
+      found.push({json: entry.json, miles});
+    }
+  }
+  return found;
 }
 
 /** Copies cards that are already JSON into one body, between pieces of ASCII. */
@@ -69,14 +74,15 @@ export function joinCards(parts: (string | Found[])[]): Buffer {
   return body.subarray(0, at);
 }
 
+const endingOf = keepingLast((freshness: Freshness) => `],${JSON.stringify(freshness).slice(1)}`);
+
 /** The JSON of a BidList, from cards that were serialised when the list changed. */
 export function listBody(list: TradeList, query: ListQuery, freshness: Freshness): Buffer {
-  const ending = `],${JSON.stringify(freshness).slice(1)}`;
   return joinCards([
     '{"bids":[',
     find(list.bids, query),
     '],"related":[',
     find(list.related, query),
-    ending,
+    endingOf(freshness),
   ]);
 }

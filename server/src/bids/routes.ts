@@ -3,6 +3,7 @@ import type {Feed} from '../feed/feed';
 import {PUBLIC, type Api} from '../http/api';
 import {HttpError} from '../http/errors';
 import type {Needs} from '../needs';
+import {keepingLast} from '../runtime/keeping-last';
 import {awardRoutes} from './award-routes';
 import {listBody, type Freshness} from './list-body';
 import {dropBlankArea, readArea, sendOnce, sendWhole} from './send-list';
@@ -20,11 +21,12 @@ export async function bidRoutes(
   const {feed, clock, served} = services;
   const awards = keepAwardsCurrent(api, services, served);
   awardRoutes(api, services, awards);
-  const freshness = (): Freshness => ({
-    updatedAt: served.state?.updatedAt?.toISOString() ?? null,
-    stale: feed.isStale(served.state),
+  const freshnessOf = keepingLast((updatedAt: Date | null | undefined, stale: boolean): Freshness => ({
+    updatedAt: updatedAt?.toISOString() ?? null,
+    stale,
     sample: feed.sample,
-  });
+  }));
+  const freshness = (): Freshness => freshnessOf(served.state?.updatedAt, feed.isStale(served.state));
 
   api.get(
     '/health',

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {emptyAwardIndex, readAwardIndex, type AwardIndex} from '../awards/award-index';
+import {emptyAwardIndex, readAwardIndex, readAwardRevision, type AwardIndex} from '../awards/award-index';
 import {loadAwardArchives} from '../feed/award-archives';
 import type {Feed} from '../feed/feed';
 import type {Api} from '../http/api';
@@ -39,7 +39,15 @@ export function keepAwardsCurrent(
   /** One at a time, so that an older reading never lands on a newer one. */
   const follow = (): Promise<void> => (following = following.then(catchUp, catchUp));
 
-  repeatWhileServing(api, 'follow the awards', LOOK_EVERY_MS, follow);
+  let lastSeen = 0;
+  // Each reading sorts every award, so it waits for a load's batches to stop coming.
+  repeatWhileServing(api, 'follow the awards', LOOK_EVERY_MS, async () => {
+    const before = lastSeen;
+    lastSeen = await readAwardRevision(db, index.sample);
+    if (lastSeen === before) {
+      await follow();
+    }
+  });
   let hasStarted = false;
   repeatWhileServing(api, 'load award archives', LOOK_EVERY_MS, async stopping => {
     if (!hasStarted) {

@@ -3,6 +3,7 @@ import {isStage} from '../jobs/notice';
 import {isOnAnyList} from '../matching/match-trades';
 import type {Share, Stretch} from './csv-file';
 import type {Extract} from './extract';
+import {FeedError} from './feed-error';
 import {countFlaw, type Flaws} from './row-checks';
 import {keyOfJob, RowIndex, type RowPlace} from './row-index';
 import type {Sources} from './sources';
@@ -37,7 +38,10 @@ export type ScannedPart = Stretch & {
 /** A part of a row's text would otherwise keep the whole row alive. */
 const detached = (text: string): string => Buffer.from(text).toString();
 
-/** Reads one share of each extract. Only the rows' places are kept, since a job's rows may lie anywhere. */
+/**
+ * Reads one share of each extract, or gives nothing if it meets a fault. Only the rows' places are kept,
+ * since a job's rows may lie anywhere.
+ */
 export function scanShare(
   sources: Sources,
   {stored, rules, awardsOnly = false}: ScanOrder,
@@ -93,5 +97,13 @@ export function scanShare(
     return {...read, file, rowCount, flaws, index: index.pages, wanted, awards, jobsOfApiNotices};
   }
 
-  return sources.eachExtract(scanExtract);
+  try {
+    return sources.eachExtract(scanExtract);
+  } catch (error) {
+    // A share that began inside a quoted cell may see a fault in a sound file, so only a whole reading refuses one.
+    if (error instanceof FeedError && share.count > 1) {
+      return [];
+    }
+    throw error;
+  }
 }

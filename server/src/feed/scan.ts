@@ -25,10 +25,10 @@ export type Scan = {
   digest: string;
 };
 
-/** The parts in the order of their files. If a share began inside a quoted cell, all is read again in one. */
+/** The parts in the order of their files. If a share failed or began inside a quoted cell, all is read again in one. */
 function wholeFrom(sources: Sources, order: ScanOrder, shares: ScannedPart[][]): ScannedPart[] {
   const meet = shares.every((parts, share) =>
-    parts.every(({from}, at) => from === (shares[share - 1]?.[at]!.to ?? from)),
+    parts.length > 0 && parts.every(({from}, at) => share === 0 || from === shares[share - 1]![at]!.to),
   );
   return meet && shares.length > 0
     ? shares.flat().sort((a, b) => a.file - b.file)

@@ -7,10 +7,11 @@ const USUAL_MS = 30_000;
 
 export function limitSendingTime(api: Api): void {
   api.server.headersTimeout = USUAL_MS;
-  api.addHook('onRequest', ({raw, headers, routeOptions}, _reply, done) => {
+  api.addHook('onRequest', (request, _reply, done) => {
+    const {raw, headers} = request;
     if (
       (headers['content-length'] || headers['transfer-encoding']) &&
-      !routeOptions.config.hasSlowBody
+      !request.routeOptions.config.hasSlowBody
     ) {
       const timer = setTimeout(() => {
         if (!raw.complete) {

@@ -18,13 +18,12 @@ const fromText = new Ajv({...options, coerceTypes: true});
 /** Ajv reads "Infinity" as a number, and then checks no bound on it. */
 function compileForText(schema: object): ReturnType<FastifySchemaCompiler<object>> {
   const validate = fromText.compile(schema);
+  const names = Object.keys((schema as {properties?: object}).properties ?? {});
   return (values: Record<string, unknown> | null) => {
     if (!validate(values)) {
       return {error: validate.errors as FastifySchemaValidationError[]};
     }
-    const [endless] =
-      Object.entries(values ?? {}).find(([, value]) => value === Infinity || value === -Infinity) ??
-      [];
+    const endless = names.find(name => values?.[name] === Infinity || values?.[name] === -Infinity);
     return endless ? {error: new Error(`${endless} must be a finite number`)} : true;
   };
 }

@@ -55,3 +55,8 @@ test('a share that starts at a row quoted inside a cell is not believed', () => 
   assert.ok(shares[1][0].rowCount > rows.length);
   assert.equal(scan(sources, ORDER, shares).rowCount, rows.length);
 });
+
+test('a file that is cut off is refused in shares too', () => {
+  const sources = sourcesOf([extractBytes(manyRows(30)).subarray(0, -40)]);
+  assert.throws(() => scan(sources, ORDER, sharesOf(sources, 3)), /cut off/);
+});
