@@ -5,7 +5,7 @@ import type {Db} from '../database/database';
 import type {PageContent} from '../text/pages';
 import {documentPages} from './tables';
 
-// The embedded database works on the thread that answers requests, so pages move a few at a time.
+// The embedded database runs one statement at a time, so pages move in small ones.
 const PAGES_PER_READ = 25;
 const LENGTH_PER_WRITE = 100_000;
 
@@ -58,7 +58,7 @@ export async function storedPage(
 
 /**
  * Writes over an older reading page by page, so that the document is never without its text. There is no
- * transaction, which on the embedded database would hold up every request: change the document's row afterwards.
+ * transaction, which on the embedded database would hold up every other query: change the document's row afterwards.
  */
 export async function replacePages(
   db: Db,

@@ -99,7 +99,7 @@ export class Extract extends CsvFile {
 
   noticeOf(row: string[]): Notice {
     // PostgreSQL cannot store a NUL.
-    const cells = row.map(text => text.replaceAll('\0', ''));
+    const cells = row.map(text => (text.includes('\0') ? text.replaceAll('\0', '') : text));
     const cell = (column: string): string => this.#cell(cells, column);
     const kind = this.kindOf(cells);
     return {
