@@ -52,7 +52,11 @@ export async function buildApp(services: Services): Promise<Api> {
     reply.headers(headersAt(Math.floor(clock.now().getTime() / 1000)));
     // Clients often name a type for a body that they do not send.
     const {headers} = request;
-    if (headers['content-type'] !== undefined && !Number(headers['content-length']) && !headers['transfer-encoding']) {
+    if (
+      headers['content-type'] !== undefined &&
+      !Number(headers['content-length']) &&
+      !headers['transfer-encoding']
+    ) {
       delete headers['content-type'];
     }
     done();

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
 import {setFlagsFromString} from 'node:v8';
-import {StartupError} from './runtime/startup-error';
 import {readSettings, type Flags} from './runtime/settings';
+import {StartupError} from './runtime/startup-error';
 import {serve} from './server';
 
 const USAGE = `Usage: bidfinder [--live | --production | --notices FILE [--notices FILE]]

@@ -8,9 +8,9 @@ import type {Api} from './http/api';
 import {createMailer} from './mail/mailer';
 import {vocabulary} from './matching/vocabulary';
 import {createClock} from './runtime/clock';
-import {StartupError} from './runtime/startup-error';
 import {createLog, type Log} from './runtime/log';
 import {type Settings} from './runtime/settings';
+import {StartupError} from './runtime/startup-error';
 import type {Services} from './services';
 
 export type RunningServer = {url: string; api: Api; services: Services; close(): Promise<void>};

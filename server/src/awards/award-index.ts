@@ -36,7 +36,14 @@ function entryOf(row: Row): AwardEntry {
   const {popLat, popLon, popCountry} = JSON.parse(row.place) as AwardPlace;
   const award: AwardTerms = awardOf(row);
   return {
-    id, awardKey, jobId, postedAt, awardedOn, popLat, popLon, popCountry,
+    id,
+    awardKey,
+    jobId,
+    postedAt,
+    awardedOn,
+    popLat,
+    popLon,
+    popCountry,
     trades: row.trades.split(','),
     hasPrice: award.amountUsd !== null && !award.isCeiling,
     json: Buffer.from(`${JSON.stringify(award).slice(0, -1)},"distanceMiles":`),

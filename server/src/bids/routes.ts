@@ -21,12 +21,15 @@ export async function bidRoutes(
   const {feed, clock, served} = services;
   const awards = keepAwardsCurrent(api, services, served);
   awardRoutes(api, services, awards);
-  const freshnessOf = keepingLast((updatedAt: Date | null | undefined, stale: boolean): Freshness => ({
-    updatedAt: updatedAt?.toISOString() ?? null,
-    stale,
-    sample: feed.sample,
-  }));
-  const freshness = (): Freshness => freshnessOf(served.state?.updatedAt, feed.isStale(served.state));
+  const freshnessOf = keepingLast(
+    (updatedAt: Date | null | undefined, stale: boolean): Freshness => ({
+      updatedAt: updatedAt?.toISOString() ?? null,
+      stale,
+      sample: feed.sample,
+    }),
+  );
+  const freshness = (): Freshness =>
+    freshnessOf(served.state?.updatedAt, feed.isStale(served.state));
 
   api.get(
     '/health',

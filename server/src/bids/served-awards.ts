@@ -1,5 +1,10 @@
 import {once} from 'node:events';
-import {emptyAwardIndex, readAwardIndex, readAwardRevision, type AwardIndex} from '../awards/award-index';
+import {
+  emptyAwardIndex,
+  readAwardIndex,
+  readAwardRevision,
+  type AwardIndex,
+} from '../awards/award-index';
 import {loadAwardArchives} from '../feed/award-archives';
 import type {Feed} from '../feed/feed';
 import type {Api} from '../http/api';

@@ -1,9 +1,9 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import {StartupError} from '../runtime/startup-error';
 import type {Log} from '../runtime/log';
 import {shippedFile} from '../runtime/paths';
+import {StartupError} from '../runtime/startup-error';
 import {DRIZZLE_OPTIONS, type Database, type Db} from './database';
 import {PreparingClient} from './preparing-client';
 

@@ -1,7 +1,7 @@
 import {DAY_MS, MINUTE_MS} from '@bidfinder/core/units/time';
 import {listSetting, readEnv, wholeSetting} from '../runtime/env';
-import {StartupError} from '../runtime/startup-error';
 import {type Settings} from '../runtime/settings';
+import {StartupError} from '../runtime/startup-error';
 
 export const MEGABYTE = 1024 * 1024;
 

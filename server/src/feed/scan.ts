@@ -27,8 +27,10 @@ export type Scan = {
 
 /** The parts in the order of their files. If a share failed or began inside a quoted cell, all is read again in one. */
 function wholeFrom(sources: Sources, order: ScanOrder, shares: ScannedPart[][]): ScannedPart[] {
-  const meet = shares.every((parts, share) =>
-    parts.length > 0 && parts.every(({from}, at) => share === 0 || from === shares[share - 1]![at]!.to),
+  const meet = shares.every(
+    (parts, share) =>
+      parts.length > 0 &&
+      parts.every(({from}, at) => share === 0 || from === shares[share - 1]![at]!.to),
   );
   return meet && shares.length > 0
     ? shares.flat().sort((a, b) => a.file - b.file)

@@ -3,8 +3,8 @@ import {mkdir, rename, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {readEmail} from '@bidfinder/core/profile/sign-in';
 import {readEnv, textSetting, urlSetting} from '../runtime/env';
-import {StartupError} from '../runtime/startup-error';
 import {type Settings} from '../runtime/settings';
+import {StartupError} from '../runtime/startup-error';
 
 export type Mail = {
   to: string;

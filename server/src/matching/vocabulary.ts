@@ -1,8 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {TRADES, type Trade} from '@bidfinder/core/profile/trades';
-import {StartupError} from '../runtime/startup-error';
 import {shippedFile} from '../runtime/paths';
+import {StartupError} from '../runtime/startup-error';
 import {emptyPhraseBook, entryFor, type PhraseBook} from '../text/phrases';
 import {splitWords, type Word} from '../text/words';
 

@@ -2,7 +2,15 @@ import {resolve} from 'node:path';
 import {OneOf} from '@bidfinder/core/api/schema';
 import {Type} from '@sinclair/typebox';
 import ipaddr from 'ipaddr.js';
-import {givenSettings, listSetting, readEnv, textSetting, urlSetting, wholeSetting, type Env} from './env';
+import {
+  givenSettings,
+  listSetting,
+  readEnv,
+  textSetting,
+  urlSetting,
+  wholeSetting,
+  type Env,
+} from './env';
 import {StartupError} from './startup-error';
 
 export type Flags = {

@@ -10,15 +10,15 @@ export function startThread(name: string, options: WorkerOptions): Worker {
 export type Caller<Functions extends object> = BirpcReturn<Functions, object>;
 
 /** The functions that a thread gave to `answerCalls`. A call may take any time, and the thread may call `listeners`. */
-export function callsTo<Functions extends object>(worker: Worker, listeners = {}): Caller<Functions> {
-  return createBirpc<Functions, object>(
-    listeners,
-    {
-      post: message => worker.postMessage(message),
-      on: listener => worker.on('message', listener),
-      timeout: -1,
-    },
-  );
+export function callsTo<Functions extends object>(
+  worker: Worker,
+  listeners = {},
+): Caller<Functions> {
+  return createBirpc<Functions, object>(listeners, {
+    post: message => worker.postMessage(message),
+    on: listener => worker.on('message', listener),
+    timeout: -1,
+  });
 }
 
 export function answerCalls<Listeners extends object>(functions: object): Caller<Listeners> {

@@ -3,8 +3,8 @@ import {appendFileSync, cpSync, readFileSync, rmSync, writeFileSync} from 'node:
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {readVocabulary, tradeWords} from '../../src/matching/vocabulary';
-import {StartupError} from '../../src/runtime/startup-error';
 import {shippedFile} from '../../src/runtime/paths';
+import {StartupError} from '../../src/runtime/startup-error';
 import {findPhrases} from '../../src/text/phrases';
 import {scratchFolder} from '../support/scratch';
 

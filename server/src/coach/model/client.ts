@@ -1,7 +1,7 @@
 import {DAY_MS} from '@bidfinder/core/units/time';
 import {readEnv, textSetting, urlSetting, wholeSetting} from '../../runtime/env';
-import {StartupError} from '../../runtime/startup-error';
 import {type Settings} from '../../runtime/settings';
+import {StartupError} from '../../runtime/startup-error';
 import {
   ModelFailure,
   toCompletion,
