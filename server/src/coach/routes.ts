@@ -25,7 +25,7 @@ const ById = Type.Object({id: Uuid});
 export async function coachRoutes(api: Api, services: CoachNeeds): Promise<void> {
   const {db, clock, model} = services;
   // Reads the guide, the weights and the spellings, so that the first question waits for none of them.
-  understand('when do I need a bid garantee', false, []);
+  understand('when is it due and do I need a bid garantee', true, []);
 
   api.post(
     '/coach',

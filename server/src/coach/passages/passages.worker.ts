@@ -14,6 +14,10 @@ export type SearchOrder = {questions: string[]; before?: string; excerptRoom: nu
 /** `found` has a list for each question. */
 export type SearchResult = {found: Found[][]; excerpts: Excerpt[]};
 
+const WARM_UP = [
+  'how long do we have to submit the work schedule',
+  'when do I need aproval of materials',
+];
 const MOST_SENT = 6;
 const FEWEST_WORDS_ALONE = 4;
 
@@ -38,9 +42,9 @@ const shelf = {
   add(key: string, pages: TextPage[], amendments: string[]): void {
     const pack = toPackage(pages, amendments);
     packages.set(key, pack);
-    // A first search runs several times slower than later ones, and nobody is waiting for this one.
+    // A first search runs several times slower than later ones, and no question is waiting for these.
     if (packages.size === 1) {
-      searchPackage(pack, 'how long do we have to submit the work schedule', weights);
+      WARM_UP.forEach(question => searchEachWay(pack, question));
     }
   },
   drop(key: string): void {
