@@ -196,6 +196,7 @@ describe('on a bid', () => {
 
   test('an added file gives its owner passages and wage rates, and nobody else', async () => {
     const [owner, other] = [await server.newContractor(), await server.newContractor()];
+    await unlockCoach(owner);
     const skylights = 'does it have skylights';
     assert.equal((await say(owner, skylights, onBid)).outcome, 'not_found');
     const noRates = await say(owner, 'what do i have to pay my guys', onBid);
