@@ -72,6 +72,7 @@ CREATE TABLE "worksheets" (
 );
 --> statement-breakpoint
 ALTER TABLE "purchases" ADD COLUMN "test_ends_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "coach_consents" ADD COLUMN "covers_own_data" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "outcome" text DEFAULT 'answered' NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "choices" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_exchanges" ADD COLUMN "subject" text;--> statement-breakpoint

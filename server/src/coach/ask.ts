@@ -112,13 +112,16 @@ export async function askCoach(
     throw new HttpError(400, 'invalid', 'Type a question first.');
   }
   const place = await findPlace(db, account.id, sent);
-  if (model && !(await hasConsent(services, account.id))) {
-    throw new HttpError(
-      403,
-      'consent_needed',
-      `Allow sending your questions to ${model.provider} first.`,
-    );
+  async function requireConsent(forOwnData: boolean): Promise<void> {
+    if (model && !(await hasConsent(services, account.id, {forOwnData}))) {
+      throw new HttpError(
+        403,
+        'consent_needed',
+        `Allow sending your questions to ${model.provider} first.`,
+      );
+    }
   }
+  await requireConsent(false);
   const askKey = askKeyOf(sent);
 
   const exchange = await whileHolding(services, {account, askKey}, async () => {
@@ -130,6 +133,9 @@ export async function askCoach(
       excerptRoom: model?.promptChars,
       ...place,
     });
+    if (evidence.own || evidence.pinned?.bid.documents.some(({own}) => own)) {
+      await requireConsent(true);
+    }
     const {text, offers, ...reply} = model
       ? {
           ...(await answerWithModel(services, model, evidence, onPartial)),

@@ -6,12 +6,17 @@ import {coachConsents} from './tables';
 export async function hasConsent(
   {db, model}: Needs<'db'> & {model: Model | null},
   profileId: string,
+  {forOwnData = false} = {},
 ): Promise<boolean> {
   const [given] = await db
     .select()
     .from(coachConsents)
     .where(eq(coachConsents.profileId, profileId));
-  return given !== undefined && given.provider === (model?.provider ?? null);
+  return (
+    given !== undefined &&
+    given.provider === (model?.provider ?? null) &&
+    (given.coversOwnData || !forOwnData)
+  );
 }
 
 export async function setConsent(
@@ -19,7 +24,7 @@ export async function setConsent(
   profileId: string,
   granted: boolean,
 ): Promise<void> {
-  const consent = {provider: model?.provider ?? null, grantedAt: clock.now()};
+  const consent = {provider: model?.provider ?? null, coversOwnData: true, grantedAt: clock.now()};
   await (granted
     ? db
         .insert(coachConsents)

@@ -1,6 +1,7 @@
 import type {CoachAnswer, CoachChoice, CoachOutcome, CoachSource} from '@bidfinder/core/api/coach';
 import type {Quoted} from '@bidfinder/core/documents/fact-words';
 import {
+  boolean,
   bigserial,
   date,
   index,
@@ -84,5 +85,7 @@ export const coachHolds = pgTable(
 export const coachConsents = pgTable('coach_consents', {
   profileId: ownerColumn().primaryKey(),
   provider: text(),
+  /** Whether the user was told of added files, saved bids and certifications, which the first release did not send. */
+  coversOwnData: boolean().notNull().default(false),
   grantedAt: instant().notNull(),
 });

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
 import {VERIFY_REMINDER} from '@bidfinder/core/coach/coach';
+import {eq} from 'drizzle-orm';
 import {createModel} from '../../../src/coach/model/client';
-import {pdfOf, startServerWithFiles} from '../../support/fake-files';
+import {coachConsents} from '../../../src/coach/tables';
+import {addFile, pdfOf, startServerWithFiles} from '../../support/fake-files';
 import {consentingContractor, startFakeModel, unlockCoach} from '../../support/fake-model';
 
 const PLANTED =
@@ -78,6 +80,25 @@ test('nothing is sent before consent, or after it is withdrawn', async () => {
   await user.post('/coach/consent', {granted: false});
   assert.equal((await askAboutBid('what is this job', user)).code, 'consent_needed');
   assert.equal(model.requests.length, 0);
+});
+
+test('consent from before files could be added does not cover one', async () => {
+  const user = await consentingContractor(server);
+  await server.db
+    .update(coachConsents)
+    .set({coversOwnData: false})
+    .where(eq(coachConsents.profileId, user.profile.id));
+  assert.equal((await askAboutBid('how long is the warranty', user)).engine, 'model');
+  await addFile(
+    user,
+    server.bid.noticeId,
+    'Mine.txt',
+    Buffer.from('The warranty on the flashing is five years.'),
+  );
+  assert.equal((await askAboutBid('how long is the warranty', user)).code, 'consent_needed');
+  assert.equal(model.requests.length, 1);
+  await user.post('/coach/consent', {granted: true});
+  assert.equal((await askAboutBid('how long is the warranty', user)).questionsLeft, 3);
 });
 
 test('the last ten messages go in turn and within the budget, without what the server added', async () => {

@@ -12,7 +12,7 @@ const SENT = [
   'Your question and the last 10 messages of that conversation',
   'Your trade, ZIP, state, crew size, bonding limit and registration progress',
   'When you ask about them: your certifications, saved bids and nearest jobs',
-  'For a bid: its details, passages of its documents, its distance from you and your Scorecard answers',
+  'For a bid: its details, passages of its documents and of files that you added, its distance from you and your Scorecard answers',
 ];
 
 export function ConsentDialog({visible, onGranted, onCancel}: Props): ReactElement {
