@@ -102,14 +102,15 @@ describe('the bid page', needsChromium(), () => {
 
   test("a bid's card shows while it loads, and a failure can be retried", async () => {
     const {page} = await openAsContractor(server, {size: 'tablet'});
-    const held = new Promise(resolve => page.route(DETAIL, resolve));
+    let isFailing = false;
+    await page.route(DETAIL, async route => {
+      await eventually(() => isFailing);
+      await route.fulfill({status: 500, json: {code: 'internal', message: 'Something went wrong.'}});
+    });
     await shown(page, TITLE).click();
     await sees(page, 'Offers due · 21 days left');
     await sees(page, 'Not loaded yet');
-    const fail = route =>
-      route.fulfill({status: 500, json: {code: 'internal', message: 'Something went wrong.'}});
-    await page.route(DETAIL, fail);
-    await fail(await held);
+    isFailing = true;
     await sees(page, 'The server had a problem.');
     await checkScreen(page, 'bid-failed');
     await page.unroute(DETAIL);
@@ -161,17 +162,17 @@ describe('the bid page', needsChromium(), () => {
     await sees(page, 'How to submit: 1 of');
 
     // The server takes the Scorecard, but its reply is lost, so the app sends it again.
-    const lost = new Promise(resolve =>
-      page.route('**/scorecards', async route => {
-        if (route.request().method() !== 'POST') {
-          return route.fallback();
-        }
-        await route.fetch();
-        resolve(await route.abort());
-      }),
-    );
+    let isLost = false;
+    await page.route('**/scorecards', async route => {
+      if (route.request().method() !== 'POST') {
+        return route.fallback();
+      }
+      await route.fetch();
+      await route.abort();
+      isLost = true;
+    });
     await reconnect();
-    await lost;
+    await eventually(() => isLost);
     await page.unrouteAll({behavior: 'wait'});
     await page.reload();
     const kept = async (path, name) => (await contractor.get(path)).body[name].length;

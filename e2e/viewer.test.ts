@@ -140,6 +140,7 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     const frameHeight = async () => (await page.locator('iframe').boundingBox()).height;
     const scrollTop = () => viewer.locator('#scroller').evaluate(scroller => scroller.scrollTop);
     await openTab(page, 'Documents');
+    await viewer.getByText('of 24').waitFor();
     await viewer.getByLabel('Page number').fill('9');
     await page.keyboard.press('Enter');
     await tap(page, 'Full screen');
@@ -150,6 +151,7 @@ describe('the viewer on a phone, and added files', needsChromium(), () => {
     const inPdf = await scrollTop();
 
     await choose(page, /^Site rules/);
+    await viewer.getByText('Rule 60.').waitFor({state: 'attached'});
     await viewer.getByLabel('Find in document').fill('Rule 60.');
     await until(() => viewer.locator('mark').evaluate(isInSight));
     const rule = await viewer.locator('body').evaluate(ruleAtTop);
