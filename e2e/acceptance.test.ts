@@ -83,6 +83,9 @@ describe('acceptance checks', needsChromium(), () => {
     const {page} = await openAsContractor(server, {profile: {radiusMiles: 250}});
     await sees(page, 'Far roof');
     await cutOff(page);
+    // A reply that was still on its way would set the app's clock back to the server's.
+    await page.reload();
+    await sees(page, 'Far roof');
     await page.clock.install({time: Date.now() + DAY_MS * 0.9});
     await page.reload();
     await sees(page, 'Near roof');

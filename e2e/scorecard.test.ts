@@ -27,6 +27,8 @@ const ALL_YES = ['Yes', 'Yes', 'Yes', 'Yes'];
 
 const chosen = page =>
   page.getByRole('radio', {name: /^(Yes|No)\b/, checked: true}).allTextContents();
+const seesChosen = (page, wanted) =>
+  eventually(async () => String(await chosen(page)) === String(wanted), 10_000);
 const resultsOf = async contractor =>
   (await contractor.get('/scorecards')).body.scorecards.map(({result}) => result).join();
 
@@ -47,9 +49,9 @@ describe('the Scorecard', needsChromium(), () => {
     await answer(page, 'Yes');
 
     await sees(page, '$35,000 of work a week');
-    assert.deepEqual(await chosen(page), []);
+    await seesChosen(page, []);
     await page.getByLabel('Crew size').fill('5');
-    assert.deepEqual(await chosen(page), ['Yessuggested']);
+    await seesChosen(page, ['Yessuggested']);
     await tap(page, 'Confirm');
 
     await page.getByLabel('Bonding capacity').fill('plenty');
@@ -59,7 +61,7 @@ describe('the Scorecard', needsChromium(), () => {
     await tap(page, 'Confirm');
     await page.getByLabel('Bonding capacity').fill('150k');
     await sees(page, '$750,000 short');
-    assert.deepEqual(await chosen(page), ['Yessuggested']);
+    await seesChosen(page, ['Yessuggested']);
     await checkScreen(page, 'scorecard-bonding');
     await tap(page, 'Confirm');
 
@@ -95,7 +97,7 @@ describe('the Scorecard', needsChromium(), () => {
     const {page} = await openBid(server, TITLE, {profile, size: 'narrow', textScale: 2});
     await tap(page, 'Score this bid');
     await answer(page, 'Yes', 'No');
-    assert.deepEqual(await chosen(page), ['Nosuggested']);
+    await seesChosen(page, ['Nosuggested']);
     await tap(page, 'Edit');
     await page.getByLabel('Bonding capacity').fill('$150,000');
     await sees(page, '$750,000 short');
@@ -106,7 +108,7 @@ describe('the Scorecard', needsChromium(), () => {
     await tap(page, 'Back');
     await sees(page, '3 of 4');
     await tap(page, 'Back');
-    assert.deepEqual(await chosen(page), ['No']);
+    await seesChosen(page, ['No']);
     await answer(page, 'No', 'No', 'Yes');
     await sees(page, 'Two things are in the way: Crew, Bonding');
     await button(page, 'Ask the Coach how').last().click();
@@ -117,7 +119,7 @@ describe('the Scorecard', needsChromium(), () => {
     await tap(page, 'Back');
     await tap(page, 'Retake');
     await sees(page, '1 of 4');
-    assert.deepEqual(await chosen(page), []);
+    await seesChosen(page, []);
     await tap(page, 'Back');
     await button(page, 'Score this bid').waitFor();
     await page.close();
@@ -135,7 +137,7 @@ describe('the Scorecard', needsChromium(), () => {
     await page.setViewportSize(SIZES.phone);
     await page.getByRole('tab', {name: 'Overview'}).click();
     await tap(page, 'Back a step');
-    assert.deepEqual(await chosen(page), ['No']);
+    await seesChosen(page, ['No']);
     await page.close();
   });
 
