@@ -105,7 +105,10 @@ describe('the bid page', needsChromium(), () => {
     let isFailing = false;
     await page.route(DETAIL, async route => {
       await eventually(() => isFailing);
-      await route.fulfill({status: 500, json: {code: 'internal', message: 'Something went wrong.'}});
+      await route.fulfill({
+        status: 500,
+        json: {code: 'internal', message: 'Something went wrong.'},
+      });
     });
     await shown(page, TITLE).click();
     await sees(page, 'Offers due · 21 days left');

@@ -1,4 +1,4 @@
-import {mkdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
@@ -6,6 +6,8 @@ import {ROOT, run, WITH_TYPESCRIPT} from './run.js';
 
 const AT_ONCE = Math.min(4, availableParallelism() + 1);
 const BATCH_FOLDER = join(ROOT, 'node_modules/.cache/test-batches');
+
+const RESULTS = join(BATCH_FOLDER, 'results.tap');
 
 const asSuite = file =>
   `describe(${JSON.stringify(file)}, () => import(${JSON.stringify(pathToFileURL(join(ROOT, file)))}));`;
@@ -22,14 +24,31 @@ function writeBatches(files) {
   });
 }
 
-export function runTests(files, env) {
+/** Gives the files that did not pass, which only a run that `mayFail` lives to do. */
+export function runTests(files, env, {mayFail = false} = {}) {
   const options = [
     // No test's database lives long enough to repay optimising its WebAssembly.
     '--liftoff-only',
     '--test',
-    '--test-reporter=spec',
-    '--test-timeout=600000',
+    ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
+    ...['--test-reporter=tap', `--test-reporter-destination=${RESULTS}`],
+    `--test-timeout=${mayFail ? 360_000 : 600_000}`,
     `--test-concurrency=${AT_ONCE}`,
   ];
-  run('node', [...WITH_TYPESCRIPT, ...options, ...writeBatches(files)], {env});
+  if (run('node', [...WITH_TYPESCRIPT, ...options, ...writeBatches(files)], {env, mayFail})) {
+    return [];
+  }
+  const results = readFileSync(RESULTS, 'utf8');
+  const passed = new Set([...results.matchAll(/^ok \d+ - (.+)$/gm)].map(([, file]) => file));
+  const failed = files.filter(file => !passed.has(file));
+  return failed.length > 0 ? failed : files;
+}
+
+/** For the browser, whose timing varies: a file that fails is named, and must then pass on a second run. */
+export function runTestsWithOneRetry(files) {
+  const failed = runTests(files, {}, {mayFail: true});
+  if (failed.length > 0) {
+    console.log(`\nRunning again, once: ${failed.join(', ')}`);
+    runTests(failed);
+  }
 }

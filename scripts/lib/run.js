@@ -6,8 +6,8 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 export const WITH_TYPESCRIPT = ['--import', 'tsx'];
 
-/** Runs a command in the project's root, and ends this process if it fails. */
-export function run(command, args, {env, cwd = '.'} = {}) {
+/** Runs a command in the project's root, and ends this process if it fails, unless it `mayFail`. Says whether it passed. */
+export function run(command, args, {env, cwd = '.', mayFail = false} = {}) {
   const PATH = join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH;
   const {status} = spawnSync(command, args, {
     cwd: join(ROOT, cwd),
@@ -15,8 +15,9 @@ export function run(command, args, {env, cwd = '.'} = {}) {
     stdio: 'inherit',
     shell: process.platform === 'win32',
   });
-  if (status !== 0) {
+  if (status !== 0 && !mayFail) {
     console.error(`Failed: ${command} ${args.slice(0, 4).join(' ')}`);
     process.exit(status ?? 1);
   }
+  return status === 0;
 }
