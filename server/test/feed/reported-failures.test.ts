@@ -47,6 +47,8 @@ const endlessPages = recordOf => (request, reply) =>
   answering(200, {totalRecords: 1e6, opportunitiesData: [recordOf(), recordOf()]})(request, reply);
 
 async function publish(row) {
+  // The jump of the clock before each test starts a refresh, which must not pass for this one.
+  await server.refresh();
   sam.publish([row]);
   await server.refresh();
 }
